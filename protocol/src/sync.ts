@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { userSchema } from './account';
+import { conversationSchema } from './conversations';
+import { toolPermissionSchema } from './permissions';
+
+export interface Changes<Item> {
+  changed: Item[];
+  deleted: string[];
+}
+
+function changesSchema<Item>(item: z.ZodType<Item>): z.ZodType<Changes<Item>> {
+  return z.object({ changed: z.array(item), deleted: z.array(z.string()) });
+}
+
+const collectionsSchema = z.object({
+  account: changesSchema(userSchema),
+  conversations: changesSchema(conversationSchema),
+  /** Only tools that the user has decided on; `GET /permissions` lists all. */
+  permissions: changesSchema(toolPermissionSchema),
+});
+type Collections = z.infer<typeof collectionsSchema>;
+
+export type SyncKind = keyof Collections;
+export type SyncItem<Kind extends SyncKind> =
+  Collections[Kind]['changed'][number];
+
+export const syncPageSchema = collectionsSchema.extend({
+  /** The next request's `since`. The first request uses 0. */
+  cursor: z.int(),
+  more: z.boolean(),
+});
+export type SyncPage = z.infer<typeof syncPageSchema>;

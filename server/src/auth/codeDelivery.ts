@@ -1,0 +1,6 @@
+/** Carries a sign-in code to the person who asked for it. */
+export interface CodeDelivery {
+  send(email: string, code: string): Promise<void>;
+  /** Where codes arrive, when that has an address. The code page links to it. */
+  inbox?: { label: string; url: string };
+}
