@@ -1,0 +1,3 @@
+export * from './instants';
+export * from './numbers';
+export * from './wallDates';
