@@ -1,0 +1,4 @@
+import { serveTasks } from './serveTasks';
+import { isolatedTasks } from './tasks';
+
+serveTasks(isolatedTasks);

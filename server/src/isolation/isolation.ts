@@ -1,0 +1,71 @@
+import type { TaskRegistry } from './messages';
+import { Pool, type PoolLimits } from './pool';
+import type { Program } from './taskProcess';
+import type { isolatedTasks } from './tasks';
+
+/** Each lane has its own children, so a page never waits behind a large file. */
+type Lane = 'quick' | 'long';
+
+const LANES: Record<Lane, PoolLimits> = {
+  quick: { processes: 2, memoryMiB: 768 },
+  long: { processes: 2, memoryMiB: 1536 },
+};
+
+const WARM_DEADLINE_MS = 10_000;
+
+interface RunOptions {
+  /** Counted from when a child has loaded the task, not while it waits its turn. */
+  deadlineMs: number;
+  /** Aborting kills the child. */
+  signal?: AbortSignal;
+  /** `long` by default. */
+  lane?: Lane;
+}
+
+type Loaded<Loader extends TaskRegistry[string]> = Awaited<ReturnType<Loader>>;
+
+/** Runs heavy or untrusted work in child processes that hold no credentials. */
+export interface Isolation<Tasks extends TaskRegistry = typeof isolatedTasks> {
+  /**
+   * Rejects with the task's own Problem, with `too_slow`, `too_large` or
+   * `worker_failed`, or with the signal's reason.
+   */
+  run<Name extends keyof Tasks & string>(
+    name: Name,
+    input: Parameters<Loaded<Tasks[Name]>>[0],
+    options: RunOptions,
+  ): Promise<Awaited<ReturnType<Loaded<Tasks[Name]>>>>;
+  /** Gets a child ready for a task whose input is still on its way. */
+  warm(name: keyof Tasks & string, lane: Lane): void;
+  close(): Promise<void>;
+}
+
+export function createIsolation<
+  Tasks extends TaskRegistry = typeof isolatedTasks,
+>(program: Program): Isolation<Tasks> {
+  const pools: Record<Lane, Pool> = {
+    quick: new Pool(program, LANES.quick),
+    long: new Pool(program, LANES.long),
+  };
+  return {
+    run: (name, input, { deadlineMs, signal, lane = 'long' }) =>
+      pools[lane].use(
+        child =>
+          child.perform({ type: 'run', name, input }, deadlineMs, signal),
+        signal,
+      ) as Promise<never>,
+
+    warm(name, lane) {
+      if (!pools[lane].inUse) {
+        pools[lane]
+          .use(child => child.perform({ type: 'load', name }, WARM_DEADLINE_MS))
+          // The run that follows meets the same failure, and reports it.
+          .catch(() => undefined);
+      }
+    },
+
+    async close() {
+      await Promise.all(Object.values(pools).map(pool => pool.close()));
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { Problem } from '../problem';
+import type {
+  ChildMessage,
+  TaskOutcome,
+  TaskRegistry,
+  TaskRequest,
+} from './messages';
+import { startWatchdog } from './watchdog';
+
+function tellServer(message: ChildMessage): void {
+  process.send?.(message);
+}
+
+async function perform(
+  tasks: TaskRegistry,
+  request: TaskRequest,
+): Promise<TaskOutcome> {
+  try {
+    const task = await tasks[request.name]?.();
+    if (!task) {
+      throw new Error(`No isolated task is called ${request.name}`);
+    }
+    tellServer({ type: 'loaded' });
+    const output =
+      request.type === 'run' ? await task(request.input as never) : undefined;
+    return { type: 'done', output };
+  } catch (error) {
+    if (error instanceof Problem) {
+      const { code, message, status } = error;
+      return { type: 'problem', code, message, status };
+    }
+    return { type: 'bug', error };
+  }
+}
+
+/** The child's whole life. Its one argument is its memory cap in bytes. */
+export function serveTasks(tasks: TaskRegistry): void {
+  startWatchdog(Number(process.argv[2]));
+  process.on('disconnect', () => process.exit());
+  process.on('message', async (request: TaskRequest) => {
+    const outcome = await perform(tasks, request);
+    tellServer({ ...outcome, residentBytes: process.memoryUsage.rss() });
+  });
+}

@@ -1,0 +1,5 @@
+import { pageTasks } from '../pages/isolatedTasks';
+import type { TaskRegistry } from './messages';
+
+/** Every feature's `isolatedTasks.ts`. Inputs and outputs are structured clones. */
+export const isolatedTasks = { ...pageTasks } satisfies TaskRegistry;
