@@ -1,0 +1,15 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test/app'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/app/setup.ts',
+    '<rootDir>/test/seedProperties.ts',
+  ],
+  // These packages ship only modules or untranspiled source.
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|canonicalize|uuid|temporal-|standard-navigation))',
+  ],
+  testTimeout: 60_000,
+};

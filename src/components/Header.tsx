@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
+import { makeStyles } from '../theme';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({ title, leading, actions }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  return (
+    <View style={[styles.header, wide && styles.wide]}>
+      {leading}
+      <Text heading={1} variant="title" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  header: {
+    minHeight: size.headerButton + 2 * space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.screen,
+    paddingVertical: space.md,
+  },
+  wide: { paddingHorizontal: space.xxl },
+  title: { flex: 1 },
+}));

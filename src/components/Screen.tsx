@@ -1,0 +1,85 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme';
+import { Header } from './Header';
+import { KeyboardAvoidingView } from './keyboard';
+
+/** What the navigator tells each screen about its place. */
+interface ScreenPlace {
+  /** Back, or the sidebar's switch. */
+  leading?: ReactNode;
+  /** The tab bar already keeps clear of the home bar. */
+  aboveTabBar?: boolean;
+  setTitle?: (title: string) => void;
+}
+
+export const ScreenPlaceContext = createContext<ScreenPlace>({});
+
+interface ScreenProps {
+  /** Heads the screen and names the window. */
+  title: string;
+  /** Floating icon buttons at the header's end. */
+  actions?: ReactNode;
+  /** Puts the children in a scrolling column of prose width, with margins and gaps. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** A header and a body that keep clear of the system's bars and the keyboard. */
+export function Screen({
+  title,
+  actions,
+  scroll,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { leading, aboveTabBar, setTitle } = useContext(ScreenPlaceContext);
+  useEffect(() => setTitle?.(title), [setTitle, title]);
+
+  const clearance = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View role="main" style={[styles.screen, clearance]}>
+      <Header title={title} leading={leading} actions={actions} />
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.column}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  body: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.prose,
+    gap: space.lg,
+    paddingHorizontal: space.screen,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+}));
