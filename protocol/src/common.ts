@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-export const idSchema = z.uuid();
+// Lower case, as PostgreSQL gives ids back, so that they compare equal as text.
+export const idSchema = z.uuid().toLowerCase();
 export const instantSchema = z.iso.datetime({ offset: true });
 
 // With the `u` flag, \p{Surrogate} matches only halves that lack their partner.

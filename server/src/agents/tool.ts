@@ -121,7 +121,7 @@ export interface Tool<Arguments extends ToolArguments = ToolArguments> {
   suits?(task: Task): boolean;
   /** The tiles that it is sure to show, held as skeletons meanwhile. */
   slots(args: Arguments): Slot[];
-  intent(args: Arguments, task: Task): Intent;
+  intent(args: Arguments, task: Task, inputs: Output[]): Intent;
   /** Only the executor calls this. A thrown Problem is shown on the dashboard. */
   run(args: Arguments, step: StepContext): Promise<StepResult>;
 }

@@ -1,0 +1,119 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"oidc_issuer" text NOT NULL,
+	"oidc_subject" text NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"memory_enabled" boolean DEFAULT false NOT NULL,
+	"deletion_status" text DEFAULT 'none' NOT NULL,
+	"sync_cursor" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "users_identity" UNIQUE("oidc_issuer","oidc_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"actor" text NOT NULL,
+	"agent" text,
+	"tool" text,
+	"action" text NOT NULL,
+	"outcome" text NOT NULL,
+	"detail" jsonb NOT NULL,
+	"prev_hash" text NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "audit_entries_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_personal" (
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"salt" text NOT NULL,
+	"facts" json NOT NULL,
+	CONSTRAINT "audit_personal_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"named" boolean NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"unread" boolean DEFAULT false NOT NULL,
+	"scope" text NOT NULL,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"run_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_in_order" UNIQUE("conversation_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "heartbeats" (
+	"worker_id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tool_permissions" (
+	"user_id" uuid NOT NULL,
+	"tool" text NOT NULL,
+	"decision" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "tool_permissions_user_id_tool_pk" PRIMARY KEY("user_id","tool")
+);
+--> statement-breakpoint
+CREATE TABLE "runs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"device_id" uuid,
+	"question" text NOT NULL,
+	"timezone" text NOT NULL,
+	"locale" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"state" text DEFAULT 'queued' NOT NULL,
+	"seq" integer DEFAULT 0 NOT NULL,
+	"epoch" integer DEFAULT 0 NOT NULL,
+	"parked" boolean DEFAULT false NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"outline" json,
+	"steps" json DEFAULT '[]'::json NOT NULL,
+	"closing" json,
+	"allowed_once" text[] DEFAULT '{}' NOT NULL,
+	"prompt" json,
+	"prompt_expires_at" timestamp (3) with time zone,
+	"error" text,
+	CONSTRAINT "runs_by_message" UNIQUE("message_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_changes" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	"cursor" bigint NOT NULL,
+	CONSTRAINT "sync_changes_user_id_kind_key_pk" PRIMARY KEY("user_id","kind","key")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_personal" ADD CONSTRAINT "audit_personal_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tool_permissions" ADD CONSTRAINT "tool_permissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "conversations_by_user" ON "conversations" USING btree ("user_id","updated_at");--> statement-breakpoint
+CREATE INDEX "messages_by_user" ON "messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "active_runs" ON "runs" USING btree ("user_id") WHERE state not in ('completed', 'failed', 'cancelled');--> statement-breakpoint
+CREATE INDEX "open_prompts" ON "runs" USING btree ("prompt_expires_at") WHERE prompt_expires_at is not null;--> statement-breakpoint
+CREATE INDEX "sync_changes_by_cursor" ON "sync_changes" USING btree ("user_id","cursor");

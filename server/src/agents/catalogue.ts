@@ -1,0 +1,27 @@
+import type { Services } from '../context';
+import { createPageReader } from '../pages/pageReader';
+import { createResearchWeb } from './research/researchWeb';
+import { createSearchClient } from './research/searchClient';
+import { createSummarisePage } from './summarise/summarisePage';
+import type { Tool } from './tool';
+import { createWeatherClient } from './weather/weatherClient';
+import { createWeatherLookup } from './weather/weatherLookup';
+
+/** Each agent is handed its own client, and never the settings or another's credential. */
+export function createTools({ settings, isolation }: Services): Tool[] {
+  const pages = createPageReader({ allow: settings.FETCH_ALLOW, isolation });
+  const search = createSearchClient({
+    url: settings.SEARCH_URL,
+    apiKey: settings.SEARCH_API_KEY,
+  });
+  const weather = createWeatherClient({
+    forecastUrl: settings.WEATHER_URL,
+    geocoderUrl: settings.GEOCODER_URL,
+    apiKey: settings.WEATHER_API_KEY,
+  });
+  return [
+    createResearchWeb(search, pages),
+    createSummarisePage(pages),
+    createWeatherLookup(weather),
+  ];
+}

@@ -1,0 +1,38 @@
+import { accountRoutes } from './account/routes';
+import { auditRoutes } from './audit/routes';
+import { authChores } from './auth/chores';
+import { authRoutes } from './auth/routes';
+import type { Context } from './context';
+import { messageRoutes } from './conversations/messageRoutes';
+import { conversationRoutes } from './conversations/routes';
+import { socketRoute } from './events/socket';
+import type { Api } from './http/api';
+import { publicRoutes } from './http/publicRoutes';
+import type { Chore } from './jobs/chores';
+import type { JobHandlers } from './jobs/queue';
+import { permissionRoutes } from './permissions/routes';
+import { advanceRun } from './runs/advanceRun';
+import { promptExpiry } from './runs/promptExpiry';
+import { runRoutes } from './runs/routes';
+import { syncRoutes } from './sync/routes';
+
+type Routes = (api: Api, context: Context) => void | Promise<void>;
+
+export const routes: Routes[] = [
+  socketRoute,
+  publicRoutes,
+  authRoutes,
+  accountRoutes,
+  auditRoutes,
+  conversationRoutes,
+  messageRoutes,
+  permissionRoutes,
+  runRoutes,
+  syncRoutes,
+];
+
+export const jobHandlers: JobHandlers = { advanceRun };
+
+export function chores(context: Context): Chore[] {
+  return [promptExpiry(context), ...authChores(context)];
+}

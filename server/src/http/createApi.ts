@@ -1,0 +1,74 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { version } from '../../package.json';
+import { authenticate } from '../auth/authenticate';
+import type { Context } from '../context';
+import { Problem } from '../problem';
+import type { Api } from './api';
+import { handleErrors } from './errors';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+/** Fastify with all that every route shares, and no routes yet. */
+export async function createApi(context: Context): Promise<Api> {
+  const { settings, log } = context;
+  const isHttps = settings.PUBLIC_URL.startsWith('https:');
+  // Fastify's own request log would hold addresses, and so searches and codes.
+  const api = Fastify({
+    logger: false,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TRUST_PROXY,
+    forceCloseConnections: true,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  handleErrors(api, log);
+
+  await api.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    strictTransportSecurity: isHttps,
+  });
+  await api.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { after }) =>
+      new Problem('too_many', `Too many requests. Try again in ${after}.`, 429),
+  });
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Binnacle', version },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
+      security: [{ bearer: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  api.decorateRequest('caller');
+  api.addHook('onRequest', async (request, reply) => {
+    if (!request.is404 && !request.routeOptions.config.public) {
+      const token = request.headers.authorization?.replace(/^Bearer /i, '');
+      request.caller = await authenticate(context, token ?? '');
+      reply.header('cache-control', 'no-store');
+    }
+  });
+  api.addHook('onResponse', async (request, reply) => {
+    const route = `${request.method} ${request.routeOptions.url}`;
+    const ms = Math.round(reply.elapsedTime);
+    log.debug({ route, status: reply.statusCode, ms }, 'Answered');
+  });
+  return api;
+}

@@ -1,0 +1,28 @@
+import { noticeReplySchema } from '@binnacle/protocol';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { Problem } from '../problem';
+import type { Api } from './api';
+
+export function publicRoutes(api: Api, { db, notice }: Context): void {
+  const config = { public: true };
+
+  api.get('/', { config, schema: { hide: true } }, (_request, reply) =>
+    reply.redirect('/app/'),
+  );
+
+  api.get('/health', { config }, async () => {
+    await db.execute(sql`select 1`).catch(() => {
+      throw new Problem('database_down', "The database isn't answering.", 503);
+    });
+    return { status: 'ok' };
+  });
+
+  api.get('/openapi.json', { config }, () => api.swagger());
+
+  api.get(
+    '/notice',
+    { config, schema: { response: { 200: noticeReplySchema } } },
+    () => ({ notice }),
+  );
+}

@@ -1,0 +1,101 @@
+import type { CardAction } from '@binnacle/protocol';
+import type { Intent, Tool } from '../agents/tool';
+import { judge, type Permissions, type Verdict } from '../permissions/gate';
+import { listPermissions } from '../permissions/permissions';
+import type { RunChange } from './changeRun';
+import { abandonStep, auditStep } from './endStep';
+import { inputsFor } from './inputs';
+import { keepPrompt } from './prompts';
+import { originsOf, type StepRecord, type TracedOutput } from './records';
+import { deriveStep, performStep } from './stepWork';
+import type { Work, Workshop } from './work';
+
+/** The gate's view of one step whose inputs are ready. */
+export interface Ruling {
+  step: StepRecord;
+  tool: Tool;
+  inputs: TracedOutput[];
+  intent: Intent;
+  verdict: Verdict;
+}
+
+const OPEN_PERMISSIONS: CardAction = {
+  kind: 'open_permissions',
+  label: 'Open Permissions',
+};
+
+/** Undefined while the step waits for an input, or once it can never have one. */
+function ruleOn(
+  change: RunChange,
+  { context, task, previousAnswer }: Workshop,
+  permissions: Permissions,
+  step: StepRecord,
+): Ruling | undefined {
+  const tool = context.tools.get(step.tool);
+  const inputs = inputsFor(step, change.run.steps, previousAnswer);
+  if (!tool) {
+    abandonStep(change, step, 'error', 'This server no longer has that tool.');
+  } else if (inputs.state === 'missing') {
+    abandonStep(change, step, 'error', inputs.reason);
+  } else if (inputs.state === 'ready') {
+    const intent = tool.intent(
+      step.derivedArgs ?? step.args,
+      task,
+      inputs.outputs,
+    );
+    const verdict = judge(permissions, {
+      tool: tool.id,
+      intent,
+      inherited: originsOf(inputs.outputs),
+      allowedOnce: change.run.allowedOnce.includes(tool.id),
+      confirmed: step.confirmed ?? false,
+    });
+    return { step, tool, inputs: inputs.outputs, intent, verdict };
+  }
+  return undefined;
+}
+
+/**
+ * Takes each idle step through the gate. The work that it returns starts only
+ * after this transaction, and so the audit entry, has committed.
+ */
+export async function admitSteps(
+  change: RunChange,
+  workshop: Workshop,
+  idle: StepRecord[],
+): Promise<Work[]> {
+  const { tools } = workshop.context;
+  const permissions = await listPermissions(
+    { db: change.tx, tools },
+    change.userId,
+  );
+  const work: Work[] = [];
+  const asking: Ruling[] = [];
+
+  for (const step of idle) {
+    const ruling = ruleOn(change, workshop, permissions, step);
+    if (!ruling) {
+      continue;
+    }
+    const { tool, inputs, intent, verdict } = ruling;
+    if (verdict.kind === 'deny') {
+      const { reason, deniedTool } = verdict;
+      const action = deniedTool ? OPEN_PERMISSIONS : undefined;
+      await auditStep(change, step, 'denied', { reason });
+      abandonStep(change, step, 'denied', reason, action);
+    } else if (
+      tool.derivesArguments &&
+      inputs.length > 0 &&
+      !step.derivedArgs
+    ) {
+      work.push(deriveStep(ruling));
+    } else if (verdict.kind === 'allow') {
+      await auditStep(change, step, 'allowed', { outgoing: intent.outgoing });
+      work.push(performStep(ruling, change.run.language));
+    } else {
+      asking.push(ruling);
+    }
+  }
+  keepPrompt(change, asking);
+  return work;
+}

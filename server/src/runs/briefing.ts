@@ -1,0 +1,74 @@
+import { and, desc, eq, lt } from 'drizzle-orm';
+import type { Task } from '../agents/tool';
+import { conversations, messages } from '../conversations/tables';
+import type { Database } from '../db/database';
+import { notFound } from '../problem';
+import { outputsOf } from './inputs';
+import type { TracedOutput } from './records';
+import { runs, type RunRecord } from './tables';
+
+const REMEMBERED_TURNS = 6;
+
+/** What a run knows of its conversation. */
+export interface Briefing {
+  task: Task;
+  /** Steps take it by reference; the planner never sees it. */
+  previousAnswer: TracedOutput[];
+}
+
+export async function loadBriefing(
+  db: Database,
+  run: RunRecord,
+): Promise<Briefing> {
+  const { userId, conversationId, deviceId, question, timezone, locale } = run;
+  const [here] = await db
+    .select({ position: messages.position, scope: conversations.scope })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .where(eq(messages.id, run.messageId));
+  if (!here) {
+    throw notFound('conversation');
+  }
+  const latestFirst = await db
+    .select({
+      question: runs.question,
+      outline: runs.outline,
+      steps: runs.steps,
+      closing: runs.closing,
+    })
+    .from(messages)
+    .innerJoin(runs, eq(runs.messageId, messages.id))
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        lt(messages.position, here.position),
+      ),
+    )
+    .orderBy(desc(messages.position))
+    .limit(REMEMBERED_TURNS);
+
+  // A question that is run again follows what its first asking followed.
+  while (latestFirst[0]?.question === question) {
+    latestFirst.shift();
+  }
+  const answered = latestFirst.find(({ outline }) => !outline?.ask);
+  const earlier = latestFirst.toReversed().map(turn => ({
+    question: turn.question,
+    steps: turn.steps.map(({ tool, args, uses }) => ({ tool, args, uses })),
+    ask: turn.outline?.ask,
+  }));
+  return {
+    task: {
+      userId,
+      conversationId,
+      scope: here.scope,
+      deviceId,
+      question,
+      earlier,
+      askedAt: run.createdAt,
+      timezone,
+      locale,
+    },
+    previousAnswer: answered ? outputsOf(answered) : [],
+  };
+}

@@ -1,0 +1,77 @@
+import { nextRunState, type RunTrigger } from '@binnacle/protocol';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
+import { notFound } from '../problem';
+import { eventsBetween } from './eventsBetween';
+import { toRun } from './snapshot';
+import { runs, type RunRecord } from './tables';
+
+interface RunKey {
+  userId: string;
+  runId: string;
+}
+
+/** A transaction with one run open for editing in place. */
+export interface RunChange extends UserTransaction {
+  run: RunRecord;
+}
+
+export type RunEdit<Result = void> = (
+  change: RunChange,
+) => Result | Promise<Result>;
+
+export async function findRun(
+  db: Database,
+  { userId, runId }: RunKey,
+): Promise<RunRecord> {
+  const [run] = await db
+    .select()
+    .from(runs)
+    .where(and(eq(runs.userId, userId), eq(runs.id, runId)));
+  if (!run) {
+    throw notFound('run');
+  }
+  return run;
+}
+
+/** Applies an edit, saves the run, and announces whatever changed. */
+export async function editRun<Result>(
+  scope: UserTransaction,
+  runId: string,
+  edit: RunEdit<Result>,
+): Promise<Result> {
+  const run = await findRun(scope.tx, { userId: scope.userId, runId });
+  const before = toRun(run);
+  const result = await edit({ ...scope, run });
+  const events = eventsBetween(before, toRun(run));
+  scope.frames.push(...events);
+  await scope.tx
+    .update(runs)
+    .set({
+      ...run,
+      seq: run.seq + events.length,
+      promptExpiresAt: run.prompt && new Date(run.prompt.expiresAt),
+    })
+    .where(eq(runs.id, run.id));
+  return result;
+}
+
+export function changeRun<Result>(
+  context: Context,
+  key: RunKey,
+  edit: RunEdit<Result>,
+): Promise<Result> {
+  return inUserTransaction(context, key.userId, scope =>
+    editRun(scope, key.runId, edit),
+  );
+}
+
+export function moveRun(run: RunRecord, trigger: RunTrigger): void {
+  const state = nextRunState(run.state, trigger);
+  if (!state) {
+    throw new Error(`A ${run.state} run can't ${trigger}`);
+  }
+  run.state = state;
+}

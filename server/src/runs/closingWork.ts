@@ -1,0 +1,94 @@
+import { escapeMarkdown } from '@binnacle/protocol';
+import type { Tile } from '../agents/tool';
+import { writeLead } from '../evidence/writeLead';
+import { mayRead } from '../permissions/gate';
+import { listPermissions } from '../permissions/permissions';
+import type { PlanOutline } from '../planning/plan';
+import { writeReply } from '../planning/writeReply';
+import { expectsLead } from './dashboard';
+import { failRun } from './endRun';
+import { outputsOf } from './inputs';
+import { originsOf, type Contribution, type TracedOutput } from './records';
+import type { RunRecord } from './tables';
+import type { Work, Workshop } from './work';
+
+const NOTHING_WRITTEN: Tile = {
+  key: 'unwritten',
+  type: 'card',
+  section: 'notices',
+  payload: {
+    title: 'The writing was left out',
+    body: 'It would have had to guess at the results that are missing.',
+    tone: 'notice',
+  },
+};
+
+function questionBack(title: string, ask: string): Contribution {
+  const payload = { title, body: escapeMarkdown(ask) };
+  return {
+    view: {
+      tiles: [{ key: 'lead', type: 'card', section: 'answer', payload }],
+    },
+    output: { findings: [{ text: ask, citations: [] }], origins: [] },
+  };
+}
+
+async function compose(
+  run: RunRecord,
+  outline: PlanOutline,
+  { context, task, model, previousAnswer }: Workshop,
+): Promise<Contribution> {
+  const { language, steps } = run;
+  const permissions = await listPermissions(context, run.userId);
+  const readable = (all: TracedOutput[]): TracedOutput[] =>
+    all.filter(({ origins }) => mayRead(permissions, origins));
+  const outputs = readable(outputsOf(run));
+  const inputs = steps.length > 0 ? outputs : readable(previousAnswer);
+
+  // The model's recollection never stands in for a tool that was denied or failed.
+  const isWhole = steps.every(({ output }) => output?.findings.length);
+  const wantsReply = outline.write || steps.length === 0;
+  const [lead, reply] = await Promise.all([
+    expectsLead(run) && outputs.length > 0
+      ? writeLead({ task, language, outputs, model })
+      : undefined,
+    wantsReply && isWhole
+      ? writeReply({ task, language, inputs, model })
+      : undefined,
+  ]);
+
+  const written = reply?.tiles ?? (wantsReply ? [NOTHING_WRITTEN] : []);
+  return {
+    view: {
+      tiles: [...(lead?.tiles ?? []), ...written],
+      citations: [lead, reply].flatMap(view => view?.citations ?? []),
+    },
+    output: reply && {
+      findings: reply.findings,
+      tables: reply.tables,
+      origins: originsOf(inputs),
+    },
+  };
+}
+
+/** What follows the steps, if anything: a lead card, the model's own writing, or a question. */
+export function closingFor(
+  run: RunRecord,
+  outline: PlanOutline,
+): Work | undefined {
+  if (run.closing || !(outline.write || !run.steps[0] || expectsLead(run))) {
+    return undefined;
+  }
+  return {
+    id: 'closing',
+    async perform(workshop) {
+      const closing = outline.ask
+        ? questionBack(outline.title, outline.ask)
+        : await compose(run, outline, workshop);
+      return change => {
+        change.run.closing = closing;
+      };
+    },
+    fail: failRun,
+  };
+}

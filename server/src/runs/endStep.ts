@@ -1,0 +1,76 @@
+import {
+  escapeMarkdown,
+  type AuditEntry,
+  type AuditFacts,
+  type CardAction,
+  type PrivateOrigin,
+} from '@binnacle/protocol';
+import type { StepResult, Tile } from '../agents/tool';
+import { appendAudit } from '../audit/appendAudit';
+import type { RunChange } from './changeRun';
+import type { StepRecord } from './records';
+
+export const NOTICE_KEY = 'missing';
+
+export function auditStep(
+  change: RunChange,
+  step: StepRecord,
+  outcome: AuditEntry['outcome'],
+  personal: AuditFacts,
+): Promise<void> {
+  return appendAudit(change, {
+    actor: 'agent',
+    agent: step.agent,
+    tool: step.tool,
+    action: 'tool.use',
+    outcome,
+    detail: { runId: change.run.id, stepId: step.id },
+    personal: { arguments: step.derivedArgs ?? step.args, ...personal },
+  });
+}
+
+export async function finishStep(
+  change: RunChange,
+  step: StepRecord,
+  result: StepResult,
+  origins: PrivateOrigin[],
+): Promise<void> {
+  const { tiles, citations, summary, details, commit, ...output } = result;
+  if (commit) {
+    // Under a savepoint, so that its failure spoils only this step.
+    await change.tx.transaction(tx => commit({ ...change, tx }));
+  }
+  step.status = 'done';
+  step.endedAt = change.now.toISOString();
+  step.summary = summary ?? step.summary;
+  step.details = details ?? step.details;
+  step.view = { tiles, citations };
+  step.output = { ...output, origins };
+}
+
+/** Ends a step without a result. What it showed stays, beside a notice that says why. */
+export function abandonStep(
+  { now }: RunChange,
+  step: StepRecord,
+  status: 'denied' | 'error',
+  reason: string,
+  action?: CardAction,
+): void {
+  const outcome = status === 'denied' ? "wasn't used" : "didn't finish";
+  const notice: Tile = {
+    key: NOTICE_KEY,
+    type: 'card',
+    section: 'notices',
+    payload: {
+      title: `${step.name} ${outcome}`,
+      body: escapeMarkdown(reason),
+      tone: 'notice',
+      action,
+    },
+  };
+  step.status = status;
+  step.endedAt = now.toISOString();
+  step.summary = undefined;
+  step.error = reason;
+  step.view = { ...step.view, tiles: [...step.view.tiles, notice] };
+}

@@ -1,0 +1,38 @@
+import { admitSteps } from './admitSteps';
+import type { RunChange } from './changeRun';
+import { closingFor } from './closingWork';
+import { concludeRun } from './endRun';
+import { planning } from './planningWork';
+import type { Work, Workshop } from './work';
+
+/**
+ * Decides what a run does next from its saved state alone, which is why any
+ * process can resume it. With nothing to do, the run ends or waits for the user.
+ */
+export async function nextWork(
+  change: RunChange,
+  workshop: Workshop,
+  busy: ReadonlySet<string>,
+): Promise<Work[]> {
+  const { run } = change;
+  const idle = run.steps.filter(
+    ({ id, status }) => status === 'pending' && !busy.has(id),
+  );
+  const work = idle.length > 0 ? await admitSteps(change, workshop, idle) : [];
+  if (!run.outline) {
+    return busy.has(planning.id) ? work : [planning, ...work];
+  }
+  if (work.length > 0 || busy.size > 0) {
+    return work;
+  }
+  if (run.prompt) {
+    run.parked = true;
+    return [];
+  }
+  const closing = closingFor(run, run.outline);
+  if (closing) {
+    return [closing];
+  }
+  await concludeRun(change);
+  return [];
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { Tool } from '../agents/tool';
+import { updateConversation } from '../conversations/conversations';
+import { titleUnlessNamed } from '../conversations/titles';
+import type { PlannedStep } from '../planning/plan';
+import { planTask } from '../planning/planTask';
+import type { RunChange } from './changeRun';
+import { failRun } from './endRun';
+import type { Work } from './work';
+
+/** A plan made again after a crash repeats its steps; those already saved stand. */
+function addStep(
+  { run, now }: RunChange,
+  number: number,
+  planned: PlannedStep,
+  tool: Tool,
+): void {
+  const isKnown = run.steps.some(
+    step =>
+      step.number === number ||
+      isDeepStrictEqual(
+        [step.tool, step.args, step.uses],
+        [planned.tool, planned.args, planned.uses],
+      ),
+  );
+  if (!isKnown) {
+    run.steps.push({
+      ...planned,
+      id: randomUUID(),
+      number,
+      agent: tool.agent,
+      name: tool.name,
+      activity: tool.activity,
+      status: 'pending',
+      startedAt: now.toISOString(),
+      details: [],
+      slots: tool.slots(planned.args),
+      view: { tiles: [] },
+    });
+  }
+}
+
+export const planning: Work = {
+  id: 'planning',
+  async perform({ context: { tools }, task, model, save }) {
+    const { language, ...outline } = await planTask({
+      task,
+      tools: [...tools.values()],
+      model,
+      onStep: (number, planned, stepLanguage) =>
+        save(change => {
+          change.run.language = stepLanguage;
+          addStep(change, number, planned, tools.get(planned.tool) as Tool);
+        }),
+    });
+    return async change => {
+      const { run } = change;
+      run.language = language;
+      // With steps to take, the request wasn't too vague after all.
+      run.outline = run.steps[0] ? { ...outline, ask: undefined } : outline;
+      if (!run.outline.ask) {
+        await updateConversation(change, run.conversationId, {
+          title: titleUnlessNamed(outline.title),
+          named: true,
+        });
+      }
+    };
+  },
+  fail: failRun,
+};

@@ -1,0 +1,26 @@
+import type { AgentStep, PrivateOrigin } from '@binnacle/protocol';
+import type { Output, Slot, ToolArguments, View } from '../agents/tool';
+import type { PlannedStep } from '../planning/plan';
+
+/** An output, with the private data that went into it by any route. */
+export interface TracedOutput extends Output {
+  origins: PrivateOrigin[];
+}
+
+export function originsOf(outputs: TracedOutput[]): PrivateOrigin[] {
+  return [...new Set(outputs.flatMap(({ origins }) => origins))];
+}
+
+/** A part of the answer: a step's, or the closing that follows the steps. */
+export interface Contribution {
+  view: View;
+  output?: TracedOutput;
+}
+
+export interface StepRecord extends AgentStep, PlannedStep, Contribution {
+  number: number;
+  slots: Slot[];
+  /** `args` rewritten from earlier results. The planner never sees these. */
+  derivedArgs?: ToolArguments;
+  confirmed?: boolean;
+}

@@ -1,0 +1,22 @@
+import { stepSchema, type Run } from '@binnacle/protocol';
+import { componentsOf, placeholdersOf } from './dashboard';
+import type { RunRecord } from './tables';
+
+/** The run as its user sees it. */
+export function toRun(run: RunRecord): Run {
+  const { id, conversationId, messageId, question, state, seq } = run;
+  return {
+    id,
+    conversationId,
+    messageId,
+    question,
+    state,
+    seq,
+    // Parsing copies the public fields and leaves the rest.
+    steps: run.steps.map(step => stepSchema.parse(step)),
+    placeholders: placeholdersOf(run),
+    components: componentsOf(run),
+    prompt: run.prompt ?? undefined,
+    error: run.error ?? undefined,
+  };
+}

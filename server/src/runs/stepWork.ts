@@ -1,0 +1,68 @@
+import { deriveArguments } from '../planning/deriveArguments';
+import type { Ruling } from './admitSteps';
+import type { RunChange } from './changeRun';
+import { abandonStep, auditStep, finishStep } from './endStep';
+import { originsOf, type StepRecord } from './records';
+import type { Work } from './work';
+
+/** Each transaction reads the run afresh, so an edit looks its step up again. */
+function current({ run }: RunChange, { id }: StepRecord): StepRecord {
+  return run.steps.find(step => step.id === id) as StepRecord;
+}
+
+export function deriveStep({ step, tool, inputs }: Ruling): Work {
+  return {
+    id: step.id,
+    async perform({ task, model }) {
+      const { args } = step;
+      const derived = await deriveArguments({
+        tool,
+        args,
+        inputs,
+        task,
+        model,
+      });
+      return change => {
+        current(change, step).derivedArgs = derived;
+      };
+    },
+    fail: (change, cause) =>
+      abandonStep(change, current(change, step), 'error', cause),
+  };
+}
+
+/** The one place where a tool is called. */
+export function performStep(
+  { step, tool, inputs, intent }: Ruling,
+  language: string,
+): Work {
+  const origins = [...new Set([...originsOf(inputs), ...(intent.reads ?? [])])];
+  return {
+    id: step.id,
+    async perform({ task, model, signal, save }) {
+      const update = (fields: Partial<StepRecord>): void =>
+        save(change => {
+          const record = current(change, step);
+          if (record.status === 'pending') {
+            Object.assign(record, fields);
+          }
+        });
+      const result = await tool.run(step.derivedArgs ?? step.args, {
+        task,
+        language,
+        inputs,
+        model,
+        signal,
+        show: view => update({ view }),
+        report: ({ summary, details }) =>
+          update({ ...(summary && { summary }), ...(details && { details }) }),
+      });
+      return change =>
+        finishStep(change, current(change, step), result, origins);
+    },
+    async fail(change, reason) {
+      await auditStep(change, step, 'error', { reason });
+      abandonStep(change, current(change, step), 'error', reason);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { Context, ServerParts, Services } from './context';
+import { databaseOn, migrateDatabase, openPool } from './db/database';
+import { openBus } from './events/bus';
+import { chores, jobHandlers, routes } from './features';
+import type { Api } from './http/api';
+import { createApi } from './http/createApi';
+import { startChores } from './jobs/chores';
+import { startQueue } from './jobs/queue';
+import { createModelClient } from './model/modelClient';
+
+export interface Server {
+  api: Api;
+  context: Context;
+}
+
+/** Migrates and starts the background work. The caller listens, and `api.close()` stops all. */
+export async function buildServer(parts: ServerParts): Promise<Server> {
+  const { settings, log } = parts;
+  const pool = openPool(settings.DATABASE_URL, log);
+  await migrateDatabase(pool, parts.migrationsFolder, log);
+
+  const services: Services = {
+    ...parts,
+    db: databaseOn(pool),
+    bus: await openBus(settings.DATABASE_URL, log),
+    model: createModelClient({
+      url: settings.MODEL_URL,
+      name: settings.MODEL_NAME,
+      apiKey: settings.MODEL_API_KEY,
+      context: settings.MODEL_CONTEXT,
+      concurrency: settings.MODEL_CONCURRENCY,
+    }),
+  };
+  const tools = parts.createTools(services);
+  const context: Context = {
+    ...services,
+    tools: new Map(tools.map(tool => [tool.id, tool])),
+  };
+
+  const api = await createApi(context);
+  for (const addRoutes of routes) {
+    await addRoutes(api, context);
+  }
+  await parts.serveApp?.(api);
+
+  const stopQueue = startQueue(context, pool, jobHandlers);
+  const stopChores = startChores(chores(context), log);
+  api.addHook('onClose', async () => {
+    await Promise.all([stopQueue(), stopChores()]);
+    await Promise.all([context.bus.close(), pool.end()]);
+  });
+  return { api, context };
+}

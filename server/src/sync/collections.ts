@@ -1,0 +1,26 @@
+import type { SyncItem, SyncKind } from '@binnacle/protocol';
+import { loadUser } from '../account/users';
+import type { Context } from '../context';
+import { loadConversations } from '../conversations/conversations';
+import { listPermissions } from '../permissions/permissions';
+
+/** Gives the objects that still exist, by their keys. */
+type Loader<Item> = (
+  context: Context,
+  userId: string,
+  keys: string[],
+) => Promise<Map<string, Item>>;
+
+function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
+
+export const collections: { [Kind in SyncKind]: Loader<SyncItem<Kind>> } = {
+  account: async ({ db }, userId) => byId([await loadUser(db, userId)]),
+  conversations: ({ db }, userId, ids) =>
+    loadConversations(db, userId, ids).then(byId),
+  permissions: async (context, userId) => {
+    const permissions = await listPermissions(context, userId);
+    return new Map(permissions.map(each => [each.tool, each]));
+  },
+};
