@@ -1,0 +1,50 @@
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { calendarDate, oneLine, tidyTitle, type Reading } from '../reading';
+import { blocksInOrder } from './columns';
+import { unwrap, vocabularyOf } from './lineWraps';
+import { withPdf } from './openPdf';
+import { paragraphsOf } from './paragraphs';
+import { spansByDirection } from './spans';
+
+interface PdfInfo {
+  Title?: string;
+  CreationDate?: string;
+}
+
+/** One part for each page. A scanned page's text is empty. */
+export function readPdf({
+  bytes,
+  maxPages,
+}: {
+  bytes: Uint8Array;
+  maxPages: number;
+}): Promise<Reading> {
+  return withPdf(bytes, async pdf => {
+    const pages: string[][][] = [];
+    for (let page = 1; page <= Math.min(pdf.numPages, maxPages); page++) {
+      pages.push(await readParagraphs(await pdf.getPage(page)));
+    }
+    const vocabulary = vocabularyOf(pages.flat(2));
+    const parts = pages.map((paragraphs, index) => ({
+      page: index + 1,
+      text: paragraphs
+        .map(lines => oneLine(unwrap(lines, vocabulary)))
+        .join('\n'),
+    }));
+    const info: PdfInfo = (await pdf.getMetadata()).info;
+    return {
+      title: tidyTitle(info.Title || (parts[0]?.text.split('\n')[0] ?? '')),
+      publishedAt: calendarDate(info.CreationDate?.replace('D:', '')),
+      parts,
+      truncated: pdf.numPages > maxPages,
+    };
+  });
+}
+
+async function readParagraphs(page: PDFPageProxy): Promise<string[][]> {
+  const { items } = await page.getTextContent();
+  page.cleanup();
+  return spansByDirection(items.filter(item => 'str' in item)).flatMap(spans =>
+    paragraphsOf(blocksInOrder(spans)),
+  );
+}

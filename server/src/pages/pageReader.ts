@@ -1,0 +1,87 @@
+import type { Source } from '../evidence/source';
+import type { Reading } from '../formats/reading';
+import type { Isolation } from '../isolation/isolation';
+import { siteOf, webAddress } from './addressRules';
+import type { Download, Downloader } from './download';
+import { pageProblem } from './problems';
+
+interface ReadOptions {
+  /** Gives up on the site. A page that has already arrived is still read. */
+  patience?: AbortSignal;
+  /** How much of a PDF to read. */
+  maxPages?: number;
+}
+
+export interface PageReader {
+  /** Rejects with a Problem that says why the page couldn't be read. */
+  read(
+    url: string,
+    signal: AbortSignal,
+    options?: ReadOptions,
+  ): Promise<Source>;
+}
+
+const MAX_PDF_PAGES = 500;
+const PDF_DEADLINE_MS = 30_000;
+const PAGE_DEADLINE_MS = 15_000;
+
+export function createPageReader({
+  allow,
+  isolation,
+}: {
+  allow: string[];
+  isolation: Isolation;
+}): PageReader {
+  let downloader: Promise<Downloader> | undefined;
+
+  async function download(url: URL, signal: AbortSignal): Promise<Download> {
+    downloader ??= import('./download').then(({ createDownloader }) =>
+      createDownloader(allow),
+    );
+    return (await downloader)(url, signal);
+  }
+
+  function parse(
+    { format, bytes, charset }: Download,
+    maxPages: number,
+    signal: AbortSignal,
+  ): Promise<Reading> {
+    return format === 'pdf'
+      ? isolation.run(
+          'readPdf',
+          { bytes, maxPages },
+          { signal, lane: 'long', deadlineMs: PDF_DEADLINE_MS },
+        )
+      : isolation.run(
+          format === 'html' ? 'readHtml' : 'readWebText',
+          { bytes, charset },
+          { signal, lane: 'quick', deadlineMs: PAGE_DEADLINE_MS },
+        );
+  }
+
+  return {
+    async read(address, signal, { patience, maxPages = MAX_PDF_PAGES } = {}) {
+      const url = webAddress(address);
+      if (!url) {
+        throw pageProblem('page_address');
+      }
+      const page = await download(
+        url,
+        patience ? AbortSignal.any([signal, patience]) : signal,
+      ).finally(() => signal.throwIfAborted());
+      const reading = await parse(page, maxPages, signal);
+      const parts = reading.parts.filter(part => part.text !== '');
+      if (parts.length === 0) {
+        throw pageProblem('page_empty');
+      }
+      return {
+        url: page.url.href,
+        source: siteOf(page.url),
+        title: reading.title || siteOf(page.url),
+        publishedAt: reading.publishedAt ?? null,
+        parts,
+        truncated: page.truncated || reading.truncated,
+      };
+    },
+  };
+}
