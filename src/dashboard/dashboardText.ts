@@ -1,0 +1,94 @@
+import {
+  CITATION_MARK,
+  type ComponentContent,
+  type DashboardComponent,
+  type TablePayload,
+} from '@binnacle/protocol';
+import { formatCount, formatWallDate } from '../format';
+import { readChart } from './chart/chartData';
+import { chartSummary } from './chart/chartWords';
+import { idsInMarks, unmarkedCitations } from './citations/marks';
+import { citationsIn, indexSources, sourceLine } from './citations/sources';
+import { contentTitle } from './contentTitle';
+import { slotsOf } from './grid/slots';
+import { deltaText, metricFigure } from './metric/metricWords';
+import { columnsOf, rowTexts } from './table/columns';
+import { chronological } from './timeline/chronological';
+
+type Cite = (ids?: string[]) => string;
+
+const MOST_ROWS = 100;
+const ESCAPE_OR_MARKS = new RegExp(
+  String.raw`\\([^\sA-Za-z\d])| ?(?:${CITATION_MARK.source})+`,
+  'g',
+);
+
+function tableLines(table: TablePayload, cite: Cite): string[] {
+  const columns = columnsOf(table);
+  const line = (_: unknown, row: number): string =>
+    rowTexts(columns, row).join('\t') + cite(table.rowCitations?.[row]);
+  const left = table.rows.length - MOST_ROWS;
+  return [
+    table.columns.join('\t'),
+    ...table.rows.slice(0, MOST_ROWS).map(line),
+    left > 0 ? `… and ${formatCount(left, 'more row')}` : '',
+  ];
+}
+
+function bodyLines(
+  { type, payload }: Exclude<ComponentContent, { type: 'citations' }>,
+  cite: Cite,
+): string[] {
+  switch (type) {
+    case 'card':
+      return [
+        payload.body.replace(
+          ESCAPE_OR_MARKS,
+          (marks, escaped?: string) => escaped ?? cite(idsInMarks(marks)),
+        ),
+      ];
+    case 'metric': {
+      const { figure, unit } = metricFigure(payload);
+      return [`${figure} ${unit}`.trim(), deltaText(payload)];
+    }
+    case 'chart':
+      return [chartSummary(payload, readChart(payload))];
+    case 'table':
+      return tableLines(payload, cite);
+    case 'timeline':
+      return chronological(payload.items).map(
+        ({ at, label, citations }) =>
+          `${formatWallDate(at)}: ${label}${cite(citations)}`,
+      );
+  }
+}
+
+/** A dashboard as text to copy or share, with its sources numbered as on screen. */
+export function dashboardText(
+  components: readonly DashboardComponent[],
+): string {
+  const slots = slotsOf(components);
+  const { sources, cited } = indexSources(citationsIn(slots));
+  const cite: Cite = (ids = []) =>
+    cited(ids)
+      .map(({ number }) => ` [${number}]`)
+      .join('');
+
+  const tiles = slots.map(({ content }) =>
+    !content || content.type === 'citations'
+      ? []
+      : [
+          contentTitle(content) + cite(unmarkedCitations(content)),
+          ...bodyLines(content, cite),
+          content.payload.caption,
+        ],
+  );
+  const list = sources.flatMap(source => {
+    const [{ title, url }] = source.citations;
+    return [`[${source.number}] ${title} (${sourceLine(source)})`, url];
+  });
+  return [...tiles, list.length > 0 ? ['Sources', ...list] : []]
+    .map(lines => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
