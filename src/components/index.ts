@@ -1,3 +1,4 @@
+export { agents } from './agents';
 export { Banner } from './Banner';
 export { BrandMark } from './BrandMark';
 export { Button } from './Button';

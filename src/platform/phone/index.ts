@@ -1,0 +1,21 @@
+import { Appearance, Platform as System } from 'react-native';
+import { openLink } from '../openLink';
+import type { Platform } from '../platform';
+import { phoneSecrets } from './secrets';
+import { phoneSharing } from './sharing';
+import { phoneSignInBrowser } from './signInBrowser';
+import { phoneStorage } from './storage';
+
+export const phonePlatform: Platform = {
+  kind: System.OS === 'ios' ? 'ios' : 'android',
+  textScale: () => 1,
+  setAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
+  openLink,
+  secrets: phoneSecrets,
+  signInBrowser: phoneSignInBrowser,
+  storage: phoneStorage,
+  sharing: phoneSharing,
+};

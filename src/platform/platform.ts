@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+import type { Secrets } from './secrets';
+import type { Sharing } from './sharing';
+import type { SignInBrowser } from './signInBrowser';
+import type { DeviceStorage } from './storage';
+
+/** Everything that the app needs from the device. Each entry point hands one in. */
+export interface Platform {
+  kind: 'android' | 'ios' | 'desktop' | 'web';
+  /** The web app talks to its own origin. A phone has to ask. */
+  defaultServerUrl?: string;
+  /** How much the app must enlarge text itself. Phones do that for it. */
+  textScale(): number;
+  /** Matches the system's bars and controls to the user's choice. */
+  setAppearance(appearance: AppearanceChoice): void;
+  /** Opens an http or https address in the system browser, and ignores any other. */
+  openLink(url: string): Promise<void>;
+  secrets: Secrets;
+  signInBrowser: SignInBrowser;
+  storage: DeviceStorage;
+  sharing: Sharing;
+}
+
+export type AppearanceChoice = 'system' | 'light' | 'dark';
+
+export const PlatformContext = createContext<Platform | undefined>(undefined);
+
+export function usePlatform(): Platform {
+  const platform = useContext(PlatformContext);
+  if (!platform) {
+    throw new Error('usePlatform needs a PlatformContext above it.');
+  }
+  return platform;
+}
