@@ -19,6 +19,8 @@ export interface ServerParts {
   migrationsFolder: string;
   /** Needed by the built-in identity provider. */
   codeDelivery?: CodeDelivery;
+  /** Who may sign in by mailed code. Without it, ALLOWED_EMAILS decides. */
+  admitsEmail?: (email: string) => boolean;
   notice?: Notice;
   /** Serves the web app under /app/. */
   serveApp?: (api: Api) => Promise<void>;
