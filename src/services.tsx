@@ -1,0 +1,101 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import type { HttpClient } from './api/http';
+import { openWebSocket, type OpenLink } from './api/link';
+import type { Platform } from './platform/platform';
+import { createAccountData, type AccountData } from './stores/accountData';
+import { createCache } from './stores/cache';
+import { createSession, type SessionStore } from './stores/session';
+
+interface Services extends AccountData {
+  platform: Platform;
+  session: SessionStore;
+  http: HttpClient;
+}
+
+export interface AppServices {
+  /** Replaced whenever the signed-in account changes. */
+  current: StoreApi<Services>;
+  /** Restores the sign-in and follows it. Returns the way to stop. */
+  start(): () => void;
+}
+
+export function createServices(
+  platform: Platform,
+  openLink: OpenLink = openWebSocket,
+): AppServices {
+  const { session, http } = createSession(platform);
+  let cache = createCache(platform.storage, '');
+
+  function build(): Services {
+    const data = createAccountData({
+      http,
+      cache,
+      openLink: handlers => openLink(http.url('/socket'), handlers),
+      onSignedOut(reason, deviceId) {
+        const { account, end } = session.getState();
+        if (!deviceId || deviceId === account?.deviceId) {
+          void end(reason);
+        }
+      },
+    });
+    return { platform, session, http, ...data };
+  }
+
+  const current = createStore(build);
+
+  function openAccount(): (() => void) | undefined {
+    const { account } = session.getState();
+    cache = createCache(platform.storage, account?.userId ?? '');
+    current.setState(build());
+    return account && current.getState().keepCurrent();
+  }
+
+  function start(): () => void {
+    let closeAccount = openAccount();
+    const unsubscribe = session.subscribe(({ account, ended }, before) => {
+      if (ended && ended !== before.ended && ended.reason !== 'expired') {
+        void cache.wipe();
+      }
+      if (account?.deviceId !== before.account?.deviceId) {
+        closeAccount?.();
+        closeAccount = openAccount();
+      }
+    });
+    void session.getState().start();
+    return () => {
+      unsubscribe();
+      closeAccount?.();
+    };
+  }
+
+  return { current, start };
+}
+
+const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function ServicesProvider({
+  services,
+  children,
+}: {
+  services: AppServices;
+  children: ReactNode;
+}): ReactElement {
+  useEffect(() => services.start(), [services]);
+  const value = useStore(services.current);
+  return <ServicesContext value={value}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices needs a ServicesProvider above it.');
+  }
+  return services;
+}

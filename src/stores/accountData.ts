@@ -1,0 +1,127 @@
+import {
+  noticeReplySchema,
+  type Notice,
+  type ServerFrame,
+  type SignOutReason,
+  type User,
+} from '@binnacle/protocol';
+import { AppState } from 'react-native';
+import { createConnection, type Connection } from '../api/connection';
+import type { HttpClient } from '../api/http';
+import type { Link, LinkHandlers } from '../api/link';
+import { createAsk, type Ask } from './ask';
+import type { Cache } from './cache';
+import { createCachedReply, type CachedReply } from './cachedReply';
+import type { Collection } from './collection';
+import { createCollections } from './collections';
+import { createConversations, type Conversations } from './conversations';
+import { createDrafts, type Drafts } from './drafts';
+import { createPermissions, type Permissions } from './permissions';
+import { createSync, type Sync } from './sync';
+import { createThreads, type Threads } from './threads';
+
+const SYNC_EVERY_MS = 60_000;
+
+export interface AccountData {
+  connection: Connection;
+  sync: Sync;
+  account: Collection<User>;
+  conversations: Conversations;
+  permissions: Permissions;
+  notice: CachedReply<{ notice?: Notice }>;
+  threads: Threads;
+  drafts: Drafts;
+  ask: Ask;
+  /** Reads the cache and follows the server. Returns the way to stop. */
+  keepCurrent(): () => void;
+}
+
+interface AccountParts {
+  http: HttpClient;
+  cache: Cache;
+  openLink(handlers: LinkHandlers): Link;
+  onSignedOut(reason: SignOutReason, deviceId?: string): void;
+}
+
+/** Built anew for each sign-in, so a late reply can't reach another account. */
+export function createAccountData({
+  http,
+  cache,
+  openLink,
+  onSignedOut,
+}: AccountParts): AccountData {
+  const collections = createCollections(cache);
+  const threads = createThreads(http, cache);
+  const drafts = createDrafts(cache);
+  const sync = createSync(http, collections, ({ conversations }) => {
+    conversations.deleted.forEach(threads.forget);
+    conversations.deleted.forEach(drafts.discard);
+  });
+  const permissions = createPermissions(
+    http,
+    cache,
+    sync,
+    collections.permissions,
+  );
+  const notice = createCachedReply(http, cache, '/notice', noticeReplySchema);
+  const connection = createConnection({
+    openLink,
+    accessToken: http.accessToken,
+    onFrame,
+  });
+
+  function catchUp(): void {
+    void sync.pull();
+    void permissions.refreshTools();
+    void notice.refresh();
+    threads.runs.catchUp();
+  }
+
+  function onFrame(frame: ServerFrame): void {
+    if ('runId' in frame) {
+      threads.runs.receive(frame);
+    } else if (frame.type === 'ready') {
+      catchUp();
+    } else if (frame.type === 'changed') {
+      void sync.pull();
+    } else if (frame.type === 'signed_out') {
+      onSignedOut(frame.reason, frame.deviceId);
+    }
+  }
+
+  function wake(): void {
+    connection.check();
+    catchUp();
+  }
+
+  function wakeInForeground(): void {
+    if (AppState.currentState === 'active') {
+      wake();
+    }
+  }
+
+  function keepCurrent(): () => void {
+    void drafts.restore();
+    wake();
+    const timer = setInterval(wakeInForeground, SYNC_EVERY_MS);
+    const foreground = AppState.addEventListener('change', wakeInForeground);
+    return () => {
+      clearInterval(timer);
+      foreground.remove();
+      connection.close();
+    };
+  }
+
+  return {
+    connection,
+    sync,
+    account: collections.account,
+    conversations: createConversations(http, sync, collections.conversations),
+    permissions,
+    notice,
+    threads,
+    drafts,
+    ask: createAsk(http, drafts, threads),
+    keepCurrent,
+  };
+}

@@ -1,0 +1,46 @@
+import {
+  conversationSchema,
+  toolPermissionSchema,
+  userSchema,
+  type Conversation,
+  type SyncItem,
+  type SyncKind,
+} from '@binnacle/protocol';
+import type { Cache } from './cache';
+import {
+  createCollection,
+  type Collection,
+  type CollectionRules,
+} from './collection';
+
+export type Collections = { [Kind in SyncKind]: Collection<SyncItem<Kind>> };
+
+function idOf({ id }: { id: string }): string {
+  return id;
+}
+
+function pinnedThenNewest(a: Conversation, b: Conversation): number {
+  return (
+    Number(b.pinned) - Number(a.pinned) ||
+    Number(b.updatedAt > a.updatedAt) - Number(b.updatedAt < a.updatedAt)
+  );
+}
+
+const RULES: { [Kind in SyncKind]: CollectionRules<SyncItem<Kind>> } = {
+  account: { schema: userSchema, idOf },
+  conversations: {
+    schema: conversationSchema,
+    idOf,
+    compare: pinnedThenNewest,
+  },
+  permissions: { schema: toolPermissionSchema, idOf: ({ tool }) => tool },
+};
+
+export function createCollections(cache: Cache): Collections {
+  return Object.fromEntries(
+    Object.entries<CollectionRules<unknown>>(RULES).map(([kind, rules]) => [
+      kind,
+      createCollection(cache, kind, rules),
+    ]),
+  ) as Collections;
+}

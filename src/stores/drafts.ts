@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+import type { Cache } from './cache';
+
+const PREFIX = 'drafts/';
+
+const draftSchema = z.object({
+  text: z.string(),
+  /** A send that got no reply, and so may have reached the server. */
+  attempt: z
+    .object({
+      text: z.string(),
+      messageId: z.string(),
+      conversationId: z.string(),
+    })
+    .optional(),
+});
+type Draft = z.infer<typeof draftSchema>;
+
+export interface Drafts {
+  store: StoreApi<Record<string, Draft>>;
+  restore(): Promise<void>;
+  change(key: string, change: Partial<Draft>): void;
+  discard(key: string): void;
+}
+
+/** What has been typed and not yet sent, for each conversation. */
+export function createDrafts(cache: Cache): Drafts {
+  const store = createStore<Record<string, Draft>>(() => ({}));
+
+  function change(key: string, changed: Partial<Draft>): void {
+    const draft = { text: '', ...store.getState()[key], ...changed };
+    store.setState({ [key]: draft });
+    if (draft.text || draft.attempt) {
+      void cache.write({ [PREFIX + key]: draft });
+    } else {
+      void cache.remove([PREFIX + key]);
+    }
+  }
+
+  return {
+    store,
+    async restore() {
+      for (const key of await cache.keys(PREFIX)) {
+        const draft = await cache.read(key, draftSchema);
+        if (draft) {
+          store.setState(typed => ({
+            [key.slice(PREFIX.length)]: draft,
+            ...typed,
+          }));
+        }
+      }
+    },
+    change,
+    discard(key) {
+      if (key in store.getState()) {
+        change(key, { text: '', attempt: undefined });
+      }
+    },
+  };
+}

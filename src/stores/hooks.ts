@@ -1,0 +1,18 @@
+import type { Conversation, User } from '@binnacle/protocol';
+import { useStore } from 'zustand';
+import { useServices } from '../services';
+
+export function useUser(): User | undefined {
+  return useStore(useServices().account.store, ({ items }) => items[0]);
+}
+
+export function useOffline(): boolean {
+  const { connection } = useServices();
+  return useStore(connection.store, ({ status }) => status === 'offline');
+}
+
+export function useConversation(id?: string): Conversation | undefined {
+  return useStore(useServices().conversations.store, ({ items }) =>
+    items.find(conversation => conversation.id === id),
+  );
+}

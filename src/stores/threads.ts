@@ -1,0 +1,150 @@
+import {
+  isFinal,
+  messageSchema,
+  pageSchema,
+  runSchema,
+  type Message,
+  type Page,
+  type Run,
+} from '@binnacle/protocol';
+import { createStore, type StoreApi } from 'zustand';
+import { coalesce } from '../api/coalesce';
+import type { HttpClient } from '../api/http';
+import { messageOf, RefusalError } from '../api/httpErrors';
+import type { Cache } from './cache';
+import { createRuns, type Runs } from './runs';
+import {
+  mergeMessages,
+  runOf,
+  UNOPENED,
+  withNewestPage,
+  withRun,
+  type Thread,
+} from './thread';
+import { createThreadCache } from './threadCache';
+
+const PAGE_SIZE = 10;
+const THREADS_IN_MEMORY = 20;
+const messagesSchema = pageSchema(messageSchema);
+
+export interface Threads {
+  store: StoreApi<Record<string, Thread>>;
+  runs: Runs;
+  /** Shows the cached messages, then fetches the newest. */
+  refresh(conversationId: string): Promise<void>;
+  loadOlder(conversationId: string): Promise<void>;
+  add(conversationId: string, messages: Message[]): void;
+  forget(conversationId: string): void;
+}
+
+/** The messages of opened conversations, with their runs kept live. */
+export function createThreads(http: HttpClient, cache: Cache): Threads {
+  const store = createStore<Record<string, Thread>>(() => ({}));
+  const saved = createThreadCache(cache);
+  const runs = createRuns(id => http.get(`/runs/${id}`, runSchema), showRun);
+  /** In order of last use. */
+  const refreshers = new Map<string, () => Promise<void>>();
+  const loadingOlder = new Set<string>();
+
+  function threadOf(id: string): Thread {
+    return store.getState()[id] ?? UNOPENED;
+  }
+
+  function update(id: string, change: Partial<Thread>): void {
+    if (threadOf(id).status !== 'gone') {
+      store.setState({ [id]: { ...threadOf(id), ...change } });
+    }
+  }
+
+  function withLatestRun(message: Message): Message {
+    const run = runOf(message);
+    return run && !isFinal(run.state)
+      ? withRun(message, runs.follow(run))
+      : message;
+  }
+
+  function add(id: string, messages: Message[]): void {
+    const latest = messages.map(withLatestRun);
+    update(id, { messages: mergeMessages(threadOf(id).messages, latest) });
+  }
+
+  function showRun(run: Run): void {
+    const id = run.conversationId;
+    const message = threadOf(id).messages.find(m => m.id === run.messageId);
+    if (message) {
+      add(id, [withRun(message, run)]);
+      if (isFinal(run.state)) {
+        saved.write(id, threadOf(id).messages);
+      }
+    } else if (refreshers.has(id) || isFinal(run.state)) {
+      // An answer to another device is fetched too, to be read offline.
+      void refresh(id);
+    }
+  }
+
+  function forget(id: string): void {
+    runs.forget(id);
+    saved.write(id, []);
+    if (refreshers.has(id)) {
+      update(id, { messages: [], status: 'gone' });
+    }
+  }
+
+  async function fetchPage(
+    id: string,
+    cursor?: string,
+  ): Promise<Page<Message> | undefined> {
+    update(id, { error: undefined });
+    try {
+      const path = `/conversations/${encodeURIComponent(id)}/messages`;
+      const query = { cursor, limit: PAGE_SIZE };
+      return await http.get(path, messagesSchema, { query });
+    } catch (error) {
+      if (error instanceof RefusalError && error.status === 404) {
+        forget(id);
+      } else {
+        update(id, { error: messageOf(error) });
+      }
+    }
+  }
+
+  async function loadNewest(id: string): Promise<void> {
+    const request = fetchPage(id);
+    if (threadOf(id).messages.length === 0) {
+      add(id, await saved.read(id));
+    }
+    const page = await request;
+    if (page) {
+      const items = page.items.map(withLatestRun);
+      update(id, withNewestPage(threadOf(id), { ...page, items }));
+      saved.write(id, threadOf(id).messages);
+    }
+  }
+
+  function refresh(id: string): Promise<void> {
+    const refresher = refreshers.get(id) ?? coalesce(() => loadNewest(id));
+    refreshers.delete(id);
+    refreshers.set(id, refresher);
+    for (const unused of [...refreshers.keys()].slice(0, -THREADS_IN_MEMORY)) {
+      refreshers.delete(unused);
+      store.setState({ [unused]: UNOPENED });
+    }
+    return refresher();
+  }
+
+  async function loadOlder(id: string): Promise<void> {
+    const { older } = threadOf(id);
+    if (!older || loadingOlder.has(id)) {
+      return;
+    }
+    loadingOlder.add(id);
+    const page = await fetchPage(id, older);
+    loadingOlder.delete(id);
+    if (page && threadOf(id).older === older) {
+      add(id, page.items);
+      update(id, { older: page.next });
+    }
+  }
+
+  return { store, runs, refresh, loadOlder, add, forget };
+}
