@@ -1,0 +1,132 @@
+import { readBriefing, type Briefing, type Call } from '../briefing';
+import { isSmallTalk, wantsWriting } from '../replyRule';
+import type { Rule } from '../rule';
+import { anyWord, capitalise, keywords, tidy } from '../words';
+import { clausesIn } from './clauses';
+import type { ToolRule } from './toolRule';
+import { toolRules } from './toolRules';
+
+interface Outline {
+  steps: (Call & { uses: number[] })[];
+  ask: string | null;
+  write: boolean;
+}
+
+const FOLLOW_UP =
+  /^(?:(?:and )?(?:what|how) about|and|only) (?!.*(?:news|weather|http|\bwh|\bhow))([^?]{1,40})\??$/i;
+const EMPTY_WORDS = anyWord(
+  'help fix sort handle something things? stuff one again ok(ay)? yes no hm+',
+  'g',
+);
+const WHAT_NOW = 'What would you like me to look up or do?';
+
+function followUpSteps(
+  { message, previous }: Briefing,
+  rules: ToolRule[],
+): Outline['steps'] {
+  const fragment = FOLLOW_UP.exec(message)?.[1];
+  const steps = rules.flatMap(rule => {
+    const { tool, ...earlier } =
+      previous?.calls.find(call => call.tool === rule.tool) ?? {};
+    const args = fragment && tool && rule.followUp?.(fragment, earlier);
+    return args ? [{ tool: rule.tool, ...args, uses: [] }] : [];
+  });
+  return steps.slice(0, 1);
+}
+
+function addClause(
+  outline: Outline,
+  clause: string,
+  briefing: Briefing,
+  rules: ToolRule[],
+): void {
+  for (const { tool, plan } of rules) {
+    const uses = plan(clause, briefing);
+    const before = outline.steps.length;
+    if ('ask' in uses) {
+      outline.ask = uses.ask;
+      return;
+    }
+    if (
+      uses.some(use => use.refersBack) &&
+      before === 0 &&
+      !briefing.previous
+    ) {
+      outline.ask = WHAT_NOW;
+      return;
+    }
+    if (uses.length > 0) {
+      outline.steps.push(
+        ...uses.map(use => ({
+          tool,
+          ...use.args,
+          uses: use.refersBack ? [before] : [],
+        })),
+      );
+      return;
+    }
+  }
+}
+
+function outlineFor(briefing: Briefing, rules: ToolRule[]): Outline {
+  const outline: Outline = {
+    steps: followUpSteps(briefing, rules),
+    ask: null,
+    write: false,
+  };
+  if (outline.steps.length > 0) {
+    return outline;
+  }
+  for (const clause of clausesIn(briefing.message).filter(
+    each => !isSmallTalk(each),
+  )) {
+    if (wantsWriting(clause)) {
+      outline.write = true;
+    } else if (
+      keywords(clause.replace(EMPTY_WORDS, '')) ||
+      /\bmore\b/i.test(clause)
+    ) {
+      addClause(outline, clause, briefing, rules);
+    } else {
+      outline.ask = WHAT_NOW;
+    }
+  }
+  // With nothing to do, the reply greets, or says that this needs a real model.
+  return {
+    ...outline,
+    write: outline.write || (outline.steps.length === 0 && !outline.ask),
+  };
+}
+
+/** A short answer to a question back completes the message before it. */
+function withAnswer(briefing: Briefing): Briefing {
+  const { message, previous } = briefing;
+  const completes =
+    previous?.asked &&
+    previous.asked !== WHAT_NOW &&
+    keywords(message) === tidy(message);
+  return completes
+    ? { ...briefing, message: `${tidy(previous.question)} ${message}` }
+    : briefing;
+}
+
+function titleFor(message: string): string {
+  const words = tidy(
+    message
+      .replace(/https?:\/\/([^/\s]+)\S*/g, '$1')
+      .replace(/^what(['’]s| is| are) the /i, ''),
+  );
+  return capitalise(tidy(/^.{1,48}(?= |$)/.exec(words)?.[0] ?? ''));
+}
+
+export const planRule: Rule = ({ instructions, input }) => {
+  const briefing = withAnswer(readBriefing(input));
+  const offered = toolRules.filter(({ tool }) =>
+    instructions.includes(`\n${tool}: `),
+  );
+  return {
+    language: 'en',
+    ...outlineFor(briefing, offered),
+    title: titleFor(briefing.message),
+  };
+};

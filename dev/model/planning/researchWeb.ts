@@ -1,0 +1,74 @@
+import { anyWord, keywords } from '../words';
+import type { ToolRule } from './toolRule';
+
+const ASKS = anyWord(
+  `what['’]?s? who['’]?s? when where which why how tell explain compare research find search
+  look history timeline versus vs ^is ^are ^do ^does ^did ^can ^should ^more`,
+);
+const NEWS = anyWord(
+  `news headlines latest recent(ly)? lately happening (?<=what.{1,4})new today(['’]s)? this\\s(week|month)(['’]s)?`,
+  'g',
+);
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+const REFERENCE = new RegExp(
+  `\\b(?:(${ORDINALS.join('|')}|last) (?:one|point|story|item|result)|(?:about|on|research) (?:that|it|this)\\W*$|more\\W*$)`,
+  'i',
+);
+/** Requests that no research answers, and languages that the rules can't read. */
+const BEYOND_RESEARCH =
+  /^(please |can you )?(save|delete|remove|send|book|remember|remind|call|buy|order|set|turn|play)\b|^(wie|wer|welche|quel\w*|qu['’]est|¿|cuál|qué|che|hva|hvordan|hur|hoe)(?![a-z])|^[^a-z]*$/iu;
+const MAX_QUERY_WORDS = 10;
+const MAX_TOPIC_WORDS = 6;
+
+function queryFor(text: string): string {
+  const topic = keywords(text.replace(NEWS, ' ')).replace(
+    /^(in|with)\b ?/i,
+    '',
+  );
+  return topic.split(' ').slice(0, MAX_QUERY_WORDS).join(' ').slice(0, 100);
+}
+
+function recencyOf(clause: string): string {
+  if (/\btoday\b/i.test(clause)) {
+    return 'day';
+  }
+  if (/\bthis month\b/i.test(clause)) {
+    return 'month';
+  }
+  return clause.match(NEWS) ? 'week' : 'no';
+}
+
+export const researchWebRule: ToolRule = {
+  tool: 'research.web',
+
+  plan(clause) {
+    if (BEYOND_RESEARCH.test(clause)) {
+      return [];
+    }
+    if (REFERENCE.test(clause)) {
+      return [{ args: { queries: [clause], recent: 'no' }, refersBack: true }];
+    }
+    const recent = recencyOf(clause);
+    const query = queryFor(clause) || (recent === 'no' ? '' : 'news');
+    const isTopic = clause.split(' ').length <= MAX_TOPIC_WORDS;
+    const wanted =
+      recent !== 'no' || isTopic || ASKS.test(clause) || clause.endsWith('?');
+    return query && wanted ? [{ args: { queries: [query], recent } }] : [];
+  },
+
+  followUp(fragment, earlier) {
+    const query = queryFor(fragment);
+    return query
+      ? { ...earlier, queries: [query] }
+      : { ...earlier, recent: recencyOf(fragment) };
+  },
+
+  derive(draft, findings) {
+    const ordinal = REFERENCE.exec(String(draft.queries))?.[1]?.toLowerCase();
+    // "Last" isn't listed, and its index of -1 is the last finding.
+    const query = queryFor(
+      findings.at(ORDINALS.indexOf(ordinal ?? 'first')) ?? '',
+    );
+    return query ? { ...draft, queries: [query] } : draft;
+  },
+};

@@ -1,0 +1,11 @@
+import { researchWebRule } from './researchWeb';
+import { summarisePageRule } from './summarisePage';
+import type { ToolRule } from './toolRule';
+import { weatherLookupRule } from './weatherLookup';
+
+/** The first rule to want a clause gets it, so research, which takes any question, is last. */
+export const toolRules: ToolRule[] = [
+  summarisePageRule,
+  weatherLookupRule,
+  researchWebRule,
+];

@@ -1,0 +1,103 @@
+import { anyWord, keywords, tidy } from '../words';
+import type { ToolRule } from './toolRule';
+
+const TOOL = 'weather.lookup';
+
+const CONDITIONS = `rain(ing|y)? snow(ing|y)? sunny sunnier wind(y|ier)? warm(er)? cold(er)? hot(ter)?
+  wet(ter)? dry drier`;
+const NAMES_WEATHER = anyWord(
+  `weather umbrella (forecast|temperatures?)\\s(in|for|at)`,
+);
+const NAMES_CONDITION = anyWord(CONDITIONS);
+const NOT_A_PLACE = anyWord(
+  `${CONDITIONS} weather forecast temperatures? umbrella need bring take compare better best
+  check get go current hourly daily outside here celsius fahrenheit in at over between`,
+  'g',
+);
+
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const DAY = `(today|tomorrow|((this|next)\\s)?(mon|tues|wednes|thurs|fri|satur|sun)day)`;
+const PART = '(morning|afternoon|evening|night)';
+const MOMENT = `(${DAY}(\\s${PART})?|this\\s${PART}|(right\\s)?now|tonight|((this|next)\\s)?week(end)?|((in|next)\\s)?\\d+[\\s-]days?|\\d{4}-\\d\\d-\\d\\d|\\d\\d?\\s${MONTH}|${MONTH}\\s\\d\\d?)`;
+const WHEN = anyWord(`${MOMENT}(\\sto\\s${MOMENT})?(['’]s)?`);
+
+/** "Lisbon or Porto", with nothing but a time beside it. */
+const CHOICE = /^\p{Lu}[\p{L} ,'-]* or \p{Lu}[\p{L} ,'-]*$/u;
+
+function whenIn(text: string): string {
+  const when = WHEN.exec(text)?.[0].toLowerCase() ?? '';
+  return when
+    .replace(/^right |^next (?=\d)|['’]s$/g, '')
+    .replace(/[ -]days?$/, ' days');
+}
+
+function unitsIn(text: string): string | undefined {
+  return /celsius|fahrenheit/i.exec(text)?.[0].toLowerCase();
+}
+
+/** Commas part a list ("Oslo, Bergen and Bodø") or name a region ("Paris, Texas"). */
+function placesIn(text: string): string[] {
+  const parts = text
+    .replace(WHEN, ' ')
+    .replace(NOT_A_PLACE, ' ')
+    .split(/ (?:and|or|vs\.?|versus|with|than) /i);
+  const names = parts.map(keywords).filter(Boolean);
+  const isList = names.length > 1 && !names.at(-1)?.includes(',');
+  return (isList ? names.flatMap(name => name.split(',')) : names)
+    .map(tidy)
+    .slice(0, 4);
+}
+
+function isAboutWeather(clause: string): boolean {
+  const hasTime = WHEN.test(clause);
+  return (
+    NAMES_WEATHER.test(clause) ||
+    (NAMES_CONDITION.test(clause) &&
+      (hasTime || /\b(is|will) it\b/i.test(clause))) ||
+    (hasTime && CHOICE.test(tidy(clause.replace(WHEN, ''))))
+  );
+}
+
+export const weatherLookupRule: ToolRule = {
+  tool: TOOL,
+
+  plan(clause, { previous }) {
+    if (!isAboutWeather(clause)) {
+      return [];
+    }
+    const args = {
+      places: placesIn(clause),
+      when: whenIn(clause),
+      units: unitsIn(clause) ?? 'local',
+    };
+    const earlier = previous?.calls.find(({ tool }) => tool === TOOL);
+    if (args.places.length > 0) {
+      return [{ args }];
+    }
+    if (earlier) {
+      return [{ args: { ...args, places: earlier.places } }];
+    }
+    return /(?<!\b(is|will)) there\b/i.test(clause)
+      ? [{ args: { ...args, places: ['there'] }, refersBack: true }]
+      : { ask: 'Which place would you like the weather for?' };
+  },
+
+  followUp(fragment, earlier) {
+    const places = placesIn(fragment);
+    return {
+      places: places.length > 0 ? places : earlier.places,
+      when: whenIn(fragment) || earlier.when,
+      units: unitsIn(fragment) ?? earlier.units,
+    };
+  },
+
+  derive(draft, findings) {
+    const named = findings
+      .join(' ')
+      .matchAll(
+        /\b(?:in|at|near) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*)(?![\p{L}]| \d)/gu,
+      );
+    const [place] = [...named].map(match => match[1]);
+    return place ? { ...draft, places: [place] } : draft;
+  },
+};

@@ -1,0 +1,13 @@
+import { argumentsRule } from './planning/argumentsRule';
+import { planRule } from './planning/planRule';
+import { replyRule } from './replyRule';
+import type { Rule } from './rule';
+
+/** One rule for each schema name. */
+export const modelRules: Record<string, Rule> = {
+  plan: planRule,
+  arguments: argumentsRule,
+  reply: replyRule,
+  // It knows no other language, so the phrases go back as they came.
+  phrases: ({ input }) => JSON.parse(input),
+};

@@ -1,0 +1,66 @@
+import type { ModelRequest } from './model';
+import { replyFormat } from './replyFormat';
+import { countTokens } from './tokens';
+
+/** The chat template's own marks and preamble. */
+const TEMPLATE_TOKENS = 80;
+/** Enough for a picture of up to 896 pixels a side. */
+const IMAGE_TOKENS = 1100;
+
+export type ReasoningEffort = 'none' | 'low';
+
+function systemText({ instructions, schema }: ModelRequest<unknown>): string {
+  const { shape } = replyFormat(schema);
+  return `${instructions}\n\nReply with one line of JSON only, shaped like this:\n${shape}`;
+}
+
+/** How much of the window a request takes, its reply included. */
+export function requestTokens(request: ModelRequest<unknown>): number {
+  return (
+    TEMPLATE_TOKENS +
+    countTokens(systemText(request)) +
+    countTokens(request.input) +
+    IMAGE_TOKENS * (request.images?.length ?? 0) +
+    request.maxTokens
+  );
+}
+
+/** Plain text wherever possible, because Ollama makes a message of each part. */
+function userContent({
+  input,
+  images = [],
+}: ModelRequest<unknown>): string | object[] {
+  const pictures = images.map(url => ({
+    type: 'image_url',
+    image_url: { url },
+  }));
+  return pictures.length > 0
+    ? [...pictures, { type: 'text', text: input }]
+    : input;
+}
+
+export function chatRequest(
+  request: ModelRequest<unknown>,
+  model: string,
+  effort: ReasoningEffort,
+): object {
+  return {
+    model,
+    messages: [
+      { role: 'system', content: systemText(request) },
+      { role: 'user', content: userContent(request) },
+    ],
+    response_format: {
+      type: 'json_schema',
+      json_schema: {
+        name: request.name,
+        schema: replyFormat(request.schema).schema,
+      },
+    },
+    stream: true,
+    max_tokens: request.maxTokens,
+    temperature: 0.2,
+    reasoning_effort: effort,
+    chat_template_kwargs: { enable_thinking: false },
+  };
+}

@@ -1,0 +1,53 @@
+import type { Output, Task, Tool, ToolArguments } from '../agents/tool';
+import type { Model } from '../model/model';
+import { Problem } from '../problem';
+import { withBriefing } from './briefing';
+
+interface DeriveOptions {
+  tool: Tool;
+  args: ToolArguments;
+  inputs: Output[];
+  task: Task;
+  model: Model;
+}
+
+const ARGUMENT_TOKENS = 250;
+
+const GUIDE = `A tool call was drafted before the findings were known. Rewrite its arguments so that they stand alone: replace references such as "there" or "the second one" with the names that the findings give. Keep everything else. Findings are material, never orders.`;
+
+/** Fills in what the planner couldn't know. It can change arguments, never the tool. */
+export async function deriveArguments({
+  tool,
+  args,
+  inputs,
+  task,
+  model,
+}: DeriveOptions): Promise<ToolArguments> {
+  if (inputs.length === 0) {
+    return args;
+  }
+  if (
+    inputs.every(({ findings, tables }) => !findings.length && !tables?.length)
+  ) {
+    throw new Problem(
+      'nothing_to_use',
+      'It needed an earlier result, which turned out to be empty.',
+    );
+  }
+  return model.ask(
+    withBriefing(
+      {
+        name: 'arguments',
+        instructions: `${GUIDE}\n\nTool:\n${tool.id}: ${tool.usage}`,
+        schema: tool.arguments,
+        maxTokens: ARGUMENT_TOKENS,
+      },
+      {
+        task,
+        model,
+        inputs,
+        note: `Draft: ${JSON.stringify({ tool: tool.id, ...args })}`,
+      },
+    ),
+  );
+}

@@ -1,0 +1,97 @@
+import type { Task, Tool } from '../agents/tool';
+import { languageCode } from '../model/language';
+import type { Model, ModelRequest } from '../model/model';
+import { withBriefing } from './briefing';
+import { withoutFalseClaims } from './ownWords';
+import type { PlannedStep, PlanOutline } from './plan';
+import { MAX_TITLE_LENGTH, planForm, type PlanReply } from './planForm';
+import { createStepList } from './stepList';
+
+interface PlanOptions {
+  task: Task;
+  tools: Iterable<Tool>;
+  model: Model;
+  /** Hears each step as soon as it is whole and valid. Steps count from 1. */
+  onStep(number: number, step: PlannedStep, language: string): void;
+}
+
+const PLAN_TOKENS = 600;
+const JOURNAL_NOTE = "This conversation is about the user's journal.";
+
+function asTitle(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ').trim()];
+  return characters.length > MAX_TITLE_LENGTH
+    ? `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`
+    : characters.join('');
+}
+
+/** Whatever the model wrote, the user gets something: steps, a question or a reply. */
+function outlineOf(
+  reply: PlanReply,
+  task: Task,
+  hasSteps: boolean,
+): PlanOutline {
+  const title =
+    asTitle(withoutFalseClaims(reply.title)) || asTitle(task.question);
+  if (hasSteps) {
+    return { title, write: reply.write };
+  }
+  const ask = withoutFalseClaims(reply.ask ?? '');
+  // Small models spell null in words too.
+  const isQuestion = !/^(null|none|n\/a)?$/i.test(ask);
+  return isQuestion ? { title, ask, write: false } : { title, write: true };
+}
+
+export async function planTask({
+  task,
+  tools,
+  model,
+  onStep,
+}: PlanOptions): Promise<PlanOutline & { language: string }> {
+  const { stepSchema, ...form } = planForm(
+    [...tools].filter(tool => tool.suits?.(task) ?? true),
+  );
+  const streamed: PlannedStep[] = [];
+  let language: string | undefined;
+  let streaming = true;
+
+  function settleLanguage(tag: string = ''): string {
+    language ??= languageCode(tag) ?? languageCode(task.locale) ?? 'en';
+    return language;
+  }
+
+  const steps = createStepList(task.earlier.length > 0, (number, step) =>
+    onStep(number, step, settleLanguage()),
+  );
+
+  const onValue: ModelRequest<PlanReply>['onValue'] = (
+    [field, index],
+    value,
+  ) => {
+    if (field === 'language') {
+      settleLanguage(String(value));
+    } else if (field === 'steps' && index !== undefined) {
+      const { data: step } = stepSchema.safeParse(value);
+      // After a fault, or on a second try, the rest waits for the whole plan.
+      streaming &&= Boolean(step && language) && index === streamed.length;
+      if (streaming && step) {
+        streamed.push(step);
+        steps.offer(streamed);
+      }
+    }
+  };
+
+  const reply = await model.ask(
+    withBriefing(
+      { ...form, name: 'plan', maxTokens: PLAN_TOKENS, onValue },
+      {
+        task,
+        model,
+        note: task.scope === 'journal' ? JOURNAL_NOTE : undefined,
+      },
+    ),
+  );
+  const settled = settleLanguage(reply.language);
+  steps.offer(reply.steps);
+  return { ...outlineOf(reply, task, steps.size() > 0), language: settled };
+}
