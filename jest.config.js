@@ -7,6 +7,13 @@ module.exports = {
     '<rootDir>/test/app/setup.ts',
     '<rootDir>/test/seedProperties.ts',
   ],
+  // Screens load lazily, and Jest has no import().
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
   // These packages ship only modules or untranspiled source.
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@noble|canonicalize|uuid|temporal-|standard-navigation))',
