@@ -1,5 +1,4 @@
 import {
-  createContext,
   useContext,
   useEffect,
   type ReactElement,
@@ -10,17 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme';
 import { Header } from './Header';
 import { KeyboardAvoidingView } from './keyboard';
-
-/** What the navigator tells each screen about its place. */
-interface ScreenPlace {
-  /** Back, or the sidebar's switch. */
-  leading?: ReactNode;
-  /** The tab bar already keeps clear of the home bar. */
-  aboveTabBar?: boolean;
-  setTitle?: (title: string) => void;
-}
-
-export const ScreenPlaceContext = createContext<ScreenPlace>({});
+import { ScreenPlaceContext } from './screenPlace';
 
 interface ScreenProps {
   /** Heads the screen and names the window. */

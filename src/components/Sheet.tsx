@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { ScreenPlaceContext } from './screenPlace';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -25,7 +26,8 @@ export function Sheet({
   visible = true,
   ...rest
 }: SheetProps): ReactElement | null {
-  return visible ? <OpenSheet {...rest} /> : null;
+  const { covered } = useContext(ScreenPlaceContext);
+  return visible && !covered ? <OpenSheet {...rest} /> : null;
 }
 
 function OpenSheet({

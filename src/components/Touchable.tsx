@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -9,11 +10,19 @@ import {
 } from 'react-native';
 import { makeStyles } from '../theme';
 
+// Phones know only "selected", which a browser's buttons may not be.
+const CURRENT =
+  Platform.OS === 'web'
+    ? { 'aria-current': 'page' }
+    : { 'aria-selected': true };
+
 export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children'
 > {
   style?: StyleProp<ViewStyle>;
+  /** It leads to the screen that is open. */
+  current?: boolean;
   children?: ReactNode;
   ref?: Ref<View>;
 }
@@ -21,6 +30,7 @@ export interface TouchableProps extends Omit<
 /** The base of everything pressable: a button that shows hover, press and disablement. */
 export function Touchable({
   style,
+  current,
   onHoverIn,
   onHoverOut,
   ...rest
@@ -32,6 +42,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      {...(current && CURRENT)}
       {...rest}
       onHoverIn={event => {
         setHovered(true);

@@ -12,6 +12,7 @@ export { IconButton } from './IconButton';
 export { onKeys } from './onKeys';
 export { Row } from './Row';
 export { Screen } from './Screen';
+export { SearchField } from './SearchField';
 export { Segmented, type Segment } from './Segmented';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';

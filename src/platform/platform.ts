@@ -1,3 +1,4 @@
+import type { DevicePlatform } from '@binnacle/protocol';
 import { createContext, useContext } from 'react';
 import type { Secrets } from './secrets';
 import type { Sharing } from './sharing';
@@ -6,7 +7,7 @@ import type { DeviceStorage } from './storage';
 
 /** Everything that the app needs from the device. Each entry point hands one in. */
 export interface Platform {
-  kind: 'android' | 'ios' | 'desktop' | 'web';
+  kind: DevicePlatform;
   /** The web app talks to its own origin. A phone has to ask. */
   defaultServerUrl?: string;
   /** How much the app must enlarge text itself. Phones do that for it. */
@@ -15,6 +16,8 @@ export interface Platform {
   setAppearance(appearance: AppearanceChoice): void;
   /** Opens an http or https address in the system browser, and ignores any other. */
   openLink(url: string): Promise<void>;
+  /** Fetches the app afresh. In a browser, nothing less retries a script that failed to load. */
+  reload?: () => void;
   secrets: Secrets;
   signInBrowser: SignInBrowser;
   storage: DeviceStorage;

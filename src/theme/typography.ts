@@ -28,7 +28,8 @@ export type TextVariant =
   | 'cardTitle'
   | 'label'
   | 'small'
-  | 'caption';
+  | 'caption'
+  | 'tab';
 export type Typography = Record<TextVariant, TypeStyle>;
 
 export function createTypography(scale: number): Typography {
@@ -48,5 +49,6 @@ export function createTypography(scale: number): Typography {
     label: style(14, 20, 'regular'),
     small: style(13, 18, 'regular'),
     caption: style(12, 16, 'regular'),
+    tab: style(11, 14, 'medium'),
   };
 }

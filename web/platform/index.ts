@@ -17,6 +17,7 @@ export const webPlatform: Platform = {
     page.style.colorScheme = appearance === 'system' ? '' : appearance;
   },
   openLink,
+  reload: () => location.reload(),
   secrets: webSecrets,
   signInBrowser: webSignInBrowser,
   storage: webStorage,

@@ -1,0 +1,39 @@
+import { useEffect, type ReactElement } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { ToastHost } from '../components';
+import { usePlatform } from '../platform/platform';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { useServices } from '../services';
+import { usePreferences } from '../stores/preferences';
+import { ThemeProvider } from '../theme';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Navigator } from './Navigator';
+
+/** Applies the chosen look, and shows Sign-in or the signed-in app. */
+export function Root(): ReactElement | null {
+  const platform = usePlatform();
+  const { session } = useServices();
+  const starting = useStore(session, ({ status }) => status === 'starting');
+  const userId = useStore(session, ({ account }) => account?.userId);
+  const { appearance, restored } = usePreferences();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => platform.setAppearance(appearance), [platform, appearance]);
+  // A browser doesn't announce a new font size, so read it again at each resize.
+  useWindowDimensions();
+
+  if (starting || !restored) {
+    return null;
+  }
+  return (
+    <ThemeProvider
+      scheme={appearance === 'system' ? systemScheme : appearance}
+      textScale={platform.textScale()}
+    >
+      <ErrorBoundary key={userId}>
+        {userId ? <Navigator /> : <SignInScreen />}
+      </ErrorBoundary>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

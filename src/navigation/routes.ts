@@ -1,0 +1,121 @@
+import type { ConversationScope } from '@binnacle/protocol';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { lazy, type ComponentType, type ReactNode } from 'react';
+import type { IconName } from '../components';
+
+/** The sections of the tab bar and the sidebar, in order. */
+const tabTable = {
+  Conversations: tab(
+    'conversations',
+    'chatbubbles-outline',
+    'chatbubbles',
+    async () =>
+      (await import('../screens/conversations/ConversationsScreen'))
+        .ConversationsScreen,
+  ),
+  Settings: tab(
+    'settings',
+    'settings-outline',
+    'settings',
+    async () =>
+      (await import('../screens/settings/SettingsScreen')).SettingsScreen,
+  ),
+};
+
+/** The screens that open over the tabs. Each belongs to the tab whose path starts its own. */
+const pageTable = {
+  Conversation: page(
+    'conversations/thread/:conversationId?',
+    async () =>
+      (await import('../screens/conversation/ConversationScreen'))
+        .ConversationScreen,
+  ),
+  Permissions: page(
+    'settings/permissions',
+    async () =>
+      (await import('../screens/permissions/PermissionsScreen'))
+        .PermissionsScreen,
+    {
+      title: 'Permissions',
+      subtitle: 'Choose which tools the assistant may use',
+      icon: 'shield-checkmark-outline',
+    },
+  ),
+};
+
+/** Only pages that take parameters are listed. */
+type PageParams = {
+  Conversation:
+    { conversationId?: string; scope?: ConversationScope } | undefined;
+};
+
+export type TabName = keyof typeof tabTable;
+type PageName = keyof typeof pageTable;
+export type PlainPageName = Exclude<PageName, keyof PageParams>;
+
+export type TabParams = Record<TabName, undefined>;
+export type StackParams = PageParams &
+  Record<PlainPageName, undefined> & { Tabs: NavigatorScreenParams<TabParams> };
+export type ScreenProps<Name extends keyof PageParams> = NativeStackScreenProps<
+  PageParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}
+
+type Loader = () => Promise<(props: never) => ReactNode>;
+
+interface Page {
+  /** Its address, under /app/. */
+  path: string;
+  component: ComponentType;
+  /** Lists the page in Settings. */
+  settingsRow?: { title: string; subtitle: string; icon: IconName };
+}
+
+interface Tab extends Page {
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+function page(
+  path: string,
+  load: Loader,
+  settingsRow?: Page['settingsRow'],
+): Page {
+  const component = lazy(async () => ({
+    default: (await load()) as ComponentType,
+  }));
+  return { path, component, settingsRow };
+}
+
+function tab(
+  path: string,
+  icon: IconName,
+  activeIcon: IconName,
+  load: Loader,
+): Tab {
+  return { ...page(path, load), icon, activeIcon };
+}
+
+function listOf<Name extends string, Entry>(
+  table: Record<Name, Entry>,
+): (Entry & { name: Name })[] {
+  return (Object.keys(table) as Name[]).map(name => ({ ...table[name], name }));
+}
+
+export const tabs = listOf(tabTable);
+export const pages = listOf(pageTable);
+
+export function tabOf(screenName: string | undefined): TabName {
+  const screen = [...tabs, ...pages].find(({ name }) => name === screenName);
+  return (
+    tabs.find(({ path }) => screen?.path.startsWith(path))?.name ??
+    'Conversations'
+  );
+}

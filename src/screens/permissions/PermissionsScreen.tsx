@@ -1,0 +1,43 @@
+import { agentSchema } from '@binnacle/protocol';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { agents, Group, Screen, Text } from '../../components';
+import { useServices } from '../../services';
+import { makeStyles } from '../../theme';
+import { AwaitingSync } from '../AwaitingSync';
+import { OfflineBanner } from '../OfflineBanner';
+import { PermissionRow } from './PermissionRow';
+
+export function PermissionsScreen(): ReactElement {
+  const styles = useStyles();
+  const { items, loaded } = useStore(useServices().permissions.store);
+  // A change must not move the row that it was made in.
+  const tools = [...items].sort((a, b) => a.name.localeCompare(b.name));
+
+  return (
+    <Screen title="Permissions" scroll>
+      <OfflineBanner />
+      {!loaded && <AwaitingSync what="permissions" />}
+      {agentSchema.options.map(agent => {
+        const own = tools.filter(tool => tool.agent === agent);
+        return (
+          own.length > 0 && (
+            <Group key={agent} title={agents[agent].label}>
+              {own.map(permission => (
+                <PermissionRow key={permission.tool} permission={permission} />
+              ))}
+            </Group>
+          )
+        );
+      })}
+      <Text variant="small" color="quiet" style={styles.note}>
+        The assistant asks before it uses a tool that is off. It never uses a
+        denied tool, and never asks for it.
+      </Text>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  note: { paddingHorizontal: space.xs },
+}));
