@@ -31,12 +31,11 @@ export function createServices(
   openLink: OpenLink = openWebSocket,
 ): AppServices {
   const { session, http } = createSession(platform);
-  let cache = createCache(platform.storage, '');
 
-  function build(): Services {
+  function build(userId = ''): Services {
     const data = createAccountData({
       http,
-      cache,
+      cache: createCache(platform.storage, userId),
       openLink: handlers => openLink(http.url('/socket'), handlers),
       onSignedOut(reason, deviceId) {
         const { account, end } = session.getState();
@@ -48,24 +47,23 @@ export function createServices(
     return { platform, session, http, ...data };
   }
 
-  const current = createStore(build);
+  const current = createStore(() => build());
 
   function openAccount(): (() => void) | undefined {
     const { account } = session.getState();
-    cache = createCache(platform.storage, account?.userId ?? '');
-    current.setState(build());
+    current.setState(build(account?.userId));
     return account && current.getState().keepCurrent();
   }
 
   function start(): () => void {
     let closeAccount = openAccount();
     const unsubscribe = session.subscribe(({ account, ended }, before) => {
-      if (ended && ended !== before.ended && ended.reason !== 'expired') {
-        void cache.wipe();
-      }
       if (account?.deviceId !== before.account?.deviceId) {
         closeAccount?.();
         closeAccount = openAccount();
+      }
+      if (ended && ended !== before.ended && ended.reason !== 'expired') {
+        void createCache(platform.storage, ended.userId).wipe();
       }
     });
     void session.getState().start();

@@ -109,6 +109,7 @@ export function createAccountData({
       clearInterval(timer);
       foreground.remove();
       connection.close();
+      cache.close();
     };
   }
 

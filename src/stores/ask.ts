@@ -18,6 +18,7 @@ export interface Destination {
   scope?: ConversationScope;
 }
 
+/** Resolves with the assistant's message, which the run will fill. */
 export type Ask = (destination: Destination, text: string) => Promise<Message>;
 
 export function draftKey({ conversationId, scope }: Destination): string {
@@ -58,7 +59,7 @@ export function createAsk(
       );
       drafts.change(key, { attempt: undefined });
       threads.add(conversationId, [message, withRun(answer, run)]);
-      return message;
+      return answer;
     } catch (error) {
       if (error instanceof RefusalError && error.status === 404) {
         // The conversation of an earlier attempt has since been deleted.

@@ -18,13 +18,14 @@ export interface Cache {
   write(values: Record<string, unknown>): Promise<boolean>;
   remove(keys: string[]): Promise<void>;
   keys(prefix: string): Promise<string[]>;
-  /** Removes everything, and refuses the writes of work still under way. */
+  /** Refuses the writes of work that is still under way. */
+  close(): void;
   wipe(): Promise<void>;
 }
 
 export function createCache(storage: DeviceStorage, userId: string): Cache {
   const root = `cache/${userId}/v${FORMAT}/`;
-  let wiped = false;
+  let closed = false;
 
   const cache: Cache = {
     read: (key, schema) =>
@@ -33,7 +34,7 @@ export function createCache(storage: DeviceStorage, userId: string): Cache {
         .then(text => (text ? schema.parse(JSON.parse(text)) : undefined))
         .catch(() => undefined),
     async write(values) {
-      if (wiped) {
+      if (closed) {
         return false;
       }
       const entries = Object.entries(values).map(([key, value]) => [
@@ -53,8 +54,10 @@ export function createCache(storage: DeviceStorage, userId: string): Cache {
         .filter(key => key.startsWith(root + prefix))
         .map(key => key.slice(root.length));
     },
+    close() {
+      closed = true;
+    },
     async wipe() {
-      wiped = true;
       await cache.remove(await cache.keys(''));
     },
   };

@@ -21,6 +21,8 @@ export interface Drafts {
   store: StoreApi<Record<string, Draft>>;
   restore(): Promise<void>;
   change(key: string, change: Partial<Draft>): void;
+  /** Keeps whatever was typed while the text was on its way. */
+  removeSent(key: string, sent: string): void;
   discard(key: string): void;
 }
 
@@ -52,6 +54,12 @@ export function createDrafts(cache: Cache): Drafts {
       }
     },
     change,
+    removeSent(key, sent) {
+      const text = store.getState()[key]?.text;
+      if (text?.startsWith(sent)) {
+        change(key, { text: text.slice(sent.length) });
+      }
+    },
     discard(key) {
       if (key in store.getState()) {
         change(key, { text: '', attempt: undefined });

@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner, IconButton, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { draftKey } from '../../stores/ask';
+import { useConversation } from '../../stores/hooks';
+import { makeStyles } from '../../theme';
+import { ConversationMenu } from '../conversations/ConversationMenu';
+import { OfflineBanner } from '../OfflineBanner';
+import { Composer } from './composer/Composer';
+import { ConversationBody } from './ConversationBody';
+import { PendingPrompt } from './prompts/PendingPrompt';
+import { AskingContext, useAsking } from './useAsking';
+import { useMarkRead, useThread } from './useThread';
+
+export function ConversationScreen({
+  navigation,
+  route,
+}: ScreenProps<'Conversation'>): ReactElement {
+  const { conversationId, scope } = route.params ?? {};
+  const styles = useStyles();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const conversation = useConversation(conversationId);
+  const thread = useThread(conversationId, conversation?.updatedAt);
+  const asking = useAsking({ conversationId, scope }, thread, id =>
+    navigation.setParams({ conversationId: id, scope: undefined }),
+  );
+  useMarkRead(conversation);
+
+  function startAnother(): void {
+    navigation.setParams({ conversationId: undefined });
+  }
+
+  return (
+    <Screen
+      title={
+        conversation?.title ??
+        (conversationId ? 'Conversation' : 'New conversation')
+      }
+      actions={
+        conversation && (
+          <IconButton
+            variant="floating"
+            icon="ellipsis-horizontal"
+            label="Conversation options"
+            onPress={() => setMenuOpen(true)}
+          />
+        )
+      }
+    >
+      <AskingContext value={asking}>
+        <ConversationBody
+          key={conversationId}
+          conversationId={conversationId}
+          thread={thread}
+          onStartAnother={startAnother}
+        />
+        {thread.status !== 'gone' && (
+          <View style={styles.foot}>
+            <OfflineBanner />
+            <PendingPrompt messages={thread.messages} />
+            {asking.error !== undefined && (
+              <Banner tone="danger" title="Not sent" message={asking.error} />
+            )}
+            <Composer
+              draftKey={draftKey({ conversationId, scope })}
+              placeholder={
+                thread.messages.length > 0 ? 'Ask a follow-up' : 'Ask anything'
+              }
+            />
+          </View>
+        )}
+      </AskingContext>
+      {conversation && (
+        <ConversationMenu
+          conversation={conversation}
+          visible={menuOpen}
+          onClose={() => setMenuOpen(false)}
+          onDeleted={() => navigation.popToTop()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  foot: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.prose + 2 * space.screen,
+    gap: space.sm,
+    paddingHorizontal: space.screen,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+}));

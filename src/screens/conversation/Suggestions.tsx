@@ -1,0 +1,119 @@
+import type { Notice } from '@binnacle/protocol';
+import { useContext, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import {
+  Banner,
+  BrandMark,
+  Button,
+  Icon,
+  Text,
+  Touchable,
+} from '../../components';
+import { useServices } from '../../services';
+import { makeStyles } from '../../theme';
+import { AskingContext } from './useAsking';
+
+const USUAL_QUESTIONS = [
+  'What is the latest news on heat pumps?',
+  'Compare the weather in Lisbon and Porto this weekend',
+  'Research night trains in Europe, and check the weather in Vienna',
+  'Make a packing list for three days of hiking',
+];
+
+/** What an empty conversation shows: questions to tap, and the server's notice. */
+export function Suggestions(): ReactElement {
+  const styles = useStyles();
+  const { canAsk, ask } = useContext(AskingContext);
+  const notice = useStore(
+    useServices().notice.store,
+    ({ reply }) => reply?.notice,
+  );
+  const questions = notice?.questions.length
+    ? notice.questions
+    : USUAL_QUESTIONS;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.column}
+    >
+      <View style={styles.greeting}>
+        <BrandMark size={44} />
+        <Text heading={2} variant="display" align="center">
+          What shall we find out?
+        </Text>
+        <Text variant="callout" color="quiet" align="center">
+          Specialists do the work, using only the tools you allow.
+        </Text>
+      </View>
+      {notice && <ServerNotice notice={notice} />}
+      <View style={styles.questions}>
+        {questions.map(question => (
+          <Touchable
+            key={question}
+            disabled={!canAsk}
+            onPress={() => ask(question)}
+            style={styles.question}
+          >
+            <Text variant="label" color="secondary" style={styles.words}>
+              {question}
+            </Text>
+            <Icon name="arrow-up" size={16} color="quiet" />
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+function ServerNotice({ notice }: { notice: Notice }): ReactElement {
+  const styles = useStyles();
+  const { platform } = useServices();
+  return (
+    <Banner title={notice.title} message={notice.text}>
+      <View style={styles.links}>
+        {notice.links.map(({ label, url }) => (
+          <Button
+            key={url}
+            compact
+            variant="link"
+            label={label}
+            onPress={() => platform.openLink(url)}
+          />
+        ))}
+      </View>
+    </Banner>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: size.prose + 2 * space.screen,
+    gap: space.lg,
+    paddingHorizontal: space.screen,
+    paddingVertical: space.sm,
+  },
+  greeting: { alignItems: 'center', gap: space.sm, paddingBottom: space.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.md },
+  questions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  question: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.card,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1 },
+}));

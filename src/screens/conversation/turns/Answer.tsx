@@ -1,0 +1,64 @@
+import { isFinal, type Message } from '@binnacle/protocol';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Dashboard } from '../../../dashboard/Dashboard';
+import { makeStyles } from '../../../theme';
+import { StepChips } from '../steps/StepChips';
+import { AnswerActions } from './AnswerActions';
+import { RunEnding } from './RunEnding';
+import { useCardActions } from './useCardActions';
+
+export function Answer({
+  message: { run, components },
+}: {
+  message: Message;
+}): ReactElement {
+  const styles = useStyles();
+  const picture = useRef<View>(null);
+  const onAction = useCardActions();
+  const placeholders = run?.placeholders ?? [];
+  return (
+    <View
+      role="article"
+      aria-label="Answer"
+      aria-busy={run && !isFinal(run.state)}
+      style={styles.answer}
+    >
+      {run && (
+        <StepChips state={run.state} steps={run.steps} prompt={run.prompt} />
+      )}
+      {components.length + placeholders.length > 0 && (
+        <View ref={picture} collapsable={false} style={styles.picture}>
+          <Dashboard
+            components={components}
+            placeholders={placeholders}
+            onAction={onAction}
+          />
+        </View>
+      )}
+      {run && (
+        <RunEnding
+          state={run.state}
+          error={run.error}
+          question={run.question}
+        />
+      )}
+      {run && isFinal(run.state) && (
+        <AnswerActions
+          question={run.question}
+          components={components}
+          picture={picture}
+          repeatable={run.state !== 'failed'}
+        />
+      )}
+    </View>
+  );
+}
+
+const GAP = 6;
+
+const useStyles = makeStyles(({ colors }) => ({
+  answer: { gap: GAP },
+  // The padding frames the shared image and takes no room on the screen.
+  picture: { margin: -GAP, padding: GAP, backgroundColor: colors.canvas },
+}));

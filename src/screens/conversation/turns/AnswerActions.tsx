@@ -1,0 +1,92 @@
+import type { DashboardComponent } from '@binnacle/protocol';
+import { useContext, type ReactElement, type RefObject } from 'react';
+import { View } from 'react-native';
+import { IconButton, showToast } from '../../../components';
+import { dashboardText } from '../../../dashboard/dashboardText';
+import { usePlatform } from '../../../platform/platform';
+import type { ShareOutcome } from '../../../platform/sharing';
+import { makeStyles } from '../../../theme';
+import { AskingContext } from '../useAsking';
+
+const CONFIRMATIONS: Partial<Record<ShareOutcome, string>> = {
+  copied: 'Copied',
+  downloaded: 'Image saved',
+};
+
+async function report(sharing: Promise<ShareOutcome>): Promise<void> {
+  try {
+    const confirmation = CONFIRMATIONS[await sharing];
+    if (confirmation) {
+      showToast(confirmation);
+    }
+  } catch {
+    showToast('That didn’t work. Try again.', 'danger');
+  }
+}
+
+interface AnswerActionsProps {
+  question: string;
+  components: DashboardComponent[];
+  /** The view to share as an image. */
+  picture: RefObject<View | null>;
+  repeatable: boolean;
+}
+
+export function AnswerActions({
+  question,
+  components,
+  picture,
+  repeatable,
+}: AnswerActionsProps): ReactElement {
+  const styles = useStyles();
+  const { sharing } = usePlatform();
+  const { canAsk, ask } = useContext(AskingContext);
+
+  async function copy(): Promise<ShareOutcome> {
+    await sharing.copyText(dashboardText(components));
+    return 'copied';
+  }
+
+  return (
+    <View style={styles.actions}>
+      {components.length > 0 && (
+        <>
+          <IconButton
+            icon="copy-outline"
+            label="Copy"
+            onPress={() => report(copy())}
+          />
+          <IconButton
+            icon="share-outline"
+            label="Share as text"
+            onPress={() => report(sharing.shareText(dashboardText(components)))}
+          />
+          <IconButton
+            icon="image-outline"
+            label="Share as image"
+            onPress={() =>
+              picture.current &&
+              report(sharing.shareImage(picture.current, question))
+            }
+          />
+        </>
+      )}
+      {repeatable && (
+        <IconButton
+          icon="refresh-outline"
+          label="Run again"
+          disabled={!canAsk}
+          onPress={() => ask(question)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  actions: {
+    flexDirection: 'row',
+    marginTop: -space.xs,
+    marginLeft: -space.sm,
+  },
+}));

@@ -1,0 +1,109 @@
+import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Banner, IconButton } from '../../../components';
+import { useServices } from '../../../services';
+import { useOffline } from '../../../stores/hooks';
+import type { Thread } from '../../../stores/thread';
+import { makeStyles } from '../../../theme';
+import { AskingContext } from '../useAsking';
+import { useColumnStyle } from '../useColumnStyle';
+import { MessageView } from './MessageView';
+import { turnsOf } from './turns';
+import { useTurnWindow } from './useTurnWindow';
+
+interface TurnListProps {
+  conversationId: string;
+  thread: Thread;
+}
+
+export function TurnList({
+  conversationId,
+  thread,
+}: TurnListProps): ReactElement {
+  const styles = useStyles();
+  const column = useColumnStyle();
+  const { threads } = useServices();
+  const offline = useOffline();
+  const { answerId } = useContext(AskingContext);
+
+  // The cache may end on an earlier answer than the server's first reply does.
+  const lastId = thread.messages.at(-1)?.id;
+  const [opened, setOpened] = useState({ lastId, status: thread.status });
+  if (opened.status !== thread.status) {
+    setOpened({ lastId, status: thread.status });
+  }
+
+  const { place, shown, viewportHeight, wantsOlder, goToLast, scrollProps } =
+    useTurnWindow(turnsOf(thread.messages), `${opened.lastId} ${answerId}`);
+
+  const failed = thread.error !== undefined;
+  useEffect(() => {
+    if (wantsOlder && !failed) {
+      void threads.loadOlder(conversationId);
+    }
+  }, [threads, conversationId, wantsOlder, failed, thread.older]);
+
+  return (
+    <View style={styles.list}>
+      <ScrollView
+        ref={place.attachScroller}
+        role="region"
+        aria-label="Messages"
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={column}
+        {...scrollProps}
+      >
+        {shown.map(({ question, message }) => (
+          <View
+            key={message.id}
+            ref={turn => place.attachTurn(message.id, turn)}
+            collapsable={false}
+            // Room for the last question to reach the top before its answer arrives.
+            style={[
+              styles.turn,
+              message.id === lastId && { minHeight: viewportHeight },
+            ]}
+          >
+            {question && <MessageView message={question} />}
+            <MessageView message={message} />
+          </View>
+        ))}
+      </ScrollView>
+      <View style={[column, styles.overlay]}>
+        {goToLast && (
+          <IconButton
+            variant="floating"
+            icon="arrow-down"
+            label="Go to the latest answer"
+            onPress={goToLast}
+            style={styles.toLast}
+          />
+        )}
+        {thread.error !== undefined && !offline && (
+          <Banner
+            tone="danger"
+            title="Some messages didn’t load"
+            message={thread.error}
+            action={{
+              label: 'Retry',
+              onPress: () => threads.refresh(conversationId),
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  list: { flex: 1 },
+  turn: { gap: 6, paddingTop: 2, paddingBottom: space.lg },
+  overlay: {
+    position: 'absolute',
+    bottom: space.xs,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  toLast: { alignSelf: 'center', borderWidth: 1, borderColor: colors.line },
+}));

@@ -1,0 +1,82 @@
+import { isFinal } from '@binnacle/protocol';
+import { createContext, useEffect, useRef, useState } from 'react';
+import { messageOf } from '../../api/httpErrors';
+import { useServices } from '../../services';
+import { draftKey, type Destination } from '../../stores/ask';
+import { useOffline } from '../../stores/hooks';
+import type { Thread } from '../../stores/thread';
+
+interface LastSend {
+  sending?: boolean;
+  error?: string;
+  /** The answer to the question last asked here. */
+  answerId?: string;
+}
+
+interface Asking extends LastSend {
+  canAsk: boolean;
+  /** Says whether the question was sent. */
+  ask(text: string): Promise<boolean>;
+  /** Present while a run is working. */
+  stop?: () => void;
+}
+
+export const AskingContext = createContext<Asking>({
+  canAsk: false,
+  ask: async () => false,
+});
+
+/** The one way to ask, shared by the composer, the suggestions and Run again. */
+export function useAsking(
+  destination: Destination,
+  thread: Thread,
+  onCreated: (conversationId: string) => void,
+): Asking {
+  const services = useServices();
+  const offline = useOffline();
+  const key = draftKey(destination);
+  const [sends, setSends] = useState<Record<string, LastSend>>({});
+  const shownKey = useRef<string>(undefined);
+  useEffect(() => {
+    shownKey.current = key;
+    return () => {
+      shownKey.current = undefined;
+    };
+  }, [key]);
+
+  const working = thread.messages.flatMap(({ run }) =>
+    run && !isFinal(run.state) ? [run.id] : [],
+  );
+
+  function record(send: LastSend): void {
+    setSends(others => ({ ...others, [key]: send }));
+  }
+
+  async function ask(text: string): Promise<boolean> {
+    record({ sending: true });
+    try {
+      const answer = await services.ask(destination, text);
+      record({ answerId: answer.id });
+      // The user may have moved to another conversation meanwhile.
+      if (!destination.conversationId && shownKey.current === key) {
+        onCreated(answer.conversationId);
+      }
+      return true;
+    } catch (error) {
+      record({ error: messageOf(error) });
+      services.connection.check();
+      return false;
+    }
+  }
+
+  function stop(): void {
+    working.forEach(runId => services.connection.send({ type: 'stop', runId }));
+  }
+
+  return {
+    ...sends[key],
+    canAsk: !offline && !sends[key]?.sending && working.length === 0,
+    ask,
+    stop: working.length > 0 ? stop : undefined,
+  };
+}
