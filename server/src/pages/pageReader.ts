@@ -19,6 +19,8 @@ export interface PageReader {
     signal: AbortSignal,
     options?: ReadOptions,
   ): Promise<Source>;
+  /** Loads the parser ahead of a read that is about to come. */
+  warm(): void;
 }
 
 const MAX_PDF_PAGES = 500;
@@ -60,6 +62,8 @@ export function createPageReader({
   }
 
   return {
+    warm: () => isolation.warm('readHtml', 'quick'),
+
     async read(address, signal, { patience, maxPages = MAX_PDF_PAGES } = {}) {
       const url = webAddress(address);
       if (!url) {

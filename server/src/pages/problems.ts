@@ -10,6 +10,7 @@ const MESSAGES = {
   page_robots: "The site's robots.txt asks programs not to read this page.",
   page_format: 'The address leads to neither a web page nor a PDF.',
   page_large: 'The PDF is larger than 25 MB.',
+  page_malformed: 'The page is too malformed to read.',
   page_empty:
     'The page has no text to read. It may be a scan, or need a login or JavaScript.',
 };

@@ -1,0 +1,31 @@
+import type { FastifyInstance } from 'fastify';
+import { setTimeout as delay } from 'node:timers/promises';
+import { renderHtml } from './renderHtml';
+import { renderPdf } from './renderPdf';
+import { ABOUT_PAGE, TOPICS } from './topics';
+
+export interface SampleWebOptions {
+  /** Where the sample web is served. */
+  webUrl: string;
+  /** A fixed cost for each request, for benchmarks. */
+  delayMs?: number;
+}
+
+export async function sampleWeb(
+  api: FastifyInstance,
+  { webUrl, delayMs }: SampleWebOptions,
+): Promise<void> {
+  if (delayMs) {
+    api.addHook('onRequest', () => delay(delayMs));
+  }
+  api.get('/', (_request, reply) =>
+    reply.redirect(`${webUrl}/${ABOUT_PAGE.path}`),
+  );
+  for (const page of [ABOUT_PAGE, ...TOPICS.flatMap(topic => topic.pages)]) {
+    api.get(`/${page.path}`, async (_request, reply) =>
+      page.path.endsWith('.pdf')
+        ? reply.type('application/pdf').send(await renderPdf(page))
+        : reply.type('text/html; charset=utf-8').send(renderHtml(page, webUrl)),
+    );
+  }
+}

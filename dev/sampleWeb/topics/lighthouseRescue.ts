@@ -1,0 +1,43 @@
+import { monthStart } from '../calendar';
+import type { SamplePage } from '../page';
+
+/** Long enough that a small model must read it in several parts. */
+export const lighthouseRescue: SamplePage = {
+  path: 'lighthouse/the-long-rescue',
+  publisher: 'Coast and Harbour',
+  title: 'The long rescue of Skerry Point lighthouse',
+  daysOld: 16,
+  lead: 'Restoring Skerry Point lighthouse took four years and cost £3.5 million, nearly twice the first estimate. Most of the damage turned out to have been done not by the sea, but by earlier attempts to keep the sea out.',
+  body: [
+    'From the shore the tower never looked ill. It stood white and upright at the end of its causeway, and every evening the light came on. You had to go inside to see the trouble. Water ran down the stairwell in dry weather, ferns grew from the window ledges, and the iron handrail left flakes of rust on your palm.',
+    'When keepers lived there, a stove burned in the base all year, and somebody opened the vents each morning. Warm air rose through the tower as it would through a chimney, and carried the damp away. Automation ended that routine. The doors were locked, the vents were sealed against birds, and an engineer called twice a year to change the lamp.',
+    { heading: 'A tower full of water' },
+    `The first full survey began on ${monthStart(-52)}. Surveyors hung from ropes and tapped every block with a hammer, listening for the dull note of a hollow joint. They drilled narrow cores at six heights, weighed them, dried them in an oven and weighed them again. The survey found that the walls held 90 tonnes of water.`,
+    'The cause was the paint. The builders had finished the tower in limewash, which lets moisture pass in both directions and has to be renewed every spring. To save that labour, the harbour board had switched to a plastic coating, and had filled the joints with hard cement. Rain still found its way in through hairline cracks, but it could no longer find its way out. Each frost then widened the cracks a little more.',
+    'Worse was hidden deeper in. Each course of granite is tied to the next by iron pins set in lead, and iron swells as it rusts. Near the top, the swelling had lifted the whole gallery by the thickness of a finger. The surveyors warned that the lantern could become unsafe within ten years.',
+    { heading: 'Finding the money' },
+    'The trust that owned the lighthouse had no staff, and its yearly income would not have paid for the scaffolding. Its first application to the national heritage fund was turned down, on the ground that the plan said a great deal about stone and almost nothing about people. The trustees spent a winter asking the town what it wanted from the place, in school halls, on the ferry and outside the supermarket.',
+    'The answer was simple: people wanted to climb it. Most had looked at the light all their lives and had never been through the door. The second application promised tours, a museum and training for young masons, and it succeeded. The heritage fund gave £2.1 million. The harbour board added £800,000, since ships still depend on the light.',
+    'Local people raised the remaining £600,000. Each of the steps was offered for sponsorship, and all were taken within a fortnight. The fishing fleet gave the proceeds of a day’s catch, and the primary school walked the length of the causeway so many times that the head teacher asked for the total not to be published.',
+    { heading: 'Working between tides' },
+    `Building work started on ${monthStart(-46)}. The causeway is dry for about five hours in every twelve, and will bear nothing heavier than a farm trailer, so every pole, plank and sack crossed in small loads at hours that shifted from day to day. A crew that missed the tide slept in the cottages.`,
+    'The scaffold could not be bolted to the tower without harming the stone. It was built instead as a free-standing ring, held down by tanks of seawater and wrapped in netting that was designed to tear away in a gale before the poles could bend. The netting did so three times. Bad weather stopped work on 212 days in all.',
+    'Removing the paint took the whole first summer. Grit blasting would have been quick, but would have roughened the granite and scattered plastic into the sea. The crew used steam, softening a patch the size of a tea tray and peeling it off by hand. They counted 14 layers, and carried all of it ashore in sealed bags.',
+    'Then came the part that was hardest to explain to donors, which was to do nothing. With the cement raked out and the vents open, the tower was left to dry for eleven months. Salt grew on the inside walls like white fur, and volunteers brushed it off each week so that it would not soak back in.',
+    { heading: 'Stone and iron' },
+    'The original quarry closed long ago and is now a lake. The masons had resigned themselves to imported stone when a very low tide revealed a row of squared blocks beside the old landing stage. They had evidently slipped from a barge while the tower was being built. Divers recovered 38 blocks, which was enough for every repair.',
+    'The rusted pins were drilled out one at a time and replaced with stainless steel. No two neighbouring pins could be out at once, so the work crept round the tower in a spiral. As the last of the rust came away, the gallery settled back to within a hair of where the builders had left it.',
+    'The joints were refilled with a lime mortar matched to scraps of the original, down to the crushed shell in the sand. Lime sets slowly and must be kept from both sun and frost, so each day’s work was hung with wet sacking. The project trained 9 apprentices in these skills, and most have stayed in the trade.',
+    { heading: 'The lens' },
+    `The lens was taken down on ${monthStart(-30)}. It weighs 3 tonnes and is made of 432 glass prisms in a bronze frame. For more than a century it had floated on a bath of mercury, which let a keeper turn it with one finger, and which had been quietly poisoning the air of the lantern for just as long. No visitor could be admitted while the mercury remained.`,
+    'Specialists drained the bath and designed a ring of ceramic bearings to fit in the same trough, so that nothing original had to be cut. Meanwhile each prism was numbered, packed in wool and carried down the stairs by hand. The putty that held them had turned to powder, and several had been staying in place through habit alone.',
+    `Only 17 prisms were too badly chipped to use again. Their replacements are faintly bluer than the old glass, and the trust chose not to disguise the difference. A temporary lamp on the scaffold kept the same rhythm of two flashes every fifteen seconds, so the light never missed a night. The restored lens was lit again on ${monthStart(-4)}.`,
+    { heading: 'The neighbours' },
+    'The rocks around the point are a nursery for grey seals, and terns nest on the shingle behind the cottages. The licence for the work forbade drilling while either had young, which between them ruled out much of the calmest weather. The contractors feared that the animals would leave anyway, and that the project would take the blame.',
+    'They did not leave. The terns took to perching on the scaffold, and the presence of people seems to have kept the foxes off the causeway. Wardens counted 260 pairs of terns in the final summer, the most since records began. The path to the door has been moved so that visitors will pass behind a wall, out of the birds’ sight.',
+    { heading: 'Was it worth it?' },
+    'Not everyone thinks so. A steel mast with a modern lamp would have guided ships equally well for a small fraction of the cost, and some councillors argued that a town with a leaking swimming pool had better uses for its generosity. Others point out that the sea is rising, and that the causeway will be passable for less of each day as the century goes on.',
+    'The trustees accept both points. They reply that the heritage money could never have been spent on a pool, and that a boat landing is already drawn into the plans. They also admit their own mistake, which was to announce a budget before anyone had looked inside the walls. Their advice to other trusts is to pay for the survey first and name a figure afterwards.',
+    'Upkeep is expected to cost £70,000 a year, to be met from tickets and the café. Much of it will go on the two chores that were once thought too expensive to continue. The tower will be limewashed every spring. And each morning, before the first visitors cross the sand, somebody will climb the stairs and open the vents.',
+  ],
+};
