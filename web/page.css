@@ -1,4 +1,4 @@
-@import './fonts/inter.css';
+@import './inter.css';
 
 /* The theme's canvas and link colours, which the page needs before any script has run. */
 html {

@@ -11,15 +11,13 @@ import { PermissionRow } from './PermissionRow';
 export function PermissionsScreen(): ReactElement {
   const styles = useStyles();
   const { items, loaded } = useStore(useServices().permissions.store);
-  // A change must not move the row that it was made in.
-  const tools = [...items].sort((a, b) => a.name.localeCompare(b.name));
 
   return (
     <Screen title="Permissions" scroll>
       <OfflineBanner />
       {!loaded && <AwaitingSync what="permissions" />}
       {agentSchema.options.map(agent => {
-        const own = tools.filter(tool => tool.agent === agent);
+        const own = items.filter(tool => tool.agent === agent);
         return (
           own.length > 0 && (
             <Group key={agent} title={agents[agent].label}>
