@@ -8,6 +8,7 @@ import {
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { HttpClient } from './api/http';
 import { openWebSocket, type OpenLink } from './api/link';
+import { showToast } from './components';
 import type { Platform } from './platform/platform';
 import { createAccountData, type AccountData } from './stores/accountData';
 import { createCache } from './stores/cache';
@@ -37,6 +38,7 @@ export function createServices(
       http,
       cache: createCache(platform.storage, userId),
       openLink: handlers => openLink(http.url('/socket'), handlers),
+      onRefusal: message => showToast(message, 'danger'),
       onSignedOut(reason, deviceId) {
         const { account, end } = session.getState();
         if (!deviceId || deviceId === account?.deviceId) {

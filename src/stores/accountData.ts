@@ -41,6 +41,8 @@ interface AccountParts {
   cache: Cache;
   openLink(handlers: LinkHandlers): Link;
   onSignedOut(reason: SignOutReason, deviceId?: string): void;
+  /** The server couldn't carry out a frame, such as Stop. */
+  onRefusal(message: string): void;
 }
 
 /** Built anew for each sign-in, so a late reply can't reach another account. */
@@ -49,6 +51,7 @@ export function createAccountData({
   cache,
   openLink,
   onSignedOut,
+  onRefusal,
 }: AccountParts): AccountData {
   const collections = createCollections(cache);
   const threads = createThreads(http, cache);
@@ -86,6 +89,8 @@ export function createAccountData({
       void sync.pull();
     } else if (frame.type === 'signed_out') {
       onSignedOut(frame.reason, frame.deviceId);
+    } else if (frame.type === 'error') {
+      onRefusal(frame.error.message);
     }
   }
 

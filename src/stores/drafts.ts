@@ -23,6 +23,7 @@ export interface Drafts {
   change(key: string, change: Partial<Draft>): void;
   /** Keeps whatever was typed while the text was on its way. */
   removeSent(key: string, sent: string): void;
+  settleAttempt(key: string): void;
   discard(key: string): void;
 }
 
@@ -59,6 +60,11 @@ export function createDrafts(cache: Cache): Drafts {
       if (text?.startsWith(sent)) {
         change(key, { text: text.slice(sent.length) });
       }
+    },
+    settleAttempt(key) {
+      const { text = '', attempt } = store.getState()[key] ?? {};
+      const unsent = text.trim() === attempt?.text ? '' : text;
+      change(key, { text: unsent, attempt: undefined });
     },
     discard(key) {
       if (key in store.getState()) {

@@ -1,5 +1,12 @@
 import { isFinal } from '@binnacle/protocol';
-import { createContext, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { useStore } from 'zustand';
 import { messageOf } from '../../api/httpErrors';
 import { useServices } from '../../services';
 import { draftKey, type Destination } from '../../stores/ask';
@@ -52,6 +59,21 @@ export function useAsking(
     setSends(others => ({ ...others, [key]: send }));
   }
 
+  const { sending } = sends[key] ?? {};
+  const arrived = useStore(services.drafts.store, drafts =>
+    thread.messages.some(({ id }) => id === drafts[key]?.attempt?.messageId),
+  );
+  // A send whose reply was lost turns out to have reached the server.
+  const onArrival = useEffectEvent(() => {
+    services.drafts.settleAttempt(key);
+    record({ answerId: thread.messages.at(-1)?.id });
+  });
+  useEffect(() => {
+    if (arrived && !sending) {
+      onArrival();
+    }
+  }, [arrived, sending]);
+
   async function ask(text: string): Promise<boolean> {
     record({ sending: true });
     try {
@@ -75,7 +97,7 @@ export function useAsking(
 
   return {
     ...sends[key],
-    canAsk: !offline && !sends[key]?.sending && working.length === 0,
+    canAsk: !offline && !sending && working.length === 0,
     ask,
     stop: working.length > 0 ? stop : undefined,
   };

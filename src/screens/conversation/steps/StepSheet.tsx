@@ -1,0 +1,50 @@
+import type { AgentStep, Detail } from '@binnacle/protocol';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { agents, Banner, Sheet, Text } from '../../../components';
+import { formatDuration } from '../../../format';
+
+interface StepSheetProps {
+  step: AgentStep;
+  state: string;
+  onClose(): void;
+}
+
+function timeTaken({ startedAt, endedAt }: AgentStep): Detail[] {
+  if (!endedAt) {
+    return [];
+  }
+  const elapsed = Date.parse(endedAt) - Date.parse(startedAt);
+  return [{ label: 'Time taken', value: formatDuration(elapsed) }];
+}
+
+/** What a step did: its queries, the pages it read, the rows it used. */
+export function StepSheet({
+  step,
+  state,
+  onClose,
+}: StepSheetProps): ReactElement {
+  const agent = agents[step.agent];
+  return (
+    <Sheet
+      title={step.name}
+      subtitle={`${agent.label} agent · ${state}`}
+      icon={agent.icon}
+      onClose={onClose}
+    >
+      {step.error !== undefined && (
+        <Banner tone="danger" message={step.error} />
+      )}
+      {[...step.details, ...timeTaken(step)].map(({ label, value }, index) => (
+        <View key={index}>
+          <Text variant="caption" color="quiet">
+            {label}
+          </Text>
+          <Text selectable variant="callout">
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Sheet>
+  );
+}
