@@ -1,5 +1,7 @@
+import type { UserInfoResponse } from 'openid-client';
 import * as z from 'zod';
 import type { Context } from '../context';
+import { storable } from '../db/storable';
 
 export interface Identity {
   oidcIssuer: string;
@@ -8,12 +10,14 @@ export interface Identity {
   email: string | null;
 }
 
+const MAX_LENGTH = 254;
+
 /** What a browser's email field accepts, in one spelling. */
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254)
+  .max(MAX_LENGTH)
   .pipe(z.email({ pattern: z.regexes.html5Email }));
 
 export function emailIdentity(email: string): Identity {
@@ -23,6 +27,25 @@ export function emailIdentity(email: string): Identity {
     oidcSubject: email,
     displayName: email.slice(0, email.indexOf('@')),
     email,
+  };
+}
+
+function claimText(claim: unknown): string {
+  return typeof claim === 'string'
+    ? storable(claim.slice(0, MAX_LENGTH)).trim()
+    : '';
+}
+
+export function claimedIdentity(
+  issuer: string,
+  claims: UserInfoResponse,
+): Identity {
+  const names = [claims.name, claims.preferred_username, claims.email];
+  return {
+    oidcIssuer: new URL(issuer).href,
+    oidcSubject: claims.sub,
+    displayName: names.map(claimText).find(Boolean) ?? 'You',
+    email: claimText(claims.email) || null,
   };
 }
 

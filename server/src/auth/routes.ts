@@ -2,11 +2,19 @@ import { refreshRequestSchema, tokensSchema } from '@binnacle/protocol';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import type { Api } from '../http/api';
+import { ownersProvider } from './identityProvider';
 import { PUBLIC_ROUTE } from './limits';
+import { serveBuiltInProvider } from './provider/routes';
 import { refreshSession } from './refreshSession';
 import { endSessions, findSession } from './sessions';
+import { signInRoutes } from './signInRoutes';
 
 export async function authRoutes(api: Api, context: Context): Promise<void> {
+  const provider =
+    ownersProvider(context.settings) ??
+    (await serveBuiltInProvider(api, context));
+  signInRoutes(api, context, provider);
+
   api.post(
     '/auth/refresh',
     {

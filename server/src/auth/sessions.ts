@@ -38,7 +38,7 @@ export async function endSessions(
   scope.frames.push({ type: 'signed_out', reason, deviceId });
   await appendAudit(scope, {
     actor: 'user',
-    action: 'signed_out',
+    action: 'session.end',
     outcome: cause ? 'denied' : 'allowed',
     detail: { ...ending },
   });

@@ -1,17 +1,22 @@
+import { isPrivateHost } from '../privateHosts';
 import type { CodeDelivery } from './codeDelivery';
 import { codeMessage } from './codeMessage';
 
-export function createSmtpDelivery({
-  url,
-  from,
-}: {
+interface SmtpSettings {
   url: string;
   from: string;
-}): CodeDelivery {
+}
+
+export function createSmtpDelivery({ url, from }: SmtpSettings): CodeDelivery {
+  const server = new URL(url);
+  if (!isPrivateHost(server.hostname)) {
+    server.searchParams.set('requireTLS', 'true');
+  }
   return {
+    prepare: () => import('nodemailer'),
     async send(email, code) {
       const { createTransport } = await import('nodemailer');
-      await createTransport(url).sendMail({
+      await createTransport(server.href).sendMail({
         from,
         to: { name: '', address: email },
         ...codeMessage(code),

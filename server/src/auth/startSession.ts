@@ -78,7 +78,7 @@ export async function startSession(
     await scope.tx.insert(sessions).values(session);
     await appendAudit(scope, {
       actor: 'user',
-      action: 'signed_in',
+      action: 'session.start',
       outcome: 'allowed',
       detail: { deviceId: session.deviceId, platform: arrival.platform },
     });

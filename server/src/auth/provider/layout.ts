@@ -1,10 +1,16 @@
 import { createHash } from 'node:crypto';
+import { PHONE_CALLBACK_URL } from '@binnacle/protocol';
 import type { FastifyReply } from 'fastify';
 import { html, type Html } from './html';
 import { STYLESHEET } from './stylesheet';
-import { PHONE_CALLBACK_URL } from '@binnacle/protocol';
 
 const STYLE: Html = { markup: `<style>${STYLESHEET}</style>` };
+
+const BRAND_MARK = html`<svg viewBox="-48 -48 96 96" aria-hidden="true">
+  <circle r="48" />
+  <path d="M0-36 15 0 0 36-15 0Z" transform="rotate(45)" />
+  <circle r="5.5" />
+</svg>`;
 
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
@@ -30,7 +36,7 @@ export function layout(title: string, content: Html): Html {
         ${STYLE}
       </head>
       <body>
-        <header>Binnacle</header>
+        <header>${BRAND_MARK} Binnacle</header>
         <main>${content}</main>
       </body>
     </html>`;

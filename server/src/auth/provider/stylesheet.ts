@@ -25,6 +25,8 @@ header {
   display: flex; align-items: center; justify-content: center; gap: 10px;
   margin-bottom: 24px; font-size: 1.125rem; font-weight: 700;
 }
+svg { width: 32px; fill: var(--action); }
+path { fill: var(--on-action); }
 main, section, form { display: grid; gap: 14px; }
 section { padding: 24px; border: 1px solid var(--line); border-radius: 14px; background: var(--card); }
 h1 { font-size: 1.375rem; line-height: 1.3; }
