@@ -18,5 +18,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@noble|canonicalize|uuid|temporal-|standard-navigation))',
   ],
+  // Its package offers nothing to require().
+  moduleNameMapper: { '^canonicalize$': '<rootDir>/node_modules/canonicalize' },
   testTimeout: 60_000,
 };

@@ -8,12 +8,24 @@ import { makeStyles } from '../theme';
 
 const WIDTHS = ['62%', '78%', '48%', '70%', '56%'] as const;
 
+interface AwaitingSyncProps {
+  what: string;
+  /** Fetches whatever sync doesn't carry. */
+  load?: () => Promise<void>;
+}
+
 /** Keeps the place of a list that this device has never received: skeletons, or why it is late. */
-export function AwaitingSync({ what }: { what: string }): ReactElement {
+export function AwaitingSync({ what, load }: AwaitingSyncProps): ReactElement {
   const styles = useStyles();
-  const { sync } = useServices();
+  const { connection, sync } = useServices();
   const error = useStore(sync.store, state => state.error);
   const offline = useOffline();
+
+  function retry(): void {
+    connection.check();
+    void sync.pull();
+    void load?.();
+  }
 
   if (error || offline) {
     return (
@@ -21,7 +33,7 @@ export function AwaitingSync({ what }: { what: string }): ReactElement {
         icon="alert-circle-outline"
         title={`Couldn't load your ${what}`}
         message={error ?? 'They will appear when your server can be reached.'}
-        action={{ label: 'Retry', onPress: () => sync.pull() }}
+        action={{ label: 'Retry', onPress: retry }}
       />
     );
   }

@@ -10,12 +10,15 @@ import { PermissionRow } from './PermissionRow';
 
 export function PermissionsScreen(): ReactElement {
   const styles = useStyles();
-  const { items, loaded } = useStore(useServices().permissions.store);
+  const { permissions } = useServices();
+  const { items, loaded } = useStore(permissions.store);
 
   return (
     <Screen title="Permissions" scroll>
       <OfflineBanner />
-      {!loaded && <AwaitingSync what="permissions" />}
+      {!loaded && (
+        <AwaitingSync what="permissions" load={permissions.refreshTools} />
+      )}
       {agentSchema.options.map(agent => {
         const own = items.filter(tool => tool.agent === agent);
         return (
