@@ -1,5 +1,4 @@
 import {
-  CITATION_MARK,
   type ComponentContent,
   type DashboardComponent,
   type TablePayload,
@@ -7,7 +6,7 @@ import {
 import { formatCount, formatWallDate } from '../format';
 import { readChart } from './chart/chartData';
 import { chartSummary } from './chart/chartWords';
-import { idsInMarks, unmarkedCitations } from './citations/marks';
+import { replaceMarks, unmarkedCitations } from './citations/marks';
 import { citationsIn, indexSources, sourceLine } from './citations/sources';
 import { contentTitle } from './contentTitle';
 import { slotsOf } from './grid/slots';
@@ -18,10 +17,6 @@ import { chronological } from './timeline/chronological';
 type Cite = (ids?: string[]) => string;
 
 const MOST_ROWS = 100;
-const ESCAPE_OR_MARKS = new RegExp(
-  String.raw`\\([^\sA-Za-z\d])| ?(?:${CITATION_MARK.source})+`,
-  'g',
-);
 
 function tableLines(table: TablePayload, cite: Cite): string[] {
   const columns = columnsOf(table);
@@ -41,12 +36,7 @@ function bodyLines(
 ): string[] {
   switch (type) {
     case 'card':
-      return [
-        payload.body.replace(
-          ESCAPE_OR_MARKS,
-          (marks, escaped?: string) => escaped ?? cite(idsInMarks(marks)),
-        ),
-      ];
+      return [replaceMarks(payload.body, cite)];
     case 'metric': {
       const { figure, unit } = metricFigure(payload);
       return [`${figure} ${unit}`.trim(), deltaText(payload)];

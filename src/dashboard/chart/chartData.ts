@@ -88,7 +88,7 @@ export function readChart(chart: ChartPayload): ChartData {
     stops: stopsOf(chart, axis),
     series: chart.series.map(({ name, points }, index) => ({
       index,
-      name,
+      name: name || `Series ${index + 1}`,
       isForecast: name === FORECAST_SERIES,
       hasRange: points.some(point => rangeOf(point)),
     })),

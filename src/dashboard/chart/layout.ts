@@ -24,8 +24,11 @@ import { stopLabels, wholeCategoryLabels } from './stopLabels';
 export type ChartKind = ChartPayload['kind'];
 
 export interface ChartLayout {
+  kind: ChartKind;
   width: number;
   height: number;
+  /** Sideways bars may need more height than they were offered. */
+  leastHeight?: number;
   /** Bars lie on their side when their names don't fit beneath them. */
   sideways: boolean;
   /** From a stop's `at` to pixels along the stops' axis. */
@@ -96,7 +99,8 @@ function sidewaysLayout(data: ChartData, given: Frame): ChartLayout {
   const bars = data.series.length * THINNEST_SIDEWAYS_BAR;
   const row = Math.max(lineHeight, bars) + LABEL_GAP;
   const foot = lineHeight + LABEL_GAP;
-  const height = Math.max(given.height, names.length * row + foot);
+  const leastHeight = names.length * row + foot;
+  const height = Math.max(given.height, leastHeight);
   const frame = { ...given, height };
 
   const ticks = ticksFor(data, 'bar', 4);
@@ -109,7 +113,8 @@ function sidewaysLayout(data: ChartData, given: Frame): ChartLayout {
     ...sideLabels(names, places.place, { width: side, lineHeight }),
     ...footLabels(named, levels.level, frame),
   ];
-  return { width, height, sideways: true, ...places, ...levels, labels };
+  const size = { width, height, leastHeight };
+  return { kind: 'bar', ...size, sideways: true, ...places, ...levels, labels };
 }
 
 /** Where everything in a chart goes. It makes room only for `data.series`. */
@@ -140,7 +145,7 @@ export function layoutChart(
     ...sideLabels(ticks, levels.level, { width: side, lineHeight }),
     ...foot,
   ];
-  return { width, height, sideways: false, ...places, ...levels, labels };
+  return { kind, width, height, sideways: false, ...places, ...levels, labels };
 }
 
 /** The index of the stop closest to a pixel along the stops' axis. */

@@ -15,14 +15,21 @@ const BAR_RADIUS = 3;
 const FEW_POINTS = 8;
 
 /** SVG coordinates for a spot. */
-export function xy(layout: ChartLayout, place: number, level: number): string {
+function xy(layout: ChartLayout, place: number, level: number): string {
   const [x, y] = layout.sideways ? [level, place] : [place, level];
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
 /** A path of no length, which a round line cap turns into a dot. */
-export function dot(layout: ChartLayout, { place, level }: Spot): string {
+function dot(layout: ChartLayout, { place, level }: Spot): string {
   return `M${xy(layout, place, level)}h0.01`;
+}
+
+export function gridLine(layout: ChartLayout, value: number): string {
+  // On the middle of a pixel, a thin line stays sharp.
+  const level = Math.floor(layout.level(value)) + 0.5;
+  const [from, to] = layout.placeRange;
+  return `M${xy(layout, from, level)}L${xy(layout, to, level)}`;
 }
 
 /** A series' unbroken stretches: a null value ends one. */

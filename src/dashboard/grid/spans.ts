@@ -1,13 +1,12 @@
 import { sectionOf, type TablePayload } from '@binnacle/protocol';
 import { columnsOf } from '../table/columns';
-import { columnWidths } from '../table/columnWidths';
+import { CELL_FONT_SIZE, columnWidths } from '../table/columnWidths';
 import type { Slot } from './slots';
 
 const WHOLE_ROW = 3;
 /** Two columns of three, or half a row beside another of its kind. */
 const WIDE = 1.5;
 const COLUMN_WIDTH = 300;
-const CELL_FONT_SIZE = 13;
 const LONG_BODY = 700;
 
 function tableSpan(table: TablePayload): number {

@@ -1,7 +1,8 @@
 import { textWidth, widestOf } from '../textWidth';
 import type { Column } from './columns';
 
-export const CELL_PADDING = 8;
+export const CELL_FONT_SIZE = 13;
+export const CELL_PADDING = 6;
 export const SORT_ARROW = 14;
 /** In ems. Longer text wraps. */
 const WIDEST_TEXT = 18;

@@ -86,3 +86,7 @@ export function columnsOf(table: TablePayload): Column[] {
 export function rowTexts(columns: Column[], row: number): string[] {
   return columns.map(column => cellText(column.cells[row] ?? null, column));
 }
+
+export function alignmentOf({ type }: Column): 'left' | 'right' {
+  return type === 'number' ? 'right' : 'left';
+}

@@ -30,12 +30,7 @@ function magnitude(cell: Cell, type: CellType): number {
   return type === 'text' && typeof cell === 'string' ? NaN : Number(cell);
 }
 
-/** Row numbers in order. Either way: numbers and dates, then text, then blanks. */
-export function sortedRows(columns: Column[], sort?: Sort): number[] {
-  const column = sort && columns[sort.column];
-  if (!column) {
-    return columns[0]?.cells.map((_, row) => row) ?? [];
-  }
+function sortColumn(column: Column, direction: Sort['direction']): number[] {
   const measured: { row: number; size: number }[] = [];
   const worded: { row: number; text: string }[] = [];
   const blank: { row: number }[] = [];
@@ -49,9 +44,28 @@ export function sortedRows(columns: Column[], sort?: Sort): number[] {
       measured.push({ row, size });
     }
   });
-  const sign = sort.direction === 'ascending' ? 1 : -1;
+  const sign = direction === 'ascending' ? 1 : -1;
   const { compare } = collator;
   measured.sort((a, b) => sign * (a.size - b.size));
   worded.sort((a, b) => sign * compare(a.text, b.text));
   return [...measured, ...worded, ...blank].map(({ row }) => row);
+}
+
+type Orders = Partial<Record<Sort['direction'] | 'given', number[]>>;
+
+// A tile and its full view show the same order, which is worked out once.
+const known = new WeakMap<Column, Orders>();
+
+/** Row numbers in order. Either way: numbers and dates, then text, then blanks. */
+export function sortedRows(columns: Column[], sort?: Sort): number[] {
+  const sorted = sort && columns[sort.column];
+  const column = sorted ?? columns[0];
+  if (!column) {
+    return [];
+  }
+  const orders = known.get(column) ?? {};
+  known.set(column, orders);
+  return sorted
+    ? (orders[sort.direction] ??= sortColumn(column, sort.direction))
+    : (orders.given ??= column.cells.map((_, row) => row));
 }

@@ -1,0 +1,41 @@
+import type { CardPayload } from '@binnacle/protocol';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { Button, Text } from '../../components';
+import { makeStyles } from '../../theme';
+import { replaceMarks } from '../citations/marks';
+import { useDashboard } from '../dashboardContext';
+
+const Markdown = lazy(async () => ({
+  default: (await import('./Markdown')).Markdown,
+}));
+
+export function CardBody({ card }: { card: CardPayload }): ReactElement {
+  const styles = useStyles();
+  const { onAction } = useDashboard();
+  const { body, tone, action } = card;
+  const look =
+    tone === 'lead' || tone === 'unchecked'
+      ? ({ variant: 'body', color: 'text' } as const)
+      : ({ variant: 'callout', color: 'secondary' } as const);
+  return (
+    <>
+      <Suspense
+        fallback={<Text {...look}>{replaceMarks(body, () => '')}</Text>}
+      >
+        <Markdown source={body} look={look} />
+      </Suspense>
+      {action && (
+        <Button
+          compact
+          label={action.label}
+          onPress={() => onAction(action)}
+          style={styles.action}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.md },
+}));

@@ -1,0 +1,113 @@
+import type { Citation } from '@binnacle/protocol';
+import { useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../../components';
+import { formatCount } from '../../format';
+import { makeStyles } from '../../theme';
+import { useDashboard } from '../dashboardContext';
+import { columnsFor } from '../grid/packing';
+import { Note } from '../tile/Note';
+import { TextButton } from '../tile/TextButton';
+import { useSize } from '../useSize';
+import { SourceNumber } from './CitationMarks';
+import { ShowEvidence } from './EvidenceHost';
+import { Quote } from './Quote';
+import { quotesOf, sourceLine, type Source } from './sources';
+import { useSourceOpener } from './useSourceOpener';
+
+const MOST_IN_TILE = 6;
+/** A tile with no more sources than this has room for a quote from each. */
+const FEW = 3;
+
+interface SourceRowProps {
+  source: Source;
+  quotes: string[];
+  /** The most lines that its title or a quote may take. */
+  lines?: number;
+}
+
+function SourceRow({ source, quotes, lines }: SourceRowProps): ReactElement {
+  const styles = useStyles();
+  const opener = useSourceOpener(source);
+  const showEvidence = useContext(ShowEvidence);
+  const open = opener?.open ?? (() => showEvidence?.(source));
+  return (
+    <Touchable onPress={open} style={styles.row}>
+      <SourceNumber number={source.number} />
+      <View style={styles.words}>
+        <Text variant="label" weight="medium" numberOfLines={lines}>
+          {source.citations[0].title}
+        </Text>
+        <Text variant="caption" color="quiet">
+          {sourceLine(source)}
+        </Text>
+        {quotes.map(quote => (
+          <Quote key={quote}>
+            <Text variant="small" color="quiet" numberOfLines={lines}>
+              “{quote}”
+            </Text>
+          </Quote>
+        ))}
+      </View>
+      <Icon
+        name={opener ? 'open-outline' : 'document-text-outline'}
+        size={16}
+        color="quiet"
+      />
+    </Touchable>
+  );
+}
+
+interface SourceListProps {
+  citations: Citation[];
+  onExpand?: () => void;
+}
+
+export function SourceList({
+  citations,
+  onExpand,
+}: SourceListProps): ReactElement {
+  const styles = useStyles();
+  const { width, measured } = useSize();
+  const sources = useDashboard().cited(citations.map(({ id }) => id));
+  const shown = onExpand ? sources.slice(0, MOST_IN_TILE) : sources;
+  const columns = onExpand ? columnsFor(width) : 1;
+  const quotesInTile = sources.length <= FEW ? 1 : 0;
+  const mostQuotes = onExpand ? quotesInTile : Infinity;
+  return (
+    <View {...measured}>
+      <View style={styles.list}>
+        {shown.map(source => (
+          <View key={source.number} style={{ width: `${99.9 / columns}%` }}>
+            <SourceRow
+              source={source}
+              quotes={quotesOf(source).slice(0, mostQuotes)}
+              lines={onExpand && 2}
+            />
+          </View>
+        ))}
+      </View>
+      {sources.length === 0 && <Note>No sources found</Note>}
+      {shown.length < sources.length && (
+        <TextButton
+          label={`Show all ${formatCount(sources.length, 'source')}`}
+          onPress={onExpand}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radius, size, space }) => ({
+  list: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.sm },
+  row: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.small,
+  },
+  words: { flex: 1, gap: 1 },
+}));

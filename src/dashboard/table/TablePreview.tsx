@@ -1,0 +1,44 @@
+import type { TablePayload } from '@binnacle/protocol';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../format';
+import { Note } from '../tile/Note';
+import { TextButton } from '../tile/TextButton';
+import { Sideways } from './Sideways';
+import { TableHeader } from './TableHeader';
+import { TableRow } from './TableRow';
+import { useTable } from './useTable';
+
+/** Enough for a week. */
+const MOST_IN_TILE = 7;
+
+interface TablePreviewProps {
+  id: string;
+  table: TablePayload;
+  onExpand?: () => void;
+}
+
+/** A table's first rows. Sorting orders all of its rows, not only these. */
+export function TablePreview({
+  id,
+  table,
+  onExpand,
+}: TablePreviewProps): ReactElement {
+  const { shape, rows } = useTable(id, table);
+  return (
+    <>
+      <Sideways role="table" aria-label={table.title}>
+        <TableHeader id={id} shape={shape} />
+        {rows.slice(0, MOST_IN_TILE).map((row, position) => (
+          <TableRow key={position} shape={shape} row={row} />
+        ))}
+      </Sideways>
+      {rows.length === 0 && <Note>No rows</Note>}
+      {rows.length > MOST_IN_TILE && (
+        <TextButton
+          label={`Show all ${formatCount(rows.length, 'row')}`}
+          onPress={onExpand}
+        />
+      )}
+    </>
+  );
+}

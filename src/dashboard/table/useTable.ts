@@ -1,0 +1,48 @@
+import type { TablePayload } from '@binnacle/protocol';
+import { useMemo } from 'react';
+import type { ViewStyle } from 'react-native';
+import { useTheme } from '../../theme';
+import { useChoices } from '../choices';
+import { MARK_WIDTH } from '../citations/CitationMarks';
+import { columnsOf, type Column } from './columns';
+import { CELL_FONT_SIZE, columnWidths } from './columnWidths';
+import { sortedRows } from './sorting';
+
+const MARKS_IN_A_LINE = 3;
+
+/** What a table's header and rows share. */
+export interface TableShape {
+  columns: Column[];
+  sizes: ViewStyle[];
+  /** Present when rows cite sources, in a last column of their own. */
+  citing?: { rows: string[][]; size: ViewStyle };
+  /** Every row is one line high. */
+  uniform: boolean;
+}
+
+function shapeOf(table: TablePayload, fontScale: number): TableShape {
+  const columns = columnsOf(table);
+  const { widths, wraps } = columnWidths(columns, CELL_FONT_SIZE * fontScale);
+  const rows = table.rowCitations ?? [];
+  const size = { width: MARKS_IN_A_LINE * MARK_WIDTH * fontScale };
+  const citing = rows.some(ids => ids.length > 0) ? { rows, size } : undefined;
+  return {
+    columns,
+    sizes: widths.map(width => ({ width, flexGrow: width })),
+    citing,
+    uniform: !wraps && !citing,
+  };
+}
+
+/** A table's shape, and its row numbers in the order that the user chose. */
+export function useTable(
+  id: string,
+  table: TablePayload,
+): { shape: TableShape; rows: number[] } {
+  const { fontScale } = useTheme();
+  const { sort } = useChoices(id);
+  return {
+    shape: useMemo(() => shapeOf(table, fontScale), [table, fontScale]),
+    rows: sortedRows(columnsOf(table), sort),
+  };
+}
