@@ -17,6 +17,11 @@ const ORDINAL = '(\\d\\d?)(?:st|nd|rd|th)?';
 const YEAR = '(?: (\\d{4}))?';
 const COUNT = `(\\d{1,3}|a|few|${NUMBERS.join('|')})[ -](day|week|month|year)s?`;
 
+/** As in "12 to 14 march". */
+const SHARED_MONTH = new RegExp(
+  `\\b${ORDINAL} ?(?:to|and|[-–]) ?${ORDINAL} (?:of )?${MONTH}`,
+);
+
 function days(first: Day, count: number = 1): DayRange {
   return [first, first.add({ days: count - 1 })];
 }
@@ -132,6 +137,11 @@ const RULES: Rule[] = [
     (today, unit) => wholeMonth(today.add(duration('a', unit))),
   ],
   ['month', today => [today, wholeMonth(today)[1]]],
+  // Up to 24 hours is left to be read as the present.
+  [
+    '(2[5-9]|[3-9]\\d)[ -]?h(?:ours?)?',
+    (today, hours) => days(today, Math.ceil(Number(hours) / 24) + 1),
+  ],
   ['fortnight', today => days(today, 14)],
   ['week', today => days(today, 7)],
   [
@@ -160,7 +170,13 @@ function readOne(words: string, today: Day): DayRange | undefined {
  * monday". Small models copy such words well, and count days badly.
  */
 export function readDayRange(words: string, today: Day): DayRange | undefined {
-  const ends = words.split(/ (?:to|until|till|through|and|or|-) | ?– ?/);
+  const ends = words
+    .replace(SHARED_MONTH, '$1 $3 to $2 $3')
+    .replace(
+      /^(?:(?:from )?now (?:to|and|until|till|through)|until|till|through) /,
+      'today to ',
+    )
+    .split(/ (?:to|until|till|through|and|or|-) | ?– ?|(?<= \d\d?)-(?=\d\d?$)/);
   const [first] = readOne(ends[0] ?? '', today) ?? [];
   if (!first) {
     return undefined;

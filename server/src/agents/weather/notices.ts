@@ -31,7 +31,7 @@ function gapsIn(
     return [];
   }
   const title = say(outlook ? 'partlyOutOfRange' : 'outOfRange', {
-    dates: dates(asked),
+    dates: dates(asked, 'numeric'),
   });
   const text = say('rangeText', {
     place: fullName(place),

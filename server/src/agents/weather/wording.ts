@@ -11,7 +11,7 @@ export interface Wording {
   /** Such as "Low -3 °C", or nothing when the value is missing. */
   measure(label: string, quantity: keyof Units, value: number | null): string;
   chance(percent: number | null): string;
-  dates(period: Period): string;
+  dates(period: Period, year?: 'numeric'): string;
   /** The same, with labels that don't start with a capital. */
   midSentence(): Wording;
 }
@@ -26,7 +26,11 @@ export function joined(
   return parts.filter(Boolean).join(separator);
 }
 
-function formatDates({ kind, from, to }: Period, locale: Intl.Locale): string {
+function formatDates(
+  { kind, from, to }: Period,
+  locale: Intl.Locale,
+  year?: 'numeric',
+): string {
   const start = new Date(`${from}Z`);
   const end = new Date(
     Date.parse(`${to}Z`) + (kind === 'days' ? 0 : 3_600_000),
@@ -36,6 +40,7 @@ function formatDates({ kind, from, to }: Period, locale: Intl.Locale): string {
     weekday: 'short',
     day: 'numeric',
     month: 'short',
+    year,
     ...(kind === 'hours' && { hour: 'numeric', minute: '2-digit' }),
   }).formatRange(start, end);
 }
@@ -66,8 +71,10 @@ export function createWording(
         : `${label} ${number.format(value)} ${units[quantity]}`;
     },
     chance: percent => (percent === null ? '' : say('chanceOf', { percent })),
-    dates: period =>
-      period.kind === 'now' ? say('next24Hours') : formatDates(period, locale),
+    dates: (period, year) =>
+      period.kind === 'now'
+        ? say('next24Hours')
+        : formatDates(period, locale, year),
     // German nouns keep their capitals.
     midSentence: () =>
       createWording(
