@@ -34,7 +34,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
-      'no-void': ['error', { allowAsStatement: true }],
+      'no-void': 'off',
     },
   },
   {

@@ -10,12 +10,15 @@ import type { Log } from '../log';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECT_TIMEOUT_MS = 15_000;
+const IDLE_IN_TRANSACTION_MS = 8000;
 
 export function openPool(url: string, log: Log): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // A frozen process must not keep a user's lock from the others.
+    idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
   });
   // Without listeners, a dropped connection would end the process.
   const report = (err: Error): void =>

@@ -7,7 +7,7 @@ import type { Api } from './api';
 
 const MAX_FAULTS_NAMED = 5;
 
-function explain(error: FastifyError, log: Log): Problem {
+export function explain(error: FastifyError, log: Log): Problem {
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const faults = error.validation.slice(0, MAX_FAULTS_NAMED).map(fault => {
