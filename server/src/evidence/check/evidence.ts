@@ -1,0 +1,50 @@
+import type { Quote } from '../sentences';
+import { readFigures, type Figures } from '../text/figures';
+
+/** Something that the model wrote. */
+export interface Statement {
+  text: string;
+  language: string;
+}
+
+/** The quotes that a statement cites, read once for all the checks. */
+export interface Evidence {
+  quotes: Quote[];
+  /** The quotes' text, one to a line. */
+  text: string;
+  /** Their titles and headings, one to a line. */
+  headings: string;
+  figures: Figures;
+  headingFigures: Figures;
+}
+
+const known = new WeakMap<Quote, Figures>();
+
+export function figuresOf(quote: Quote): Figures {
+  const figures = known.get(quote) ?? readFigures(quote.text, quote.language);
+  known.set(quote, figures);
+  return figures;
+}
+
+export function readEvidence(quotes: Quote[]): Evidence {
+  const all = quotes.map(figuresOf);
+  const headings = [
+    ...new Set(quotes.flatMap(quote => quote.headings ?? [])),
+  ].join('\n');
+  return {
+    quotes,
+    text: quotes.map(({ text }) => text).join('\n'),
+    headings,
+    figures: {
+      dates: all.flatMap(({ dates }) => dates),
+      times: all.flatMap(({ times }) => times),
+      quantities: all.flatMap(({ quantities }) => quantities),
+    },
+    headingFigures: readFigures(headings, quotes[0]?.language ?? 'en'),
+  };
+}
+
+/** A translation shares figures and names with its quotes, but not wording. */
+export function isTranslated(claim: Statement, { quotes }: Evidence): boolean {
+  return quotes.some(quote => quote.language !== claim.language);
+}

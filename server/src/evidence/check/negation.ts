@@ -1,0 +1,125 @@
+import { shareFound, termsOf } from '../text/terms';
+import { fold, phrasePattern } from '../text/words';
+import { isTranslated, type Evidence, type Statement } from './evidence';
+
+const NEGATORS = new Map(
+  Object.entries({
+    en: `not, no, never, none, nobody, nothing, neither, nor, cannot, without, unable,
+      unlikely, deny, denies, denied, refuse, refuses, refused, declined to, turned down,
+      rejected, rejects, fail to, fails to, failed to, ruled out, lack, lacks, lacked,
+      excludes, excluding, except, yet to`,
+    de: 'nicht, nichts, kein, keine, keinen, keinem, keiner, keines, nie, niemals, niemand, ohne, weder',
+    fr: 'pas, jamais, aucun, aucune, sans, ni, rien',
+    es: 'no, nunca, ningún, ninguna, sin, ni, nadie, tampoco',
+    it: 'non, mai, nessun, nessuno, nessuna, senza',
+    pt: 'não, nunca, nenhum, nenhuma, sem, nem',
+    nl: 'niet, geen, nooit, zonder, niemand',
+    sv: 'inte, ingen, inget, inga, aldrig, utan',
+    da: 'ikke, ingen, intet, aldrig, uden',
+    nb: 'ikke, ingen, aldri, uten',
+    no: 'ikke, ingen, aldri, uten',
+    pl: 'nie, nigdy, bez, żaden',
+    ru: 'не, нет, никогда, без, ни',
+  }).map(([language, words]) => [language, phrasePattern(words)]),
+);
+
+/** These hold a negator, yet deny nothing. */
+const IDIOMS = phrasePattern(
+  `not only, not just, no more than, no less than, no fewer than, no later than,
+   not until, no doubt, or not, nicht nur`,
+  'g',
+);
+
+/** These deny what stands before them: "dogs are banned". */
+const PROHIBITIONS = phrasePattern(
+  'banned, forbidden, prohibited, excluded, ineligible, unavailable',
+  'g',
+);
+
+const CLAUSE_BREAK =
+  /[,;:.](?!\d)|[()—–|]| (?:but|and|while|whereas|although|though|because|which|who|as|so|aber|und|sondern) /;
+
+interface Clause {
+  terms: string[];
+  /** The terms after its negator, if it has one. */
+  denied?: string[];
+}
+
+export function clausesOf({ text, language }: Statement): Clause[] {
+  const negator = NEGATORS.get(language);
+  return fold(text)
+    .replace(/\b(?:ca|wo)n't\b|n't\b/g, ' not')
+    .replace(/\bno\.? ?(?=\d)/g, '')
+    .replace(IDIOMS, '')
+    .replace(PROHIBITIONS, 'not $&')
+    .replace(/\bnot not\b/g, '')
+    .split(CLAUSE_BREAK)
+    .map(clause => {
+      const [affirmed = [], ...rest] = (
+        negator ? clause.split(negator) : [clause]
+      ).map(part => termsOf(part, language));
+      const denied = rest.length > 0 ? rest.flat() : undefined;
+      return { terms: [...affirmed, ...(denied ?? [])], denied };
+    });
+}
+
+/** The clauses that share the most terms with `clause`. */
+function counterparts(clause: Clause, others: Clause[]): Clause[] {
+  const shares = others.map(other =>
+    shareFound(clause.terms, new Set(other.terms)),
+  );
+  const most = Math.max(...shares);
+  return others.filter((_, index) => most > 0 && shares[index] === most);
+}
+
+function reverses(claimed: Clause, quoted: Clause): boolean {
+  if (claimed.denied) {
+    return !quoted.denied;
+  }
+  if (!quoted.denied) {
+    return false;
+  }
+  // A claim may leave a denial out whole, as "it opened" from "it opened without fuss".
+  const affirmed = quoted.terms.slice(
+    0,
+    quoted.terms.length - quoted.denied.length,
+  );
+  const beyond = claimed.terms.filter(term => !affirmed.includes(term));
+  const denied = new Set(quoted.denied.slice(0, 3));
+  const rephrasesIt =
+    affirmed.length > 0 && shareFound(affirmed, new Set(claimed.terms)) === 1;
+  return beyond.some(term => denied.has(term) || rephrasesIt);
+}
+
+/** Across languages all that can be compared is whether each side denies anything. */
+function translationKeepsNegation(
+  claim: Statement,
+  { quotes }: Evidence,
+): boolean {
+  if (![claim, ...quotes].every(({ language }) => NEGATORS.has(language))) {
+    return true;
+  }
+  const quoted = quotes.map(clausesOf);
+  if (clausesOf(claim).some(({ denied }) => denied)) {
+    return quoted.flat().some(({ denied }) => denied);
+  }
+  const longest = (clauses: Clause[]): Clause | undefined =>
+    clauses.toSorted((a, b) => b.terms.length - a.terms.length)[0];
+  return quoted.some(clauses => !longest(clauses)?.denied);
+}
+
+export function negationHolds(claim: Statement, evidence: Evidence): boolean {
+  if (isTranslated(claim, evidence)) {
+    return translationKeepsNegation(claim, evidence);
+  }
+  const quoted = evidence.quotes.flatMap(clausesOf);
+  const deniesAnything = quoted.some(({ denied }) => denied);
+  return clausesOf(claim)
+    .filter(({ terms }) => terms.length > 0)
+    .every(clause => {
+      const others = counterparts(clause, quoted);
+      return others.length > 0
+        ? others.some(other => !reverses(clause, other))
+        : !clause.denied || deniesAnything;
+    });
+}

@@ -1,0 +1,94 @@
+import type { Finding } from '../agents/tool';
+import { checkClaim, checkLabel } from './check/checkClaim';
+import { citeSentences } from './citation';
+import { pointedAt, withoutIds } from './excerpt';
+import type { Labels } from './labels';
+import type { ClaimReply } from './replies';
+import type { Quote, Sentence } from './sentences';
+import { keywordsOf, shareFound } from './text/terms';
+
+/** What one reply of the model is checked against. */
+export interface Grounds {
+  /** The sentences that the model was shown, in the order of their ids. */
+  sentences: Sentence[];
+  question: string;
+  language: string;
+  say: Labels;
+}
+
+/** A sentence that may be shown, and the sentences that it rests on. */
+export interface Claim<Cited extends Quote = Sentence> {
+  text: string;
+  sentences: Cited[];
+}
+
+/** Claims that share this much of their wording say the same. */
+const REPEAT_SHARE = 0.8;
+
+export function tidy(text: string): string {
+  return withoutIds(text).replace(/\*\*/g, '').replace(/\s+/g, ' ').trim();
+}
+
+/** The model's claim if it passes the check, else the closest sentence that it cited. */
+export function settleClaim<Cited extends Quote>(
+  reply: ClaimReply,
+  { sentences: shown, language }: { sentences: Cited[]; language: string },
+): Claim<Cited>[] {
+  const sentences = pointedAt(shown, reply.ids);
+  const text = tidy(reply.text);
+  if (!checkClaim(text, sentences, language)) {
+    return [{ text, sentences }];
+  }
+  const keywords = keywordsOf(text, language);
+  const closeness = (quote: Quote): number =>
+    shareFound(keywords, new Set(keywordsOf(quote.text, quote.language)));
+  return sentences
+    .sort((a, b) => closeness(b) - closeness(a))
+    .slice(0, 1)
+    .map(quoted);
+}
+
+export function quoted<Cited extends Quote>(sentence: Cited): Claim<Cited> {
+  return { text: withoutIds(sentence.text), sentences: [sentence] };
+}
+
+/** The model's title or label, if it passes the check. */
+export function settleLabel(
+  written: string,
+  sentences: Sentence[],
+  grounds: Grounds,
+): string | undefined {
+  const text = tidy(written);
+  return checkLabel(text, sentences, grounds) ? undefined : text;
+}
+
+function repeats(
+  claim: Claim<Quote>,
+  earlier: Claim<Quote>,
+  language: string,
+): boolean {
+  const known = new Set(keywordsOf(earlier.text, language));
+  return (
+    shareFound(keywordsOf(claim.text, language), known) >= REPEAT_SHARE &&
+    !checkClaim(claim.text, [{ text: earlier.text, language }], language)
+  );
+}
+
+/** Leaves out each claim that adds nothing to one before it, or to those in `said`. */
+export function withoutRepeats<Cited extends Quote>(
+  claims: Claim<Cited>[],
+  language: string,
+  said: Claim<Cited>[] = [],
+): Claim<Cited>[] {
+  const kept = [...said];
+  for (const claim of claims) {
+    if (!kept.some(earlier => repeats(claim, earlier, language))) {
+      kept.push(claim);
+    }
+  }
+  return kept.slice(said.length);
+}
+
+export function findingOf({ text, sentences }: Claim): Finding {
+  return { text, citations: citeSentences(sentences) };
+}

@@ -1,0 +1,57 @@
+/** Scripts that are written without spaces between words. */
+const UNSPACED =
+  '\\p{scx=Han}\\p{scx=Hiragana}\\p{scx=Katakana}\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}\\p{sc=Myanmar}\\p{sc=Hangul}';
+
+/** A regular expression for one letter of a script that spaces its words. */
+export const LETTER = `(?:(?![${UNSPACED}])[\\p{L}\\p{M}])`;
+
+const WORD = new RegExp(
+  `${LETTER}+(?:'${LETTER}+)*|((?:(?=[\\p{L}\\p{M}])[${UNSPACED}])+)`,
+  'gu',
+);
+
+/** Removes the differences of case, accent, width and apostrophe. */
+export function fold(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u00ad\u200b]/g, '')
+    .normalize('NFC')
+    .replace(/[’‘]/g, "'")
+    .replace(/ß/g, 'ss');
+}
+
+function pairsOf(run: string): string[] {
+  const letters = [...run];
+  return letters.length === 1
+    ? letters
+    : letters.slice(1).map((letter, index) => letters[index] + letter);
+}
+
+/** Folded words, without digits. An unspaced script gives overlapping pairs of letters. */
+export function wordsOf(text: string): string[] {
+  return [...fold(text).matchAll(WORD)].flatMap(([word, unspaced]) =>
+    unspaced ? pairsOf(word) : word.replace(/'s$|^[ld]'/, ''),
+  );
+}
+
+/** Folds a list of words that are separated by white space. */
+export function wordList(words: string): string[] {
+  return fold(words).trim().split(/\s+/);
+}
+
+/** A regular expression for any of the words, the longest being tried first. */
+export function anyOf(words: Iterable<string>): string {
+  const escaped = [...words]
+    .sort((a, b) => b.length - a.length)
+    .map(word => word.replace(/[$()*+./?[\\\]^{|}]/g, '\\$&'));
+  return `(?:${escaped.join('|')})`;
+}
+
+/** Finds any of the comma-separated phrases, as whole words, in folded text. */
+export function phrasePattern(phrases: string, flags: string = ''): RegExp {
+  const list = fold(phrases)
+    .trim()
+    .split(/\s*,\s*/);
+  return new RegExp(`(?<!${LETTER})${anyOf(list)}(?!${LETTER})`, `u${flags}`);
+}

@@ -1,0 +1,61 @@
+import { citeSentences, idsOf } from '../citation';
+import { quoted, settleLabel, type Grounds } from '../claims';
+import { distinctBy } from '../lists';
+import type { Labels } from '../labels';
+import type { EventReply } from '../replies';
+import type { Sentence } from '../sentences';
+import type { Piece } from '../view';
+import { dateIn } from './values';
+
+export interface DatedEvent {
+  at: string;
+  label: string;
+  sentence: Sentence;
+}
+
+const MIN_EVENTS = 2;
+
+/** An event whose date isn't in its sentence is dropped; a failing label gives way to the sentence. */
+export function settleEvent(reply: EventReply, grounds: Grounds): DatedEvent[] {
+  const sentence = grounds.sentences[reply.id - 1];
+  const at = sentence && dateIn(sentence, reply.date, grounds.language);
+  if (!at) {
+    return [];
+  }
+  const label =
+    settleLabel(reply.label, [sentence], grounds) ?? quoted(sentence).text;
+  return [{ at, label, sentence }];
+}
+
+export function timelineOf(events: DatedEvent[], say: Labels): Piece[] {
+  const distinct = distinctBy(events, ({ at, label }) => at + label);
+  if (distinct.length < MIN_EVENTS) {
+    return [];
+  }
+  const cited = distinct
+    .sort((a, b) => a.at.localeCompare(b.at))
+    .map(({ at, label, sentence }) => ({
+      at,
+      label,
+      citations: citeSentences([sentence]),
+    }));
+  const citations = cited.flatMap(event => event.citations);
+  const payload = {
+    title: say('dates'),
+    items: cited.map(event => ({
+      ...event,
+      citations: idsOf(event.citations),
+    })),
+    citations: idsOf(citations),
+  };
+  return [
+    {
+      tiles: [{ key: 'timeline', type: 'timeline', section: 'data', payload }],
+      citations,
+      findings: cited.map(event => ({
+        text: `${event.at}: ${event.label}`,
+        citations: event.citations,
+      })),
+    },
+  ];
+}
