@@ -1,3 +1,5 @@
+import './withoutEval';
+
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../App';
 import './page';
