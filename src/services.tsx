@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { HttpClient } from './api/http';
-import { openWebSocket, type OpenLink } from './api/link';
+import { openWebSocket } from './api/link';
 import { showToast } from './components';
 import type { Platform } from './platform/platform';
 import { createAccountData, type AccountData } from './stores/accountData';
@@ -20,24 +20,21 @@ interface Services extends AccountData {
   http: HttpClient;
 }
 
-export interface AppServices {
+interface AppServices {
   /** Replaced whenever the signed-in account changes. */
   current: StoreApi<Services>;
   /** Restores the sign-in and follows it. Returns the way to stop. */
   start(): () => void;
 }
 
-export function createServices(
-  platform: Platform,
-  openLink: OpenLink = openWebSocket,
-): AppServices {
+export function createServices(platform: Platform): AppServices {
   const { session, http } = createSession(platform);
 
   function build(userId = ''): Services {
     const data = createAccountData({
       http,
       cache: createCache(platform.storage, userId),
-      openLink: handlers => openLink(http.url('/socket'), handlers),
+      openLink: handlers => openWebSocket(http.url('/socket'), handlers),
       onRefusal: message => showToast(message, 'danger'),
       onSignedOut(reason, deviceId) {
         const { account, end } = session.getState();

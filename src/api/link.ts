@@ -17,8 +17,6 @@ export interface LinkHandlers {
   onClose(code?: number): void;
 }
 
-export type OpenLink = (url: string, handlers: LinkHandlers) => Link;
-
 export function openWebSocket(url: string, handlers: LinkHandlers): Link {
   const socket = new WebSocket(url.replace(/^http/, 'ws'));
   socket.onopen = handlers.onOpen;

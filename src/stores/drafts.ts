@@ -21,8 +21,8 @@ export interface Drafts {
   store: StoreApi<Record<string, Draft>>;
   restore(): Promise<void>;
   change(key: string, change: Partial<Draft>): void;
-  /** Keeps whatever was typed while the text was on its way. */
-  removeSent(key: string, sent: string): void;
+  /** Whatever was typed while the text was on its way is the conversation's draft. */
+  removeSent(key: string, sent: string, conversationId: string): void;
   settleAttempt(key: string): void;
   discard(key: string): void;
 }
@@ -55,10 +55,11 @@ export function createDrafts(cache: Cache): Drafts {
       }
     },
     change,
-    removeSent(key, sent) {
+    removeSent(key, sent, conversationId) {
       const text = store.getState()[key]?.text;
       if (text?.startsWith(sent)) {
-        change(key, { text: text.slice(sent.length) });
+        change(key, { text: '' });
+        change(conversationId, { text: text.slice(sent.length) });
       }
     },
     settleAttempt(key) {

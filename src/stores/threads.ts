@@ -76,9 +76,14 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
       if (isFinal(run.state)) {
         saved.write(id, threadOf(id).messages);
       }
-    } else if (refreshers.has(id) || isFinal(run.state)) {
-      // An answer to another device is fetched too, to be read offline.
-      void refresh(id);
+    } else if (refreshers.has(id)) {
+      void refreshers.get(id)?.();
+    } else if (isFinal(run.state)) {
+      // An answer to another device is saved too, to be read offline.
+      requestPage(id).then(
+        ({ items }) => saved.write(id, items),
+        () => {},
+      );
     }
   }
 
@@ -90,15 +95,19 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     }
   }
 
+  function requestPage(id: string, cursor?: string): Promise<Page<Message>> {
+    const path = `/conversations/${encodeURIComponent(id)}/messages`;
+    const query = { cursor, limit: PAGE_SIZE };
+    return http.get(path, messagesSchema, { query });
+  }
+
   async function fetchPage(
     id: string,
     cursor?: string,
   ): Promise<Page<Message> | undefined> {
     update(id, { error: undefined });
     try {
-      const path = `/conversations/${encodeURIComponent(id)}/messages`;
-      const query = { cursor, limit: PAGE_SIZE };
-      return await http.get(path, messagesSchema, { query });
+      return await requestPage(id, cursor);
     } catch (error) {
       if (error instanceof RefusalError && error.status === 404) {
         forget(id);

@@ -22,15 +22,15 @@ interface LastSend {
 
 interface Asking extends LastSend {
   canAsk: boolean;
-  /** Says whether the question was sent. */
-  ask(text: string): Promise<boolean>;
+  /** Resolves with the conversation's id, unless sending failed. */
+  ask(text: string): Promise<string | undefined>;
   /** Present while a run is working. */
   stop?: () => void;
 }
 
 export const AskingContext = createContext<Asking>({
   canAsk: false,
-  ask: async () => false,
+  ask: async () => undefined,
 });
 
 /** The one way to ask, shared by the composer, the suggestions and Run again. */
@@ -74,7 +74,7 @@ export function useAsking(
     }
   }, [arrived, sending]);
 
-  async function ask(text: string): Promise<boolean> {
+  async function ask(text: string): Promise<string | undefined> {
     record({ sending: true });
     try {
       const answer = await services.ask(destination, text);
@@ -83,11 +83,10 @@ export function useAsking(
       if (!destination.conversationId && shownKey.current === key) {
         onCreated(answer.conversationId);
       }
-      return true;
+      return answer.conversationId;
     } catch (error) {
       record({ error: messageOf(error) });
       services.connection.check();
-      return false;
     }
   }
 

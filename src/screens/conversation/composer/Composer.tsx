@@ -49,8 +49,9 @@ export function Composer({
   }, [focusesOnOpen, draftKey]);
 
   async function send(): Promise<void> {
-    if (canSend && (await ask(question))) {
-      drafts.removeSent(draftKey, text);
+    const conversationId = canSend && (await ask(question));
+    if (conversationId) {
+      drafts.removeSent(draftKey, text, conversationId);
       if (!IN_BROWSER) {
         Keyboard.dismiss();
       }
