@@ -1,3 +1,4 @@
+import { evidenceRules } from './evidence/rules';
 import { argumentsRule } from './planning/argumentsRule';
 import { planRule } from './planning/planRule';
 import { replyRule } from './replyRule';
@@ -8,6 +9,7 @@ export const modelRules: Record<string, Rule> = {
   plan: planRule,
   arguments: argumentsRule,
   reply: replyRule,
+  ...evidenceRules,
   // It knows no other language, so the phrases go back as they came.
   phrases: ({ input }) => JSON.parse(input),
 };

@@ -1,0 +1,57 @@
+import { termsOf } from '../../../server/src/evidence/text/terms';
+
+/** One numbered sentence of a prompt. */
+export interface Line {
+  id: number;
+  text: string;
+  terms: Set<string>;
+  /** The title of its source. */
+  title: string;
+  heading?: string;
+  /** Equal for the lines of one source, or one specialist's findings. */
+  group: number;
+  /** It is the first that the prompt gives of its group. */
+  opens: boolean;
+}
+
+export interface Brief {
+  lines: Line[];
+  question: string;
+  /** The part of the question that this request is to cover. */
+  topic: string;
+}
+
+export function readBrief(input: string): Brief {
+  const lines = input.split('\n\n').flatMap((block, group) => {
+    const title = /^# (.*) \(/m.exec(block)?.[1] ?? '';
+    let heading: string | undefined;
+    return [...block.matchAll(/^(?:## (.*)\n)?\[(\d+)\] (.*)/gm)].map(
+      ([, above, id, text = ''], index): Line => {
+        heading = above ?? heading;
+        const terms = new Set(termsOf(text, 'en'));
+        return {
+          id: Number(id),
+          text,
+          terms,
+          title,
+          heading,
+          group,
+          opens: index === 0,
+        };
+      },
+    );
+  });
+  const question = /^Question: (.*)/m.exec(input)?.[1] ?? '';
+  const topic = /^Cover only.*?: (.*)/m.exec(input)?.[1] ?? question;
+  return { lines, question, topic };
+}
+
+/** The groups come in the order of their first items. */
+export function groupBy<Item>(
+  items: Item[],
+  keyOf: (item: Item) => unknown,
+): Item[][] {
+  return [...new Set(items.map(keyOf))].map(key =>
+    items.filter(item => keyOf(item) === key),
+  );
+}
