@@ -15,9 +15,14 @@ const MAX_TITLE_LENGTH = 200;
 export function oneLine(text: string): string {
   return text
     .toWellFormed()
-    .replace(/[\u00ad\u200b\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\u00ad\u200b\u202a-\u202e\u2060\ufeff\p{Co}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+}
+
+/** Set on the line, a power or a footnote's mark would change the number before it. */
+export function raised(text: string): string {
+  return text.replace(/\d/g, digit => '⁰¹²³⁴⁵⁶⁷⁸⁹'.charAt(Number(digit)));
 }
 
 export function tidyTitle(text: string): string {

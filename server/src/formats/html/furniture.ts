@@ -9,6 +9,9 @@ const AROUND_ARTICLE = 'nav, footer, aside, figcaption';
 const FURNITURE_NAMES =
   /(^|[^a-z])(caption|credits?|newsletter|subscribe|signup|advert|advertisement|cookies?|consent|breadcrumbs?|editsection)($|[^a-z])/;
 
+const LONGEST_NOTICE = 600;
+const SHORTEST_HEADLINE = 24;
+
 /** Removes what surrounds or interrupts an article, before the article is sought. */
 export function removeFurniture({ body }: DomDocument): void {
   body.querySelectorAll(UNSEEN).forEach(element => element.remove());
@@ -17,7 +20,7 @@ export function removeFurniture({ body }: DomDocument): void {
     ...body.querySelectorAll(AROUND_ARTICLE),
     ...body.querySelectorAll('figure').filter(isPicture),
     ...body.querySelectorAll('sup').filter(isFootnoteMark),
-    ...body.querySelectorAll('[class]').filter(isNamedAsFurniture),
+    ...body.querySelectorAll('[class], [id]').filter(isNamedAsFurniture),
   ];
   // An unclosed tag or a loosely named wrapper can hold the article itself.
   furniture
@@ -44,18 +47,23 @@ function isFootnoteMark(superscript: DomElement): boolean {
 }
 
 function isNamedAsFurniture(element: DomElement): boolean {
-  const names = element.getAttribute('class') ?? '';
-  return FURNITURE_NAMES.test(
-    names.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase(),
+  const names = `${element.getAttribute('class')} ${element.getAttribute('id')}`;
+  return (
+    FURNITURE_NAMES.test(
+      names.replace(/(?<=[a-z])(?=[A-Z])/g, '-').toLowerCase(),
+    ) && textLength(element) < LONGEST_NOTICE
   );
 }
 
+/** A linked headline. A linked name or a linked sentence belongs to the article. */
 function isTeaser(block: DomElement): boolean {
   const linked = totalLength(
     block.querySelectorAll('a[href]:not([href^="#"])'),
   );
   return (
-    linked > 0 && linked > textLength(block) * 0.75 && !block.closest('td')
+    linked > Math.max(SHORTEST_HEADLINE, textLength(block) * 0.75) &&
+    !block.textContent.trimEnd().endsWith('.') &&
+    !block.closest('td')
   );
 }
 

@@ -2,7 +2,7 @@ import { calendarDate } from '../reading';
 import type { DomDocument, DomElement } from './dom';
 
 const DATE_NAMES =
-  /publish|pub_?-?date|^(dc\.|dcterms\.|sailthru\.)?(date|issued|created|date\.issued)$/i;
+  /publish(?!er)|pub_?-?date|^(dc\.|dcterms\.|sailthru\.)?(date|issued|created|date\.issued)$/i;
 
 /** When the page says that it was published, from its most reliable statement. */
 export function publishedDate(document: DomDocument): string | undefined {

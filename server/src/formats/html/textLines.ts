@@ -1,9 +1,8 @@
-import { oneLine } from '../reading';
+import { oneLine, raised } from '../reading';
 import { isElement, isText, type DomElement, type DomNode } from './dom';
 
 const BLOCK =
   /^(address|article|blockquote|br|caption|d[dlt]|details|div|fig(ure|caption)|h[1-6r]|header|li|main|[ou]l|p|pre|section|summary|table|t[dhr])$/i;
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** One line for each paragraph, heading, list item and table row. */
 export function textLines(element: DomElement): string[] {
@@ -27,10 +26,7 @@ function contentOf(element: DomElement): string {
     return cells.some(Boolean) ? cells.join(' | ') : '';
   }
   const text = element.childNodes.map(textOf).join('');
-  // Set on the line, the power in 10⁶ would turn a million into 106.
-  return element.localName === 'sup'
-    ? text.replace(/\d/g, digit => SUPERSCRIPTS.charAt(Number(digit)))
-    : text;
+  return element.localName === 'sup' ? raised(text) : text;
 }
 
 /** Older pages use tables for layout, with whole articles in a cell. */

@@ -1,7 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { calendarDate, oneLine, tidyTitle, type Reading } from '../reading';
 import { blocksInOrder } from './columns';
-import { unwrap, vocabularyOf } from './lineWraps';
+import { unwrap, spellingOf } from './lineWraps';
 import { withPdf } from './openPdf';
 import { paragraphsOf } from './paragraphs';
 import { spansByDirection } from './spans';
@@ -24,11 +24,11 @@ export function readPdf({
     for (let page = 1; page <= Math.min(pdf.numPages, maxPages); page++) {
       pages.push(await readParagraphs(await pdf.getPage(page)));
     }
-    const vocabulary = vocabularyOf(pages.flat(2));
+    const spelling = spellingOf(pages.flat(2));
     const parts = pages.map((paragraphs, index) => ({
       page: index + 1,
       text: paragraphs
-        .map(lines => oneLine(unwrap(lines, vocabulary)))
+        .map(lines => oneLine(unwrap(lines, spelling)))
         .join('\n'),
     }));
     const info: PdfInfo = (await pdf.getMetadata()).info;

@@ -1,4 +1,5 @@
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
+import { raised } from '../reading';
 
 /** Words that stand together on one baseline. `y` grows down the page. */
 export interface Span {
@@ -92,9 +93,12 @@ function shareLine(one: Span, other: Span): boolean {
 
 function join(first: Span, second: Span, divider: string): Span {
   const apart = second.left - first.right > WORD_GAP * second.size;
+  const isRaised =
+    second.size < first.size * 0.85 && first.y - second.y > first.size * 0.15;
+  const text = isRaised ? raised(second.text) : second.text;
   return {
-    ...(second.text.length > first.text.length ? second : first),
-    text: first.text + (apart ? divider : '') + second.text,
+    ...(!isRaised && text.length > first.text.length ? second : first),
+    text: first.text + (apart ? divider : '') + text,
     left: first.left,
     right: Math.max(first.right, second.right),
   };
