@@ -27,7 +27,8 @@ body {
   scrollbar-width: thin;
 }
 
-:focus-visible {
+/* :where() lets a component draw its own ring instead. */
+:where(:focus-visible) {
   outline: 2px solid light-dark(#215ee6, #60a5fa);
   outline-offset: -2px;
 }

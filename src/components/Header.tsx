@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { makeStyles } from '../theme';
-import { Text } from './Text';
+import { Title } from './Title';
 
 interface HeaderProps {
   title: string;
@@ -16,9 +16,9 @@ export function Header({ title, leading, actions }: HeaderProps): ReactElement {
   return (
     <View style={[styles.header, wide && styles.wide]}>
       {leading}
-      <Text heading={1} variant="title" numberOfLines={1} style={styles.title}>
+      <Title heading={1} numberOfLines={1} style={styles.title}>
         {title}
-      </Text>
+      </Title>
       {actions}
     </View>
   );

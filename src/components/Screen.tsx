@@ -6,6 +6,7 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../hooks/useLayout';
 import { makeStyles } from '../theme';
 import { Header } from './Header';
 import { KeyboardAvoidingView } from './keyboard';
@@ -29,6 +30,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   const { leading, aboveTabBar, setTitle } = useContext(ScreenPlaceContext);
   useEffect(() => setTitle?.(title), [setTitle, title]);
@@ -46,7 +48,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.column}
+            contentContainerStyle={[styles.column, wide && styles.wide]}
           >
             {children}
           </ScrollView>
@@ -71,4 +73,5 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     paddingTop: space.sm,
     paddingBottom: space.xl,
   },
+  wide: { paddingHorizontal: space.xxl },
 }));

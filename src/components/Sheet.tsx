@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
 import { ScreenPlaceContext } from './screenPlace';
 import { Text } from './Text';
+import { Title } from './Title';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
@@ -82,14 +83,9 @@ function OpenSheet({
             <View style={styles.header}>
               {icon && <IconBadge name={icon} />}
               <View style={styles.titles}>
-                <Text
-                  heading={2}
-                  variant="title"
-                  numberOfLines={3}
-                  selectable={false}
-                >
+                <Title heading={2} numberOfLines={3} selectable={false}>
                   {title}
-                </Text>
+                </Title>
                 {subtitle !== undefined && (
                   <Text variant="small" color="quiet">
                     {subtitle}

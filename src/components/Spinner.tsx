@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme, type ColorName } from '../theme';
 import { Icon } from './Icon';
@@ -17,15 +17,14 @@ export function Spinner({
   color = 'quiet',
 }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
-  if (useReducedMotion() && !label) {
-    return <Icon name="hourglass-outline" size={size} color={color} />;
-  }
+  const still = useReducedMotion();
   return (
-    <ActivityIndicator
-      aria-label={label}
-      aria-hidden={!label}
-      size={size}
-      color={colors[color]}
-    />
+    <View accessible role="progressbar" aria-label={label} aria-hidden={!label}>
+      {still ? (
+        <Icon name="hourglass-outline" size={size} color={color} />
+      ) : (
+        <ActivityIndicator aria-hidden size={size} color={colors[color]} />
+      )}
+    </View>
   );
 }

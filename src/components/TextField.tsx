@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type Ref } from 'react';
+import { useEffect, useId, useRef, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Text } from './Text';
@@ -7,19 +7,28 @@ interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
   label,
   hint,
   error,
+  autoFocus,
   style,
   ...rest
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const noteId = useId();
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (autoFocus) {
+      // Waits for a sheet to note where the focus must go back to.
+      const frame = requestAnimationFrame(() => input.current?.focus());
+      return () => cancelAnimationFrame(frame);
+    }
+  }, [autoFocus]);
+
   const invalid = error !== undefined;
   const note = error ?? hint;
   return (
@@ -28,6 +37,7 @@ export function TextField({
         {label}
       </Text>
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={invalid}
         aria-describedby={note && noteId}

@@ -3,6 +3,7 @@ export { Banner } from './Banner';
 export { BrandMark } from './BrandMark';
 export { Button } from './Button';
 export { Card } from './Card';
+export { Confirmation } from './Confirmation';
 export { EmptyState } from './EmptyState';
 export { Group } from './Group';
 export { Header } from './Header';

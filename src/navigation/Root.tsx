@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { SystemBars } from 'react-native-edge-to-edge';
 import { useStore } from 'zustand';
 import { ToastHost } from '../components';
 import { usePlatform } from '../platform/platform';
@@ -34,6 +35,7 @@ export function Root(): ReactElement | null {
         {userId ? <Navigator /> : <SignInScreen />}
       </ErrorBoundary>
       <ToastHost />
+      <SystemBars style="auto" />
     </ThemeProvider>
   );
 }

@@ -3,20 +3,14 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import {
-  Suspense,
-  useCallback,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScreenPlaceContext } from '../components/screenPlace';
 import { useLayout } from '../hooks/useLayout';
 import { ErrorBoundary } from './ErrorBoundary';
 import { BackButton, SidebarSwitch } from './headerButtons';
 import { tabOf } from './routes';
 
-/** Loads a screen, contains its faults, and tells it where it stands. */
+/** Contains a screen's faults, and tells it where it stands. */
 export function ScreenFrame({
   children,
 }: {
@@ -40,9 +34,7 @@ export function ScreenFrame({
 
   return (
     <ScreenPlaceContext value={place}>
-      <ErrorBoundary>
-        <Suspense>{children}</Suspense>
-      </ErrorBoundary>
+      <ErrorBoundary>{children}</ErrorBoundary>
     </ScreenPlaceContext>
   );
 }

@@ -1,8 +1,9 @@
 import type { ConversationScope } from '@binnacle/protocol';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { lazy, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import type { IconName } from '../components';
+import { lazyScreen, type ScreenLoader } from './lazyScreen';
 
 /** The sections of the tab bar and the sidebar, in order. */
 const tabTable = {
@@ -68,8 +69,6 @@ declare global {
   }
 }
 
-type Loader = () => Promise<(props: never) => ReactNode>;
-
 interface Page {
   /** Its address, under /app/. */
   path: string;
@@ -85,20 +84,17 @@ interface Tab extends Page {
 
 function page(
   path: string,
-  load: Loader,
+  load: ScreenLoader,
   settingsRow?: Page['settingsRow'],
 ): Page {
-  const component = lazy(async () => ({
-    default: (await load()) as ComponentType,
-  }));
-  return { path, component, settingsRow };
+  return { path, component: lazyScreen(load), settingsRow };
 }
 
 function tab(
   path: string,
   icon: IconName,
   activeIcon: IconName,
-  load: Loader,
+  load: ScreenLoader,
 ): Tab {
   return { ...page(path, load), icon, activeIcon };
 }

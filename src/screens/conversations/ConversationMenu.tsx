@@ -1,6 +1,6 @@
 import type { Conversation } from '@binnacle/protocol';
 import { useState, type ReactElement } from 'react';
-import { Banner, Button, Group, Row, Sheet, Text } from '../../components';
+import { Banner, Confirmation, Group, Row, Sheet } from '../../components';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServices } from '../../services';
 import { useOffline } from '../../stores/hooks';
@@ -27,7 +27,7 @@ function OpenMenu({
 }: ConversationMenuProps): ReactElement {
   const { conversations } = useServices();
   const offline = useOffline();
-  const { busy, error, run } = useAttempt();
+  const { error, run } = useAttempt();
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const { id, title, pinned } = conversation;
   const titles = {
@@ -53,7 +53,9 @@ function OpenMenu({
       subtitle={offline ? 'Changes need a connection.' : undefined}
       onClose={onClose}
     >
-      {error !== undefined && <Banner tone="danger" message={error} />}
+      {step === 'menu' && error !== undefined && (
+        <Banner tone="danger" message={error} />
+      )}
       {step === 'menu' && (
         <Group>
           <Row
@@ -81,19 +83,12 @@ function OpenMenu({
         <RenameForm conversation={conversation} onDone={onClose} />
       )}
       {step === 'delete' && (
-        <>
-          <Text variant="callout" color="secondary">
-            “{title}” and its answers will be deleted from all your devices.
-            This can't be undone.
-          </Text>
-          <Button
-            variant="danger"
-            label="Delete"
-            busy={busy}
-            onPress={() => run(remove)}
-          />
-          <Button variant="secondary" label="Cancel" onPress={onClose} />
-        </>
+        <Confirmation
+          message={`“${title}” and its answers will be deleted from all your devices. This can't be undone.`}
+          label="Delete"
+          onConfirm={remove}
+          onCancel={onClose}
+        />
       )}
     </Sheet>
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner, Button, Sheet, Text } from '../../components';
-import { useAttempt } from '../../hooks/useAttempt';
+import { Confirmation, Sheet } from '../../components';
 import { useServices } from '../../services';
 
 export function SignOutSheet({
@@ -9,21 +8,14 @@ export function SignOutSheet({
   onClose: () => void;
 }): ReactElement {
   const { session } = useServices();
-  const { busy, error, run } = useAttempt();
   return (
     <Sheet title="Sign out?" onClose={onClose}>
-      {error !== undefined && <Banner tone="danger" message={error} />}
-      <Text variant="callout" color="secondary">
-        Your conversations stay on your server. Drafts and saved copies are
-        removed from this device.
-      </Text>
-      <Button
-        variant="danger"
+      <Confirmation
+        message="Your conversations stay on your server. Drafts and saved copies are removed from this device."
         label="Sign out"
-        busy={busy}
-        onPress={() => run(session.getState().signOut)}
+        onConfirm={session.getState().signOut}
+        onCancel={onClose}
       />
-      <Button variant="secondary" label="Cancel" onPress={onClose} />
     </Sheet>
   );
 }
