@@ -2,6 +2,8 @@ import type { PartialDate } from '../text/dates';
 import { isYear, yearsOf, type Figures } from '../text/figures';
 import { isStopWord } from '../text/language';
 import type { Amount, Quantity } from '../text/numbers';
+import { relativeDates } from '../text/relativeDates';
+import { stemOf } from '../text/terms';
 import { UNITS } from '../text/units';
 import { anyOf, fold, LETTER } from '../text/words';
 import type { Evidence } from './evidence';
@@ -40,18 +42,20 @@ export function statedAmount(
   return agreed[0];
 }
 
-/** A date without a year takes a quoted one, a heading's, or the nearest to its publication. */
+function timeOf({ year = NaN, month = 1, day = 15 }: PartialDate): number {
+  return Date.UTC(year, month - 1, day);
+}
+
+/** A date without a year takes a quoted one, or the one that puts it near a known date. */
 function impliesYear(evidence: Evidence, date: PartialDate): boolean {
-  const { year = 0, month = 1, day = 15 } = date;
-  const time = Date.UTC(year, month - 1, day);
+  const { quotes, figures, headingFigures } = evidence;
+  const knownTimes = [
+    ...quotes.map(({ publishedAt }) => Date.parse(publishedAt ?? '')),
+    ...figures.dates.flat().map(timeOf),
+  ];
   return (
-    [evidence.figures, evidence.headingFigures]
-      .flatMap(yearsOf)
-      .includes(year) ||
-    evidence.quotes.some(
-      ({ publishedAt }) =>
-        Math.abs(Date.parse(publishedAt ?? '') - time) < HALF_A_YEAR_MS,
-    )
+    [figures, headingFigures].flatMap(yearsOf).includes(date.year ?? NaN) ||
+    knownTimes.some(time => Math.abs(time - timeOf(date)) < HALF_A_YEAR_MS)
   );
 }
 
@@ -62,7 +66,10 @@ export function statesDate(evidence: Evidence, claimed: PartialDate): boolean {
   if (!month && years.includes(year ?? 0)) {
     return true;
   }
-  return evidence.figures.dates.flat().some(stated => {
+  const relative = evidence.quotes.flatMap(({ text, publishedAt }) =>
+    publishedAt ? relativeDates(text, publishedAt) : [],
+  );
+  return [...evidence.figures.dates, ...relative].flat().some(stated => {
     const yearAgrees = stated.year
       ? stated.year === year
       : impliesYear(evidence, { ...stated, year });
@@ -99,7 +106,9 @@ function quantityHolds(
     return matches.length > 0 || statesDate(evidence, { year });
   }
   // "12 dead and 40 injured" has a 40, but not 40 dead.
-  const alike = quantities.filter(({ after }) => after === claimed.after);
+  const alike = quantities.filter(
+    ({ after }) => stemOf(after) === stemOf(claimed.after),
+  );
   if (counts(claimed) && alike.length > 0 && matches.every(counts)) {
     return alike.some(agrees);
   }

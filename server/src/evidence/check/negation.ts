@@ -63,13 +63,18 @@ export function clausesOf({ text, language }: Statement): Clause[] {
     });
 }
 
-/** The clauses that share the most terms with `clause`. */
+/** The clauses that share the most terms with `clause`, and at least half of the shorter's. */
 function counterparts(clause: Clause, others: Clause[]): Clause[] {
   const shares = others.map(other =>
     shareFound(clause.terms, new Set(other.terms)),
   );
   const most = Math.max(...shares);
-  return others.filter((_, index) => most > 0 && shares[index] === most);
+  return others.filter(
+    (other, index) =>
+      most > 0 &&
+      shares[index] === most &&
+      Math.max(most, shareFound(other.terms, new Set(clause.terms))) >= 0.5,
+  );
 }
 
 function reverses(claimed: Clause, quoted: Clause): boolean {
