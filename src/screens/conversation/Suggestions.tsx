@@ -43,7 +43,7 @@ export function Suggestions(): ReactElement {
           What shall we find out?
         </Text>
         <Text variant="callout" color="quiet" align="center">
-          Specialists do the work, using only the tools you allow.
+          Specialists use only the tools you allow.
         </Text>
       </View>
       {notice && <ServerNotice notice={notice} />}

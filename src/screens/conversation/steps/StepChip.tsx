@@ -1,13 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 import { Icon, Spinner, Text, Touchable } from '../../../components';
+import { useLayout } from '../../../hooks/useLayout';
 import { makeStyles } from '../../../theme';
 import type { StepLook } from './stepLook';
+
+const Pop = lazy(async () => ({ default: (await import('./Pop')).Pop }));
 
 interface StepChipProps {
   look: StepLook;
@@ -17,17 +15,23 @@ interface StepChipProps {
 }
 
 export function StepChip({
-  look: { label, state, mark },
+  look: { label, brief = label, state, mark },
   live,
   onPress,
 }: StepChipProps): ReactElement {
   const styles = useStyles();
   const [moves] = useState(live);
+  const { wide } = useLayout();
+  const icon = mark ? <Icon {...mark} size={MARK} /> : <Spinner size={MARK} />;
   const pill = (
     <View style={styles.pill}>
-      <Pop key={state} moves={moves}>
-        {mark ? <Icon {...mark} size={MARK} /> : <Spinner size={MARK} />}
-      </Pop>
+      {moves ? (
+        <Suspense fallback={icon}>
+          <Pop key={state}>{icon}</Pop>
+        </Suspense>
+      ) : (
+        icon
+      )}
       <Text
         variant="small"
         weight="medium"
@@ -35,7 +39,7 @@ export function StepChip({
         numberOfLines={1}
         style={styles.label}
       >
-        {label}
+        {wide ? label : brief}
       </Text>
     </View>
   );
@@ -50,23 +54,6 @@ export function StepChip({
   ) : (
     <View style={styles.target}>{pill}</View>
   );
-}
-
-function Pop({
-  moves,
-  children,
-}: {
-  moves: boolean;
-  children: ReactElement;
-}): ReactElement {
-  const scale = useSharedValue(moves ? 0 : 1);
-  useEffect(() => {
-    scale.set(withSpring(1, { duration: 400, dampingRatio: 0.55 }));
-  }, [scale]);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-  return <Animated.View style={style}>{children}</Animated.View>;
 }
 
 const MARK = 15;

@@ -1,6 +1,8 @@
 import { isFinal, type AgentStep, type Run } from '@binnacle/protocol';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout';
+import { makeStyles } from '../../../theme';
 import { StepChip } from './StepChip';
 import { FINISHING, PLANNING, stepLook, type StepLook } from './stepLook';
 import { StepSheet } from './StepSheet';
@@ -10,13 +12,15 @@ export function StepChips({
   steps,
   prompt,
 }: Pick<Run, 'state' | 'steps' | 'prompt'>): ReactElement {
+  const styles = useStyles();
+  const { wide } = useLayout();
   const [openId, setOpenId] = useState<string>();
   const open = steps.find(({ id }) => id === openId);
   const live = !isFinal(state);
   const lookOf = (step: AgentStep): StepLook =>
     stepLook(step, step.tool === prompt?.tool);
-  return (
-    <View aria-live="polite" style={styles.chips}>
+  const chips = (
+    <View aria-live="polite" style={[styles.chips, wide && styles.wrapped]}>
       {steps.map(step => (
         <StepChip
           key={step.id}
@@ -28,6 +32,24 @@ export function StepChips({
       {live && steps.every(({ status }) => status !== 'pending') && (
         <StepChip live look={steps.length > 0 ? FINISHING : PLANNING} />
       )}
+    </View>
+  );
+  return (
+    <>
+      {/* One row on a phone, so that a changing label never moves the dashboard. */}
+      {wide ? (
+        chips
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.strip}
+          contentContainerStyle={styles.stripContent}
+        >
+          {chips}
+        </ScrollView>
+      )}
       {open && (
         <StepSheet
           step={open}
@@ -35,10 +57,13 @@ export function StepChips({
           onClose={() => setOpenId(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});
+const useStyles = makeStyles(({ space }) => ({
+  chips: { flexDirection: 'row', columnGap: 6 },
+  wrapped: { flexWrap: 'wrap' },
+  strip: { flexGrow: 0, marginHorizontal: -space.screen },
+  stripContent: { paddingHorizontal: space.screen },
+}));

@@ -1,6 +1,6 @@
 import type { AgentStep, Detail } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { agents, Banner, Sheet, Text } from '../../../components';
 import { formatDuration } from '../../../format';
 
@@ -16,6 +16,15 @@ function timeTaken({ startedAt, endedAt }: AgentStep): Detail[] {
   }
   const elapsed = Date.parse(endedAt) - Date.parse(startedAt);
   return [{ label: 'Time taken', value: formatDuration(elapsed) }];
+}
+
+/** Details that share a label, such as the pages read, stand under it together. */
+function grouped(details: Detail[]): [string, string[]][] {
+  const groups = new Map<string, string[]>();
+  for (const { label, value } of details) {
+    groups.set(label, [...(groups.get(label) ?? []), value]);
+  }
+  return [...groups];
 }
 
 /** What a step did: its queries, the pages it read, the rows it used. */
@@ -35,16 +44,20 @@ export function StepSheet({
       {step.error !== undefined && (
         <Banner tone="danger" message={step.error} />
       )}
-      {[...step.details, ...timeTaken(step)].map(({ label, value }, index) => (
-        <View key={index}>
+      {grouped([...step.details, ...timeTaken(step)]).map(([label, values]) => (
+        <View key={label} style={styles.group}>
           <Text variant="caption" color="quiet">
             {label}
           </Text>
-          <Text selectable variant="callout">
-            {value}
-          </Text>
+          {values.map((value, index) => (
+            <Text key={index} selectable variant="callout">
+              {value}
+            </Text>
+          ))}
         </View>
       ))}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: 3 } });

@@ -4,6 +4,8 @@ import type { ColorName } from '../../../theme';
 
 export interface StepLook {
   label: string;
+  /** Takes the label's place on a phone. */
+  brief?: string;
   /** The step's state in words. */
   state: string;
   /** Absent while it works, when a spinner stands there. */
@@ -31,6 +33,7 @@ export function stepLook(step: AgentStep, waiting: boolean): StepLook {
     case 'done':
       return {
         label: joined(agent, step.summary),
+        brief: step.summary,
         state: 'Done',
         mark: { name: 'checkmark-circle', color: 'success' },
       };
