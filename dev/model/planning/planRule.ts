@@ -116,7 +116,7 @@ function titleFor(message: string): string {
       .replace(/https?:\/\/([^/\s]+)\S*/g, '$1')
       .replace(/^what(['’]s| is| are) the /i, ''),
   );
-  return capitalise(tidy(/^.{1,48}(?= |$)/.exec(words)?.[0] ?? ''));
+  return capitalise(words);
 }
 
 export const planRule: Rule = ({ instructions, input }) => {

@@ -2,6 +2,7 @@ import { anyWord, keywords, tidy } from '../words';
 import type { ToolRule } from './toolRule';
 
 const TOOL = 'weather.lookup';
+const MAX_PLACES = 6;
 
 const CONDITIONS = `rain(ing|y)? snow(ing|y)? sunny sunnier wind(y|ier)? warm(er)? cold(er)? hot(ter)?
   wet(ter)? dry drier`;
@@ -15,7 +16,9 @@ const NOT_A_PLACE = anyWord(
   'g',
 );
 
-const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH =
+  '(january|february|march|april|may|june|july|august|september|october|november|december)';
+const MONTH_NAME = anyWord(MONTH);
 const DAY = `(today|tomorrow|((this|next)\\s)?(mon|tues|wednes|thurs|fri|satur|sun)day)`;
 const PART = '(morning|afternoon|evening|night)';
 const MOMENT = `(${DAY}(\\s${PART})?|this\\s${PART}|(right\\s)?now|tonight|((this|next)\\s)?week(end)?|((in|next)\\s)?\\d+[\\s-]days?|\\d{4}-\\d\\d-\\d\\d|\\d\\d?\\s${MONTH}|${MONTH}\\s\\d\\d?)`;
@@ -23,6 +26,8 @@ const WHEN = anyWord(`${MOMENT}(\\sto\\s${MOMENT})?(['’]s)?`);
 
 /** "Lisbon or Porto", with nothing but a time beside it. */
 const CHOICE = /^\p{Lu}[\p{L} ,'-]* or \p{Lu}[\p{L} ,'-]*$/u;
+
+const LIKE_A_NAME = /^(\p{Lu}|\S+$)/u;
 
 function whenIn(text: string): string {
   const when = WHEN.exec(text)?.[0].toLowerCase() ?? '';
@@ -35,17 +40,26 @@ function unitsIn(text: string): string | undefined {
   return /celsius|fahrenheit/i.exec(text)?.[0].toLowerCase();
 }
 
+/** Capitals mark a name that has small words in it, such as "The Hague" or "Isle of Man". */
+function nameIn(text: string): string {
+  const words = keywords(text);
+  const longer = /(?<= )(The|\p{Lu}\p{L}+ (of|on|upon))( \p{Lu}\p{L}+)+/u.exec(
+    text,
+  )?.[0];
+  return longer && keywords(longer) === words ? longer : words;
+}
+
 /** Commas part a list ("Oslo, Bergen and Bodø") or name a region ("Paris, Texas"). */
 function placesIn(text: string): string[] {
-  const parts = text
+  const names = text
     .replace(WHEN, ' ')
     .replace(NOT_A_PLACE, ' ')
-    .split(/ (?:and|or|vs\.?|versus|with|than) /i);
-  const names = parts.map(keywords).filter(Boolean);
+    .split(/ (?:and|or|vs\.?|versus|with|than) /i)
+    .map(nameIn)
+    .filter(Boolean);
   const isList = names.length > 1 && !names.at(-1)?.includes(',');
-  return (isList ? names.flatMap(name => name.split(',')) : names)
-    .map(tidy)
-    .slice(0, 4);
+  const places = isList ? names.flatMap(name => name.split(',')) : names;
+  return places.map(tidy).filter(Boolean).slice(0, MAX_PLACES);
 }
 
 function isAboutWeather(clause: string): boolean {
@@ -84,6 +98,9 @@ export const weatherLookupRule: ToolRule = {
 
   followUp(fragment, earlier) {
     const places = placesIn(fragment);
+    if (!places.every(place => LIKE_A_NAME.test(place))) {
+      return undefined;
+    }
     return {
       places: places.length > 0 ? places : earlier.places,
       when: whenIn(fragment) || earlier.when,
@@ -97,7 +114,9 @@ export const weatherLookupRule: ToolRule = {
       .matchAll(
         /\b(?:in|at|near) (\p{Lu}\p{L}+(?: \p{Lu}\p{L}+)*)(?![\p{L}]| \d)/gu,
       );
-    const [place] = [...named].map(match => match[1]);
+    const place = [...named]
+      .map(([, name = '']) => name)
+      .find(name => !MONTH_NAME.test(name));
     return place ? { ...draft, places: [place] } : draft;
   },
 };

@@ -50,11 +50,11 @@ export function failedFor(
 
 /** The servers agree on neither statuses nor codes, so their wording decides. */
 const WORDINGS: [RegExp, Cause][] = [
+  [/\bmodel\b.{0,200}(not found|does not exist)/i, 'unknown'],
   [/context[ _](size|length)/i, 'window_mismatch'],
   [/mmproj|multi-?modal|image input|\bvision\b/i, 'cannot_see'],
   [/reasoning[ _]?effort/i, 'must_reason'],
   [/out of memory|more system memory/i, 'out_of_memory'],
-  [/\bmodel\b.{0,200}(not found|does not exist)/i, 'unknown'],
 ];
 
 /** The server's own words are never passed on: they may quote the prompt or the key. */

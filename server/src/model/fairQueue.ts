@@ -52,7 +52,8 @@ export function createFairQueue(places: number): FairQueue {
     const line = lines.get(userId) ?? {
       waiting: new Set(),
       running: 0,
-      lastTurn: 0,
+      // Behind all who were waiting, but ahead of whoever went last.
+      lastTurn: turn - 0.5,
     };
     lines.set(userId, line);
     try {

@@ -11,12 +11,13 @@ export type Say<Key extends string> = (
 ) => string;
 
 type Phrases = Record<string, string>;
+type Entry = [key: string, phrase: string];
 
 const PLACEHOLDER = /\{(\w+)\}/g;
 /** What a translation must carry over exactly, and may not add to. */
 const FIXED_PARTS = /\{\w+\}|\p{Nd}+|:\/\/|[{}<>[\]\n]/gu;
 /** Few enough for the smallest window, in the costliest script. */
-const PHRASES_PER_CALL = 25;
+const BATCH_TOKENS = 400;
 const TRANSLATION_GROWTH = 3;
 
 function fixedParts(phrase: string): string {
@@ -32,10 +33,10 @@ function isFaithful(english: string, translation: string): boolean {
 }
 
 async function translateBatch(
-  batch: [key: string, english: string][],
+  batch: Entry[],
   language: string,
   model: Model,
-): Promise<[key: string, phrase: string][]> {
+): Promise<Entry[]> {
   const input = JSON.stringify(Object.fromEntries(batch));
   const reply = await model.ask({
     name: 'phrases',
@@ -52,18 +53,27 @@ async function translateBatch(
   });
 }
 
+function inBatches(english: Phrases): Entry[][] {
+  const batches: Entry[][] = [];
+  let tokens = 0;
+  for (const entry of Object.entries(english)) {
+    if (tokens >= batches.length * BATCH_TOKENS) {
+      batches.push([]);
+    }
+    batches.at(-1)?.push(entry);
+    tokens += countTokens(JSON.stringify(entry));
+  }
+  return batches;
+}
+
 async function translate(
   english: Phrases,
   language: string,
   model: Model,
 ): Promise<Phrases> {
-  const entries = Object.entries(english);
-  const batches = [];
-  while (entries.length > 0) {
-    batches.push(
-      translateBatch(entries.splice(0, PHRASES_PER_CALL), language, model),
-    );
-  }
+  const batches = inBatches(english).map(batch =>
+    translateBatch(batch, language, model),
+  );
   return Object.fromEntries((await Promise.all(batches)).flat());
 }
 

@@ -1,4 +1,5 @@
 import { Tokenizer, TokenParser } from '@streamparser/json';
+import { storable } from '../db/storable';
 import type { ModelRequest } from './model';
 
 type OnValue = ModelRequest<unknown>['onValue'];
@@ -14,11 +15,6 @@ interface ObjectParser {
   write(text: string): void;
   /** Set once the object has closed. */
   whole?: unknown;
-}
-
-/** PostgreSQL can store neither NUL nor half an emoji. */
-function storable(text: string): string {
-  return text.replaceAll('\0', '').toWellFormed();
 }
 
 function createObjectParser(onValue?: OnValue): ObjectParser {

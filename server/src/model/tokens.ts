@@ -53,11 +53,16 @@ function letterOf(code: number): number {
   return letters[code] ?? EDGE;
 }
 
+function isDigit(code: number): boolean {
+  return code >= 0x30 && code <= 0x39;
+}
+
 function costOf(code: number, previous: number): number {
   const letter = letterOf(code);
   const pair = pairCosts[letterOf(previous) * ASCII + letter] ?? 0;
   if (letter !== EDGE) {
-    return pair + (letter === code ? 0 : CAPITAL_COST);
+    const joining = isDigit(previous) ? OTHER_PAIR_COST : pair;
+    return joining + (letter === code ? 0 : CAPITAL_COST);
   }
   // A space is free only where it can join the word after it.
   const space = previous === SPACE ? 1 : 0;

@@ -1,25 +1,21 @@
-const DONE = 'saved|stored|deleted|erased|scheduled|remembered';
+const DONE = 'saved|stored|deleted|erased';
+const THING =
+  'it|that|this|everything|entry|entries|notes?|files?|list|summary|memory|reminder';
 const PLACE = 'journal|diary|memory|memories|workspace|folder|calendar';
+const ADVERB = '( \\w+ly| just| now| also| already)?';
+
+const ENGLISH_CLAIMS = [
+  `\\bI(['’]ve| have)?${ADVERB} (${DONE}|scheduled|sent|booked)\\b`,
+  `\\b(${THING}|your \\w+|\\.\\w+\\W?)(['’]s| has| have)${ADVERB} been${ADVERB} (${DONE}|scheduled)\\b`,
+  `\\b(${THING})(['’]s| is| are| was| were)?${ADVERB} (${DONE})( \\w+ly| for you)?\\W*$`,
+  `^\\W*(done\\W+|all |\\w+ly )?(${DONE})( \\w+ly| it| that| your \\w+)?\\W*$`,
+  `\\b(${DONE}|added|removed|written|noted)\\b.{0,60}\\b(to|in|from) your (${PLACE})\\b`,
+  `^\\W*(${DONE}|added|removed) (to|in|from) (${PLACE})\\b`,
+];
 
 /** The usual ways of reporting a save or a deletion. */
 const CLAIMS = [
-  new RegExp(
-    `\\bI(['’]ve| have)?( \\w+ly| just| now| also| already)? (${DONE}|sent|booked)\\b`,
-    'i',
-  ),
-  new RegExp(`(\\bha(s|ve)|['’]s)( now)? been( \\w+ly)? (${DONE})\\b`, 'i'),
-  new RegExp(
-    `\\b(it|that|entry|entries|notes?|files?|list|memory|everything)(['’]s| is| are| was| were)?( now)? (${DONE})( \\w+ly| for you)?\\W*$`,
-    'i',
-  ),
-  new RegExp(
-    `^\\W*(done\\W+|all |\\w+ly )?(${DONE})( \\w+ly| it| that)?\\W*$`,
-    'i',
-  ),
-  new RegExp(
-    `\\b(${DONE}|added|removed|written|noted)\\b.{0,60}\\b(to|in|from) (your )?(${PLACE})\\W*$`,
-    'i',
-  ),
+  ...ENGLISH_CLAIMS.map(claim => new RegExp(claim, 'i')),
   /(\b(ich habe|habe ich|dein\w* \S+ wurden?)\b.{0,60}|^\W*)(gespeichert|gelöscht)\W*$/i,
   /(j['’]ai|a été) (bien )?(enregistré|sauvegardé|supprimé)/i,
   /\b(he|se ha|ha sido) (guardad|eliminad|borrad)/i,
@@ -42,11 +38,22 @@ export function withoutFalseClaims(text: string): string {
     .trim();
 }
 
-const FOOTNOTE = / ?\\?\[\\?\^[\w-]*\\?\]|(?<=[\s.,;])\[\d{1,2}\]/g;
-const LINK = /!?\[([^[\]]*)\]\([^()]*\)/g;
+const CODE = /((?<![`\\])(?:```[^`]+```|`[^`\n]+`)(?!`))/;
+const FOOTNOTE = / ?\\?\[\\?\^[\w-]*\\?\]|(?: |(?<=[.,;]))\[\d{1,2}\]/g;
+const LINK = /!?\[([^[\]]*)\]\([^()]*\)|<(\w+:[^\s<>]*)>/g;
+
+function plainProse(prose: string): string {
+  const plainer = prose.replace(LINK, '$1$2').replace(FOOTNOTE, '');
+  // Taking one mark out can close another around it.
+  return plainer === prose
+    ? prose.replaceAll('](', '] (')
+    : plainProse(plainer);
+}
 
 /** Only code may point at a source, so the model's own marks and links go. */
 export function withoutReferences(markdown: string): string {
-  const plainer = markdown.replace(LINK, '$1').replace(FOOTNOTE, '');
-  return plainer === markdown ? markdown : withoutReferences(plainer);
+  return markdown
+    .split(CODE)
+    .map((piece, index) => (index % 2 === 0 ? plainProse(piece) : piece))
+    .join('');
 }

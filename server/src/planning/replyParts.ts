@@ -8,8 +8,9 @@ const PHRASES = {
   unchecked: 'Written by the model, and not checked against any source.',
   reply: 'Reply',
   draft: 'Draft: {title}',
-  nothingDone: 'Nothing was changed',
-  cannot: 'None of my tools took this on, so it has not been done.',
+  nothingDone: 'This reply changed nothing',
+  cannot:
+    'Only a tool can save, delete or send something, and it says so itself when it has.',
 };
 type Labels = Say<keyof typeof PHRASES>;
 
@@ -27,7 +28,7 @@ export const partSchema = z.discriminatedUnion('type', [
     .object({
       type: z.literal('table'),
       title,
-      columns: z.array(text).min(1).max(6),
+      columns: z.array(draftText).min(1).max(6),
       rows: z.array(z.array(text)).min(1),
     })
     .refine(
