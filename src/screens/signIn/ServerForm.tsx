@@ -1,23 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { messageOf } from '../../api/httpErrors';
 import { Button, TextField } from '../../components';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useServices } from '../../services';
 
 export function ServerForm({ onClose }: { onClose: () => void }): ReactElement {
   const { serverUrl, setServer } = useStore(useServices().session);
   const [address, setAddress] = useState(serverUrl ?? '');
-  const [checking, setChecking] = useState(false);
-  const [error, setError] = useState<string>();
-
-  function connect(): void {
-    setChecking(true);
-    setError(undefined);
-    setServer(address)
-      .then(onClose, failure => setError(messageOf(failure)))
-      .finally(() => setChecking(false));
-  }
-
+  const { busy, error, run } = useAttempt();
+  const connect = (): Promise<void> =>
+    run(() => setServer(address).then(onClose));
   return (
     <>
       <TextField
@@ -33,12 +25,12 @@ export function ServerForm({ onClose }: { onClose: () => void }): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button label="Connect" busy={checking} onPress={connect} />
+      <Button label="Connect" busy={busy} onPress={connect} />
       {serverUrl !== undefined && (
         <Button
           variant="secondary"
           label="Cancel"
-          disabled={checking}
+          disabled={busy}
           onPress={onClose}
         />
       )}

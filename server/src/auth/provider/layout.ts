@@ -18,6 +18,8 @@ export const PAGE_HEADERS = {
   'referrer-policy': 'no-referrer',
   'content-security-policy': [
     "default-src 'none'",
+    "font-src 'self'",
+    "img-src 'self'",
     `style-src 'sha256-${createHash('sha256').update(STYLESHEET).digest('base64')}'`,
     // Browsers apply this to the redirects after a form too, and the last opens the phone app.
     `form-action 'self' ${new URL(PHONE_CALLBACK_URL).protocol}`,
@@ -33,6 +35,7 @@ export function layout(title: string, content: Html): Html {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Binnacle</title>
+        <link rel="icon" href="/app/favicon.svg" />
         ${STYLE}
       </head>
       <body>

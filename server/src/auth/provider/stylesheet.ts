@@ -1,5 +1,8 @@
 /** The app's look, for the pages that the server draws itself. */
 export const STYLESHEET = `
+@font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url(/app/fonts/inter-latin-400.woff2); }
+@font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url(/app/fonts/inter-latin-600.woff2); }
+@font-face { font-family: Inter; font-weight: 700; font-display: swap; src: url(/app/fonts/inter-latin-700.woff2); }
 :root {
   color-scheme: light dark;
   --canvas: #f9fafb; --card: #ffffff; --inset: #f3f4f6; --line: #e5e7eb;
