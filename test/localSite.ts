@@ -13,6 +13,12 @@ export type Route = string | ((response: ServerResponse, url: URL) => unknown);
 
 /** A web server on loopback that lasts for the current test. */
 export async function startLocalSite(routes: Record<string, Route>) {
+  const site = await openLocalSite(routes);
+  onTestFinished(site.close);
+  return site;
+}
+
+export async function openLocalSite(routes: Record<string, Route>) {
   const requests: { url: URL; headers: IncomingHttpHeaders }[] = [];
   let connections = 0;
   const server = createServer((request, response) => {
@@ -25,7 +31,7 @@ export async function startLocalSite(routes: Record<string, Route>) {
     );
   }).on('connection', () => connections++);
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
+
   const { port } = server.address() as AddressInfo;
   return {
     port,
@@ -34,6 +40,7 @@ export async function startLocalSite(routes: Record<string, Route>) {
     requests,
     paths: () => requests.map(({ url }) => url.pathname),
     connections: () => connections,
+    close: () => server.close().closeAllConnections(),
     openConnections: promisify(server.getConnections.bind(server)),
   };
 }

@@ -1,4 +1,5 @@
-import { Problem } from '../../problem';
+import { problemOf } from '../../evidence/problemOf';
+import type { Problem } from '../../problem';
 import type { StepContext } from '../tool';
 import { chooseResults } from './chooseResults';
 import { searchLanguage } from './queries';
@@ -53,11 +54,8 @@ async function searchAll(
   const failures: Found['failures'] = [];
   const replies = await Promise.all(
     queries.map(query =>
-      client.search({ ...terms, query }, task.userId, signal).catch(problem => {
-        if (!(problem instanceof Problem)) {
-          throw problem;
-        }
-        failures.push({ query, problem });
+      client.search({ ...terms, query }, task.userId, signal).catch(error => {
+        failures.push({ query, problem: problemOf(error) });
         return { results: [], silentEngines: [] };
       }),
     ),
