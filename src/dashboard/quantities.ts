@@ -1,4 +1,4 @@
-import { formatNumber } from '../format';
+import { decimalsFor, formatFixed, formatNumber } from '../format';
 
 const YEAR_WORD = /\b(year|yr|jahr|année|año|ano|anno|jaar|rok)\b|год|年/i;
 const CURRENCY_SIGN = /^[$£€¥₹₩]$/;
@@ -21,10 +21,13 @@ export function unitLeads(unit: string): boolean {
   return CURRENCY_SIGN.test(unit);
 }
 
-/** "28 kWh", "12%" or "-£40". */
+/** "28 kWh", "12%" or "-£40.50". */
 export function formatQuantity(value: number, unit: string = ''): string {
   if (unitLeads(unit)) {
-    return `${value < 0 ? '-' : ''}${unit}${formatNumber(Math.abs(value))}`;
+    const size = Math.abs(value);
+    const sum =
+      decimalsFor(size) === 1 ? formatFixed(size, 2) : formatNumber(size);
+    return `${value < 0 ? '-' : ''}${unit}${sum}`;
   }
   return formatNumber(value) + (JOINED_UNIT.test(unit) ? unit : ` ${unit}`);
 }

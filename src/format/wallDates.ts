@@ -3,14 +3,12 @@ import { dateFormatter } from './formatters';
 
 const START_OF_YEAR = '0000-01-01T00:00:00';
 
-const YEAR = { year: 'numeric' } as const;
-const MONTH = { ...YEAR, month: 'short' } as const;
+const MONTH = { year: 'numeric', month: 'short' } as const;
 const DAY = { ...MONTH, day: 'numeric' } as const;
 const MINUTE = { ...DAY, hour: '2-digit', minute: '2-digit' } as const;
 const SECOND = { ...MINUTE, second: '2-digit' } as const;
 
 const FIELDS_BY_LENGTH: Record<number, Intl.DateTimeFormatOptions> = {
-  4: YEAR,
   7: MONTH,
   10: DAY,
   16: MINUTE,

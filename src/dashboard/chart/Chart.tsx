@@ -48,5 +48,5 @@ export function Chart({ id, chart, kind }: ChartProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ fontScale }) => ({
-  plot: { flexGrow: 1, minHeight: 140 + 60 * fontScale },
+  plot: { flexGrow: 1, minHeight: 150 + 60 * fontScale },
 }));

@@ -1,25 +1,16 @@
-import { useState, type ReactElement } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-  type PointerEvent,
-} from 'react-native';
-import { onKeys } from '../../components';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { stopLabel, type ChartData } from './chartData';
 import { readingsAt } from './chartWords';
 import { Cursor } from './Cursor';
-import { nearestStop, type ChartLayout } from './layout';
-import { clamp } from './scale';
+import type { ChartLayout } from './layout';
 import { Tooltip } from './Tooltip';
+import { useChosenStop } from './useChosenStop';
 
 // A drag up or down scrolls the page; a drag across moves the tooltip.
 const SCROLL_THROUGH = Platform.select<object>({
   web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' },
 });
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
-const NONE = -1;
 
 interface ScrubberProps {
   data: ChartData;
@@ -28,28 +19,18 @@ interface ScrubberProps {
   summary: string;
 }
 
-/** Moves a tooltip by touch, mouse, keys or screen reader, without redrawing the chart. */
+/** Shows and speaks the chosen stop, without redrawing the chart beneath. */
 export function Scrubber({
   data,
   layout,
   unit,
   summary,
 }: ScrubberProps): ReactElement {
-  const [index, setIndex] = useState(NONE);
-  const last = data.stops.length - 1;
+  const { index, handlers } = useChosenStop(data, layout);
   const stop = data.stops[index];
   const heading = stop ? stopLabel(stop, data.axis) : 'No point chosen';
   const readings = stop ? readingsAt(stop, data.series, unit) : [];
   const spoken = readings.map(({ series, text }) => `${series.name} ${text}`);
-
-  const clear = (): void => setIndex(NONE);
-  const move = (by: number): void => setIndex(at => clamp(at + by, 0, last));
-  const pointAt = (x: number, y: number): void =>
-    setIndex(nearestStop(data, layout, layout.sideways ? y : x));
-  const touch = ({ nativeEvent }: GestureResponderEvent): void =>
-    pointAt(nativeEvent.locationX, nativeEvent.locationY);
-  const hovers = ({ nativeEvent }: PointerEvent): boolean =>
-    nativeEvent.pointerType !== 'touch';
 
   return (
     <>
@@ -70,34 +51,10 @@ export function Scrubber({
         tabIndex={0}
         aria-label={summary}
         aria-valuemin={0}
-        aria-valuemax={last}
-        aria-valuenow={clamp(index, 0, last)}
+        aria-valuemax={data.stops.length - 1}
+        aria-valuenow={stop ? index : 0}
         aria-valuetext={[heading, ...spoken].join(', ')}
-        accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          move(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={touch}
-        onResponderMove={touch}
-        onResponderTerminate={clear}
-        onPointerMove={event =>
-          hovers(event) &&
-          pointAt(event.nativeEvent.offsetX, event.nativeEvent.offsetY)
-        }
-        onPointerLeave={event => hovers(event) && clear()}
-        onBlur={clear}
-        {...onKeys({
-          ArrowLeft: () => move(-1),
-          ArrowRight: () => move(1),
-          ArrowUp: () => move(layout.sideways ? -1 : 1),
-          ArrowDown: () => move(layout.sideways ? 1 : -1),
-          PageUp: () => move(Math.ceil(last / 10)),
-          PageDown: () => move(-Math.ceil(last / 10)),
-          Home: () => setIndex(0),
-          End: () => setIndex(last),
-          Escape: clear,
-        })}
+        {...handlers}
         style={[StyleSheet.absoluteFill, SCROLL_THROUGH]}
       />
     </>

@@ -65,11 +65,12 @@ export function firstThatFits(
   return undefined;
 }
 
-/** Every tick, then every second, every third, and so on. */
+/** Every tick, then every second, every third, and so on, counted from zero. */
 export function* thinned(ticks: Tick[], most: number): Generator<Tick[]> {
+  const zero = ticks.findIndex(({ at }) => at === 0);
   for (let nth = Math.ceil(ticks.length / most); nth < ticks.length;) {
     const every = nth;
-    yield ticks.filter((_, index) => index % every === 0);
+    yield ticks.filter((_, index) => (index - zero) % every === 0);
     nth = Math.ceil(nth * 1.2);
   }
 }

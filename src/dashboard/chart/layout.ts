@@ -103,7 +103,7 @@ function sidewaysLayout(data: ChartData, given: Frame): ChartLayout {
   const height = Math.max(given.height, leastHeight);
   const frame = { ...given, height };
 
-  const ticks = ticksFor(data, 'bar', 4);
+  const ticks = ticksFor(data, 'bar', 5);
   const levels = levelAxis(ticks, [side + LABEL_GAP, width - DOT_ROOM]);
   const places = placeAxis(data, 'bar', [0, height - foot]);
   const named =
@@ -124,7 +124,7 @@ export function layoutChart(
   frame: Frame,
 ): ChartLayout {
   const { width, height, fontSize, lineHeight } = frame;
-  const count = clamp(Math.floor(height / (3 * lineHeight)), 2, 8);
+  const count = clamp(Math.floor(height / (2.5 * lineHeight)), 2, 8);
   const ticks = ticksFor(data, kind, count);
   const texts = ticks.map(({ text }) => text);
   const side = Math.min(widestOf(texts, fontSize), width * 0.7);

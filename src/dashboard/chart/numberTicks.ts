@@ -49,7 +49,9 @@ export function multiples(step: number, first: number, last: number): Tick[] {
 /** Too narrow for ticks that read differently from one another. */
 export function isFlat([min, max]: Interval): boolean {
   const size = Math.max(Math.abs(min), Math.abs(max));
-  const resolution = size * (needsExponent(size) ? 0.02 : 1e-12);
+  const resolution = needsExponent(size)
+    ? size * 0.02
+    : Math.max(size * 1e-12, 1e-18);
   return max - min <= Math.max(resolution, SMALLEST_DRAWN);
 }
 

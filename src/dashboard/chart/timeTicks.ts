@@ -31,11 +31,14 @@ function monthStart(month: number): number {
 
 function roundTimes([from, to]: Interval, step: number): number[] {
   const months = Math.floor(step / MONTH);
+  // Days count from the first one shown, weeks from a Monday.
+  const origin =
+    step > DAY && step < 7 * DAY ? Math.ceil(from / DAY) * DAY : A_MONDAY;
   const first = months
     ? Math.floor(monthNumber(from) / months)
-    : Math.floor((from - A_MONDAY) / step);
+    : Math.floor((from - origin) / step);
   return Array.from({ length: Math.ceil((to - from) / step) + 2 }, (_, n) =>
-    months ? monthStart((first + n) * months) : A_MONDAY + (first + n) * step,
+    months ? monthStart((first + n) * months) : origin + (first + n) * step,
   ).filter(time => time >= from && time <= to);
 }
 

@@ -1,12 +1,13 @@
-import { Fragment, useContext, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { useContext, type ReactElement } from 'react';
+import { Platform, Text as Span, View } from 'react-native';
 import { Text, Touchable } from '../../components';
 import { makeStyles } from '../../theme';
 import { useDashboard } from '../dashboardContext';
 import { ShowEvidence } from './EvidenceHost';
 
-/** Keeps a mark on the line of the word before it. */
+// Together these keep a mark on the line of the word before it.
 const WORD_JOINER = '\u2060';
+const UNBROKEN = Platform.select<object>({ web: { whiteSpace: 'nowrap' } });
 const BADGE = 18;
 const PADDING = 3;
 const REACH = 10;
@@ -31,9 +32,9 @@ export function CitationMarks({ ids = [] }: { ids?: string[] }): ReactElement {
   const showEvidence = useContext(ShowEvidence);
   return (
     <>
-      {cited(ids).map(source => (
-        <Fragment key={source.number}>
-          {WORD_JOINER}
+      {cited(ids).map((source, index) => (
+        <Span key={source.number} style={UNBROKEN}>
+          {index === 0 && WORD_JOINER}
           <Touchable
             aria-label={`Source ${source.number}: ${source.citations[0].title}`}
             hitSlop={REACH}
@@ -42,7 +43,7 @@ export function CitationMarks({ ids = [] }: { ids?: string[] }): ReactElement {
           >
             <SourceNumber number={source.number} />
           </Touchable>
-        </Fragment>
+        </Span>
       ))}
     </>
   );

@@ -62,7 +62,7 @@ const useStyles = makeStyles(({ space }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: space.xs,
+    columnGap: space.xs + 1,
   },
   digits: { letterSpacing: -0.5 },
 }));

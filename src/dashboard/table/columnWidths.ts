@@ -1,5 +1,5 @@
 import { textWidth, widestOf } from '../textWidth';
-import type { Column } from './columns';
+import { alignmentOf, type Column } from './columns';
 
 export const CELL_FONT_SIZE = 13;
 export const CELL_PADDING = 6;
@@ -8,9 +8,11 @@ export const SORT_ARROW = 14;
 const WIDEST_TEXT = 18;
 const WIDEST_HEADING = 10;
 const MEASURED_CHARACTERS = 80;
+/** Keeps text clear of the right-aligned numbers before it. */
+const INDENT = 12;
 
-export interface ColumnWidths {
-  widths: number[];
+interface ColumnWidths {
+  sizes: { width: number; marginLeft: number }[];
   total: number;
   /** Some row may need more than one line. */
   wraps: boolean;
@@ -20,7 +22,13 @@ export function columnWidths(
   columns: Column[],
   fontSize: number,
 ): ColumnWidths {
-  const measured = columns.map(({ name, samples }) => {
+  const measured = columns.map((column, index) => {
+    const { name, samples } = column;
+    const before = columns[index - 1];
+    const indented =
+      before &&
+      alignmentOf(before) === 'right' &&
+      alignmentOf(column) === 'left';
     const starts = samples.map(text => text.slice(0, MEASURED_CHARACTERS));
     const content = widestOf(starts, fontSize);
     const room = Math.max(
@@ -28,11 +36,18 @@ export function columnWidths(
       Math.min(textWidth(name, fontSize), WIDEST_HEADING * fontSize) +
         SORT_ARROW,
     );
-    return { width: room + 2 * CELL_PADDING, wraps: content > room };
+    const size = {
+      width: room + 2 * CELL_PADDING,
+      marginLeft: indented ? INDENT : 0,
+    };
+    return { size, wraps: content > room };
   });
   return {
-    widths: measured.map(({ width }) => width),
-    total: measured.reduce((total, { width }) => total + width, 0),
+    sizes: measured.map(({ size }) => size),
+    total: measured.reduce(
+      (total, { size }) => total + size.width + size.marginLeft,
+      0,
+    ),
     wraps: measured.some(({ wraps }) => wraps),
   };
 }

@@ -19,8 +19,8 @@ function field(cell: Cell): string {
 }
 
 /** The given rows, unrounded, as a file in which no cell can become a formula. */
-export function csvFile(table: TablePayload, rows?: number[]): TextFile {
-  const chosen = rows?.map(row => table.rows[row] ?? []) ?? table.rows;
+export function csvFile(table: TablePayload, rows: number[]): TextFile {
+  const chosen = rows.map(row => table.rows[row] ?? []);
   const lines = [table.columns, ...chosen].map(row =>
     table.columns.map((_, column) => field(row[column] ?? null)).join(','),
   );

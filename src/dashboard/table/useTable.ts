@@ -22,13 +22,13 @@ export interface TableShape {
 
 function shapeOf(table: TablePayload, fontScale: number): TableShape {
   const columns = columnsOf(table);
-  const { widths, wraps } = columnWidths(columns, CELL_FONT_SIZE * fontScale);
+  const { sizes, wraps } = columnWidths(columns, CELL_FONT_SIZE * fontScale);
   const rows = table.rowCitations ?? [];
   const size = { width: MARKS_IN_A_LINE * MARK_WIDTH * fontScale };
   const citing = rows.some(ids => ids.length > 0) ? { rows, size } : undefined;
   return {
     columns,
-    sizes: widths.map(width => ({ width, flexGrow: width })),
+    sizes: sizes.map(least => ({ ...least, flexGrow: least.width })),
     citing,
     uniform: !wraps && !citing,
   };

@@ -14,8 +14,8 @@ const LAST_LINE: Bar = ['65%', 12];
 /** About as tall as what will replace them, so that little moves when it does. */
 const BARS: Record<string, Bar[]> = {
   metric: [['50%', 34], LAST_LINE],
-  chart: [['100%', 226]],
-  table: [['100%', 226]],
+  chart: [['100%', 240]],
+  table: [['100%', 260]],
 };
 
 export function TileSkeleton({ slot }: { slot: Slot }): ReactElement {
