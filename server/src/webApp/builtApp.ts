@@ -1,4 +1,4 @@
-import { extname } from 'node:path';
+import { extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { Api } from '../http/api';
 
@@ -23,6 +23,13 @@ export function serveBuiltApp(root: string): (api: Api) => Promise<void> {
         serve: false,
         preCompressed: true,
         cacheControl: false,
+        setHeaders(reply, file) {
+          const isHashed = file.startsWith(join(root, 'assets'));
+          reply.header(
+            'cache-control',
+            isHashed ? 'max-age=31536000, immutable' : 'no-cache',
+          );
+        },
       });
       scope.get<{ Params: { '*': string } }>(
         '/app/*',
@@ -30,13 +37,8 @@ export function serveBuiltApp(root: string): (api: Api) => Promise<void> {
         ({ params: { '*': path } }, reply) => {
           // An address without an extension is one of the app's own screens.
           const file = extname(path) ? path : 'index.html';
-          const isHashed = file.startsWith('assets/');
           return reply
             .header('content-security-policy', CONTENT_POLICY)
-            .header(
-              'cache-control',
-              isHashed ? 'max-age=31536000, immutable' : 'no-cache',
-            )
             .sendFile(file);
         },
       );
