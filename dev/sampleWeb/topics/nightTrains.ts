@@ -13,7 +13,7 @@ export const nightTrains: Topic = {
       daysOld: 0,
       lead: `A new night train between Amsterdam and Barcelona will start running on ${monthStart(5)}, its operator has announced.`,
       body: [
-        `The route was approved on ${day(-9)}, after two years of talks about track access. Tickets for the night train go on sale on ${monthStart(2)}. The night train will run three times a week at first, and will become a daily service on ${monthStart(11)}.`,
+        `The route was approved on ${day(-9)}, after two years of talks about track access. Tickets for the night train go on sale on ${monthStart(2)}. The night train will run three times a week at first. It will become a daily service on ${monthStart(11)}.`,
         'The journey takes 16 hours, with stops in Brussels, Lille and Montpellier. Each night train carries 520 passengers. Fares start at €49 for a seat.',
         'The carriages are refurbished rather than new, because factories have no free slots for several years. Each has been given air conditioning, sockets and locks that work with a key card, and one carriage has room for bicycles.',
       ],

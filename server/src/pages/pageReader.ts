@@ -24,8 +24,11 @@ export interface PageReader {
 }
 
 const MAX_PDF_PAGES = 500;
-const PDF_DEADLINE_MS = 30_000;
-const PAGE_DEADLINE_MS = 15_000;
+const PARSERS = {
+  html: { task: 'readHtml', lane: 'quick', deadlineMs: 10_000 },
+  text: { task: 'readWebText', lane: 'quick', deadlineMs: 10_000 },
+  pdf: { task: 'readPdf', lane: 'long', deadlineMs: 30_000 },
+} as const;
 
 export function createPageReader({
   allow,
@@ -43,32 +46,32 @@ export function createPageReader({
     return (await downloader)(url, signal);
   }
 
+  function warm(format: Download['format'] = 'html'): void {
+    isolation.warm(PARSERS[format].task, PARSERS[format].lane);
+  }
+
   function parse(
     { format, bytes, charset }: Download,
     maxPages: number,
     signal: AbortSignal,
   ): Promise<Reading> {
-    return format === 'pdf'
-      ? isolation.run(
-          'readPdf',
-          { bytes, maxPages },
-          { signal, lane: 'long', deadlineMs: PDF_DEADLINE_MS },
-        )
-      : isolation.run(
-          format === 'html' ? 'readHtml' : 'readWebText',
-          { bytes, charset },
-          { signal, lane: 'quick', deadlineMs: PAGE_DEADLINE_MS },
-        );
+    const { task, ...limits } = PARSERS[format];
+    return isolation.run(
+      task,
+      { bytes, charset, maxPages },
+      { ...limits, signal },
+    );
   }
 
   return {
-    warm: () => isolation.warm('readHtml', 'quick'),
+    warm,
 
     async read(address, signal, { patience, maxPages = MAX_PDF_PAGES } = {}) {
       const url = webAddress(address);
       if (!url) {
         throw pageProblem('page_address');
       }
+      warm(/\.pdf$/i.test(url.pathname) ? 'pdf' : 'html');
       const page = await download(
         url,
         patience ? AbortSignal.any([signal, patience]) : signal,

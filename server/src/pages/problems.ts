@@ -5,7 +5,7 @@ const MESSAGES = {
   page_private:
     "The page is on a private network. The server's owner can allow it in FETCH_ALLOW.",
   page_unreachable: "The site couldn't be reached.",
-  page_slow: 'The site took too long to answer.',
+  page_slow: 'The page took too long to load.',
   page_redirects: 'The page redirects too many times.',
   page_robots: "The site's robots.txt asks programs not to read this page.",
   page_format: 'The address leads to neither a web page nor a PDF.',

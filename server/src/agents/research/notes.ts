@@ -2,7 +2,7 @@ import { escapeMarkdown } from '@binnacle/protocol';
 import { ANSWER_SLOT } from '../../evidence/view';
 import { definePhrases } from '../../model/phrases';
 import type { StepContext, StepResult, Tile } from '../tool';
-import type { Visit } from './readResults';
+import type { Visit } from './visits';
 
 const notesIn = definePhrases({
   noSources: 'No sources found',

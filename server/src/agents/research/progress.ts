@@ -1,8 +1,8 @@
 import type { Detail } from '@binnacle/protocol';
 import type { Progress } from '../tool';
 import type { Found } from './findResults';
-import { sourcesOf, type Visit } from './readResults';
 import type { SearchScope } from './searchClient';
+import { sourcesOf, type Visit } from './visits';
 
 export function searchingProgress(queries: string[]): Progress {
   return { details: queryDetails(queries) };

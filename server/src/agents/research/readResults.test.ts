@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { PageReader } from '../../pages/pageReader';
 import { pageProblem } from '../../pages/problems';
-import { readResults, sourcesOf } from './readResults';
+import { readResults } from './readResults';
+import { sourcesOf } from './visits';
 
 beforeEach(() => {
   vi.useFakeTimers({ now: 0 });

@@ -1,15 +1,9 @@
-import type { Source } from '../../evidence/source';
+import { once } from 'node:events';
 import type { PageReader } from '../../pages/pageReader';
 import { pageProblem } from '../../pages/problems';
 import { Problem } from '../../problem';
 import type { SearchResult } from './searchReply';
-
-/** The attempt to read one result. While it lasts, it has neither page nor failure. */
-export interface Visit {
-  result: SearchResult;
-  page?: Source;
-  failure?: string;
-}
+import type { Visit } from './visits';
 
 const LONGEST_WAIT_MS = 8000;
 // Once most pages are in, the others get this long to arrive, and to be parsed.
@@ -30,20 +24,23 @@ export async function readResults(
   const waiting = new AbortController();
   const parsing = new AbortController();
   const timers = [setTimeout(() => waiting.abort(), LONGEST_WAIT_MS)];
+  // A late parse is left to end by itself: aborting would cost the next read its parser.
+  const tooLate = once(parsing.signal, 'abort').then(() => {
+    throw pageProblem('page_slow');
+  });
 
   async function read(visit: Visit): Promise<void> {
+    const options = { patience: waiting.signal, maxPages: MAX_PDF_PAGES };
     try {
-      visit.page = await pages.read(
-        visit.result.url,
-        AbortSignal.any([signal, parsing.signal]),
-        { patience: waiting.signal, maxPages: MAX_PDF_PAGES },
-      );
+      visit.page = await Promise.race([
+        pages.read(visit.result.url, signal, options),
+        tooLate,
+      ]);
     } catch (error) {
       signal.throwIfAborted();
-      const cause = parsing.signal.aborted ? 'page_slow' : 'page_malformed';
-      visit.failure = (
-        error instanceof Problem ? error : pageProblem(cause)
-      ).message;
+      const problem =
+        error instanceof Problem ? error : pageProblem('page_malformed');
+      visit.failure = problem.message;
     }
     if (mostAreIn(visits)) {
       timers.push(
@@ -75,31 +72,6 @@ export async function readResults(
   } finally {
     timers.forEach(clearTimeout);
   }
-}
-
-/** What there is to cite so far. Results that led to the same page count once. */
-export function sourcesOf(visits: Visit[]): Source[] {
-  const sources = visits.flatMap(sourceOf);
-  return sources.filter(
-    (source, index) =>
-      sources.findIndex(({ url }) => url === source.url) === index,
-  );
-}
-
-function sourceOf({ result, page, failure }: Visit): Source[] {
-  const { snippet, ...identity } = result;
-  if (page) {
-    const title = page.title === page.source ? result.title : page.title;
-    return [
-      { ...page, title, publishedAt: page.publishedAt ?? result.publishedAt },
-    ];
-  }
-  if (!failure) {
-    return [{ ...identity, parts: [] }];
-  }
-  return snippet
-    ? [{ ...identity, parts: [{ text: snippet }], snippetOnly: true }]
-    : [];
 }
 
 function mostAreIn(visits: Visit[]): boolean {

@@ -8,8 +8,9 @@ import { findResults } from './findResults';
 import { noSources, withOlderNote } from './notes';
 import { readingProgress, searchingProgress } from './progress';
 import { plainQueries } from './queries';
-import { readResults, sourcesOf } from './readResults';
+import { readResults } from './readResults';
 import { TIME_RANGES, type SearchClient } from './searchClient';
+import { sourcesOf } from './visits';
 
 const argumentsSchema = z.object({
   queries: z.array(z.string().min(1).max(200)).min(1).max(3),

@@ -1,4 +1,5 @@
 import { DOMParser } from 'linkedom';
+import { Problem } from '../../problem';
 
 // The server is compiled without the browser's types, so the few that are used stand here.
 export interface DomNode {
@@ -24,6 +25,8 @@ export interface DomDocument extends DomElement {
   body: DomElement;
 }
 
+/** Browsers stop nesting here too. */
+const MAX_DEPTH = 512;
 const FRAME_TAGS = /<(?:!doctype|\/?(?:html|head|body))(?:\s[^<>]*)?>/gi;
 
 export function isElement(node: DomNode): node is DomElement {
@@ -40,8 +43,19 @@ export function parseDocument(html: string): DomDocument {
     `<html><head></head><body>${html.replace(FRAME_TAGS, '')}</body></html>`,
     'text/html',
   ) as unknown as DomDocument;
+  refuseDeepNesting(document);
   document.head.append(...document.querySelectorAll('title'));
   return document;
+}
+
+function refuseDeepNesting(document: DomDocument): void {
+  let level = document.children;
+  for (let depth = 0; level.length > 0; depth++) {
+    if (depth === MAX_DEPTH) {
+      throw new Problem('too_deep', 'The page is nested too deeply to read.');
+    }
+    level = level.flatMap(element => element.children);
+  }
 }
 
 export function textLength(node: DomNode): number {

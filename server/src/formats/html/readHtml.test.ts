@@ -84,6 +84,10 @@ test.each([
   expect(read(`${markup}<p>${PROSE}</p>`).publishedAt).toBeUndefined();
 });
 
+test('refuses a page nested deeper than a browser would go', () => {
+  expect(() => read('<div>'.repeat(5000))).toThrow('nested too deeply');
+});
+
 test('any soup of tags gives text that can be stored', () => {
   const piece = fc.oneof(
     fc.string({ unit: 'binary' }),
