@@ -5,18 +5,20 @@ import {
   type AuditEntry,
   type Decision,
   type Run,
+  type Tokens,
 } from '@binnacle/protocol';
 import { openSocket } from './socketClient';
 
-const POLL_MS = 20;
-const PATIENCE_MS = 50_000;
+const POLL_INTERVAL_MS = 20;
+const RUN_TIMEOUT_MS = 50_000;
 
 export type ApiClient = Awaited<ReturnType<typeof signIn>>;
 
-/** A new device of the given account, or of a new one, through the test login. */
+/** Returns a client for a new device of `email`. Without `initialTokens` it uses the test login. */
 export async function signIn(
   server: { url: string },
   email = `${randomUUID()}@example.org`,
+  initialTokens?: Tokens,
 ) {
   let tokens: any = {};
 
@@ -73,17 +75,22 @@ export async function signIn(
     return (await post(`/conversations/${id}/messages`, message)).run;
   }
 
-  async function runWhen({ id }: { id: string }, holds: (run: Run) => unknown) {
-    const deadline = Date.now() + PATIENCE_MS;
+  async function runWhen(
+    { id }: { id: string },
+    predicate: (run: Run) => unknown,
+  ) {
+    const deadline = Date.now() + RUN_TIMEOUT_MS;
     for (;;) {
       const run: Run = await get(`/runs/${id}`);
-      if (holds(run)) {
+      if (predicate(run)) {
         return run;
       }
       if (isFinal(run.state) || Date.now() > deadline) {
-        throw new Error(`The run never got there: ${JSON.stringify(run)}`);
+        throw new Error(
+          `Run ${id} did not satisfy the predicate: ${JSON.stringify(run)}`,
+        );
       }
-      await sleep(POLL_MS);
+      await sleep(POLL_INTERVAL_MS);
     }
   }
 
@@ -92,7 +99,7 @@ export async function signIn(
   const decide = (tool: string, decision: Decision) =>
     put(`/permissions/${tool}`, { decision });
 
-  tokens = await post('/dev/sign-in', { email });
+  tokens = initialTokens ?? (await post('/dev/sign-in', { email }));
   return {
     email,
     userId: tokens.userId as string,

@@ -3,7 +3,7 @@ import type { Provider } from 'oidc-provider';
 import type { CustomFetch } from 'openid-client';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { asProblem } from '../../problem';
+import { explain } from '../../http/errors';
 import type { IdentityProvider } from '../identityProvider';
 import { PUBLIC_ROUTE } from '../limits';
 import { deriveSecret } from '../signing';
@@ -88,7 +88,7 @@ export async function serveBuiltInProvider(
       if (error.name === 'SessionNotFound') {
         return sendPage(reply, endedPage(), 400);
       }
-      const { message, status } = asProblem(error, context.log);
+      const { message, status } = explain(error, context.log);
       return sendPage(reply, problemPage(message), status);
     });
     await scope.register(async pages =>
