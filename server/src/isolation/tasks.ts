@@ -1,5 +1,9 @@
+import { formatTasks } from '../formats/isolatedTasks';
 import { pageTasks } from '../pages/isolatedTasks';
 import type { TaskRegistry } from './messages';
 
 /** Every feature's `isolatedTasks.ts`. Inputs and outputs are structured clones. */
-export const isolatedTasks = { ...pageTasks } satisfies TaskRegistry;
+export const isolatedTasks = {
+  ...formatTasks,
+  ...pageTasks,
+} satisfies TaskRegistry;

@@ -1,0 +1,95 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  DuckDBInstance,
+  quotedIdentifier,
+  quotedString,
+  type DuckDBConnection,
+} from '@duckdb/node-api';
+
+export interface ParquetTable {
+  /** The SQL table name, unquoted. */
+  name: string;
+  parquet: Uint8Array;
+}
+
+type ConnectionCallback<Result> = (
+  connection: DuckDBConnection,
+) => Promise<Result>;
+
+const INSTANCE_OPTIONS = {
+  autoinstall_known_extensions: 'false',
+  autoload_known_extensions: 'false',
+  memory_limit: '768MB',
+  // Disables spilling user data to disk.
+  temp_directory: '',
+  threads: '2',
+};
+const QUERY_TIMEOUT_MS = 10_000;
+
+/**
+ * Runs `callback` on an in-memory database that holds only `tables` and has no
+ * file or network access. DDL still runs, so callers must accept only SELECT.
+ */
+export function withLockedDatabase<Result>(
+  tables: ParquetTable[],
+  callback: ConnectionCallback<Result>,
+): Promise<Result> {
+  return withConnection(async connection => {
+    for (const { name, parquet } of tables) {
+      await withTemporaryPath(async path => {
+        await writeFile(path, parquet);
+        await connection.run(
+          `CREATE TABLE ${quotedIdentifier(name)} AS FROM read_parquet(${quotedString(path)})`,
+        );
+      });
+    }
+    await connection.run(`
+      SET enable_external_access = false;
+      SET max_execution_time = ${QUERY_TIMEOUT_MS};
+      SET lock_configuration = true`);
+    return callback(connection);
+  });
+}
+
+/** Returns the table `tableName`, which `populate` must create, as Parquet. */
+export function exportParquet(
+  tableName: string,
+  populate: ConnectionCallback<void>,
+): Promise<Uint8Array> {
+  return withConnection(async connection => {
+    await populate(connection);
+    return withTemporaryPath(async path => {
+      await connection.run(
+        `COPY ${quotedIdentifier(tableName)} TO ${quotedString(path)} (FORMAT parquet)`,
+      );
+      return readFile(path);
+    });
+  });
+}
+
+async function withConnection<Result>(
+  callback: ConnectionCallback<Result>,
+): Promise<Result> {
+  const instance = await DuckDBInstance.create(':memory:', INSTANCE_OPTIONS);
+  const connection = await instance.connect();
+  try {
+    return await callback(connection);
+  } finally {
+    connection.closeSync();
+    instance.closeSync();
+  }
+}
+
+/** DuckDB reads and writes Parquet only through the file system. */
+async function withTemporaryPath<Result>(
+  callback: (path: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = await mkdtemp(join(tmpdir(), 'binnacle-'));
+  try {
+    return await callback(join(directory, 'table.parquet'));
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
