@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { devicePlatformSchema } from './auth';
 import { idSchema, instantSchema } from './common';
 
 export const userSchema = z.object({
@@ -9,5 +10,26 @@ export const userSchema = z.object({
   createdAt: instantSchema,
   memoryEnabled: z.boolean(),
   deletionStatus: z.enum(['none', 'requested', 'done']),
+  /** When the data will be purged. Set while `deletionStatus` is `requested`. */
+  purgeAt: instantSchema.optional(),
 });
 export type User = z.infer<typeof userSchema>;
+
+export const userUpdateSchema = userSchema.pick({ memoryEnabled: true });
+
+export const DELETION_CONFIRMATION = 'DELETE';
+export const PURGE_DELAY_DAYS = 7;
+
+export const deletionRequestSchema = z.object({
+  confirm: z.literal(DELETION_CONFIRMATION, 'Type DELETE to confirm.'),
+});
+
+export const deletionLookupSchema = z.object({ deleted: z.boolean() });
+
+export const deviceSchema = z.object({
+  id: idSchema,
+  platform: devicePlatformSchema,
+  signedInAt: instantSchema,
+  lastSeenAt: instantSchema,
+});
+export type Device = z.infer<typeof deviceSchema>;

@@ -1,11 +1,8 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import canonicalize from 'canonicalize';
 import * as z from 'zod';
 import { idSchema, instantSchema, textSchema } from './common';
 import { agentSchema } from './permissions';
 
-const outcomeSchema = z.enum([
+export const auditOutcomeSchema = z.enum([
   'allowed',
   'denied',
   'confirmed',
@@ -24,7 +21,7 @@ export const auditEntrySchema = z.object({
   agent: agentSchema.nullable(),
   tool: z.string().nullable(),
   action: z.string(),
-  outcome: outcomeSchema,
+  outcome: auditOutcomeSchema,
   detail: factsSchema,
   /** Queries, paths and names. They are kept apart so that they can be deleted. */
   personal: factsSchema.nullable(),
@@ -37,30 +34,16 @@ export const auditFilterSchema = z
   .object({
     agent: agentSchema,
     tool: textSchema(64),
-    outcome: outcomeSchema,
+    outcome: auditOutcomeSchema,
     from: instantSchema,
     to: instantSchema,
   })
   .partial();
 export type AuditFilter = z.infer<typeof auditFilterSchema>;
 
-export const FIRST_PREV_HASH = '0'.repeat(64);
-
-function hashOf(prefix: string, facts: AuditFacts): string {
-  return bytesToHex(sha256(utf8ToBytes(prefix + canonicalize(facts))));
-}
-
-export function auditHash(
-  entry: Pick<
-    AuditEntry,
-    'prevHash' | 'seq' | 'at' | 'action' | 'outcome' | 'detail'
-  >,
-): string {
-  const { prevHash, seq, at, action, outcome, detail } = entry;
-  return hashOf(`${prevHash}${seq}${at}${action}${outcome}`, detail);
-}
-
-/** Binds personal facts to the chain. Once the salt is deleted, it reveals nothing. */
-export function personalHash(salt: string, personal: AuditFacts): string {
-  return hashOf(salt, personal);
-}
+export const auditVerificationSchema = z.object({
+  intact: z.boolean(),
+  /** The `seq` of the first entry that is changed, reordered or missing. */
+  brokenAt: z.int().optional(),
+});
+export type AuditVerification = z.infer<typeof auditVerificationSchema>;

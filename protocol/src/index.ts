@@ -1,5 +1,6 @@
 export * from './account';
 export * from './audit';
+export * from './auditChain';
 export * from './auth';
 export * from './citations';
 export * from './common';

@@ -1,3 +1,7 @@
+CREATE TABLE "purged_identities" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"oidc_issuer" text NOT NULL,
@@ -7,6 +11,7 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"memory_enabled" boolean DEFAULT false NOT NULL,
 	"deletion_status" text DEFAULT 'none' NOT NULL,
+	"purge_at" timestamp (3) with time zone,
 	"sync_cursor" bigint DEFAULT 0 NOT NULL,
 	CONSTRAINT "users_identity" UNIQUE("oidc_issuer","oidc_subject")
 );
@@ -150,6 +155,7 @@ CREATE TABLE "sync_changes" (
 );
 --> statement-breakpoint
 ALTER TABLE "audit_personal" ADD CONSTRAINT "audit_personal_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_personal" ADD CONSTRAINT "audit_personal_entry" FOREIGN KEY ("user_id","seq") REFERENCES "public"."audit_entries"("user_id","seq") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,5 +1,7 @@
-import { accountRoutes } from './account/routes';
-import { auditRoutes } from './audit/routes';
+import { registerDeviceRoutes } from './account/deviceRoutes';
+import { createPurgeTask } from './account/purge';
+import { registerAccountRoutes } from './account/routes';
+import { registerAuditRoutes } from './audit/routes';
 import { authChores } from './auth/chores';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
@@ -22,8 +24,9 @@ export const routes: Routes[] = [
   socketRoute,
   publicRoutes,
   authRoutes,
-  accountRoutes,
-  auditRoutes,
+  registerAccountRoutes,
+  registerDeviceRoutes,
+  registerAuditRoutes,
   conversationRoutes,
   messageRoutes,
   permissionRoutes,
@@ -34,5 +37,9 @@ export const routes: Routes[] = [
 export const jobHandlers: JobHandlers = { advanceRun };
 
 export function chores(context: Context): Chore[] {
-  return [promptExpiry(context), ...authChores(context)];
+  return [
+    promptExpiry(context),
+    createPurgeTask(context),
+    ...authChores(context),
+  ];
 }

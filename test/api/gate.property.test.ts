@@ -1,6 +1,6 @@
 import {
   applyRunEvent,
-  auditHash,
+  computeAuditHash,
   FIRST_PREV_HASH,
   isFinal,
   type AuditEntry,
@@ -105,7 +105,7 @@ test('no tool ever acts without permission or without its audit entry', async ()
     expect(unpermittedUses(entries)).toEqual([]);
     entries.forEach((entry, index) => {
       expect(entry.prevHash).toBe(entries[index - 1]?.hash ?? FIRST_PREV_HASH);
-      expect(entry.hash).toBe(auditHash(entry));
+      expect(entry.hash).toBe(computeAuditHash(entry));
     });
     // The events alone rebuild exactly what the server stored.
     expect(seen).toEqual(await user.get(`/runs/${runId}`));

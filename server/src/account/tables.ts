@@ -25,10 +25,16 @@ export const users = pgTable(
       .$type<User['deletionStatus']>()
       .notNull()
       .default('none'),
+    purgeAt: instant(),
     syncCursor: bigint({ mode: 'number' }).notNull().default(0),
   },
   table => [unique('users_identity').on(table.oidcIssuer, table.oidcSubject)],
 );
+
+/** Keyed hashes of purged identities, so that the next sign-in can report the deletion as done. */
+export const purgedIdentities = pgTable('purged_identities', {
+  hash: text().primaryKey(),
+});
 
 /** The `userId` column of every table that holds a user's data. */
 export function owner(): NotNull<PgUUIDBuilderInitial<''>> {

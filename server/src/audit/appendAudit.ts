@@ -1,15 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import {
-  auditHash,
-  FIRST_PREV_HASH,
-  personalHash,
+  computeAuditHash,
+  computePersonalHash,
+  GENESIS_CHECKPOINT,
   type Agent,
   type AuditEntry,
   type AuditFacts,
 } from '@binnacle/protocol';
-import { desc, eq } from 'drizzle-orm';
 import { storable } from '../db/storable';
 import type { UserTransaction } from '../db/userTransaction';
+import { findChainHead } from './queries';
 import { auditEntries, auditPersonal } from './tables';
 
 export interface AuditedAction extends Pick<
@@ -24,8 +24,8 @@ export interface AuditedAction extends Pick<
   personal?: AuditFacts;
 }
 
-/** The facts as they will read back, which is what must be hashed. */
-function asStored(facts: AuditFacts): AuditFacts {
+/** Returns `facts` as PostgreSQL will return them, because that form is hashed. */
+function normalizeFacts(facts: AuditFacts): AuditFacts {
   return JSON.parse(JSON.stringify(facts), (_key, value) =>
     typeof value === 'string' ? storable(value) : value,
   );
@@ -35,28 +35,28 @@ export async function appendAudit(
   { tx, userId, now }: UserTransaction,
   { actor, agent, tool, action, outcome, ...facts }: AuditedAction,
 ): Promise<void> {
-  const [last] = await tx
-    .select({ seq: auditEntries.seq, hash: auditEntries.hash })
-    .from(auditEntries)
-    .where(eq(auditEntries.userId, userId))
-    .orderBy(desc(auditEntries.seq))
-    .limit(1);
-  const seq = (last?.seq ?? 0) + 1;
-  const prevHash = last?.hash ?? FIRST_PREV_HASH;
+  const head = await findChainHead(tx, userId);
+  const { seq: prevSeq, hash: prevHash } = head ?? GENESIS_CHECKPOINT;
+  const seq = prevSeq + 1;
 
-  // The hash formula leaves these four out, so they are repeated in the detail.
-  const who = { userId, actor, agent, tool };
-  const detail = asStored({ ...facts.detail, ...who });
-  if (facts.personal) {
-    const salt = randomBytes(16).toString('hex');
-    const personal = asStored(facts.personal);
-    detail.personalHash = personalHash(salt, personal);
-    await tx
-      .insert(auditPersonal)
-      .values({ userId, seq, salt, facts: personal });
-  }
+  // The hash formula omits these four columns, so `detail` repeats them.
+  const attribution = { userId, actor, agent, tool };
+  const personal = facts.personal && {
+    salt: randomBytes(16).toString('hex'),
+    facts: normalizeFacts(facts.personal),
+  };
+  const detail = normalizeFacts({
+    ...facts.detail,
+    ...attribution,
+    personalHash: personal && computePersonalHash(personal),
+  });
 
   const entry = { seq, action, outcome, detail, prevHash };
-  const hash = auditHash({ ...entry, at: now.toISOString() });
-  await tx.insert(auditEntries).values({ ...who, ...entry, at: now, hash });
+  const hash = computeAuditHash({ ...entry, at: now.toISOString() });
+  await tx
+    .insert(auditEntries)
+    .values({ ...attribution, ...entry, at: now, hash });
+  if (personal) {
+    await tx.insert(auditPersonal).values({ userId, seq, ...personal });
+  }
 }

@@ -1,58 +1,63 @@
 import {
   auditEntrySchema,
   auditFilterSchema,
+  auditVerificationSchema,
   pageSchema,
   type AuditEntry,
-  type AuditFilter,
   type Page,
 } from '@binnacle/protocol';
-import { and, eq, getTableColumns, gt, gte, lte } from 'drizzle-orm';
+import * as z from 'zod';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { Api } from '../http/api';
 import { counter } from '../http/schemas';
-import { auditEntries as entries, auditPersonal as personal } from './tables';
+import { listAuditRecords, type AuditQuery } from './queries';
+import { verifyChain } from './verifyChain';
 
-const PAGE_SIZE = 100;
+const DEFAULT_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 500;
 
-async function listEntries(
+const auditQuerySchema = auditFilterSchema.extend({
+  order: z.enum(['asc', 'desc']).default('asc'),
+  cursor: counter.optional(),
+  limit: counter.min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+
+async function loadAuditPage(
   db: Database,
   userId: string,
-  { agent, tool, outcome, from, to, cursor }: AuditFilter & { cursor: number },
+  query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
-  const rows = await db
-    .select({ ...getTableColumns(entries), personal: personal.facts })
-    .from(entries)
-    .leftJoin(
-      personal,
-      and(eq(personal.userId, entries.userId), eq(personal.seq, entries.seq)),
-    )
-    .where(
-      and(
-        eq(entries.userId, userId),
-        gt(entries.seq, cursor),
-        agent ? eq(entries.agent, agent) : undefined,
-        tool ? eq(entries.tool, tool) : undefined,
-        outcome ? eq(entries.outcome, outcome) : undefined,
-        from ? gte(entries.at, new Date(from)) : undefined,
-        to ? lte(entries.at, new Date(to)) : undefined,
-      ),
-    )
-    .orderBy(entries.seq)
-    .limit(PAGE_SIZE + 1);
-  const items = rows
-    .slice(0, PAGE_SIZE)
-    .map(row => ({ ...row, at: row.at.toISOString() }));
-  const more = rows.length > PAGE_SIZE;
-  return { items, next: more ? String(items.at(-1)?.seq) : undefined };
+  const { limit } = query;
+  const records = await listAuditRecords(db, userId, {
+    ...query,
+    limit: limit + 1,
+  });
+  const items = records
+    .slice(0, limit)
+    .map(({ entry, personal }) => ({
+      ...entry,
+      personal: personal?.facts ?? null,
+    }));
+  const hasNextPage = records.length > limit;
+  return { items, next: hasNextPage ? String(items.at(-1)?.seq) : undefined };
 }
 
-export function auditRoutes(api: Api, { db }: Context): void {
-  const schema = {
-    querystring: auditFilterSchema.extend({ cursor: counter.default(0) }),
-    response: { 200: pageSchema(auditEntrySchema) },
-  };
-  api.get('/audit', { schema }, ({ caller, query }) =>
-    listEntries(db, caller.userId, query),
+export function registerAuditRoutes(api: Api, { db }: Context): void {
+  api.get(
+    '/audit',
+    {
+      schema: {
+        querystring: auditQuerySchema,
+        response: { 200: pageSchema(auditEntrySchema) },
+      },
+    },
+    ({ caller, query }) => loadAuditPage(db, caller.userId, query),
+  );
+
+  api.post(
+    '/audit/verify',
+    { schema: { response: { 200: auditVerificationSchema } } },
+    ({ caller }) => verifyChain(db, caller.userId),
   );
 }

@@ -1,5 +1,6 @@
 import type { Agent, AuditEntry, AuditFacts } from '@binnacle/protocol';
 import {
+  foreignKey,
   integer,
   json,
   jsonb,
@@ -38,5 +39,12 @@ export const auditPersonal = pgTable(
     salt: text().notNull(),
     facts: json().$type<AuditFacts>().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.seq] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.seq] }),
+    foreignKey({
+      name: 'audit_personal_entry',
+      columns: [table.userId, table.seq],
+      foreignColumns: [auditEntries.userId, auditEntries.seq],
+    }).onDelete('cascade'),
+  ],
 );

@@ -1,5 +1,6 @@
 import { SIGN_OUT_MESSAGES, type SignOutReason } from '@binnacle/protocol';
 import { eq } from 'drizzle-orm';
+import { users } from '../account/tables';
 import type { Context } from '../context';
 import type { Caller } from '../http/api';
 import { Problem } from '../problem';
@@ -14,6 +15,7 @@ export function signedOut(reason: SignOutReason): Problem {
 export async function authenticate(
   context: Context,
   accessToken: string,
+  { allowPendingDeletion }: { allowPendingDeletion?: boolean } = {},
 ): Promise<Caller> {
   const claims = await readClaims(context, 'accessToken', accessToken);
   if (!claims) {
@@ -24,11 +26,20 @@ export async function authenticate(
       userId: sessions.userId,
       deviceId: sessions.deviceId,
       endReason: sessions.endReason,
+      deletionStatus: users.deletionStatus,
     })
     .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, claims.sid));
   if (!session || session.endReason) {
     throw signedOut(session?.endReason ?? 'expired');
+  }
+  if (session.deletionStatus === 'requested' && !allowPendingDeletion) {
+    throw new Problem(
+      'deletion_requested',
+      'Your data is waiting to be deleted.',
+      403,
+    );
   }
   return { userId: session.userId, deviceId: session.deviceId };
 }

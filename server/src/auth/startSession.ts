@@ -1,44 +1,27 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { DevicePlatform, Tokens } from '@binnacle/protocol';
 import { and, eq } from 'drizzle-orm';
-import { users } from '../account/tables';
+import { upsertUser } from '../account/users';
 import { appendAudit } from '../audit/appendAudit';
 import type { Context } from '../context';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
+import { markChanged } from '../sync/markChanged';
 import type { Identity } from './identity';
 import { addSeconds, LIFETIME } from './limits';
 import { endSessions, issueTokens } from './sessions';
 import { sha256 } from './signing';
 import { devices, sessions } from './tables';
 
-export interface Arrival {
+interface SessionRequest {
   identity: Identity;
   platform: DevicePlatform;
   deviceId?: string;
   admittedEmail?: string;
 }
 
-async function saveUser(
-  { db, clock }: Context,
-  identity: Identity,
-): Promise<string> {
-  const [user] = await db
-    .insert(users)
-    .values({ ...identity, createdAt: clock.now() })
-    .onConflictDoUpdate({
-      target: [users.oidcIssuer, users.oidcSubject],
-      set: { displayName: identity.displayName, email: identity.email },
-    })
-    .returning({ id: users.id });
-  if (!user) {
-    throw new Error('The upsert returned no user');
-  }
-  return user.id;
-}
-
 async function linkDevice(
   scope: UserTransaction,
-  { platform, deviceId }: Arrival,
+  { platform, deviceId }: SessionRequest,
 ): Promise<string> {
   const { tx, userId, now } = scope;
   if (deviceId) {
@@ -57,31 +40,32 @@ async function linkDevice(
   return id;
 }
 
-/** Signs in someone whose identity has been proved. Their first sign-in creates the account. */
+/** Starts a session for an authenticated `request.identity`. The first session creates the account. */
 export async function startSession(
   context: Context,
-  arrival: Arrival,
+  request: SessionRequest,
 ): Promise<Tokens> {
-  const userId = await saveUser(context, arrival.identity);
+  const userId = await upsertUser(context, request.identity);
   return inUserTransaction(context, userId, async scope => {
     const refreshToken = randomBytes(32).toString('base64url');
     const session = {
       id: randomUUID(),
       userId,
-      deviceId: await linkDevice(scope, arrival),
+      deviceId: await linkDevice(scope, request),
       createdAt: scope.now,
       refreshedAt: scope.now,
       expiresAt: addSeconds(scope.now, LIFETIME.idleSession),
       currentTokenHash: sha256(refreshToken),
-      admittedEmail: arrival.admittedEmail,
+      admittedEmail: request.admittedEmail,
     };
     await scope.tx.insert(sessions).values(session);
     await appendAudit(scope, {
       actor: 'user',
       action: 'session.start',
       outcome: 'allowed',
-      detail: { deviceId: session.deviceId, platform: arrival.platform },
+      detail: { deviceId: session.deviceId, platform: request.platform },
     });
+    await markChanged(scope, 'account', userId);
     return issueTokens(context, scope, session, refreshToken);
   });
 }

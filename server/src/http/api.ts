@@ -30,5 +30,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Routes need a signed-in caller unless they say otherwise. */
     public?: boolean;
+    /** Routes reject an account that awaits deletion unless this is set. */
+    allowPendingDeletion?: boolean;
   }
 }

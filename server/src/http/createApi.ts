@@ -61,7 +61,11 @@ export async function createApi(context: Context): Promise<Api> {
   api.addHook('onRequest', async (request, reply) => {
     if (!request.is404 && !request.routeOptions.config.public) {
       const token = request.headers.authorization?.replace(/^Bearer /i, '');
-      request.caller = await authenticate(context, token ?? '');
+      request.caller = await authenticate(
+        context,
+        token ?? '',
+        request.routeOptions.config,
+      );
       reply.header('cache-control', 'no-store');
     }
   });

@@ -73,21 +73,22 @@ export function stopRun(scope: UserTransaction, runId: string): Promise<void> {
   return editRun(scope, runId, stop);
 }
 
+/** Stops the active runs of `conversationId`, or of every conversation if it is omitted. */
 export async function stopRuns(
   scope: UserTransaction,
-  conversationId: string,
+  conversationId?: string,
 ): Promise<void> {
-  const active = await scope.tx
+  const activeRuns = await scope.tx
     .select({ id: runs.id })
     .from(runs)
     .where(
       and(
         eq(runs.userId, scope.userId),
-        eq(runs.conversationId, conversationId),
+        conversationId ? eq(runs.conversationId, conversationId) : undefined,
         isActive,
       ),
     );
-  for (const { id } of active) {
+  for (const { id } of activeRuns) {
     await stopRun(scope, id);
   }
 }

@@ -1,0 +1,52 @@
+import {
+  computePersonalHash,
+  GENESIS_CHECKPOINT,
+  isValidSuccessor,
+  type AuditVerification,
+} from '@binnacle/protocol';
+import type { Database } from '../db/database';
+import { findChainHead, listAuditRecords, type AuditRecord } from './queries';
+
+const BATCH_SIZE = 1000;
+
+/** The last entry of a purged account. It accounts for the missing personal records. */
+export const PURGE_ACTION = 'account.purge';
+
+function isPersonalRecordValid(
+  { entry, personal }: AuditRecord,
+  isPurged: boolean,
+): boolean {
+  const expectedHash = entry.detail.personalHash;
+  return personal
+    ? computePersonalHash(personal) === expectedHash
+    : expectedHash === undefined || isPurged;
+}
+
+/** Recomputes the user's chain in batches, so memory use is independent of its length. */
+export async function verifyChain(
+  db: Database,
+  userId: string,
+): Promise<AuditVerification> {
+  const isPurged = (await findChainHead(db, userId))?.action === PURGE_ACTION;
+  let previous = GENESIS_CHECKPOINT;
+  for (;;) {
+    const batch = await listAuditRecords(db, userId, {
+      order: 'asc',
+      // The first batch has no lower bound, to include a forged entry with seq < 1.
+      cursor: previous === GENESIS_CHECKPOINT ? undefined : previous.seq,
+      limit: BATCH_SIZE,
+    });
+    for (const record of batch) {
+      if (
+        !isValidSuccessor(previous, record.entry) ||
+        !isPersonalRecordValid(record, isPurged)
+      ) {
+        return { intact: false, brokenAt: previous.seq + 1 };
+      }
+      previous = record.entry;
+    }
+    if (batch.length < BATCH_SIZE) {
+      return { intact: true };
+    }
+  }
+}
