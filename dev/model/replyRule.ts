@@ -1,6 +1,6 @@
 import { readBriefing, type Briefing } from './briefing';
 import type { Rule } from './rule';
-import { capitalise, sentencesIn, tidy } from './words';
+import { capitalise, sentencesIn, trimPunctuation } from './words';
 
 const SMALL_TALK =
   /^((hi|hello|hey|good (morning|afternoon|evening)|thanks?( you)?|cheers)( there| binnacle)?|how are you|who are you|what can you do)\W*$/i;
@@ -37,7 +37,7 @@ function greeting({ message }: Briefing): object | undefined {
 
 function draft({ message }: Briefing): object | undefined {
   const { name, words } = NOTE.exec(message)?.groups ?? {};
-  const body = `Hello ${name},\n\n${capitalise(tidy(words ?? ''))}.\n\nBest wishes`;
+  const body = `Hello ${name},\n\n${capitalise(trimPunctuation(words ?? ''))}.\n\nBest wishes`;
   return words ? { type: 'draft', title: `Note to ${name}`, body } : undefined;
 }
 
@@ -63,11 +63,13 @@ function list({ message, today }: Briefing): object | undefined {
     return undefined;
   }
   const title = capitalise(
-    tidy(request.replace(/^.*\b(make|write|draft)( me)?( an?)?\b/i, '')),
+    trimPunctuation(
+      request.replace(/^.*\b(make|write|draft)( me)?( an?)?\b/i, ''),
+    ),
   );
   const items = listed
     .split(/[,;\n]| and /)
-    .map(tidy)
+    .map(trimPunctuation)
     .filter(Boolean);
   if (!items.every(item => DATED.test(item))) {
     return {
@@ -80,7 +82,9 @@ function list({ message, today }: Briefing): object | undefined {
   const events = items.map(item => ({
     at: dateOf(DATED.exec(item)?.[0] ?? today, today),
     label: capitalise(
-      tidy(tidy(item.replace(DATED, '')).replace(/^on | on$/, '')),
+      trimPunctuation(
+        trimPunctuation(item.replace(DATED, '')).replace(/^on | on$/, ''),
+      ),
     ),
   }));
   return { type: 'timeline', title, items: events };

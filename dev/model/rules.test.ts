@@ -30,13 +30,13 @@ async function planned(...messages: string[]) {
 }
 
 it.each([
-  [
-    'What changed in heat pump grants?',
-    'research.web|changed in heat pump grants|no',
-  ],
+  ['What changed in heat pump grants?', 'research.web|heat pump grants|no'],
   ['What’s in the news?', 'research.web|news|week'],
-  ['Any recent news about bees and wasps?', 'research.web|bees wasps|week'],
-  ['Why does it rain more on mountains?', 'research.web|rain mountains|no'],
+  ['Any recent news about bees and wasps?', 'research.web|bees and wasps|week'],
+  [
+    'Why does it rain more on mountains?',
+    'research.web|rain more on mountains|no',
+  ],
   [
     'weather in paris, texas in fahrenheit',
     'weather.lookup|paris, texas||fahrenheit',
@@ -124,7 +124,7 @@ it.each([
   [
     'research.web',
     { queries: ['the second one'], recent: 'no' },
-    { queries: ['final in Turin'] },
+    { queries: ['final is in Turin'] },
   ],
   [
     'weather.lookup',

@@ -7,9 +7,11 @@ export function anyWord(patterns: string, flags: string = ''): RegExp {
   );
 }
 
-/** Closes the gaps, and drops the punctuation, that removing words leaves behind. */
-export function tidy(text: string): string {
-  return text.replace(/\s+/g, ' ').replace(/^[ ,.:;!?]+|[ ,.:;!?]+$/g, '');
+/** Collapses whitespace, and strips leading and trailing punctuation from `text`. */
+export function trimPunctuation(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/^[ ,.:;!?]+|(?<![ ,.:;!?])[ ,.:;!?]+$/g, '');
 }
 
 export function capitalise(text: string): string {
@@ -31,5 +33,5 @@ const FILLER = anyWord(
 
 /** What is left of a request without the words that only ask. */
 export function keywords(text: string): string {
-  return tidy(text.replace(FILLER, ' '));
+  return trimPunctuation(text.replace(FILLER, ' '));
 }

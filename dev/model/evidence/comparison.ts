@@ -2,8 +2,8 @@ import type {
   ChartReply,
   TableReply,
 } from '../../../server/src/evidence/replies';
-import { groupBy, type Line } from './brief';
-import { measuresIn } from './measures';
+import { groupBy, type Line } from './evidencePrompt';
+import { extractMeasures } from './measures';
 
 const MAX_ROWS = 10;
 const MAX_COLUMNS = 6;
@@ -31,7 +31,7 @@ function copiedTable(lines: Line[]): TableReply | null {
 /** A table of the properties that the sentences give for more than one subject. */
 function gatheredTable(lines: Line[]): TableReply | null {
   const shared = groupBy(
-    measuresIn(lines).filter(each => each.property),
+    extractMeasures(lines).filter(each => each.property),
     each => each.property,
   )
     .filter(measures => measures.length > 1)

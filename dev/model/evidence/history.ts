@@ -4,9 +4,9 @@ import type {
 } from '../../../server/src/evidence/replies';
 import { toWallDate } from '../../../server/src/evidence/text/dates';
 import { readFigures } from '../../../server/src/evidence/text/figures';
-import { capitalise, tidy } from '../words';
-import type { Line } from './brief';
-import { AMOUNT, measuresIn } from './measures';
+import { capitalise, trimPunctuation } from '../words';
+import type { Line } from './evidencePrompt';
+import { AMOUNT, extractMeasures } from './measures';
 
 const WHEN =
   /\b(?:[Ii]n|[Oo]n|[Ff]rom|[Bb]y) ((?:\d\d? )?(?:[A-Z][a-z]+ (?:\d\d?, )?)?([12]\d{3}))\b,?/;
@@ -28,21 +28,21 @@ export function seriesFrom(sources: Line[][]): ChartReply | null {
     return null;
   }
   const points = pointsIn(lines).slice(0, 24);
-  const [measure] = measuresIn(
+  const [measure] = extractMeasures(
     lines.filter(({ id }) => points.some(point => point.id === id)),
   );
   return { title: measure?.subject ?? lines[0]?.title ?? '', points };
 }
 
-/** Each dated sentence, as its date and the clause that holds it. */
-export function eventsFrom(lines: Line[], count: number): EventReply[] {
+/** Returns up to `maxCount` events, each labelled with the clause that contains its date. */
+export function extractEvents(lines: Line[], maxCount: number): EventReply[] {
   return lines
     .flatMap(({ id, text }) => {
-      const [, written, year] = WHEN.exec(text) ?? [];
-      if (!written || !year) {
+      const [, dateText, year] = WHEN.exec(text) ?? [];
+      if (!dateText || !year) {
         return [];
       }
-      const date = readFigures(written, 'en').dates[0]?.[0];
+      const date = readFigures(dateText, 'en').dates[0]?.[0];
       const clause = text
         .replace(WHEN, phrase => (/^[a-z].*,$/.test(phrase) ? '\n,' : '\n'))
         .split(', ')
@@ -50,8 +50,10 @@ export function eventsFrom(lines: Line[], count: number): EventReply[] {
       return {
         id,
         date: date ? toWallDate(date) : year,
-        label: capitalise(tidy(clause ?? text)),
+        label: capitalise(
+          trimPunctuation(clause ?? text).replace(/^(?:and|but) /, ''),
+        ),
       };
     })
-    .slice(0, count);
+    .slice(0, maxCount);
 }

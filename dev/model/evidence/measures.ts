@@ -2,7 +2,7 @@ import type { FigureReply } from '../../../server/src/evidence/replies';
 import { UNITS } from '../../../server/src/evidence/text/units';
 import { anyOf } from '../../../server/src/evidence/text/words';
 import { capitalise } from '../words';
-import type { Line } from './brief';
+import type { Line } from './evidencePrompt';
 
 /** A sentence of the form "The Wren weighs 16 kg". */
 export interface Measure {
@@ -32,35 +32,39 @@ const PROPERTIES: Record<string, string> = {
 const LINK = `is|are|was|were|reached|stood at|starts? at|(?:now )?makes? up|(?:rises|rose|grows|grew|falls|fell|climbed|jumped)(?: from \\S+)? to`;
 
 const MEASURE = new RegExp(
-  `^(?:the |an? )?(?<subject>[^,\\d]{3,50}?) ` +
+  `^(?:the |an? |each )?(?<subject>[^,\\d]{3,50}?) ` +
     `(?:(?<verb>${anyOf(Object.keys(PROPERTIES))})|ha(?:s|ve|d) an? (?<noun>[a-z ]+?) of|${LINK}) ` +
-    `(?:about |around |already |now |only )?(?<value>${AMOUNT})`,
+    `(?:about |around |already |now |only )?(?<value>${AMOUNT}(?:(?<=\\d) [a-z]{3,}s\\b)?)(?<percentageBase>(?<=%) of [a-z ]+)?`,
   'iu',
 );
 
-export function measuresIn(lines: Line[]): Measure[] {
+export function extractMeasures(lines: Line[]): Measure[] {
   return lines.flatMap(line => {
     const {
       subject,
       verb = '',
       noun,
       value,
+      percentageBase,
     } = MEASURE.exec(line.text)?.groups ?? {};
     if (
       !subject ||
       !value ||
-      /^(?:there|that|this|they)\b|\b(?:would|will|that)\b/i.test(subject)
+      /^(?:there|that|this|they)\b|\b(?:would|will|that|to|is|and)\b/i.test(
+        subject,
+      )
     ) {
       return [];
     }
-    const property = noun ? capitalise(noun) : PROPERTIES[verb];
+    const propertyNoun = percentageBase ? `share${percentageBase}` : noun;
+    const property = propertyNoun ? capitalise(propertyNoun) : PROPERTIES[verb];
     return { line, subject: capitalise(subject), property, value };
   });
 }
 
-/** The first few measures, one for each subject. */
-export function figuresFrom(ranked: Line[]): FigureReply[] {
-  return measuresIn(ranked)
+/** Returns the first three measures with distinct subjects. */
+export function extractFigures(ranked: Line[]): FigureReply[] {
+  return extractMeasures(ranked)
     .filter(
       ({ subject }, index, all) =>
         !all
@@ -71,10 +75,12 @@ export function figuresFrom(ranked: Line[]): FigureReply[] {
     )
     .slice(0, 3)
     .map(({ line, subject, property, value }) => {
-      const what = property ? `${subject}: ${property.toLowerCase()}` : subject;
+      const label = property
+        ? `${subject}${property.includes(' ') ? ',' : ''} ${property.toLowerCase()}`
+        : subject;
       return {
         id: line.id,
-        label: what + (/ in \d{4}\b/.exec(line.text)?.[0] ?? ''),
+        label: label + (/ in \d{4}\b/.exec(line.text)?.[0] ?? ''),
         value,
       };
     });

@@ -1,47 +1,65 @@
+import type { CardReply } from '../../../server/src/evidence/replies';
 import type { Rule } from '../rule';
-import { groupBy, readBrief, type Brief } from './brief';
-import { eventsFrom } from './history';
-import { figuresFrom } from './measures';
-import { byImportance, byRelevance, cardFrom, claimOf } from './picking';
-import { visualsFor } from './visuals';
+import { parseEvidencePrompt, type EvidencePrompt } from './evidencePrompt';
+import { extractEvents } from './history';
+import { extractFigures } from './measures';
+import {
+  rankByImportance,
+  rankByRelevance,
+  createCard,
+  createClaim,
+} from './ranking';
+import { selectVisuals } from './visuals';
 
-function fromBrief(rule: (brief: Brief) => unknown): Rule {
-  return ({ input }) => rule(readBrief(input));
+function createRule(rule: (prompt: EvidencePrompt) => unknown): Rule {
+  return ({ input }) => rule(parseEvidencePrompt(input));
+}
+
+/** Uses the top source's top lines, excluding those already in the table or chart. */
+function createDirectAnswer(prompt: EvidencePrompt): CardReply {
+  const { table, chart } = selectVisuals(prompt);
+  const visualisedIds =
+    table?.rows.flatMap(({ ids }) => ids) ?? chart?.points.map(({ id }) => id);
+  const [topSourceLines = []] = rankByRelevance(prompt);
+  return createCard(
+    topSourceLines.filter(
+      ({ id }, rank) => rank === 0 || !visualisedIds?.includes(id),
+    ),
+    visualisedIds ? 2 : 3,
+  );
 }
 
 /** They quote and rearrange the sentences that they are given, and write none of their own. */
 export const evidenceRules: Record<string, Rule> = {
-  answer: fromBrief(brief => {
-    const [best = [], ...others] = groupBy(
-      byRelevance(brief),
-      ({ group }) => group,
-    );
-    return {
-      ...cardFrom(best, 3),
-      more: others.slice(0, 2).map(lines => cardFrom(lines, 2)),
-      ...visualsFor(brief),
-    };
-  }),
-  answer_direct: fromBrief(brief => cardFrom(byRelevance(brief), 3)),
-  answer_detail: fromBrief(brief => cardFrom(byRelevance(brief), 2)),
-  answer_visuals: fromBrief(visualsFor),
+  answer: createRule(prompt => ({
+    ...createDirectAnswer(prompt),
+    more: rankByRelevance(prompt)
+      .slice(1, 4)
+      .map(lines => createCard(lines, 2)),
+    ...selectVisuals(prompt),
+  })),
+  answer_direct: createRule(createDirectAnswer),
+  answer_detail: createRule(prompt =>
+    createCard(rankByRelevance(prompt)[0] ?? [], 2),
+  ),
+  answer_visuals: createRule(selectVisuals),
 
-  summary_notes: fromBrief(brief => {
-    const ranked = byImportance(brief);
+  summary_notes: createRule(prompt => {
+    const ranked = rankByImportance(prompt);
     return {
-      claims: ranked.slice(0, 6).map(claimOf),
-      figures: figuresFrom(ranked),
-      events: eventsFrom(ranked, 6),
+      claims: ranked.slice(0, 6).map(createClaim),
+      figures: extractFigures(ranked),
+      events: extractEvents(ranked, 6),
     };
   }),
-  summary_overview: fromBrief(brief => ({
-    claims: cardFrom(byImportance(brief), 2).claims,
+  summary_overview: createRule(prompt => ({
+    claims: createCard(rankByImportance(prompt), 2).claims,
   })),
 
-  lead: fromBrief(({ lines }) => ({
+  lead: createRule(({ lines }) => ({
     claims: lines
-      .filter(({ opens }) => opens)
+      .filter(({ isFirstInGroup }) => isFirstInGroup)
       .slice(0, 5)
-      .map(claimOf),
+      .map(createClaim),
   })),
 };

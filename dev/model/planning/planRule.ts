@@ -1,7 +1,7 @@
 import { readBriefing, type Briefing, type Call } from '../briefing';
 import { isSmallTalk, wantsWriting } from '../replyRule';
 import type { Rule } from '../rule';
-import { anyWord, capitalise, keywords, tidy } from '../words';
+import { anyWord, capitalise, keywords, trimPunctuation } from '../words';
 import { clausesIn } from './clauses';
 import type { ToolRule } from './toolRule';
 import { toolRules } from './toolRules';
@@ -104,14 +104,17 @@ function withAnswer(briefing: Briefing): Briefing {
   const completes =
     previous?.asked &&
     previous.asked !== WHAT_NOW &&
-    keywords(message) === tidy(message);
+    keywords(message) === trimPunctuation(message);
   return completes
-    ? { ...briefing, message: `${tidy(previous.question)} ${message}` }
+    ? {
+        ...briefing,
+        message: `${trimPunctuation(previous.question)} ${message}`,
+      }
     : briefing;
 }
 
 function titleFor(message: string): string {
-  const words = tidy(
+  const words = trimPunctuation(
     message
       .replace(/https?:\/\/([^/\s]+)\S*/g, '$1')
       .replace(/^what(['’]s| is| are) the /i, ''),

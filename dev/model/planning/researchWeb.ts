@@ -1,4 +1,4 @@
-import { anyWord, keywords } from '../words';
+import { anyWord, keywords, trimPunctuation } from '../words';
 import type { ToolRule } from './toolRule';
 
 const ASKS = anyWord(
@@ -9,6 +9,9 @@ const NEWS = anyWord(
   `news headlines latest recent(ly)? lately happening (?<=what.{1,4})new today(['’]s)? this\\s(week|month)(['’]s)?`,
   'g',
 );
+const QUESTION_WORDS = anyWord(
+  'changed compare explain happened in many much with',
+);
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const REFERENCE = new RegExp(
   `\\b(?:(${ORDINALS.join('|')}|last) (?:one|point|story|item|result)|(?:about|on|research) (?:that|it|this)\\W*$|more\\W*$)`,
@@ -18,14 +21,23 @@ const REFERENCE = new RegExp(
 const BEYOND_RESEARCH =
   /^(please |can you )?(save|delete|remove|send|book|remember|remind|call|buy|order|set|turn|play)\b|^(wie|wer|welche|quel\w*|qu['’]est|¿|cuál|qué|che|hva|hvordan|hur|hoe)(?![a-z])|^[^a-z]*$/iu;
 const MAX_QUERY_WORDS = 10;
+const MAX_QUERY_LENGTH = 100;
 const MAX_TOPIC_WORDS = 6;
 
-function queryFor(text: string): string {
-  const topic = keywords(text.replace(NEWS, ' ')).replace(
-    /^(in|with)\b ?/i,
-    '',
+function isTopicWord(word: string): boolean {
+  return keywords(word) !== '' && !QUESTION_WORDS.test(word);
+}
+
+/** Returns the span of `text` from its first topic word to its last. */
+function buildQuery(text: string): string {
+  const words = trimPunctuation(text.replace(NEWS, ' ')).split(' ');
+  const startIndex = Math.max(0, words.findIndex(isTopicWord));
+  const candidates = words.slice(startIndex, startIndex + MAX_QUERY_WORDS);
+  const queryWords = candidates.slice(
+    0,
+    candidates.findLastIndex(isTopicWord) + 1,
   );
-  return topic.split(' ').slice(0, MAX_QUERY_WORDS).join(' ').slice(0, 100);
+  return trimPunctuation(queryWords.join(' ').slice(0, MAX_QUERY_LENGTH));
 }
 
 function recencyOf(clause: string): string {
@@ -49,7 +61,7 @@ export const researchWebRule: ToolRule = {
       return [{ args: { queries: [clause], recent: 'no' }, refersBack: true }];
     }
     const recent = recencyOf(clause);
-    const query = queryFor(clause) || (recent === 'no' ? '' : 'news');
+    const query = buildQuery(clause) || (recent === 'no' ? '' : 'news');
     const isTopic = clause.split(' ').length <= MAX_TOPIC_WORDS;
     const wanted =
       recent !== 'no' || isTopic || ASKS.test(clause) || clause.endsWith('?');
@@ -57,7 +69,7 @@ export const researchWebRule: ToolRule = {
   },
 
   followUp(fragment, earlier) {
-    const query = queryFor(fragment);
+    const query = buildQuery(fragment);
     return query
       ? { ...earlier, queries: [query] }
       : { ...earlier, recent: recencyOf(fragment) };
@@ -66,7 +78,7 @@ export const researchWebRule: ToolRule = {
   derive(draft, findings) {
     const ordinal = REFERENCE.exec(String(draft.queries))?.[1]?.toLowerCase();
     // "Last" isn't listed, and its index of -1 is the last finding.
-    const query = queryFor(
+    const query = buildQuery(
       findings.at(ORDINALS.indexOf(ordinal ?? 'first')) ?? '',
     );
     return query ? { ...draft, queries: [query] } : draft;

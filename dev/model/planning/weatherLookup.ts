@@ -1,4 +1,4 @@
-import { anyWord, keywords, tidy } from '../words';
+import { anyWord, keywords, trimPunctuation } from '../words';
 import type { ToolRule } from './toolRule';
 
 const TOOL = 'weather.lookup';
@@ -59,7 +59,7 @@ function placesIn(text: string): string[] {
     .filter(Boolean);
   const isList = names.length > 1 && !names.at(-1)?.includes(',');
   const places = isList ? names.flatMap(name => name.split(',')) : names;
-  return places.map(tidy).filter(Boolean).slice(0, MAX_PLACES);
+  return places.map(trimPunctuation).filter(Boolean).slice(0, MAX_PLACES);
 }
 
 function isAboutWeather(clause: string): boolean {
@@ -68,7 +68,7 @@ function isAboutWeather(clause: string): boolean {
     NAMES_WEATHER.test(clause) ||
     (NAMES_CONDITION.test(clause) &&
       (hasTime || /\b(is|will) it\b/i.test(clause))) ||
-    (hasTime && CHOICE.test(tidy(clause.replace(WHEN, ''))))
+    (hasTime && CHOICE.test(trimPunctuation(clause.replace(WHEN, ''))))
   );
 }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 import type { Tool } from '../agents/tool';
 import { MAX_STEPS, PREVIOUS_ANSWER, type PlannedStep } from './plan';
@@ -42,8 +43,7 @@ function stepSchemaOf(tool: Tool): z.ZodType<PlannedStep> {
     );
 }
 
-/** What the planner is told, and must fill in. */
-export function planForm(tools: Tool[]): PlanForm {
+function createForm(tools: Tool[]): PlanForm {
   const stepSchema = z.discriminatedUnion(
     'tool',
     tools.map(stepSchemaOf) as [StepSchema],
@@ -61,4 +61,17 @@ export function planForm(tools: Tool[]): PlanForm {
       title: z.string().meta({ maxLength: MAX_TITLE_LENGTH }),
     }),
   };
+}
+
+const formCache: { tools: Tool[]; form: PlanForm }[] = [];
+
+/** Returns the planner's instructions and reply schema, memoised for each `tools` list. */
+export function getPlanForm(tools: Tool[]): PlanForm {
+  const cached = formCache.find(entry => isDeepStrictEqual(entry.tools, tools));
+  if (cached) {
+    return cached.form;
+  }
+  const form = createForm(tools);
+  formCache.push({ tools, form });
+  return form;
 }

@@ -4,7 +4,7 @@ import type { Model, ModelRequest } from '../model/model';
 import { withBriefing } from './briefing';
 import { withoutFalseClaims } from './ownWords';
 import type { PlannedStep, PlanOutline } from './plan';
-import { MAX_TITLE_LENGTH, planForm, type PlanReply } from './planForm';
+import { MAX_TITLE_LENGTH, getPlanForm, type PlanReply } from './planForm';
 import { createStepList } from './stepList';
 
 interface PlanOptions {
@@ -48,7 +48,7 @@ export async function planTask({
   model,
   onStep,
 }: PlanOptions): Promise<PlanOutline & { language: string }> {
-  const { stepSchema, ...form } = planForm(
+  const { stepSchema, ...form } = getPlanForm(
     [...tools].filter(tool => tool.suits?.(task) ?? true),
   );
   const streamed: PlannedStep[] = [];

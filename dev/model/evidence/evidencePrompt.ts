@@ -7,36 +7,40 @@ export interface Line {
   terms: Set<string>;
   /** The title of its source. */
   title: string;
+  titleTerms: Set<string>;
   heading?: string;
   /** Equal for the lines of one source, or one specialist's findings. */
   group: number;
-  /** It is the first that the prompt gives of its group. */
-  opens: boolean;
+  isFirstInGroup: boolean;
+  isFirstInSection: boolean;
 }
 
-export interface Brief {
+export interface EvidencePrompt {
   lines: Line[];
   question: string;
   /** The part of the question that this request is to cover. */
   topic: string;
 }
 
-export function readBrief(input: string): Brief {
+export function parseEvidencePrompt(input: string): EvidencePrompt {
   const lines = input.split('\n\n').flatMap((block, group) => {
     const title = /^# (.*) \(/m.exec(block)?.[1] ?? '';
+    const titleTerms = new Set(termsOf(title, 'en'));
     let heading: string | undefined;
     return [...block.matchAll(/^(?:## (.*)\n)?\[(\d+)\] (.*)/gm)].map(
-      ([, above, id, text = ''], index): Line => {
-        heading = above ?? heading;
+      ([, sectionHeading, id, text = ''], index, matches): Line => {
+        heading = sectionHeading ?? heading;
         const terms = new Set(termsOf(text, 'en'));
         return {
           id: Number(id),
           text,
           terms,
           title,
+          titleTerms,
           heading,
           group,
-          opens: index === 0,
+          isFirstInGroup: index === 0,
+          isFirstInSection: index > 0 && matches[index - 1]?.[3] === heading,
         };
       },
     );

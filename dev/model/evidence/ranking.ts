@@ -1,0 +1,87 @@
+import { sum } from 'simple-statistics';
+import type {
+  CardReply,
+  ClaimReply,
+} from '../../../server/src/evidence/replies';
+import { termsOf } from '../../../server/src/evidence/text/terms';
+import { groupBy, type EvidencePrompt, type Line } from './evidencePrompt';
+
+type LineScorer = (line: Line) => number;
+
+/** A source is kept if its score is at least this fraction of the top score. */
+const MIN_RELATIVE_SCORE = 0.4;
+/** A sentence that starts like this depends on the previous sentence. */
+const BACK_REFERENCE =
+  /^(?:It|Its|That|This|These|They|Their|He|She|Each|And|But|So|Both)\b/;
+
+function isSentence({ text }: Line): boolean {
+  return /\p{STerm}\W?$/u.test(text) && !text.includes(' | ');
+}
+
+function sortByScore(lines: Line[], scoreLine: LineScorer): Line[] {
+  const sentences = lines.filter(isSentence);
+  return (sentences.length > 0 ? sentences : lines)
+    .map(line => {
+      const weight =
+        (line.isFirstInGroup ? 1.6 : 1) *
+        (/\d/.test(line.text) ? 1.2 : 1) *
+        (BACK_REFERENCE.test(line.text) ? 0.3 : 1);
+      return { line, score: scoreLine(line) * weight };
+    })
+    .sort((a, b) => b.score - a.score)
+    .map(({ line }) => line);
+}
+
+function countLinesWithTerm(term: string, lines: Line[]): number {
+  return lines.filter(({ terms }) => terms.has(term)).length;
+}
+
+/** Scores the `topic` terms in a line and its title by inverse document frequency. */
+function createRelevanceScorer({ lines, topic }: EvidencePrompt): LineScorer {
+  const topicTerms = new Set(termsOf(topic.replace(/\bnews\b/gi, ''), 'en'));
+  const weights = [...topicTerms].map(term => ({
+    term,
+    weight: Math.log(1 + lines.length / (1 + countLinesWithTerm(term, lines))),
+  }));
+  const scoreTerms = (terms: Set<string>): number =>
+    sum(weights.map(({ term, weight }) => (terms.has(term) ? weight : 0)));
+  return ({ terms, titleTerms }) =>
+    1 + scoreTerms(terms) + scoreTerms(titleTerms);
+}
+
+/** Returns the lines of each relevant source. Sources and lines are in descending score order. */
+export function rankByRelevance(prompt: EvidencePrompt): Line[][] {
+  const scoreLine = createRelevanceScorer(prompt);
+  const sources = groupBy(
+    sortByScore(prompt.lines, scoreLine),
+    ({ group }) => group,
+  );
+  const scoreSource = (lines: Line[]): number =>
+    Math.max(...lines.map(scoreLine));
+  const minScore = MIN_RELATIVE_SCORE * scoreSource(sources[0] ?? []);
+  return sources.filter(lines => scoreSource(lines) >= minScore);
+}
+
+/** Ranks by term overlap with the other lines, boosting section starts and numbers. */
+export function rankByImportance({ lines }: EvidencePrompt): Line[] {
+  return sortByScore(lines, ({ terms, text, isFirstInSection }) => {
+    const overlap = sum(
+      [...terms].map(term => Math.log(1 + countLinesWithTerm(term, lines))),
+    );
+    const boost = isFirstInSection || /\d/.test(text) ? 1.5 : 1;
+    return (overlap / (terms.size + 3)) * boost;
+  });
+}
+
+export function createClaim({ id, text }: Line): ClaimReply {
+  return { ids: [id], text };
+}
+
+/** Takes the top `claimCount` lines of one source, in source order, under its title. */
+export function createCard(rankedLines: Line[], claimCount: number): CardReply {
+  const lines = rankedLines.slice(0, claimCount);
+  return {
+    title: lines[0]?.title ?? '',
+    claims: lines.sort((a, b) => a.id - b.id).map(createClaim),
+  };
+}
