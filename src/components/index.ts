@@ -18,6 +18,7 @@ export { Segmented, type Segment } from './Segmented';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
+export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { showToast, ToastHost } from './Toast';

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Platform, Switch } from 'react-native';
+import { useTheme } from '../theme';
+import { Row } from './Row';
+
+interface SwitchRowProps {
+  label: string;
+  subtitle?: string;
+  value: boolean;
+  disabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A `Row` that ends in the platform's switch. */
+export function SwitchRow({
+  label,
+  subtitle,
+  value,
+  disabled,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Row
+      title={label}
+      subtitle={subtitle}
+      trailing={
+        <Switch
+          aria-label={label}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.quiet, true: colors.action }}
+          ios_backgroundColor={colors.quiet}
+          thumbColor={colors.card}
+          // react-native-web applies `thumbColor` only while `value` is false.
+          {...Platform.select({ web: { activeThumbColor: colors.card } })}
+        />
+      }
+    />
+  );
+}
