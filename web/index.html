@@ -13,6 +13,13 @@
     />
     <title>Binnacle</title>
     <link rel="icon" type="image/svg+xml" href="/favicon.svg" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <meta
+      name="theme-color"
+      media="(prefers-color-scheme: dark)"
+      content="#101010"
+    />
   </head>
   <body>
     <noscript>Binnacle needs JavaScript.</noscript>

@@ -4,6 +4,7 @@ import type { Secrets } from './secrets';
 import type { Sharing } from './sharing';
 import type { SignInBrowser } from './signInBrowser';
 import type { DeviceStorage } from './storage';
+import type { AppUpdates } from './updates';
 
 /** Everything that the app needs from the device. Each entry point hands one in. */
 export interface Platform {
@@ -18,6 +19,7 @@ export interface Platform {
   openLink(url: string): Promise<void>;
   /** Fetches the app afresh. In a browser, nothing less retries a script that failed to load. */
   reload?: () => void;
+  updates?: AppUpdates;
   secrets: Secrets;
   signInBrowser: SignInBrowser;
   storage: DeviceStorage;

@@ -4,6 +4,7 @@ import { webSecrets } from './secrets';
 import { webSharing } from './sharing';
 import { webSignInBrowser } from './signInBrowser';
 import { webStorage } from './storage';
+import { createWebUpdates } from './updates';
 
 const USUAL_FONT_SIZE = 16;
 const page = document.documentElement;
@@ -18,6 +19,7 @@ export const webPlatform: Platform = {
   },
   openLink,
   reload: () => location.reload(),
+  updates: 'serviceWorker' in navigator ? createWebUpdates() : undefined,
   secrets: webSecrets,
   signInBrowser: webSignInBrowser,
   storage: webStorage,

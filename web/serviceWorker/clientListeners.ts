@@ -1,0 +1,31 @@
+import type { NotificationPressMessage } from './messages';
+
+async function openConversation(
+  { clients }: ServiceWorkerGlobalScope,
+  message: NotificationPressMessage,
+): Promise<void> {
+  // matchAll() sorts windows by most recent focus.
+  const [client] = await clients.matchAll({ type: 'window' });
+  if (client) {
+    client.postMessage(message);
+    await client.focus();
+  } else {
+    await clients.openWindow(`conversations/thread/${message.conversationId}`);
+  }
+}
+
+/** Handles activation, the page's request to apply an update, and notification clicks. */
+export function addClientListeners(worker: ServiceWorkerGlobalScope): void {
+  worker.addEventListener('activate', event => {
+    event.waitUntil(worker.clients.claim());
+  });
+  worker.addEventListener('message', event => {
+    if (event.data?.type === 'SKIP_WAITING') {
+      void worker.skipWaiting();
+    }
+  });
+  worker.addEventListener('notificationclick', event => {
+    event.notification.close();
+    event.waitUntil(openConversation(worker, event.notification.data));
+  });
+}
