@@ -22,6 +22,7 @@ export function taskFor(question: string, fields: Partial<Task> = {}): Task {
     deviceId: null,
     question,
     earlier: [],
+    attachments: [],
     askedAt: new Date('2027-01-07T23:30Z'),
     timezone: 'Europe/Oslo',
     locale: 'en-GB',

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './attachments';
 export * from './audit';
 export * from './auditChain';
 export * from './auth';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { attachmentIdsSchema } from './attachments';
 import {
   idSchema,
   instantSchema,
@@ -20,6 +21,7 @@ export const messageSchema = z.object({
   /** Rises through a conversation. */
   position: z.int(),
   runId: idSchema.optional(),
+  attachmentIds: attachmentIdsSchema.optional(),
   components: z.array(componentSchema),
   /** On an assistant's message, the run that fills its dashboard. */
   run: runSchema.omit({ components: true }).optional(),
@@ -29,6 +31,7 @@ export type Message = z.infer<typeof messageSchema>;
 export const newMessageSchema = z.object({
   id: idSchema,
   text: textSchema(MAX_MESSAGE_LENGTH).trim().min(1, 'Write a message first.'),
+  attachmentIds: attachmentIdsSchema.optional(),
   timezone: timezoneSchema.optional(),
   locale: localeSchema.optional(),
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { userSchema } from './account';
+import { attachmentSchema } from './attachments';
 import { conversationSchema } from './conversations';
 import { toolPermissionSchema } from './permissions';
 
@@ -14,6 +15,8 @@ function changesSchema<Item>(item: z.ZodType<Item>): z.ZodType<Changes<Item>> {
 
 const collectionsSchema = z.object({
   account: changesSchema(userSchema),
+  /** Uploads only; `GET /attachments/{id}` lists an archive's members. */
+  attachments: changesSchema(attachmentSchema),
   conversations: changesSchema(conversationSchema),
   /** Only tools that the user has decided on; `GET /permissions` lists all. */
   permissions: changesSchema(toolPermissionSchema),

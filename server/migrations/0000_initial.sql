@@ -16,6 +16,30 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identity" UNIQUE("oidc_issuer","oidc_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "attachment_chunks" (
+	"user_id" uuid NOT NULL,
+	"attachment_id" uuid NOT NULL,
+	"blob_name" text NOT NULL,
+	"chunk_index" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "attachment_chunks_in_order" PRIMARY KEY("attachment_id","blob_name","chunk_index")
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"message_id" uuid,
+	"archive_id" uuid,
+	"file_name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"state" text NOT NULL,
+	"error" text,
+	"tables" json DEFAULT '[]'::json NOT NULL,
+	"has_image" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"user_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
@@ -103,6 +127,7 @@ CREATE TABLE "messages" (
 	"position" integer NOT NULL,
 	"role" text NOT NULL,
 	"text" text NOT NULL,
+	"attachment_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"run_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "messages_in_order" UNIQUE("conversation_id","position")
@@ -154,6 +179,11 @@ CREATE TABLE "sync_changes" (
 	CONSTRAINT "sync_changes_user_id_kind_key_pk" PRIMARY KEY("user_id","kind","key")
 );
 --> statement-breakpoint
+ALTER TABLE "attachment_chunks" ADD CONSTRAINT "attachment_chunks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachment_chunks" ADD CONSTRAINT "attachment_chunks_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_archive_id_attachments_id_fk" FOREIGN KEY ("archive_id") REFERENCES "public"."attachments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_personal" ADD CONSTRAINT "audit_personal_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_personal" ADD CONSTRAINT "audit_personal_entry" FOREIGN KEY ("user_id","seq") REFERENCES "public"."audit_entries"("user_id","seq") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -167,6 +197,10 @@ ALTER TABLE "tool_permissions" ADD CONSTRAINT "tool_permissions_user_id_users_id
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attachment_chunks_by_user" ON "attachment_chunks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "attachments_by_user" ON "attachments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "attachments_by_message" ON "attachments" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "attachments_by_archive" ON "attachments" USING btree ("archive_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_interaction" ON "sign_in_codes" USING btree ("interaction_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "devices_user" ON "devices" USING btree ("user_id");--> statement-breakpoint

@@ -1,6 +1,9 @@
 import { registerDeviceRoutes } from './account/deviceRoutes';
 import { createPurgeTask } from './account/purge';
 import { registerAccountRoutes } from './account/routes';
+import { processAttachment } from './attachments/processAttachment';
+import { registerAttachmentRoutes } from './attachments/routes';
+import { createUploadCleanup } from './attachments/uploadCleanup';
 import { registerAuditRoutes } from './audit/routes';
 import { authChores } from './auth/chores';
 import { authRoutes } from './auth/routes';
@@ -26,6 +29,7 @@ export const routes: Routes[] = [
   authRoutes,
   registerAccountRoutes,
   registerDeviceRoutes,
+  registerAttachmentRoutes,
   registerAuditRoutes,
   conversationRoutes,
   messageRoutes,
@@ -34,12 +38,13 @@ export const routes: Routes[] = [
   syncRoutes,
 ];
 
-export const jobHandlers: JobHandlers = { advanceRun };
+export const jobHandlers: JobHandlers = { advanceRun, processAttachment };
 
 export function chores(context: Context): Chore[] {
   return [
     promptExpiry(context),
     createPurgeTask(context),
+    createUploadCleanup(context),
     ...authChores(context),
   ];
 }

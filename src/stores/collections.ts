@@ -1,4 +1,5 @@
 import {
+  attachmentSchema,
   conversationSchema,
   toolPermissionSchema,
   userSchema,
@@ -28,6 +29,7 @@ function pinnedThenNewest(a: Conversation, b: Conversation): number {
 
 const RULES: { [Kind in SyncKind]: CollectionRules<SyncItem<Kind>> } = {
   account: { schema: userSchema, idOf },
+  attachments: { schema: attachmentSchema, idOf },
   conversations: {
     schema: conversationSchema,
     idOf,

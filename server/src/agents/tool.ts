@@ -11,6 +11,7 @@ import type {
   SensitiveAction,
 } from '@binnacle/protocol';
 import type * as z from 'zod';
+import type { TaskAttachment } from '../attachments/taskAttachments';
 import type { UserTransaction } from '../db/userTransaction';
 import type { Model } from '../model/model';
 import type { EarlierTurn } from '../planning/plan';
@@ -25,6 +26,8 @@ export interface Task {
   question: string;
   /** The conversation's last few turns, oldest first. */
   earlier: EarlierTurn[];
+  /** The conversation's files and archive members, newest message first. */
+  attachments: TaskAttachment[];
   askedAt: Date;
   timezone: string;
   locale: string;

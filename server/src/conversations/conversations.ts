@@ -6,6 +6,7 @@ import type {
 } from '@binnacle/protocol';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { markConversationAttachmentsChanged } from '../attachments/messageAttachments';
 import { appendAudit } from '../audit/appendAudit';
 import type { Database } from '../db/database';
 import type { UserTransaction } from '../db/userTransaction';
@@ -104,12 +105,13 @@ export async function editConversation(
   return loadConversation(scope.tx, scope.userId, id);
 }
 
-/** Its messages and runs go with it; sync keeps only the id, to tell other devices. */
+/** Cascades to messages, runs and attachments. Sync retains only the ids, as tombstones. */
 export async function deleteConversation(
   scope: UserTransaction,
   id: string,
 ): Promise<void> {
   await loadConversation(scope.tx, scope.userId, id);
+  await markConversationAttachmentsChanged(scope, id);
   await scope.tx.delete(conversations).where(isConversation(scope.userId, id));
   await markChanged(scope, 'conversations', id);
   await appendAudit(scope, {

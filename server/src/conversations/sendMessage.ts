@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewMessage, SentMessage } from '@binnacle/protocol';
 import { and, eq, sql } from 'drizzle-orm';
+import { linkAttachments } from '../attachments/messageAttachments';
 import type { UserTransaction } from '../db/userTransaction';
 import { Problem } from '../problem';
 import { queueRun } from '../runs/queueRun';
@@ -50,7 +51,15 @@ async function repeatReceipt(
 /** Stores a question with its empty answer, and queues the run that fills it. */
 export async function sendMessage(
   scope: UserTransaction,
-  { id, text, conversationId, deviceId, timezone, locale }: Sending,
+  {
+    id,
+    text,
+    attachmentIds,
+    conversationId,
+    deviceId,
+    timezone,
+    locale,
+  }: Sending,
 ): Promise<SentMessage> {
   const { tx, userId, now } = scope;
   const [sent] = await tx.select().from(messages).where(eq(messages.id, id));
@@ -70,6 +79,7 @@ export async function sendMessage(
     position: messageCount - 1,
     role: 'user',
     text,
+    attachmentIds: [...new Set(attachmentIds)],
   };
   const answer: MessageRecord = {
     ...turn,
@@ -77,8 +87,10 @@ export async function sendMessage(
     position: messageCount,
     role: 'assistant',
     text: '',
+    attachmentIds: [],
   };
   await tx.insert(messages).values([question, answer]);
+  await linkAttachments(scope, question);
   const run = await queueRun(scope, answer, {
     question: text,
     deviceId,

@@ -40,6 +40,7 @@ export const messages = pgTable(
     role: text().$type<Message['role']>().notNull(),
     /** For an answer, its findings in plain words, which search reads. */
     text: text().notNull(),
+    attachmentIds: uuid().array().notNull().default([]),
     runId: uuid().notNull(),
     createdAt: instant().notNull(),
   },

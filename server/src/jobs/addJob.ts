@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { UserTransaction } from '../db/userTransaction';
 
-export type JobName = 'advanceRun';
+export type JobName = 'advanceRun' | 'processAttachment';
 
 /** A job names one of a user's objects and holds nothing else. */
 export interface Job {

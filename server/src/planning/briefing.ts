@@ -1,4 +1,5 @@
 import type { Output, Task } from '../agents/tool';
+import { describeAttachments } from '../attachments/describeAttachments';
 import type { Model, ModelRequest } from '../model/model';
 import { clipToTokens, countTokens } from '../model/tokens';
 import { Problem } from '../problem';
@@ -94,7 +95,13 @@ export function withBriefing<Reply>(
   request: Omit<ModelRequest<Reply>, 'input'>,
   { task, model, inputs = [], note }: Circumstances,
 ): ModelRequest<Reply> {
-  const now = [describeNow(task), note].filter(Boolean).join('\n');
+  const now = [
+    describeNow(task),
+    ...describeAttachments(task.attachments),
+    note,
+  ]
+    .filter(Boolean)
+    .join('\n');
   const message = `Message:\n${task.question}`;
   const room =
     model.room({ ...request, input: `${now}\n\n${message}` }) - LAYOUT_TOKENS;

@@ -1,5 +1,6 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Task } from '../agents/tool';
+import { loadTaskAttachments } from '../attachments/taskAttachments';
 import { conversations, messages } from '../conversations/tables';
 import type { Database } from '../db/database';
 import { notFound } from '../problem';
@@ -21,12 +22,12 @@ export async function loadBriefing(
   run: RunRecord,
 ): Promise<Briefing> {
   const { userId, conversationId, deviceId, question, timezone, locale } = run;
-  const [here] = await db
+  const [answer] = await db
     .select({ position: messages.position, scope: conversations.scope })
     .from(messages)
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .where(eq(messages.id, run.messageId));
-  if (!here) {
+  if (!answer) {
     throw notFound('conversation');
   }
   const latestFirst = await db
@@ -41,7 +42,7 @@ export async function loadBriefing(
     .where(
       and(
         eq(messages.conversationId, conversationId),
-        lt(messages.position, here.position),
+        lt(messages.position, answer.position),
       ),
     )
     .orderBy(desc(messages.position))
@@ -61,10 +62,16 @@ export async function loadBriefing(
     task: {
       userId,
       conversationId,
-      scope: here.scope,
+      scope: answer.scope,
       deviceId,
       question,
       earlier,
+      // The question immediately precedes the run's answer.
+      attachments: await loadTaskAttachments(
+        db,
+        conversationId,
+        answer.position - 1,
+      ),
       askedAt: run.createdAt,
       timezone,
       locale,

@@ -1,5 +1,6 @@
 import type { SyncItem, SyncKind } from '@binnacle/protocol';
 import { loadUser } from '../account/users';
+import { findAttachments, toAttachment } from '../attachments/attachments';
 import type { Context } from '../context';
 import { loadConversations } from '../conversations/conversations';
 import { listPermissions } from '../permissions/permissions';
@@ -17,6 +18,8 @@ function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
 
 export const collections: { [Kind in SyncKind]: Loader<SyncItem<Kind>> } = {
   account: async ({ db }, userId) => byId([await loadUser(db, userId)]),
+  attachments: async ({ db }, userId, ids) =>
+    byId((await findAttachments(db, userId, ids)).map(toAttachment)),
   conversations: ({ db }, userId, ids) =>
     loadConversations(db, userId, ids).then(byId),
   permissions: async (context, userId) => {

@@ -1,0 +1,42 @@
+import { describeOversizeFile, MAX_ATTACHMENT_BYTES } from '@binnacle/protocol';
+import type { FastifyRequest } from 'fastify';
+import { oneLine } from '../formats/reading';
+import { Problem } from '../problem';
+
+export interface Upload {
+  fileName: string;
+  mimeType: string;
+  bytes: Buffer;
+}
+
+const MAX_NAME_LENGTH = 255;
+
+/** Returns one storable line. Truncation drops the start, which preserves the extension. */
+export function normalizeFileName(name: string): string {
+  return oneLine(name.normalize().slice(-MAX_NAME_LENGTH)) || 'Untitled';
+}
+
+function rejectMalformedUpload(): never {
+  throw new Problem(
+    'invalid',
+    'Send one complete file in the multipart field "file".',
+  );
+}
+
+export async function receiveUpload(request: FastifyRequest): Promise<Upload> {
+  const part = await request
+    .file({
+      limits: { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10 },
+      throwFileSizeLimit: false,
+    })
+    .catch(rejectMalformedUpload);
+  if (part?.fieldname !== 'file') {
+    rejectMalformedUpload();
+  }
+  const fileName = normalizeFileName(part.filename ?? '');
+  const bytes = await part.toBuffer().catch(rejectMalformedUpload);
+  if (part.file.truncated) {
+    throw new Problem('too_large', describeOversizeFile(fileName), 413);
+  }
+  return { fileName, mimeType: oneLine(part.mimetype), bytes };
+}
