@@ -9,6 +9,7 @@ export const modelRules: Record<string, Rule> = {
   plan: planRule,
   arguments: argumentsRule,
   reply: replyRule,
+  health_check: () => ({ status: 'ok' }),
   ...evidenceRules,
   // It knows no other language, so the phrases go back as they came.
   phrases: ({ input }) => JSON.parse(input),

@@ -16,5 +16,6 @@ export * from './runEvents';
 export * from './runs';
 export * from './runState';
 export * from './sections';
+export * from './serviceStatus';
 export * from './socket';
 export * from './sync';

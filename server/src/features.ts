@@ -12,20 +12,21 @@ import { messageRoutes } from './conversations/messageRoutes';
 import { conversationRoutes } from './conversations/routes';
 import { socketRoute } from './events/socket';
 import type { Api } from './http/api';
-import { publicRoutes } from './http/publicRoutes';
+import { registerPublicRoutes } from './http/publicRoutes';
 import type { Chore } from './jobs/chores';
 import type { JobHandlers } from './jobs/queue';
 import { permissionRoutes } from './permissions/routes';
 import { advanceRun } from './runs/advanceRun';
 import { promptExpiry } from './runs/promptExpiry';
 import { runRoutes } from './runs/routes';
+import { registerServiceStatusRoutes } from './serviceStatus/routes';
 import { syncRoutes } from './sync/routes';
 
 type Routes = (api: Api, context: Context) => void | Promise<void>;
 
 export const routes: Routes[] = [
   socketRoute,
-  publicRoutes,
+  registerPublicRoutes,
   authRoutes,
   registerAccountRoutes,
   registerDeviceRoutes,
@@ -35,6 +36,7 @@ export const routes: Routes[] = [
   messageRoutes,
   permissionRoutes,
   runRoutes,
+  registerServiceStatusRoutes,
   syncRoutes,
 ];
 

@@ -43,6 +43,17 @@ const pageTable = {
       icon: 'shield-checkmark-outline',
     },
   ),
+  ServiceStatus: page(
+    'settings/services',
+    async () =>
+      (await import('../screens/serviceStatus/ServiceStatusScreen'))
+        .ServiceStatusScreen,
+    {
+      title: 'Services',
+      subtitle: 'Check the model, search and weather servers',
+      icon: 'pulse-outline',
+    },
+  ),
 };
 
 /** Only pages that take parameters are listed. */

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { planOf, PROBE_TOOLS } from '../probeTools';
 import { bodiesOf, probeServer, statusesOf } from './probeServer';
 
-const { server, plan, reply, newUser, release } = probeServer();
+const { plan, reply, newUser, release } = probeServer();
 const packingList = {
   parts: [{ type: 'card', title: 'Packing list', body: 'A warm coat' }],
 };

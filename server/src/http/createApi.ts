@@ -8,7 +8,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 import { authenticate } from '../auth/authenticate';
 import type { Context } from '../context';
 import { Problem } from '../problem';
@@ -17,11 +17,11 @@ import { handleErrors } from './errors';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
-/** Fastify with all that every route shares, and no routes yet. */
+/** Creates the Fastify instance with its shared plugins and hooks, without routes. */
 export async function createApi(context: Context): Promise<Api> {
   const { settings, log } = context;
   const isHttps = settings.PUBLIC_URL.startsWith('https:');
-  // Fastify's own request log would hold addresses, and so searches and codes.
+  // Fastify's request log is off: URLs contain search queries and authorisation codes.
   const api = Fastify({
     logger: false,
     bodyLimit: MAX_BODY_BYTES,
@@ -48,13 +48,17 @@ export async function createApi(context: Context): Promise<Api> {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Binnacle', version },
+      info: { title: 'Binnacle', version: packageJson.version },
       components: {
         securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
       },
       security: [{ bearer: [] }],
     },
-    transform: jsonSchemaTransform,
+    transform(input) {
+      const { schema, url } = jsonSchemaTransform(input);
+      const isPublic = input.route.config?.public;
+      return { schema: isPublic ? { ...schema, security: [] } : schema, url };
+    },
   });
 
   api.decorateRequest('caller');
@@ -72,7 +76,7 @@ export async function createApi(context: Context): Promise<Api> {
   api.addHook('onResponse', async (request, reply) => {
     const route = `${request.method} ${request.routeOptions.url}`;
     const ms = Math.round(reply.elapsedTime);
-    log.debug({ route, status: reply.statusCode, ms }, 'Answered');
+    log.debug({ route, status: reply.statusCode, ms }, 'Request completed');
   });
   return api;
 }

@@ -4,12 +4,14 @@ import type { Context } from '../context';
 import { Problem } from '../problem';
 import type { Api } from './api';
 
-export function publicRoutes(api: Api, { db, notice }: Context): void {
+export function registerPublicRoutes(api: Api, { db, notice }: Context): void {
   const config = { public: true };
 
-  api.get('/', { config, schema: { hide: true } }, (_request, reply) =>
-    reply.redirect('/app/'),
-  );
+  for (const path of ['/', '/app']) {
+    api.get(path, { config, schema: { hide: true } }, (_request, reply) =>
+      reply.redirect('/app/'),
+    );
+  }
 
   api.get('/health', { config }, async () => {
     await db.execute(sql`select 1`).catch(() => {
