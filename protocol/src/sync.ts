@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { userSchema } from './account';
 import { attachmentSchema } from './attachments';
 import { conversationSchema } from './conversations';
+import { journalEntrySchema } from './journal';
+import { memorySchema } from './memory';
 import { toolPermissionSchema } from './permissions';
 
 export interface Changes<Item> {
@@ -18,6 +20,8 @@ const collectionsSchema = z.object({
   /** Uploads only; `GET /attachments/{id}` lists an archive's members. */
   attachments: changesSchema(attachmentSchema),
   conversations: changesSchema(conversationSchema),
+  journal: changesSchema(journalEntrySchema),
+  memories: changesSchema(memorySchema),
   /** Only tools that the user has decided on; `GET /permissions` lists all. */
   permissions: changesSchema(toolPermissionSchema),
 });
@@ -31,5 +35,7 @@ export const syncPageSchema = collectionsSchema.extend({
   /** The next request's `since`. The first request uses 0. */
   cursor: z.int(),
   more: z.boolean(),
+  /** `since` was ahead of the server, so the pages restart from 0 and replace the device's copy. */
+  reset: z.boolean(),
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;

@@ -138,6 +138,43 @@ CREATE TABLE "heartbeats" (
 	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "journal_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" uuid NOT NULL,
+	"date" date NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"mood" smallint,
+	"tags" text[] NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"version_count" integer DEFAULT 0 NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "journal_versions" (
+	"entry_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" uuid NOT NULL,
+	"date" date NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"mood" smallint,
+	"tags" text[] NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "journal_versions_entry_id_revision_pk" PRIMARY KEY("entry_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "memories" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"revision" uuid NOT NULL,
+	"source_conversation_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tool_permissions" (
 	"user_id" uuid NOT NULL,
 	"tool" text NOT NULL,
@@ -193,6 +230,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_versions" ADD CONSTRAINT "journal_versions_entry_id_journal_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."journal_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_versions" ADD CONSTRAINT "journal_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memories" ADD CONSTRAINT "memories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tool_permissions" ADD CONSTRAINT "tool_permissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +250,8 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sessions_device" ON "sessions" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "conversations_by_user" ON "conversations" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "messages_by_user" ON "messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "journal_entries_by_date" ON "journal_entries" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "memories_by_user" ON "memories" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "active_runs" ON "runs" USING btree ("user_id") WHERE state not in ('completed', 'failed', 'cancelled');--> statement-breakpoint
 CREATE INDEX "open_prompts" ON "runs" USING btree ("prompt_expires_at") WHERE prompt_expires_at is not null;--> statement-breakpoint
 CREATE INDEX "sync_changes_by_cursor" ON "sync_changes" USING btree ("user_id","cursor");

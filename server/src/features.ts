@@ -15,12 +15,14 @@ import type { Api } from './http/api';
 import { registerPublicRoutes } from './http/publicRoutes';
 import type { Chore } from './jobs/chores';
 import type { JobHandlers } from './jobs/queue';
+import { registerJournalRoutes } from './journal/routes';
+import { registerMemoryRoutes } from './memory/routes';
 import { permissionRoutes } from './permissions/routes';
 import { advanceRun } from './runs/advanceRun';
 import { promptExpiry } from './runs/promptExpiry';
 import { runRoutes } from './runs/routes';
 import { registerServiceStatusRoutes } from './serviceStatus/routes';
-import { syncRoutes } from './sync/routes';
+import { registerSyncRoutes } from './sync/routes';
 
 type Routes = (api: Api, context: Context) => void | Promise<void>;
 
@@ -34,10 +36,12 @@ export const routes: Routes[] = [
   registerAuditRoutes,
   conversationRoutes,
   messageRoutes,
+  registerJournalRoutes,
+  registerMemoryRoutes,
   permissionRoutes,
   runRoutes,
   registerServiceStatusRoutes,
-  syncRoutes,
+  registerSyncRoutes,
 ];
 
 export const jobHandlers: JobHandlers = { advanceRun, processAttachment };

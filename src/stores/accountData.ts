@@ -16,6 +16,8 @@ import type { Collection } from './collection';
 import { createCollections } from './collections';
 import { createConversations, type Conversations } from './conversations';
 import { createDrafts, type Drafts } from './drafts';
+import { createJournal, type Journal } from './journal';
+import { createMemories, type Memories } from './memories';
 import { createPermissions, type Permissions } from './permissions';
 import { createSync, type Sync } from './sync';
 import { createThreads, type Threads } from './threads';
@@ -27,6 +29,8 @@ export interface AccountData {
   sync: Sync;
   account: Collection<User>;
   conversations: Conversations;
+  journal: Journal;
+  memories: Memories;
   permissions: Permissions;
   notice: CachedReply<{ notice?: Notice }>;
   threads: Threads;
@@ -41,7 +45,7 @@ interface AccountParts {
   cache: Cache;
   openLink(handlers: LinkHandlers): Link;
   onSignedOut(reason: SignOutReason, deviceId?: string): void;
-  /** The server couldn't carry out a frame, such as Stop. */
+  /** The server refused a background request, such as a `stop` frame or a queued deletion. */
   onRefusal(message: string): void;
 }
 
@@ -60,6 +64,13 @@ export function createAccountData({
     conversations.deleted.forEach(threads.forget);
     conversations.deleted.forEach(drafts.discard);
   });
+  const journal = createJournal({
+    http,
+    cache,
+    sync,
+    collection: collections.journal,
+    onConflict: onRefusal,
+  });
   const permissions = createPermissions(
     http,
     cache,
@@ -75,6 +86,7 @@ export function createAccountData({
 
   function catchUp(): void {
     void sync.pull();
+    void journal.flushQueue();
     void permissions.refreshTools();
     void notice.refresh();
     threads.runs.catchUp();
@@ -114,6 +126,7 @@ export function createAccountData({
       clearInterval(timer);
       foreground.remove();
       connection.close();
+      journal.close();
       cache.close();
     };
   }
@@ -123,6 +136,8 @@ export function createAccountData({
     sync,
     account: collections.account,
     conversations: createConversations(http, sync, collections.conversations),
+    journal,
+    memories: createMemories(http, sync, collections.memories),
     permissions,
     notice,
     threads,

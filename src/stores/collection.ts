@@ -16,6 +16,7 @@ export interface Collection<Item> {
   /** Shows the cached items, and returns the cursor that they are good for. */
   restore(): Promise<number>;
   apply(changes: Changes<Item>): void;
+  clear(): void;
   /** Stores what has changed together with the cursor, in one write. */
   save(cursor: number): Promise<void>;
 }
@@ -91,6 +92,10 @@ export function createCollection<Item>(
       if (touched.size > 0 || !loaded) {
         show(items.filter(item => !touched.has(idOf(item))).concat(changed));
       }
+    },
+    clear() {
+      store.getState().items.forEach(item => unsaved.add(shardOf(idOf(item))));
+      show([]);
     },
     async save(cursor) {
       if (unsaved.size === 0 && cursor === index?.cursor) {

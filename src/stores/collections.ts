@@ -1,6 +1,8 @@
 import {
   attachmentSchema,
   conversationSchema,
+  journalEntrySchema,
+  memorySchema,
   toolPermissionSchema,
   userSchema,
   type Conversation,
@@ -13,6 +15,7 @@ import {
   type Collection,
   type CollectionRules,
 } from './collection';
+import { compareEntries } from './journalEntries';
 
 export type Collections = { [Kind in SyncKind]: Collection<SyncItem<Kind>> };
 
@@ -34,6 +37,12 @@ const RULES: { [Kind in SyncKind]: CollectionRules<SyncItem<Kind>> } = {
     schema: conversationSchema,
     idOf,
     compare: pinnedThenNewest,
+  },
+  journal: { schema: journalEntrySchema, idOf, compare: compareEntries },
+  memories: {
+    schema: memorySchema,
+    idOf,
+    compare: (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
   },
   permissions: { schema: toolPermissionSchema, idOf: ({ tool }) => tool },
 };

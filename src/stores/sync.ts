@@ -9,10 +9,14 @@ import type { HttpClient } from '../api/http';
 import { messageOf } from '../api/httpErrors';
 import type { Collection } from './collection';
 
+type ResetListener = (snapshot: SyncPage[]) => Promise<void>;
+
 export interface Sync {
   store: StoreApi<{ error?: string }>;
   /** Brings every collection up to date. A failure goes to the store. */
   pull(): Promise<void>;
+  /** `listener` runs before a restored server's snapshot replaces the collections. */
+  addResetListener(listener: ResetListener): void;
 }
 
 export function createSync(
@@ -22,28 +26,60 @@ export function createSync(
 ): Sync {
   const store: Sync['store'] = createStore(() => ({}));
   const kinds = Object.keys(collections) as SyncKind[];
-  let cursor: number | undefined;
+  const resetListeners: ResetListener[] = [];
+  let isRestored = false;
+  let cursor = 0;
 
-  async function pullPages(since: number): Promise<number> {
-    const page = await http.get('/sync', syncPageSchema, { query: { since } });
+  function fetchPage(since: number): Promise<SyncPage> {
+    return http.get('/sync', syncPageSchema, { query: { since } });
+  }
+
+  function applyPage(page: SyncPage): void {
     kinds.forEach(kind => collections[kind].apply(page[kind]));
     onPage(page);
-    return page.more ? pullPages(page.cursor) : page.cursor;
+    cursor = page.cursor;
+  }
+
+  /** Fetches the whole snapshot first, so a failure leaves the cached data intact. */
+  async function resetCollections(firstPage: SyncPage): Promise<void> {
+    const snapshot = [firstPage];
+    let page = firstPage;
+    while (page.more) {
+      page = await fetchPage(page.cursor);
+      snapshot.push(page);
+    }
+    await Promise.all(resetListeners.map(listener => listener(snapshot)));
+    kinds.forEach(kind => collections[kind].clear());
+    snapshot.forEach(applyPage);
+  }
+
+  async function pullPages(): Promise<void> {
+    const page = await fetchPage(cursor);
+    if (page.reset) {
+      return resetCollections(page);
+    }
+    applyPage(page);
+    return page.more ? pullPages() : undefined;
   }
 
   const pull = coalesce(async () => {
-    cursor ??= Math.min(
-      ...(await Promise.all(kinds.map(kind => collections[kind].restore()))),
-    );
+    if (!isRestored) {
+      const cursors = kinds.map(kind => collections[kind].restore());
+      cursor = Math.min(...(await Promise.all(cursors)));
+      isRestored = true;
+    }
     try {
-      const reached = await pullPages(cursor);
-      await Promise.all(kinds.map(kind => collections[kind].save(reached)));
-      cursor = reached;
+      await pullPages();
+      await Promise.all(kinds.map(kind => collections[kind].save(cursor)));
       store.setState({ error: undefined });
     } catch (error) {
       store.setState({ error: messageOf(error) });
     }
   });
 
-  return { store, pull };
+  return {
+    store,
+    pull,
+    addResetListener: listener => void resetListeners.push(listener),
+  };
 }

@@ -18,7 +18,7 @@ import { scriptSockets, type Network } from './scriptedSockets';
 
 const SYNC_PAGE_SIZE = 50;
 const SYNC_KINDS = syncPageSchema
-  .omit({ cursor: true, more: true })
+  .omit({ cursor: true, more: true, reset: true })
   .keyof().options;
 
 export type ScriptedServer = ReturnType<typeof startScriptedServer>;
@@ -140,7 +140,8 @@ export function startScriptedServer() {
     return synced.get(id)?.item ? { items, next } : refuse(404);
   };
   routes['GET /sync'] = ({ query }) => {
-    const since = Number(query.since);
+    const reset = Number(query.since) > cursor;
+    const since = reset ? 0 : Number(query.since);
     const rows = [...synced.values()]
       .filter(({ at }) => at > since)
       .slice(0, SYNC_PAGE_SIZE);
@@ -155,6 +156,7 @@ export function startScriptedServer() {
       ...Object.fromEntries(changes),
       cursor: rows.at(-1)?.at ?? since,
       more,
+      reset,
     };
   };
 

@@ -3,6 +3,8 @@ import { loadUser } from '../account/users';
 import { findAttachments, toAttachment } from '../attachments/attachments';
 import type { Context } from '../context';
 import { loadConversations } from '../conversations/conversations';
+import { loadEntries } from '../journal/entries';
+import { loadMemories, toMemory } from '../memory/memories';
 import { listPermissions } from '../permissions/permissions';
 
 /** Gives the objects that still exist, by their keys. */
@@ -22,6 +24,9 @@ export const collections: { [Kind in SyncKind]: Loader<SyncItem<Kind>> } = {
     byId((await findAttachments(db, userId, ids)).map(toAttachment)),
   conversations: ({ db }, userId, ids) =>
     loadConversations(db, userId, ids).then(byId),
+  journal: ({ db }, userId, ids) => loadEntries(db, userId, ids).then(byId),
+  memories: async ({ db }, userId, ids) =>
+    byId((await loadMemories(db, userId, ids)).map(toMemory)),
   permissions: async (context, userId) => {
     const permissions = await listPermissions(context, userId);
     return new Map(permissions.map(each => [each.tool, each]));

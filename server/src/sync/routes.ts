@@ -1,46 +1,95 @@
-import { syncPageSchema, type SyncPage } from '@binnacle/protocol';
-import { and, eq, gt } from 'drizzle-orm';
+import {
+  syncPageSchema,
+  type SyncKind,
+  type SyncPage,
+} from '@binnacle/protocol';
+import { and, eq, gt, lt } from 'drizzle-orm';
 import * as z from 'zod';
+import { users } from '../account/tables';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { counter } from '../http/schemas';
 import { collections } from './collections';
 import { syncChanges } from './tables';
 
-const PAGE_SIZE = 500;
+const MAX_PAGE_ROWS = 500;
+/** Characters of JSON, so that a page of long journal entries loads on a slow link. */
+const MAX_PAGE_LENGTH = 500_000;
+const SYNC_KINDS = Object.keys(collections) as SyncKind[];
 
-async function changesSince(
+/** `item` is undefined for a deletion. */
+type Change = typeof syncChanges.$inferSelect & { item: unknown };
+
+async function loadChanges(
   context: Context,
   userId: string,
   since: number,
-): Promise<SyncPage> {
+): Promise<Change[]> {
   const rows = await context.db
     .select()
     .from(syncChanges)
     .where(and(eq(syncChanges.userId, userId), gt(syncChanges.cursor, since)))
     .orderBy(syncChanges.cursor)
-    .limit(PAGE_SIZE);
-
-  const kinds = Object.entries(collections).map(async ([kind, load]) => {
+    .limit(MAX_PAGE_ROWS);
+  const itemsByKind = new Map<SyncKind, Map<string, unknown>>();
+  for (const kind of new Set(rows.map(row => row.kind))) {
     const keys = rows.filter(row => row.kind === kind).map(row => row.key);
-    const found =
-      keys.length > 0 ? await load(context, userId, keys) : new Map();
-    const changed = keys.flatMap(key => found.get(key) ?? []);
-    return [kind, { changed, deleted: keys.filter(key => !found.has(key)) }];
+    itemsByKind.set(kind, await collections[kind](context, userId, keys));
+  }
+  return rows.map(row => ({
+    ...row,
+    item: itemsByKind.get(row.kind)?.get(row.key),
+  }));
+}
+
+function truncateToPageLength(changes: Change[]): Change[] {
+  const included: Change[] = [];
+  let length = 0;
+  for (const change of changes) {
+    included.push(change);
+    length += JSON.stringify(change.item ?? null).length;
+    if (length > MAX_PAGE_LENGTH) {
+      break;
+    }
+  }
+  return included;
+}
+
+async function loadSyncPage(
+  context: Context,
+  userId: string,
+  requestedSince: number,
+): Promise<SyncPage> {
+  // A cursor that the server never issued means its database was restored from a backup.
+  const isAheadOfServer = and(
+    eq(users.id, userId),
+    lt(users.syncCursor, requestedSince),
+  );
+  const reset = (await context.db.$count(users, isAheadOfServer)) > 0;
+  const since = reset ? 0 : requestedSince;
+
+  const loaded = await loadChanges(context, userId, since);
+  const changes = truncateToPageLength(loaded);
+  const changesByKind = SYNC_KINDS.map(kind => {
+    const ofKind = changes.filter(change => change.kind === kind);
+    const changed = ofKind.flatMap(({ item }) => item ?? []);
+    const deleted = ofKind.filter(({ item }) => !item).map(({ key }) => key);
+    return [kind, { changed, deleted }];
   });
   return {
-    ...Object.fromEntries(await Promise.all(kinds)),
-    cursor: rows.at(-1)?.cursor ?? since,
-    more: rows.length === PAGE_SIZE,
+    ...Object.fromEntries(changesByKind),
+    cursor: changes.at(-1)?.cursor ?? since,
+    more: loaded.length === MAX_PAGE_ROWS || changes.length < loaded.length,
+    reset,
   };
 }
 
-export function syncRoutes(api: Api, context: Context): void {
+export function registerSyncRoutes(api: Api, context: Context): void {
   const schema = {
     querystring: z.object({ since: counter.default(0) }),
     response: { 200: syncPageSchema },
   };
   api.get('/sync', { schema }, ({ caller, query }) =>
-    changesSince(context, caller.userId, query.since),
+    loadSyncPage(context, caller.userId, query.since),
   );
 }
