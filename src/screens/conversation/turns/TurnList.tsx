@@ -33,20 +33,26 @@ export function TurnList({
     setOpened({ lastId, status: thread.status });
   }
 
-  const { place, shown, viewportHeight, wantsOlder, goToLast, scrollProps } =
-    useTurnWindow(turnsOf(thread.messages), `${opened.lastId} ${answerId}`);
+  const {
+    position,
+    mountedTurns,
+    viewportHeight,
+    needsOlderPage,
+    scrollToLastTurn,
+    scrollProps,
+  } = useTurnWindow(turnsOf(thread.messages), `${opened.lastId} ${answerId}`);
 
   const failed = thread.error !== undefined;
   useEffect(() => {
-    if (wantsOlder && !failed) {
+    if (needsOlderPage && !failed) {
       void threads.loadOlder(conversationId);
     }
-  }, [threads, conversationId, wantsOlder, failed, thread.older]);
+  }, [threads, conversationId, needsOlderPage, failed, thread.older]);
 
   return (
     <View style={styles.list}>
       <ScrollView
-        ref={place.attachScroller}
+        ref={position.setScrollView}
         role="region"
         aria-label="Messages"
         tabIndex={0}
@@ -54,10 +60,10 @@ export function TurnList({
         contentContainerStyle={column}
         {...scrollProps}
       >
-        {shown.map(({ question, message }) => (
+        {mountedTurns.map(({ question, message }) => (
           <View
             key={message.id}
-            ref={turn => place.attachTurn(message.id, turn)}
+            ref={view => position.setTurnView(message.id, view)}
             collapsable={false}
             // Room for the last question to reach the top before its answer arrives.
             style={[
@@ -71,12 +77,12 @@ export function TurnList({
         ))}
       </ScrollView>
       <View style={[column, styles.overlay]}>
-        {goToLast && (
+        {scrollToLastTurn && (
           <IconButton
             variant="floating"
             icon="arrow-down"
             label="Go to the latest answer"
-            onPress={goToLast}
+            onPress={scrollToLastTurn}
             style={styles.toLast}
           />
         )}

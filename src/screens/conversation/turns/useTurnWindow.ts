@@ -1,102 +1,106 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
-import { createReadingPlace, type ReadingPlace } from './readingPlace';
+import { createScrollPosition, type ScrollPosition } from './scrollPosition';
 import type { Turn } from './turns';
 
-/** Earlier turns are drawn until this many screenfuls lie above the reader. */
-const SCREENS_AHEAD = 1.5;
-/** With less of the last turn in view than this, a button leads to it. */
-const GLIMPSE = 40;
+/** Earlier turns mount until this many viewport heights lie above the scroll position. */
+const OVERSCAN_VIEWPORTS = 1.5;
+/** With a smaller visible height, in dp, the last turn counts as off screen. */
+const MIN_VISIBLE_HEIGHT = 40;
 
 interface TurnWindow {
-  place: ReadingPlace;
-  shown: Turn[];
+  position: ScrollPosition;
+  mountedTurns: Turn[];
   viewportHeight: number;
-  /** Whether the user has come near the first message that the device holds. */
-  wantsOlder: boolean;
-  /** Present while the last turn is out of sight below. */
-  goToLast?: () => void;
+  /** The scroll position is near the oldest loaded message. */
+  needsOlderPage: boolean;
+  /** Defined while the last turn is below the viewport. */
+  scrollToLastTurn?: () => void;
   scrollProps: ScrollViewProps;
 }
 
 /**
- * Draws the last turn first, so that a conversation of any length opens at once
- * on its last answer, and adds earlier turns above as the user nears them.
- * Whenever `cue` changes, the last turn goes to the top.
+ * Mounts the last turn first, so that opening time is independent of the
+ * conversation's length, and prepends earlier turns as the user scrolls up.
+ * Scrolls to the last turn whenever `scrollKey` changes.
  */
-export function useTurnWindow(turns: Turn[], cue: string): TurnWindow {
-  const still = useReducedMotion();
+export function useTurnWindow(turns: Turn[], scrollKey: string): TurnWindow {
+  const reducedMotion = useReducedMotion();
   const lastId = turns.at(-1)?.message.id ?? '';
-  const [place] = useState(createReadingPlace);
+  const [position] = useState(createScrollPosition);
   const [firstId, setFirstId] = useState(lastId);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const [nearTop, setNearTop] = useState(false);
-  const [lastIsBelow, setLastIsBelow] = useState(false);
-  const first = turns.findIndex(({ message }) => message.id === firstId);
-  if (first === -1) {
+  const [isNearTop, setIsNearTop] = useState(false);
+  const [isLastOffScreen, setIsLastOffScreen] = useState(false);
+  const firstIndex = turns.findIndex(({ message }) => message.id === firstId);
+  if (firstIndex === -1) {
     setFirstId(lastId);
   }
 
-  function survey(): void {
-    if (viewportHeight > 0 && !place.isHidden()) {
-      const far = place.offset() > viewportHeight * SCREENS_AHEAD;
-      const earlier = turns[first - 1];
-      if (!far && earlier) {
-        setFirstId(earlier.message.id);
-      }
-      setNearTop(!far);
-      setLastIsBelow(
-        place.topOf(lastId) + GLIMPSE > place.offset() + viewportHeight,
-      );
+  function updateWindow(): void {
+    if (viewportHeight === 0 || position.isHidden()) {
+      return;
     }
+    const scrollOffset = position.getOffset();
+    const nearTop = scrollOffset <= viewportHeight * OVERSCAN_VIEWPORTS;
+    const previousTurn = turns[firstIndex - 1];
+    if (nearTop && previousTurn) {
+      setFirstId(previousTurn.message.id);
+    }
+    setIsNearTop(nearTop);
+    setIsLastOffScreen(
+      position.getTurnOffset(lastId) + MIN_VISIBLE_HEIGHT >
+        scrollOffset + viewportHeight,
+    );
   }
 
-  function goToLast(): void {
-    place.goTo(lastId, !still && firstId !== lastId);
-    setLastIsBelow(false);
+  function scrollToLastTurn(): void {
+    position.scrollToTurn(lastId, !reducedMotion && firstId !== lastId);
+    setIsLastOffScreen(false);
   }
 
-  // A phone keeps its place through maintainVisibleContentPosition.
+  // react-native-web does not implement `maintainVisibleContentPosition`.
   useLayoutEffect(() => {
     if (Platform.OS === 'web') {
-      place.restore();
+      position.scrollToAnchor();
     }
-  }, [place, firstId]);
+  }, [position, firstId]);
 
-  const onCue = useEffectEvent(goToLast);
-  useLayoutEffect(() => onCue(), [cue]);
+  const onScrollKeyChange = useEffectEvent(scrollToLastTurn);
+  useLayoutEffect(() => onScrollKeyChange(), [scrollKey]);
 
-  const onGrowth = useEffectEvent(survey);
-  useEffect(() => onGrowth(), [turns.length, viewportHeight]);
-
-  function onLayout(): void {
-    place.onLayout();
-    survey();
-  }
+  const onWindowInputChange = useEffectEvent(updateWindow);
+  useEffect(() => onWindowInputChange(), [turns.length, viewportHeight]);
 
   return {
-    place,
-    shown: turns.slice(first),
+    position,
+    mountedTurns: turns.slice(firstIndex),
     viewportHeight,
-    wantsOlder: nearTop && first === 0,
-    goToLast: lastIsBelow ? goToLast : undefined,
+    needsOlderPage: isNearTop && firstIndex === 0,
+    scrollToLastTurn: isLastOffScreen ? scrollToLastTurn : undefined,
     scrollProps: {
       scrollEventThrottle: 1,
       maintainVisibleContentPosition: { minIndexForVisible: 0 },
-      onScrollBeginDrag: place.release,
+      onScrollBeginDrag: position.unlockAnchor,
       ...Platform.select<object>({
-        web: { onWheel: place.release, onTouchMove: place.release },
+        web: {
+          onWheel: position.unlockAnchor,
+          onTouchMove: position.unlockAnchor,
+        },
         default: { keyboardDismissMode: 'on-drag' },
       }),
-      onContentSizeChange: onLayout,
+      onContentSizeChange() {
+        position.handleLayout();
+        updateWindow();
+      },
       onLayout({ nativeEvent }) {
         setViewportHeight(nativeEvent.layout.height || viewportHeight);
-        place.onLayout();
+        position.handleLayout();
       },
       onScroll({ nativeEvent }) {
-        place.onScroll(nativeEvent.contentOffset.y);
-        survey();
+        position.handleScroll(nativeEvent.contentOffset.y);
+        updateWindow();
       },
     },
   };
