@@ -13,11 +13,13 @@ import type { Platform } from './platform/platform';
 import { createAccountData, type AccountData } from './stores/accountData';
 import { createCache } from './stores/cache';
 import { createSession, type SessionStore } from './stores/session';
+import { createTaskAlerts, type TaskAlerts } from './stores/taskAlerts';
 
 interface Services extends AccountData {
   platform: Platform;
   session: SessionStore;
   http: HttpClient;
+  taskAlerts: TaskAlerts;
 }
 
 interface AppServices {
@@ -43,7 +45,8 @@ export function createServices(platform: Platform): AppServices {
         }
       },
     });
-    return { platform, session, http, ...data };
+    const taskAlerts = createTaskAlerts(data, platform.notifications);
+    return { platform, session, http, taskAlerts, ...data };
   }
 
   const current = createStore(() => build());
@@ -63,6 +66,7 @@ export function createServices(platform: Platform): AppServices {
       }
       if (ended && ended !== before.ended && ended.reason !== 'expired') {
         void createCache(platform.storage, ended.userId).wipe();
+        platform.notifications.clearNotifications().catch(console.warn);
       }
     });
     void session.getState().start();

@@ -30,6 +30,8 @@ export const runSchema = z.object({
   /** The assistant's message, which holds the dashboard. */
   messageId: idSchema,
   question: z.string(),
+  /** The task's slot, if the scheduler started this run. */
+  scheduledFor: instantSchema.optional(),
   state: runStateSchema,
   /** The number of the last event that this snapshot includes. */
   seq: z.int(),

@@ -5,6 +5,7 @@ import { conversationSchema } from './conversations';
 import { journalEntrySchema } from './journal';
 import { memorySchema } from './memory';
 import { toolPermissionSchema } from './permissions';
+import { scheduledTaskSchema } from './schedules';
 
 export interface Changes<Item> {
   changed: Item[];
@@ -24,6 +25,7 @@ const collectionsSchema = z.object({
   memories: changesSchema(memorySchema),
   /** Only tools that the user has decided on; `GET /permissions` lists all. */
   permissions: changesSchema(toolPermissionSchema),
+  tasks: changesSchema(scheduledTaskSchema),
 });
 type Collections = z.infer<typeof collectionsSchema>;
 

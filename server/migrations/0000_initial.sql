@@ -192,6 +192,7 @@ CREATE TABLE "runs" (
 	"question" text NOT NULL,
 	"timezone" text NOT NULL,
 	"locale" text NOT NULL,
+	"scheduled_for" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"state" text DEFAULT 'queued' NOT NULL,
 	"seq" integer DEFAULT 0 NOT NULL,
@@ -206,6 +207,25 @@ CREATE TABLE "runs" (
 	"prompt_expires_at" timestamp (3) with time zone,
 	"error" text,
 	CONSTRAINT "runs_by_message" UNIQUE("message_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scheduled_tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"prompt" text NOT NULL,
+	"conversation_id" uuid,
+	"locale" text DEFAULT 'en-GB' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"recurrence" text NOT NULL,
+	"time_of_day" text NOT NULL,
+	"timezone" text NOT NULL,
+	"weekday" integer,
+	"day_of_month" integer,
+	"date" text,
+	"next_run_at" timestamp (3) with time zone,
+	"last_run_at" timestamp (3) with time zone,
+	"last_run_id" uuid,
+	"last_run_state" text
 );
 --> statement-breakpoint
 CREATE TABLE "sync_changes" (
@@ -237,6 +257,8 @@ ALTER TABLE "memories" ADD CONSTRAINT "memories_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "tool_permissions" ADD CONSTRAINT "tool_permissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_tasks" ADD CONSTRAINT "scheduled_tasks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_tasks" ADD CONSTRAINT "scheduled_tasks_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachment_chunks_by_user" ON "attachment_chunks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_user" ON "attachments" USING btree ("user_id");--> statement-breakpoint
@@ -254,4 +276,6 @@ CREATE INDEX "journal_entries_by_date" ON "journal_entries" USING btree ("user_i
 CREATE INDEX "memories_by_user" ON "memories" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "active_runs" ON "runs" USING btree ("user_id") WHERE state not in ('completed', 'failed', 'cancelled');--> statement-breakpoint
 CREATE INDEX "open_prompts" ON "runs" USING btree ("prompt_expires_at") WHERE prompt_expires_at is not null;--> statement-breakpoint
+CREATE INDEX "scheduled_tasks_by_user" ON "scheduled_tasks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "scheduled_tasks_by_next_run" ON "scheduled_tasks" USING btree ("next_run_at");--> statement-breakpoint
 CREATE INDEX "sync_changes_by_cursor" ON "sync_changes" USING btree ("user_id","cursor");

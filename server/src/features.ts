@@ -21,6 +21,8 @@ import { permissionRoutes } from './permissions/routes';
 import { advanceRun } from './runs/advanceRun';
 import { promptExpiry } from './runs/promptExpiry';
 import { runRoutes } from './runs/routes';
+import { registerTaskRoutes } from './schedules/routes';
+import { createScheduler } from './schedules/scheduler';
 import { registerServiceStatusRoutes } from './serviceStatus/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -42,6 +44,7 @@ export const routes: Routes[] = [
   runRoutes,
   registerServiceStatusRoutes,
   registerSyncRoutes,
+  registerTaskRoutes,
 ];
 
 export const jobHandlers: JobHandlers = { advanceRun, processAttachment };
@@ -50,6 +53,7 @@ export function chores(context: Context): Chore[] {
   return [
     promptExpiry(context),
     createPurgeTask(context),
+    createScheduler(context),
     createUploadCleanup(context),
     ...authChores(context),
   ];

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useLayout } from '../hooks/useLayout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { BannerHost } from '../screens/banners/BannerHost';
 import { useTheme } from '../theme';
 import { linking } from './linking';
 import { pages, tabs, type StackParams, type TabParams } from './routes';
@@ -78,6 +79,7 @@ export function Navigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      <BannerHost />
     </NavigationContainer>
   );
 }

@@ -15,6 +15,12 @@ const tabTable = {
       (await import('../screens/conversations/ConversationsScreen'))
         .ConversationsScreen,
   ),
+  Tasks: tab(
+    'tasks',
+    'alarm-outline',
+    'alarm',
+    async () => (await import('../screens/tasks/TasksScreen')).TasksScreen,
+  ),
   Settings: tab(
     'settings',
     'settings-outline',
@@ -31,6 +37,12 @@ const pageTable = {
     async () =>
       (await import('../screens/conversation/ConversationScreen'))
         .ConversationScreen,
+  ),
+  TaskEditor: page(
+    'tasks/edit/:taskId?',
+    async () =>
+      (await import('../screens/tasks/editor/TaskEditorScreen'))
+        .TaskEditorScreen,
   ),
   Permissions: page(
     'settings/permissions',
@@ -58,6 +70,9 @@ const pageTable = {
 
 /** Only pages that take parameters are listed. */
 type PageParams = {
+  TaskEditor:
+    | { taskId?: string; conversationId?: string; messageId?: string }
+    | undefined;
   Conversation:
     { conversationId?: string; scope?: ConversationScope } | undefined;
 };

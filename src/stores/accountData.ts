@@ -20,6 +20,7 @@ import { createJournal, type Journal } from './journal';
 import { createMemories, type Memories } from './memories';
 import { createPermissions, type Permissions } from './permissions';
 import { createSync, type Sync } from './sync';
+import { createTasks, type Tasks } from './tasks';
 import { createThreads, type Threads } from './threads';
 
 const SYNC_EVERY_MS = 60_000;
@@ -31,6 +32,7 @@ export interface AccountData {
   conversations: Conversations;
   journal: Journal;
   memories: Memories;
+  tasks: Tasks;
   permissions: Permissions;
   notice: CachedReply<{ notice?: Notice }>;
   threads: Threads;
@@ -138,6 +140,7 @@ export function createAccountData({
     conversations: createConversations(http, sync, collections.conversations),
     journal,
     memories: createMemories(http, sync, collections.memories),
+    tasks: createTasks(http, sync, collections.tasks),
     permissions,
     notice,
     threads,

@@ -3,6 +3,7 @@ import {
   conversationSchema,
   journalEntrySchema,
   memorySchema,
+  scheduledTaskSchema,
   toolPermissionSchema,
   userSchema,
   type Conversation,
@@ -45,6 +46,11 @@ const RULES: { [Kind in SyncKind]: CollectionRules<SyncItem<Kind>> } = {
     compare: (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
   },
   permissions: { schema: toolPermissionSchema, idOf: ({ tool }) => tool },
+  tasks: {
+    schema: scheduledTaskSchema,
+    idOf,
+    compare: (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+  },
 };
 
 export function createCollections(cache: Cache): Collections {

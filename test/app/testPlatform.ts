@@ -17,6 +17,16 @@ export async function signedInPlatform(
     setAppearance: jest.fn(),
     openLink: jest.fn(async () => {}),
     storage: createAsyncStorage(uuid()),
+    notifications: {
+      requestPermission: jest.fn(async () => {}),
+      showNotification: jest.fn(async () => {}),
+      clearNotifications: jest.fn(async () => {}),
+      addPressListener: jest.fn(() => () => {}),
+      reminders: {
+        replacePending: jest.fn(async () => {}),
+        dismissDisplayed: jest.fn(async () => {}),
+      },
+    },
     secrets: {
       get: async name => secrets.get(name),
       async set(name, value) {

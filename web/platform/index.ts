@@ -1,5 +1,6 @@
 import { openLink } from '../../src/platform/openLink';
 import type { Platform } from '../../src/platform/platform';
+import { webNotifications } from './notifications';
 import { webSecrets } from './secrets';
 import { webSharing } from './sharing';
 import { webSignInBrowser } from './signInBrowser';
@@ -20,6 +21,7 @@ export const webPlatform: Platform = {
   openLink,
   reload: () => location.reload(),
   updates: 'serviceWorker' in navigator ? createWebUpdates() : undefined,
+  notifications: webNotifications,
   secrets: webSecrets,
   signInBrowser: webSignInBrowser,
   storage: webStorage,

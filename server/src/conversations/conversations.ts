@@ -12,6 +12,7 @@ import type { Database } from '../db/database';
 import type { UserTransaction } from '../db/userTransaction';
 import { notFound } from '../problem';
 import { isActive, runs } from '../runs/tables';
+import { pauseConversationTasks } from '../schedules/hooks';
 import { markChanged } from '../sync/markChanged';
 import { conversations } from './tables';
 
@@ -112,6 +113,7 @@ export async function deleteConversation(
 ): Promise<void> {
   await loadConversation(scope.tx, scope.userId, id);
   await markConversationAttachmentsChanged(scope, id);
+  await pauseConversationTasks(scope, id);
   await scope.tx.delete(conversations).where(isConversation(scope.userId, id));
   await markChanged(scope, 'conversations', id);
   await appendAudit(scope, {

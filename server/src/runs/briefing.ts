@@ -17,11 +17,49 @@ export interface Briefing {
   previousAnswer: TracedOutput[];
 }
 
+type TaskRequest = Pick<
+  RunRecord,
+  | 'userId'
+  | 'conversationId'
+  | 'deviceId'
+  | 'question'
+  | 'timezone'
+  | 'locale'
+  | 'createdAt'
+>;
+
+/** Loads the planner's input, without earlier turns, for an answer at `answer.position`. */
+export async function loadTask(
+  db: Database,
+  request: TaskRequest,
+  answer: { position: number; scope: Task['scope'] },
+): Promise<Task> {
+  const { userId, conversationId, deviceId, question, timezone, locale } =
+    request;
+  return {
+    userId,
+    conversationId,
+    scope: answer.scope,
+    deviceId,
+    question,
+    earlier: [],
+    // The question immediately precedes the run's answer.
+    attachments: await loadTaskAttachments(
+      db,
+      conversationId,
+      answer.position - 1,
+    ),
+    askedAt: request.createdAt,
+    timezone,
+    locale,
+  };
+}
+
 export async function loadBriefing(
   db: Database,
   run: RunRecord,
 ): Promise<Briefing> {
-  const { userId, conversationId, deviceId, question, timezone, locale } = run;
+  const { conversationId, question } = run;
   const [answer] = await db
     .select({ position: messages.position, scope: conversations.scope })
     .from(messages)
@@ -30,6 +68,12 @@ export async function loadBriefing(
   if (!answer) {
     throw notFound('conversation');
   }
+  const task = await loadTask(db, run, answer);
+  if (run.scheduledFor) {
+    // Earlier turns would change the meaning of a task's prompt from run to run.
+    return { task, previousAnswer: [] };
+  }
+
   const latestFirst = await db
     .select({
       question: runs.question,
@@ -59,23 +103,7 @@ export async function loadBriefing(
     ask: turn.outline?.ask,
   }));
   return {
-    task: {
-      userId,
-      conversationId,
-      scope: answer.scope,
-      deviceId,
-      question,
-      earlier,
-      // The question immediately precedes the run's answer.
-      attachments: await loadTaskAttachments(
-        db,
-        conversationId,
-        answer.position - 1,
-      ),
-      askedAt: run.createdAt,
-      timezone,
-      locale,
-    },
+    task: { ...task, earlier },
     previousAnswer: answered ? outputsOf(answered) : [],
   };
 }

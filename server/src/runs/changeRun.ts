@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
 import { notFound } from '../problem';
+import { recordScheduledRunState } from '../schedules/hooks';
 import { eventsBetween } from './eventsBetween';
 import { toRun } from './snapshot';
 import { runs, type RunRecord } from './tables';
@@ -36,7 +37,7 @@ export async function findRun(
   return run;
 }
 
-/** Applies an edit, saves the run, and announces whatever changed. */
+/** Applies `edit`, saves the run, and emits an event for each change. */
 export async function editRun<Result>(
   scope: UserTransaction,
   runId: string,
@@ -55,6 +56,9 @@ export async function editRun<Result>(
       promptExpiresAt: run.prompt && new Date(run.prompt.expiresAt),
     })
     .where(eq(runs.id, run.id));
+  if (run.scheduledFor && run.state !== before.state) {
+    await recordScheduledRunState(scope, run);
+  }
   return result;
 }
 

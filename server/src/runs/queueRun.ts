@@ -10,11 +10,18 @@ const MAX_ACTIVE_RUNS = 100;
 export async function queueRun(
   scope: UserTransaction,
   answer: MessageRecord,
-  request: Pick<RunRecord, 'question' | 'deviceId' | 'timezone' | 'locale'>,
+  request: Pick<
+    typeof runs.$inferInsert,
+    'question' | 'deviceId' | 'timezone' | 'locale' | 'scheduledFor'
+  >,
 ): Promise<RunRecord> {
   const { tx, userId, now } = scope;
-  const active = await tx.$count(runs, and(eq(runs.userId, userId), isActive));
-  if (active >= MAX_ACTIVE_RUNS) {
+  const activeCount = await tx.$count(
+    runs,
+    and(eq(runs.userId, userId), isActive),
+  );
+  // MAX_TASKS_PER_USER bounds scheduled runs, which must never be skipped.
+  if (!request.scheduledFor && activeCount >= MAX_ACTIVE_RUNS) {
     throw new Problem(
       'too_many',
       `${MAX_ACTIVE_RUNS} questions are still being answered. Wait for one, or stop it.`,

@@ -10,6 +10,7 @@ export function toRun(run: RunRecord): Run {
     conversationId,
     messageId,
     question,
+    scheduledFor: run.scheduledFor?.toISOString(),
     state,
     seq,
     // Parsing copies the public fields and leaves the rest.

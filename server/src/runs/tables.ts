@@ -32,6 +32,8 @@ export const runs = pgTable(
     question: text().notNull(),
     timezone: text().notNull(),
     locale: text().notNull(),
+    /** The task's slot, if the scheduler started this run. */
+    scheduledFor: instant(),
     createdAt: instant().notNull(),
 
     state: text().$type<RunState>().notNull().default('queued'),

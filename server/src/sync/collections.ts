@@ -6,6 +6,7 @@ import { loadConversations } from '../conversations/conversations';
 import { loadEntries } from '../journal/entries';
 import { loadMemories, toMemory } from '../memory/memories';
 import { listPermissions } from '../permissions/permissions';
+import { listTasks } from '../schedules/taskRecords';
 
 /** Gives the objects that still exist, by their keys. */
 type Loader<Item> = (
@@ -31,4 +32,5 @@ export const collections: { [Kind in SyncKind]: Loader<SyncItem<Kind>> } = {
     const permissions = await listPermissions(context, userId);
     return new Map(permissions.map(each => [each.tool, each]));
   },
+  tasks: ({ db }, userId) => listTasks(db, userId).then(byId),
 };

@@ -1,6 +1,7 @@
 import { Appearance, Platform as System } from 'react-native';
 import { openLink } from '../openLink';
 import type { Platform } from '../platform';
+import { createPhoneNotifications } from './notifications';
 import { phoneSecrets } from './secrets';
 import { phoneSharing } from './sharing';
 import { phoneSignInBrowser } from './signInBrowser';
@@ -14,6 +15,7 @@ export const phonePlatform: Platform = {
       appearance === 'system' ? 'unspecified' : appearance,
     ),
   openLink,
+  notifications: createPhoneNotifications(),
   secrets: phoneSecrets,
   signInBrowser: phoneSignInBrowser,
   storage: phoneStorage,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../platform/platform';
 import { makeStyles } from '../../theme';
+import { TaskAlertBanner } from './TaskAlertBanner';
 import { UpdateBanner } from './UpdateBanner';
 
 /** Stacks the floating banners at the top of the window. Requires a NavigationContainer. */
@@ -12,6 +13,7 @@ export function BannerHost(): ReactElement {
   const { updates } = usePlatform();
   return (
     <View style={[styles.host, { marginTop: insets.top }]}>
+      <TaskAlertBanner />
       {updates && <UpdateBanner updates={updates} />}
     </View>
   );

@@ -3,16 +3,15 @@ import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Dashboard } from '../../../dashboard/Dashboard';
 import { makeStyles } from '../../../theme';
+import { RepeatButton } from '../../tasks/RepeatButton';
+import { ScheduledRunHeader } from '../../tasks/ScheduledRunHeader';
 import { StepChips } from '../steps/StepChips';
 import { AnswerActions } from './AnswerActions';
 import { RunEnding } from './RunEnding';
 import { useCardActions } from './useCardActions';
 
-export function Answer({
-  message: { run, components },
-}: {
-  message: Message;
-}): ReactElement {
+export function Answer({ message }: { message: Message }): ReactElement {
+  const { run, components } = message;
   const styles = useStyles();
   const picture = useRef<View>(null);
   const onAction = useCardActions();
@@ -24,6 +23,13 @@ export function Answer({
       aria-busy={run && !isFinal(run.state)}
       style={styles.answer}
     >
+      {run?.scheduledFor !== undefined && (
+        <ScheduledRunHeader
+          prompt={run.question}
+          scheduledFor={run.scheduledFor}
+          startedAt={message.createdAt}
+        />
+      )}
       {run && (
         <StepChips state={run.state} steps={run.steps} prompt={run.prompt} />
       )}
@@ -49,7 +55,11 @@ export function Answer({
           components={components}
           picture={picture}
           repeatable={run.state !== 'failed'}
-        />
+        >
+          {run.state === 'completed' && !run.scheduledFor && (
+            <RepeatButton message={message} />
+          )}
+        </AnswerActions>
       )}
     </View>
   );

@@ -1,5 +1,10 @@
 import type { DashboardComponent } from '@binnacle/protocol';
-import { useContext, type ReactElement, type RefObject } from 'react';
+import {
+  useContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { View } from 'react-native';
 import { IconButton, showToast } from '../../../components';
 import { dashboardText } from '../../../dashboard/dashboardText';
@@ -30,6 +35,8 @@ interface AnswerActionsProps {
   /** The view to share as an image. */
   picture: RefObject<View | null>;
   repeatable: boolean;
+  /** Additional buttons. */
+  children?: ReactNode;
 }
 
 export function AnswerActions({
@@ -37,6 +44,7 @@ export function AnswerActions({
   components,
   picture,
   repeatable,
+  children,
 }: AnswerActionsProps): ReactElement {
   const styles = useStyles();
   const { sharing } = usePlatform();
@@ -79,6 +87,7 @@ export function AnswerActions({
           onPress={() => ask(question)}
         />
       )}
+      {children}
     </View>
   );
 }
