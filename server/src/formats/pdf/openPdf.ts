@@ -7,31 +7,33 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { Problem } from '../../problem';
 
-const LIBRARY = dirname(
+const PDFJS_DIRECTORY = dirname(
   createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),
 );
 
-/** Lends the open document to `use`. A locked or damaged file is a Problem. */
+/** Opens the document for the duration of `readDocument`. Throws a Problem if it is locked or damaged. */
 export async function withPdf<Result>(
   bytes: Uint8Array,
-  use: (pdf: PDFDocumentProxy) => Promise<Result>,
+  readDocument: (pdf: PDFDocumentProxy) => Promise<Result>,
 ): Promise<Result> {
   const loading = getDocument({
     data: new Uint8Array(bytes),
-    cMapUrl: `${LIBRARY}/cmaps/`,
-    standardFontDataUrl: `${LIBRARY}/standard_fonts/`,
+    cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
+    standardFontDataUrl: `${PDFJS_DIRECTORY}/standard_fonts/`,
+    // The JBIG2 and JPEG 2000 decoders, for scanned pages.
+    wasmUrl: `${PDFJS_DIRECTORY}/wasm/`,
     verbosity: VerbosityLevel.ERRORS,
   });
   try {
-    return await use(await loading.promise);
+    return await readDocument(await loading.promise);
   } catch (error) {
-    throw explain(error);
+    throw convertError(error);
   } finally {
     await loading.destroy();
   }
 }
 
-function explain(error: unknown): unknown {
+function convertError(error: unknown): unknown {
   switch (error instanceof Error && error.name) {
     case 'PasswordException':
       return new Problem('file_locked', 'The PDF is locked with a password.');

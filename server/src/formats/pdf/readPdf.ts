@@ -1,4 +1,7 @@
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type {
+  PDFDocumentProxy,
+  PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { calendarDate, oneLine, tidyTitle, type Reading } from '../reading';
 import { blocksInOrder } from './columns';
 import { unwrap, spellingOf } from './lineWraps';
@@ -19,26 +22,29 @@ export function readPdf({
   bytes: Uint8Array;
   maxPages: number;
 }): Promise<Reading> {
-  return withPdf(bytes, async pdf => {
-    const pages: string[][][] = [];
-    for (let page = 1; page <= Math.min(pdf.numPages, maxPages); page++) {
-      pages.push(await readParagraphs(await pdf.getPage(page)));
-    }
-    const spelling = spellingOf(pages.flat(2));
-    const parts = pages.map((paragraphs, index) => ({
-      page: index + 1,
-      text: paragraphs
-        .map(lines => oneLine(unwrap(lines, spelling)))
-        .join('\n'),
-    }));
-    const info: PdfInfo = (await pdf.getMetadata()).info;
-    return {
-      title: tidyTitle(info.Title || (parts[0]?.text.split('\n')[0] ?? '')),
-      publishedAt: calendarDate(info.CreationDate?.replace('D:', '')),
-      parts,
-      truncated: pdf.numPages > maxPages,
-    };
-  });
+  return withPdf(bytes, pdf => readTextLayer(pdf, maxPages));
+}
+
+export async function readTextLayer(
+  pdf: PDFDocumentProxy,
+  maxPages: number,
+): Promise<Reading> {
+  const pages: string[][][] = [];
+  for (let page = 1; page <= Math.min(pdf.numPages, maxPages); page++) {
+    pages.push(await readParagraphs(await pdf.getPage(page)));
+  }
+  const spelling = spellingOf(pages.flat(2));
+  const parts = pages.map((paragraphs, index) => ({
+    page: index + 1,
+    text: paragraphs.map(lines => oneLine(unwrap(lines, spelling))).join('\n'),
+  }));
+  const info: PdfInfo = (await pdf.getMetadata()).info;
+  return {
+    title: tidyTitle(info.Title || (parts[0]?.text.split('\n')[0] ?? '')),
+    publishedAt: calendarDate(info.CreationDate?.replace('D:', '')),
+    parts,
+    truncated: pdf.numPages > maxPages,
+  };
 }
 
 async function readParagraphs(page: PDFPageProxy): Promise<string[][]> {

@@ -1,39 +1,106 @@
-import { quotedIdentifier } from '@duckdb/node-api';
-import type { ParsedContent, TableColumn } from '../fileContent';
-import { exportParquet } from './duckdb';
+import { Problem } from '../../problem';
+import type { ParsedContent, Table } from '../fileContent';
+import { joinLines } from '../text/joinLines';
+import { mapColumn, type ColumnMapping } from './columnMapping';
+import { formatCell, iterateRows, type Grid } from './grid';
+import { readHeader } from './header';
+import { iterateDataRows, scanTable, type TableScan } from './scanTable';
+import type { Notation } from './typedValue';
+import { unpivotTable } from './unpivot';
+import { writeTable } from './writeTable';
 
-export type Cell = string | number | boolean | Date | null | undefined;
+const MAX_TABLES_PER_GRID = 100;
 
-/** Converts raw rows, header included, to typed tables and their searchable text. */
+/**
+ * Converts raw rows, header included, to typed tables and their searchable text.
+ * Of several stacked tables, the largest comes first and is called `name`.
+ */
 export async function buildTables(
   name: string,
-  grid: Cell[][],
+  grid: Grid,
+  defaultNumberNotation: Notation = 'primary',
 ): Promise<ParsedContent> {
-  const [header = [], ...rows] = grid;
-  const columns = header.map((cell, index): TableColumn => {
-    const sum = rows.reduce((total, row) => total + Number(row[index]), 0);
-    if (rows.every(row => /^\d{4}-\d\d-\d\d$/.test(String(row[index])))) {
-      return { name: String(cell), type: 'date' };
-    }
-    return Number.isNaN(sum)
-      ? { name: String(cell), type: 'text' }
-      : { name: String(cell), type: 'number', sum };
-  });
-  const parquet = await exportParquet('data', async connection => {
-    const definitions = columns.map(
-      column =>
-        `${quotedIdentifier(column.name)} ${column.type === 'number' ? 'DOUBLE' : column.type}`,
+  const scans = scanTables(grid).sort(
+    (left, right) => countCells(right) - countCells(left),
+  );
+  const tables: Table[] = [];
+  for (const [index, scan] of scans.entries()) {
+    const tableName = index === 0 ? name : `${name} (table ${index + 1})`;
+    const mappings = mapColumns(scan, defaultNumberNotation);
+    const layoutNotes = [
+      ...(scans.length > 1 ? [describeRange(scan, scans.length)] : []),
+      ...scan.header.notes,
+      ...scan.notes,
+    ];
+    const table = await writeTable(
+      tableName,
+      mappings,
+      iterateDataRows(grid, scan),
     );
-    await connection.run(`CREATE TABLE data (${definitions.join()})`);
-    const appender = await connection.createAppender('data');
-    for (const row of rows) {
-      columns.forEach((_, index) => appender.appendVarchar(String(row[index])));
-      appender.endRow();
+    const unpivoted = await unpivotTable(
+      tableName,
+      mappings,
+      iterateDataRows(grid, scan),
+    );
+    for (const output of unpivoted ? [table, unpivoted] : [table]) {
+      tables.push({ ...output, notes: [...layoutNotes, ...output.notes] });
     }
-    appender.closeSync();
+  }
+  return { ...joinLines(iterateLines(grid)), tables };
+}
+
+function scanTables(grid: Grid): TableScan[] {
+  const scans: TableScan[] = [];
+  let header = readHeader(grid, 0);
+  while (header) {
+    if (scans.length === MAX_TABLES_PER_GRID) {
+      throw new Problem(
+        'too_large',
+        `A sheet holds more than ${MAX_TABLES_PER_GRID} separate tables.`,
+        422,
+      );
+    }
+    const scan = scanTable(grid, header);
+    scans.push(scan);
+    header = readHeader(grid, scan.endIndex);
+  }
+  return scans;
+}
+
+function countCells({ profile }: TableScan): number {
+  return profile.rowCount * profile.columns.length;
+}
+
+/** Omits columns that have neither a label nor data. */
+function mapColumns(
+  { header, profile: { columns } }: TableScan,
+  defaultNumberNotation: Notation,
+): ColumnMapping[] {
+  return columns.flatMap((profile, index) => {
+    const label = header.labels[index];
+    if (!label && profile.filledCount === 0) {
+      return [];
+    }
+    const name = label || `Column ${index + 1}`;
+    return mapColumn(
+      { name, index, profile, unit: header.units[index] },
+      { columns, defaultNumberNotation },
+    );
   });
-  return {
-    parts: [{ text: grid.map(row => row.join(' | ')).join('\n') }],
-    tables: [{ name, rowCount: rows.length, columns, notes: [], parquet }],
-  };
+}
+
+function describeRange(
+  { header, endIndex }: TableScan,
+  tableCount: number,
+): string {
+  return `The sheet holds ${tableCount} separate tables. This one is rows ${header.dataStartIndex + 1} to ${endIndex}.`;
+}
+
+function* iterateLines(grid: Grid): Generator<string> {
+  for (const { cells } of iterateRows(grid)) {
+    const texts = cells.map(formatCell);
+    yield texts
+      .slice(texts.findIndex(Boolean), texts.findLastIndex(Boolean) + 1)
+      .join(' | ');
+  }
 }

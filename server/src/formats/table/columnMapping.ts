@@ -1,0 +1,156 @@
+import type { TableColumn } from '../fileContent';
+import type { ColumnProfile } from './columnProfile';
+import { formatCell, type Cell } from './grid';
+import {
+  describeNotation,
+  selectNotation,
+  type NotationContext,
+} from './notation';
+import { Occurrences } from './occurrences';
+import { parseCell } from './parseCell';
+import { TWO_DIGIT_YEAR_PIVOT } from './parseDate';
+import { isCurrency } from './parseNumber';
+import { resolveValue, type Assumption, type ValueKind } from './typedValue';
+
+/** How one output column is computed from a column of the grid. */
+export interface ColumnMapping {
+  column: TableColumn;
+  sourceIndex: number;
+  /** Returns text, a number, or epoch milliseconds, according to `column.type`. */
+  convertCell(cell: Cell): string | number | null;
+  isSummable: boolean;
+  notes: string[];
+}
+
+export interface SourceColumn {
+  name: string;
+  index: number;
+  profile: ColumnProfile;
+  /** From the header's row of units. */
+  unit?: string;
+}
+
+const IDENTIFIER_NAME =
+  /^(?:(?:tele)?phone(?: number)?|zip(?: ?code)?|post(?:al)? ?code)$/i;
+/** A column with values such as "12A" is numeric only if they are rare enough to be typos. */
+const MAX_CODE_RATIO = 0.05;
+
+const ASSUMPTION_NOTES: Record<Assumption, string> = {
+  two_digit_year: `two-digit years were read as ${1900 + TWO_DIGIT_YEAR_PIVOT} to ${1999 + TWO_DIGIT_YEAR_PIVOT}`,
+  utc_offset: 'times with a time zone were converted to UTC',
+  serial_date: 'numbers were read as spreadsheet dates',
+};
+
+/** Returns one mapping, or two if the cells have different units, which then get their own column. */
+export function mapColumn(
+  source: SourceColumn,
+  context: NotationContext,
+): ColumnMapping[] {
+  const kind = source.profile.majorityKind;
+  if (!kind || (kind === 'number' && isIdentifierColumn(source))) {
+    return [mapTextColumn(source)];
+  }
+  const mapping = mapTypedColumn(source, kind, context);
+  if (kind === 'date') {
+    return [mapping];
+  }
+  const units = getDistinctUnits(source.profile);
+  if (units.length > 1) {
+    return [mapping, mapUnitColumn(source, units)];
+  }
+  const unit = units[0] || source.unit;
+  return [
+    {
+      ...mapping,
+      column: { ...mapping.column, ...(unit && { unit }) },
+      isSummable: true,
+    },
+  ];
+}
+
+function isIdentifierColumn({ name, profile }: SourceColumn): boolean {
+  const { primary, alternate } = profile.number.evidence;
+  const hasOnlyIntegers = primary + alternate === 0;
+  const hasCodes =
+    profile.hasAlphanumericCode &&
+    profile.text.count > profile.filledCount * MAX_CODE_RATIO;
+  return (
+    profile.hasIdentifier ||
+    (hasOnlyIntegers && hasCodes) ||
+    IDENTIFIER_NAME.test(name)
+  );
+}
+
+function mapTextColumn({ name, index, profile }: SourceColumn): ColumnMapping {
+  const valueCount = profile.number.cells.count + profile.date.cells.count;
+  const isMixed =
+    valueCount >= profile.filledCount / 3 && !profile.hasIdentifier;
+  return {
+    column: { name, type: 'text' },
+    sourceIndex: index,
+    convertCell: cell => formatCell(cell) || null,
+    isSummable: false,
+    notes: isMixed
+      ? profile.text.createNotes(
+          `“${name}” was kept as text, because of values such as`,
+        )
+      : [],
+  };
+}
+
+function mapTypedColumn(
+  { name, index, profile }: SourceColumn,
+  kind: ValueKind,
+  context: NotationContext,
+): ColumnMapping {
+  const choice = selectNotation(profile, kind, context);
+  const otherKind = kind === 'number' ? 'date' : 'number';
+  const unparsed = Occurrences.merge([
+    profile.text,
+    profile[otherKind].cells,
+    profile.missing,
+  ]);
+  return {
+    column: {
+      name,
+      type: kind === 'date' && profile.hasTimeOfDay ? 'datetime' : kind,
+    },
+    sourceIndex: index,
+    convertCell(cell) {
+      const value = profile.parseCell(cell);
+      return value?.kind === kind ? resolveValue(value, choice.notation) : null;
+    },
+    isSummable: false,
+    notes: [
+      ...unparsed.createNotes(
+        `In “${name}”, cells that aren’t ${kind}s count as empty`,
+      ),
+      ...describeNotation(name, profile, kind, choice),
+      ...[...profile[kind].assumptions].map(
+        assumption => `In “${name}”, ${ASSUMPTION_NOTES[assumption]}.`,
+      ),
+    ],
+  };
+}
+
+/** A currency sign is often written on only some rows, whereas 0.5 beside 50% differs in scale. */
+function getDistinctUnits(profile: ColumnProfile): string[] {
+  const units = [...profile.number.units];
+  return units.some(isCurrency) ? units.filter(Boolean) : units;
+}
+
+function mapUnitColumn(
+  { name, index }: SourceColumn,
+  units: string[],
+): ColumnMapping {
+  const unitList = units.map(unit => unit || 'no unit').join(', ');
+  return {
+    column: { name: `${name} unit`, type: 'text' },
+    sourceIndex: index,
+    convertCell: cell => parseCell(cell)?.unit || null,
+    isSummable: false,
+    notes: [
+      `“${name}” mixes units (${unitList}), so it has no single total. Each row’s unit is in “${name} unit”.`,
+    ],
+  };
+}

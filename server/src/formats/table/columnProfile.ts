@@ -1,0 +1,93 @@
+import { formatCell, type Cell } from './grid';
+import { Occurrences } from './occurrences';
+import { isMissingValue, type CellParser } from './parseCell';
+import { DAY_MS } from './parseDate';
+import { isIdentifier } from './parseNumber';
+import {
+  resolveValue,
+  type Assumption,
+  type Notation,
+  type TypedValue,
+  type ValueKind,
+} from './typedValue';
+
+const ALPHANUMERIC_CODE = /^(?=.*\d)[A-Za-z\d/_-]+$/;
+
+/** Statistics on the numbers, or the dates, of one column. */
+export class ValueProfile {
+  readonly cells = new Occurrences();
+  /** Cells that are valid in both notations, with different values. */
+  readonly ambiguous = new Occurrences();
+  /** Counts of the cells that are valid in one notation only. */
+  readonly evidence: Record<Notation, number> = { primary: 0, alternate: 0 };
+  readonly sums: Record<Notation, number> = { primary: 0, alternate: 0 };
+  /** Includes `''` if a non-zero value has no unit. */
+  readonly units = new Set<string>();
+  readonly assumptions = new Set<Assumption>();
+
+  add(value: TypedValue, cell: Cell, rowIndex: number): void {
+    this.cells.add(rowIndex, cell);
+    if (Number.isNaN(value.alternate)) {
+      this.evidence.primary += 1;
+    } else if (Number.isNaN(value.primary)) {
+      this.evidence.alternate += 1;
+    } else if (value.primary !== value.alternate) {
+      this.ambiguous.add(rowIndex, cell);
+    }
+    const resolved = resolveValue(value, 'primary');
+    this.sums.primary += resolved;
+    this.sums.alternate += resolveValue(value, 'alternate');
+    if (value.unit || resolved !== 0) {
+      this.units.add(value.unit ?? '');
+    }
+    if (value.assumption) {
+      this.assumptions.add(value.assumption);
+    }
+  }
+}
+
+/** Constant-size statistics on all data cells of one column. */
+export class ColumnProfile {
+  readonly number = new ValueProfile();
+  readonly date = new ValueProfile();
+  readonly text = new Occurrences();
+  readonly missing = new Occurrences();
+  filledCount = 0;
+  hasIdentifier = false;
+  hasAlphanumericCode = false;
+  hasTimeOfDay = false;
+  /** Every date, read month first, is the first day of a month. */
+  isMonthlyIfMonthFirst = true;
+
+  constructor(readonly parseCell: CellParser) {}
+
+  /** The kind of more than half of the cells, placeholders excluded. */
+  get majorityKind(): ValueKind | undefined {
+    const half = (this.filledCount - this.missing.count) / 2;
+    if (this.number.cells.count > half) {
+      return 'number';
+    }
+    return this.date.cells.count > half ? 'date' : undefined;
+  }
+
+  add(cell: Cell, value: TypedValue | undefined, rowIndex: number): void {
+    if (cell === '') {
+      return;
+    }
+    this.filledCount += 1;
+    if (value?.kind === 'number') {
+      this.number.add(value, cell, rowIndex);
+    } else if (value) {
+      this.date.add(value, cell, rowIndex);
+      this.hasTimeOfDay ||= resolveValue(value, 'primary') % DAY_MS !== 0;
+      this.isMonthlyIfMonthFirst &&=
+        new Date(value.alternate).getUTCDate() === 1;
+    } else if (isMissingValue(cell)) {
+      this.missing.add(rowIndex, cell);
+    } else {
+      this.text.add(rowIndex, cell);
+      this.hasIdentifier ||= isIdentifier(formatCell(cell));
+      this.hasAlphanumericCode ||= ALPHANUMERIC_CODE.test(formatCell(cell));
+    }
+  }
+}

@@ -1,0 +1,116 @@
+import {
+  DuckDBDateValue,
+  DuckDBTimestampValue,
+  quotedIdentifier,
+  type DuckDBAppender,
+} from '@duckdb/node-api';
+import type { ColumnType, Table } from '../fileContent';
+import type { ColumnMapping } from './columnMapping';
+import { exportParquet } from './duckdb';
+import type { Cell } from './grid';
+import { DAY_MS } from './parseDate';
+import { roundToPrecision } from './typedValue';
+
+const SQL_TYPES: Record<ColumnType, string> = {
+  number: 'DOUBLE',
+  date: 'DATE',
+  datetime: 'TIMESTAMP',
+  text: 'VARCHAR',
+};
+const STAGING_TABLE = 'staging';
+const MAX_NAME_LENGTH = 200;
+
+/** The second pass: converts `rows` and stores them as Parquet. */
+export async function writeTable(
+  name: string,
+  mappings: ColumnMapping[],
+  rows: Iterable<{ cells: Cell[] }>,
+): Promise<Table> {
+  const names = deduplicateNames(mappings.map(({ column }) => column.name));
+  const writers = mappings.map((mapping, index) => ({
+    mapping,
+    column: { ...mapping.column, name: names[index] ?? '' },
+    sum: new CompensatedSum(),
+  }));
+  const definitions = writers.map(
+    ({ column }) =>
+      `${quotedIdentifier(column.name)} ${SQL_TYPES[column.type]}`,
+  );
+  let rowCount = 0;
+  const parquet = await exportParquet(STAGING_TABLE, async connection => {
+    await connection.run(
+      `CREATE TABLE ${STAGING_TABLE} (${definitions.join(', ')})`,
+    );
+    const appender = await connection.createAppender(STAGING_TABLE);
+    for (const { cells } of rows) {
+      for (const { mapping, column, sum } of writers) {
+        const value = mapping.convertCell(cells[mapping.sourceIndex] ?? '');
+        appendValue(appender, column.type, value);
+        if (mapping.isSummable && typeof value === 'number') {
+          sum.add(value);
+        }
+      }
+      appender.endRow();
+      rowCount += 1;
+    }
+    appender.closeSync();
+  });
+  return {
+    name,
+    rowCount,
+    columns: writers.map(({ mapping, column, sum }) =>
+      mapping.isSummable ? { ...column, sum: sum.value } : column,
+    ),
+    notes: mappings.flatMap(mapping => mapping.notes),
+    parquet,
+  };
+}
+
+function appendValue(
+  appender: DuckDBAppender,
+  type: ColumnType,
+  value: string | number | null,
+): void {
+  if (value === null) {
+    appender.appendNull();
+  } else if (typeof value === 'string') {
+    appender.appendVarchar(value);
+  } else if (type === 'date') {
+    appender.appendDate(new DuckDBDateValue(value / DAY_MS));
+  } else if (type === 'datetime') {
+    appender.appendTimestamp(new DuckDBTimestampValue(BigInt(value) * 1000n));
+  } else {
+    appender.appendDouble(value);
+  }
+}
+
+/** Appends " 2", " 3" and so on to repeated names. SQL identifiers are case-insensitive. */
+function deduplicateNames(names: string[]): string[] {
+  const usedNames = new Set<string>();
+  return names.map(name => {
+    const baseName = name.slice(0, MAX_NAME_LENGTH).toWellFormed();
+    let uniqueName = baseName;
+    for (let suffix = 2; usedNames.has(uniqueName.toLowerCase()); suffix++) {
+      uniqueName = `${baseName} ${suffix}`;
+    }
+    usedNames.add(uniqueName.toLowerCase());
+    return uniqueName;
+  });
+}
+
+/** Kahan summation, whose rounding error doesn't grow with the row count. */
+class CompensatedSum {
+  private sum = 0;
+  private compensation = 0;
+
+  get value(): number {
+    return roundToPrecision(this.sum);
+  }
+
+  add(term: number): void {
+    const corrected = term - this.compensation;
+    const nextSum = this.sum + corrected;
+    this.compensation = nextSum - this.sum - corrected;
+    this.sum = nextSum;
+  }
+}
