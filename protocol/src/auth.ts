@@ -48,7 +48,10 @@ export type TokenRequest = z.infer<typeof tokenRequestSchema>;
 
 export const refreshRequestSchema = z.object({
   refreshToken: z.string().max(256),
+  /** An installed web app shares the browser's session, so its platform can change after sign-in. */
+  platform: devicePlatformSchema.optional(),
 });
+export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 
 export const tokensSchema = z.object({
   accessToken: z.string(),

@@ -45,6 +45,10 @@ test.each([
   ['PUBLIC_URL', 'https://example.org/binnacle'],
   ['DATABASE_URL', 'postgres://db.example.org/binnacle'],
   ['FETCH_ALLOW', 'wiki.lan'],
+  ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['HOST', 'https://binnacle.example.org'],
+  ['PORT', '70000'],
 ])('%s=%s is refused', (name, value) => {
   expect(() => readSettings({ ...good, [name]: value })).toThrow(name);
 });

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import * as z from 'zod';
 import { isLoopbackHost, isPrivateHost } from './privateHosts';
 import { Problem } from './problem';
@@ -44,6 +45,22 @@ function wholeNumber(
   return z.coerce.number({ error }).int().min(min).max(max).default(fallback);
 }
 
+const proxyAddressSchema = z
+  .union([
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ])
+  .refine(value => !value.endsWith('/0'));
+
+function isProxyList(value: string): boolean {
+  return value
+    .split(',')
+    .every(entry => proxyAddressSchema.safeParse(entry.trim()).success);
+}
+
 const settingsSchema = z.object({
   DATABASE_URL: address(
     /^postgres(ql)?:$/,
@@ -53,7 +70,13 @@ const settingsSchema = z.object({
       /^(require|verify-)/.test(url.searchParams.get('sslmode') ?? ''),
     'must end in ?sslmode=verify-full, because its host is public',
   ),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .string()
+    .refine(
+      host => host === 'localhost' || isIP(host) !== 0,
+      'must be an IP address such as 127.0.0.1 or 0.0.0.0',
+    )
+    .default('127.0.0.1'),
   PORT: wholeNumber(1, 65_534, 4100),
   PUBLIC_URL: address(
     /^https?:$/,
@@ -65,7 +88,13 @@ const settingsSchema = z.object({
   )
     .transform(url => new URL(url).origin)
     .optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isProxyList,
+      'must list IP addresses or ranges, such as loopback,172.17.0.0/16',
+    )
+    .default('loopback'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], {
       error: 'must be debug, info, warn, error or silent',

@@ -6,7 +6,7 @@ import type { Platform } from '../platform/platform';
 import type { BrowserReturn } from '../platform/signInBrowser';
 import { findServer } from './sessionServer';
 import { beginSignIn, finishSignIn, SIGN_IN_CANCELLED } from './sessionSignIn';
-import { createTokenKeeper } from './sessionTokens';
+import { createTokenManager } from './sessionTokens';
 import { createVault, type EndReason, type SavedSession } from './sessionVault';
 
 export interface SessionState {
@@ -55,7 +55,7 @@ export function createSession({
   const vault = createVault(secrets);
   const url = (path: string): string =>
     `${session.getState().serverUrl}${path}`;
-  const tokens = createTokenKeeper(vault, url, saved =>
+  const tokens = createTokenManager(vault, url, kind, saved =>
     session.setState(stateOf(saved)),
   );
 

@@ -2,6 +2,7 @@ import {
   SIGN_OUT_MESSAGES,
   signOutReasonSchema,
   tokensSchema,
+  type DevicePlatform,
   type Tokens,
 } from '@binnacle/protocol';
 import * as z from 'zod';
@@ -10,8 +11,8 @@ import { isUnauthorised, RefusalError } from '../api/httpErrors';
 import { sendRequest } from '../api/httpRequest';
 import type { Access, EndReason, SavedSession, Vault } from './sessionVault';
 
-/** Holds the tokens. Every change takes the vault's lock, so tabs never spend one token twice. */
-export interface TokenKeeper {
+/** Stores the tokens. Every write takes the vault's lock, so two tabs never redeem the same refresh token. */
+export interface TokenManager {
   accessToken: Credentials['accessToken'];
   /** Takes up the stored session, which another tab may have changed. */
   restore(): Promise<void>;
@@ -25,16 +26,17 @@ function notSignedIn(): RefusalError {
   return new RefusalError(401, 'expired', SIGN_OUT_MESSAGES.expired);
 }
 
-export function createTokenKeeper(
+export function createTokenManager(
   vault: Vault,
   url: Credentials['url'],
+  platform: DevicePlatform,
   onChange: (session: SavedSession | undefined) => void,
-): TokenKeeper {
+): TokenManager {
   let session: SavedSession | undefined;
   let access: Access | undefined;
   let renewal: Promise<string> | undefined;
   /** This session's access tokens. A request from an earlier one is never retried as this one. */
-  const handedOut = new Set<string>();
+  const issuedTokens = new Set<string>();
 
   function adopt(next: SavedSession | undefined): void {
     const changed =
@@ -45,7 +47,7 @@ export function createTokenKeeper(
       access = undefined;
     }
     if (changed) {
-      handedOut.clear();
+      issuedTokens.clear();
       renewal = undefined;
       onChange(next);
     }
@@ -83,21 +85,25 @@ export function createTokenKeeper(
     });
   }
 
-  function present<Reply>(
+  function postRefreshToken<Reply>(
     path: string,
     { refreshToken }: SavedSession,
     schema: z.ZodType<Reply>,
   ): Promise<Reply> {
     return sendRequest(
       url(path),
-      { method: 'POST', body: { refreshToken } },
+      { method: 'POST', body: { refreshToken, platform } },
       schema,
     );
   }
 
   async function refresh(live: SavedSession): Promise<string> {
     try {
-      const tokens = await present('/auth/refresh', live, tokensSchema);
+      const tokens = await postRefreshToken(
+        '/auth/refresh',
+        live,
+        tokensSchema,
+      );
       await save(tokens);
       return tokens.accessToken;
     } catch (error) {
@@ -122,14 +128,14 @@ export function createTokenKeeper(
 
   return {
     async accessToken(refused) {
-      if (!session?.refreshToken || (refused && !handedOut.has(refused))) {
+      if (!session?.refreshToken || (refused && !issuedTokens.has(refused))) {
         throw notSignedIn();
       }
       const token =
         access && access.token !== refused && Date.now() < access.renewAt
           ? access.token
           : await renew();
-      handedOut.add(token);
+      issuedTokens.add(token);
       return token;
     },
     restore: () =>
@@ -142,7 +148,7 @@ export function createTokenKeeper(
       withSession(async live => {
         if (reason === 'chosen') {
           // Signing out works offline too: the server's side then expires unused.
-          present('/auth/sign-out', live, z.unknown()).catch(() => {});
+          postRefreshToken('/auth/sign-out', live, z.unknown()).catch(() => {});
         }
         await forget(live, reason);
       }),

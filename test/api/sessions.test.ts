@@ -181,3 +181,18 @@ test('devices that were away learn why they were signed out, until the chore for
     expect(await server.database.query(`select * from ${table}`)).toEqual([]);
   }
 });
+
+test('a refresh request with a platform updates the device', async () => {
+  const { refreshToken, deviceId } = await newSession();
+
+  await postJson(server.url, '/auth/refresh', {
+    refreshToken,
+    platform: 'desktop',
+  });
+
+  expect(
+    await server.database.query('select platform from devices where id = $1', [
+      deviceId,
+    ]),
+  ).toEqual([{ platform: 'desktop' }]);
+});

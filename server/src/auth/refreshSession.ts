@@ -1,7 +1,13 @@
-import type { SignOutReason, Tokens } from '@binnacle/protocol';
-import { eq } from 'drizzle-orm';
+import type {
+  DevicePlatform,
+  RefreshRequest,
+  SignOutReason,
+  Tokens,
+} from '@binnacle/protocol';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../context';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
+import { markChanged } from '../sync/markChanged';
 import { signedOut } from './authenticate';
 import { isAdmitted } from './identity';
 import { addSeconds, LIFETIME } from './limits';
@@ -74,21 +80,44 @@ async function redeem(
   return issueTokens(context, scope, session, successor);
 }
 
+async function updateDevicePlatform(
+  scope: UserTransaction,
+  deviceId: string,
+  platform: DevicePlatform,
+): Promise<void> {
+  const { rowCount } = await scope.tx
+    .update(devices)
+    .set({ platform })
+    .where(and(eq(devices.id, deviceId), ne(devices.platform, platform)));
+  if (rowCount) {
+    await markChanged(scope, 'account', scope.userId);
+  }
+}
+
 /**
- * A refresh token stays good until its successor is used, because the reply
- * may have been lost. Using it again cancels that successor, so two holders
- * of one token can't both carry on: one of them replays, and the session ends.
+ * `refreshToken` stays valid until its successor is used, because the response
+ * may have been lost. Reusing it invalidates that successor, so if two clients
+ * share a token, one of them is detected as a replay and the session ends.
  */
 export async function refreshSession(
   context: Context,
-  token: string,
+  { refreshToken, platform }: RefreshRequest,
 ): Promise<Tokens> {
-  const session = await findSession(context.db, token);
-  const result = session
-    ? await inUserTransaction(context, session.userId, scope =>
-        redeem(context, scope, token),
-      )
-    : 'expired';
+  const session = await findSession(context.db, refreshToken);
+  if (!session) {
+    throw signedOut('expired');
+  }
+  const result = await inUserTransaction(
+    context,
+    session.userId,
+    async scope => {
+      const tokensOrReason = await redeem(context, scope, refreshToken);
+      if (platform && typeof tokensOrReason !== 'string') {
+        await updateDevicePlatform(scope, session.deviceId, platform);
+      }
+      return tokensOrReason;
+    },
+  );
   if (typeof result === 'string') {
     throw signedOut(result);
   }

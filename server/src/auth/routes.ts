@@ -21,7 +21,7 @@ export async function authRoutes(api: Api, context: Context): Promise<void> {
       config: PUBLIC_ROUTE,
       schema: { body: refreshRequestSchema, response: { 200: tokensSchema } },
     },
-    request => refreshSession(context, request.body.refreshToken),
+    request => refreshSession(context, request.body),
   );
 
   api.post(
