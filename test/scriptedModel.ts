@@ -10,6 +10,7 @@ import { EVENT_STREAM, readChatRequest } from '../dev/model/chatProtocol';
 import type { RuleRequest } from '../dev/model/rule';
 import { modelRules } from '../dev/model/rules';
 import { eventsOf, refusalOf, type Quirks } from './modelQuirks';
+import { recordModelRequest } from './recordModelRequest';
 
 export interface ScriptedRequest extends RuleRequest {
   /** The request as it was sent. */
@@ -40,13 +41,17 @@ export async function startScriptedModel(
   const requests: ScriptedRequest[] = [];
   const open = new Set<ServerResponse>();
 
-  async function answer(incoming: IncomingMessage, response: ServerResponse) {
+  async function handleRequest(
+    incoming: IncomingMessage,
+    response: ServerResponse,
+  ) {
     const body = (await json(incoming)) as ScriptedRequest['body'];
     const request = {
       ...readChatRequest(body),
       body,
       authorization: incoming.headers.authorization,
     };
+    recordModelRequest(request);
     const index = requests.push(request) - 1;
     const quirks =
       (typeof quirkScript === 'function'
@@ -74,7 +79,7 @@ export async function startScriptedModel(
     open.add(response);
     response.on('close', () => open.delete(response));
     // A script that throws is a server that fails.
-    answer(incoming, response).catch(error => {
+    handleRequest(incoming, response).catch(error => {
       response.statusCode = 500;
       response.end(JSON.stringify({ error: { message: String(error) } }));
     });

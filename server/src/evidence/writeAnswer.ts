@@ -1,7 +1,7 @@
 import type { Output, StepContext, View } from '../agents/tool';
 import { compose } from './answer/compose';
 import { writeDraft, type Draft } from './answer/draft';
-import { partsOf } from './answer/parts';
+import { buildAnswerParts } from './answer/parts';
 import { passageCard, rankFor, type Inquiry } from './bestPassage';
 import { labelsIn, type Labels } from './labels';
 import { problemOf } from './problemOf';
@@ -39,7 +39,7 @@ export async function writeAnswer(
   step.show(joinPieces(passage, inquiry.sources));
 
   const say = await labelsIn(language, model);
-  const parts = partsOf(inquiry.topic, ranked, step);
+  const parts = buildAnswerParts(inquiry.topic, ranked, step);
   const sentences = parts[0]?.sentences ?? [];
   const grounds = { sentences, question: task.question, language, say };
   const drafts = parts.map((): Draft => ({

@@ -25,6 +25,12 @@ export function requestTokens(request: ModelRequest<unknown>): number {
   );
 }
 
+/** Counts the characters of the messages and the JSON schema of `request`. */
+export function countPromptCharacters(request: ModelRequest<unknown>): number {
+  const schemaJson = JSON.stringify(replyFormat(request.schema).schema);
+  return systemText(request).length + request.input.length + schemaJson.length;
+}
+
 /** Plain text wherever possible, because Ollama makes a message of each part. */
 function userContent({
   input,

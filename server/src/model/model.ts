@@ -23,6 +23,8 @@ export interface Model {
   ask<Reply>(request: ModelRequest<Reply>): Promise<Reply>;
   /** How many more tokens of input would still fit this request. */
   room(request: ModelRequest<unknown>): number;
+  /** The size of the context window, shared by a prompt and its reply. */
+  contextTokens: number;
   /** How many requests the server works on at once. */
   concurrency: number;
 }

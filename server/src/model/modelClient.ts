@@ -87,6 +87,7 @@ export function createModelClient(options: ModelOptions): ModelClient {
 
   return {
     for: (userId, signal) => ({
+      contextTokens: options.context,
       concurrency: options.concurrency,
       room: request => spare(request) - CORRECTION_TOKENS,
       async ask(request) {

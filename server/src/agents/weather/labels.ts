@@ -19,6 +19,10 @@ export const labelsIn = definePhrases({
   next24Hours: 'Next 24 hours',
   byHour: 'Hour by hour',
   byDay: 'Day by day',
+  comparison: 'How they compare',
+  warmest: 'Warmest: {places}, {figure}.',
+  driest: 'Driest: {places}, {figure}.',
+  calmest: 'Least windy: {places}, {figure}.',
   credit: 'Weather data: {source}',
   unknownPlace: 'Place not found',
   unknownPlaceText:

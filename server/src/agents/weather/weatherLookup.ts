@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Slot, Tool } from '../tool';
+import { COMPARISON_SLOT } from './comparePlaces';
 import { labelsIn } from './labels';
 import { lookUp } from './lookUp';
 import { metricKeys } from './metrics';
@@ -30,6 +31,7 @@ export function createWeatherLookup(
     derivesArguments: true,
 
     slots: ({ places }) => [
+      ...(places.length > 1 ? [COMPARISON_SLOT] : []),
       ...metricKeys(places.length).map((key): Slot => ({
         key,
         type: 'metric',

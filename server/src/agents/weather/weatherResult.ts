@@ -1,5 +1,7 @@
+import { cardOf } from '../../evidence/tiles/card';
 import type { StepResult, Tile } from '../tool';
 import { temperatureChart } from './chart';
+import { comparePlaces, COMPARISON_SLOT } from './comparePlaces';
 import { weatherFindings } from './findings';
 import { fullName } from './findPlace';
 import type { Lookup } from './lookUp';
@@ -24,36 +26,48 @@ function distinctOutlooks(lookups: Lookup[]): Outlook[] {
   );
 }
 
-function forecastResult(outlooks: Outlook[], words: Wording): StepResult {
-  const { say } = words;
-  const names = outlooks.map(({ name }) => name).join(' / ');
+function buildForecastResult(
+  outlooks: Outlook[],
+  wording: Wording,
+): StepResult {
+  const { say: getLabel } = wording;
+  const placeNames = outlooks.map(({ name }) => name).join(' / ');
   const caption = joined([
     ...outlooks.map(({ place }) => fullName(place)),
-    say('localTime'),
-    say('credit', { source: SOURCE }),
+    getLabel('localTime'),
+    getLabel('credit', { source: SOURCE }),
   ]);
-  const placed = <Payload extends { title: string }>(
+  const addPlaceNames = <Payload extends { title: string }>(
     payload: Payload,
   ): Payload => ({
     ...payload,
-    title: joined([payload.title, names]),
+    title: joined([payload.title, placeNames]),
     caption,
   });
-  const chart = placed(temperatureChart(outlooks, words));
-  const table = placed(forecastTable(outlooks, words));
+  const chart = addPlaceNames(temperatureChart(outlooks, wording));
+  const table = addPlaceNames(forecastTable(outlooks, wording));
+  const comparisons = comparePlaces(outlooks, wording);
+  const periods = new Set(outlooks.map(({ period }) => wording.dates(period)));
+  const [comparisonCard] = cardOf(comparisons, {
+    ...COMPARISON_SLOT,
+    title: getLabel('comparison'),
+    caption: joined([...periods]),
+    asList: true,
+  });
   const tiles: Tile[] = [
-    ...metricTiles(outlooks, words),
+    ...(comparisonCard?.tiles ?? []),
+    ...metricTiles(outlooks, wording),
     { key: 'chart', type: 'chart', section: 'data', payload: chart },
     { key: 'table', type: 'table', section: 'data', payload: table },
   ];
   return {
     tiles,
-    findings: weatherFindings(outlooks, words),
+    findings: [...comparisons, ...weatherFindings(outlooks, wording)],
     tables: [{ name: table.title, columns: table.columns, rows: table.rows }],
-    summary: names,
+    summary: placeNames,
     details: outlooks.flatMap(({ place, timezone }) => [
-      { label: say('place'), value: fullName(place) },
-      { label: say('timezone'), value: timezone },
+      { label: getLabel('place'), value: fullName(place) },
+      { label: getLabel('timezone'), value: timezone },
     ]),
   };
 }
@@ -63,7 +77,7 @@ export function weatherResult(lookups: Lookup[], words: Wording): StepResult {
   const gaps = findGaps(lookups, words);
   const result: StepResult =
     outlooks.length > 0
-      ? forecastResult(outlooks, words)
+      ? buildForecastResult(outlooks, words)
       : { tiles: [], findings: [], summary: gaps[0]?.title };
   return {
     ...result,

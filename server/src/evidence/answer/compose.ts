@@ -6,7 +6,7 @@ import {
   type Grounds,
 } from '../claims';
 import { cardOf } from '../tiles/card';
-import { disagree, disagreementOf } from '../tiles/disagreement';
+import { disagree, buildDisagreementCard } from '../tiles/disagreement';
 import { ANSWER_SLOT, type Piece } from '../view';
 import type { Draft, DraftCard } from './draft';
 
@@ -52,7 +52,7 @@ export function compose(drafts: Draft[], grounds: Grounds): Piece[] {
   const disputed = drafts.flatMap(draft => draft.disputed);
   return [
     ...answer,
-    ...disagreementOf([...contested, ...disputed], say),
+    ...buildDisagreementCard([...contested, ...disputed], say),
     ...further.flat(),
     ...drafts.flatMap(({ visuals }) => visuals),
   ];

@@ -4,8 +4,8 @@ import { pointedAt } from '../excerpt';
 import type { CardReply } from '../replies';
 import type { Sentence } from '../sentences';
 import { chartOf } from '../tiles/chart';
-import { metricOf } from '../tiles/metrics';
-import { tableOf } from '../tiles/table';
+import { buildMetric } from '../tiles/metrics';
+import { buildTable } from '../tiles/table';
 import { settleEvent, timelineOf } from '../tiles/timeline';
 import type { Piece } from '../view';
 import type { Part } from './parts';
@@ -38,9 +38,9 @@ function createDrafter(grounds: Grounds): (reply: AnswerReply) => Draft {
     };
   }
   const claim = once(settleClaim<Sentence>);
-  const metric = once(metricOf);
+  const metric = once(buildMetric);
   const event = once(settleEvent);
-  const table = once(tableOf);
+  const table = once(buildTable);
   const chart = once(chartOf);
   const card = ({
     title = '',

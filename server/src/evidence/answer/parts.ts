@@ -1,10 +1,11 @@
 import type { StepContext } from '../../agents/tool';
 import type { ModelRequest } from '../../model/model';
-import { excerptOf, fitPassages, roomFor } from '../excerpt';
+import { excerptOf } from '../excerpt';
 import { shareOut } from '../lists';
 import type { Passage } from '../passages';
 import { briefly, languageRule, questionLine } from '../rules';
 import type { Sentence } from '../sentences';
+import { selectPassages } from './promptBudget';
 import {
   DIRECT_ANSWER,
   FURTHER_CARD,
@@ -21,6 +22,8 @@ export interface Part {
 }
 
 const MAX_FURTHER_CARDS = 2;
+/** Caps the reply's part of the window, so that a small window still holds passages. */
+const MAX_REPLY_FRACTION = 0.3;
 /** The very best passages are left to the direct answer. */
 const DIRECT_PASSAGES = 2;
 
@@ -39,40 +42,39 @@ Cover only this part of it: ${briefly(topic)}
 ${languageRule(language)}`.trimStart();
 }
 
-/** One call, or several that run side by side where the model server can take them. */
-export function partsOf(
+/** Returns one request, or up to four concurrent ones when `model.concurrency` is above 1. */
+export function buildAnswerParts(
   topic: string,
-  ranked: Passage[],
+  rankedPassages: Passage[],
   step: StepContext,
 ): Part[] {
   const { model } = step;
-  const room = roomFor(
-    { ...WHOLE_ANSWER, input: inputOf(topic, '', step) },
-    model,
-  );
-  const passages = fitPassages(ranked, room);
-  const part = (prompt: AnswerPrompt, shown: Passage[]): Part => {
-    const { text, sentences } = excerptOf(shown);
-    return {
-      request: { ...prompt, input: inputOf(topic, text, step) },
-      sentences,
-    };
-  };
+  const maxReplyTokens = Math.floor(model.contextTokens * MAX_REPLY_FRACTION);
+
+  function buildPart(prompt: AnswerPrompt, partPassages: Passage[]): Part {
+    const { text, sentences } = excerptOf(partPassages);
+    const input = inputOf(topic, text, step);
+    const maxTokens = Math.min(prompt.maxTokens, maxReplyTokens);
+    return { request: { ...prompt, input, maxTokens }, sentences };
+  }
+
+  const emptyRequest = buildPart(WHOLE_ANSWER, []).request;
+  const passages = selectPassages(rankedPassages, emptyRequest, model);
   if (passages.length === 0) {
     return [];
   }
   if (model.concurrency === 1) {
-    return [part(WHOLE_ANSWER, passages)];
+    return [buildPart(WHOLE_ANSWER, passages)];
   }
-  // No two further cards see the same passage, and neighbours stay together.
-  const rest = passages
+  // Detail cards get disjoint, contiguous slices, so that they do not overlap.
+  const detailPassages = passages
     .slice(DIRECT_PASSAGES)
     .sort((a, b) => a.position - b.position);
   return [
-    part(DIRECT_ANSWER, passages),
-    part(VISUALS, passages),
-    ...shareOut(rest, MAX_FURTHER_CARDS).map(share =>
-      part(FURTHER_CARD, share),
+    buildPart(DIRECT_ANSWER, passages),
+    buildPart(VISUALS, passages),
+    ...shareOut(detailPassages, MAX_FURTHER_CARDS).map(slice =>
+      buildPart(FURTHER_CARD, slice),
     ),
   ];
 }

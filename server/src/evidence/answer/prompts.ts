@@ -44,10 +44,10 @@ export const WHOLE_ANSWER: AnswerPrompt = {
   instructions: `Answer the question as a brief dashboard. ${SOURCE_RULES}
 ${CLAIM_RULES}
 ${ANSWER_RULE} Else 1 to 3.
-more: up to 2 cards of 2 claims, each on another side of the question.
+more: up to 3 cards of 1 or 2 claims, each on another side of the question or another story.
 ${VISUALS_RULES}`,
   schema: answerReply,
-  maxTokens: 900,
+  maxTokens: 1100,
 };
 
 export const DIRECT_ANSWER: AnswerPrompt = {

@@ -2,13 +2,20 @@ import type { Quote } from '../sentences';
 import { readFigures } from '../text/figures';
 import { guessLanguage } from '../text/language';
 import { fold, wordsOf } from '../text/words';
-import { readEvidence, type Evidence, type Statement } from './evidence';
-import { datesHold, numbersHold } from './figures';
-import { namesHold } from './names';
-import { negationHolds } from './negation';
-import { directionHolds } from './opposites';
+import { verifyDates } from './dates';
+import {
+  isTranslated,
+  readEvidence,
+  type Evidence,
+  type Statement,
+} from './evidence';
+import { verifyNames } from './names';
+import { verifyNegation } from './negation';
+import { verifyNumbers } from './numbers';
+import { verifyDirection } from './opposites';
 import { isPlainWord } from './plainWords';
-import { wordingHolds } from './wording';
+import { verifyTranslatedNames } from './translatedNames';
+import { verifyWording } from './wording';
 
 /** Why something that the model wrote can't be shown. */
 export type Fault =
@@ -18,7 +25,7 @@ const LINK = /:\/\/|\bwww\.|\]\(|\b(?:mailto|javascript):/i;
 const HOST = /(?<![\w.@-])[\w.@-]+\.[a-z]{2,}\b(?:\/[^\s,.]*)?/g;
 
 /** Links come only from code. A bare host may be a name, if the source has it. */
-function addressesHold({ text }: Statement, evidence: Evidence): boolean {
+function verifyAddresses({ text }: Statement, evidence: Evidence): boolean {
   const hostsIn = (all: string): string[] => fold(all).match(HOST) ?? [];
   return (
     !LINK.test(text) &&
@@ -28,27 +35,30 @@ function addressesHold({ text }: Statement, evidence: Evidence): boolean {
   );
 }
 
-function faultOf(
+function findFault(
   claim: Statement,
   quotes: Quote[],
-  given?: string,
+  allowedText?: string,
 ): Fault | undefined {
   if (quotes.length === 0) {
     return 'uncited';
   }
   const evidence = readEvidence(quotes);
   const figures = readFigures(claim.text, claim.language);
+  const verifyClaimNames = isTranslated(claim, evidence)
+    ? verifyTranslatedNames
+    : verifyNames;
   const checks: [Fault, () => boolean][] = [
-    ['address', () => addressesHold(claim, evidence)],
-    ['date', () => datesHold(figures, evidence)],
-    ['number', () => numbersHold(figures, evidence, claim.language)],
-    ['name', () => namesHold(claim, evidence)],
-    ['negation', () => negationHolds(claim, evidence)],
-    ['negation', () => directionHolds(claim, evidence)],
+    ['address', () => verifyAddresses(claim, evidence)],
+    ['date', () => verifyDates(figures, evidence)],
+    ['number', () => verifyNumbers(claim, figures, evidence)],
+    ['name', () => verifyClaimNames(claim, evidence)],
+    ['negation', () => verifyNegation(claim, evidence)],
+    ['negation', () => verifyDirection(claim, evidence)],
     ['wording', () => /[\p{L}\p{N}]/u.test(claim.text)],
-    ['wording', () => wordingHolds(claim, evidence, given)],
+    ['wording', () => verifyWording(claim, evidence, allowedText)],
   ];
-  return checks.find(([, holds]) => !holds())?.[0];
+  return checks.find(([, runCheck]) => !runCheck())?.[0];
 }
 
 /** A model that was asked for one language may keep to its source's. */
@@ -67,23 +77,30 @@ export function checkClaim(
 ): Fault | undefined {
   return quotes.some(quote => quote.text === text)
     ? undefined
-    : faultOf(statementOf(text, quotes, language), quotes);
+    : findFault(statementOf(text, quotes, language), quotes);
 }
 
 /**
- * Checks a title, column header or label. It may also use the words of the
- * question, and capitals don't make names of those or of plain words.
+ * Checks a title, column header or label. It may equal a source heading or use
+ * words from `question`, which are not treated as names when capitalised.
  */
 export function checkLabel(
   text: string,
   quotes: Quote[],
   { language, question }: { language: string; question: string },
 ): Fault | undefined {
-  const asked = new Set(wordsOf(question));
-  const lowered = text.replace(/\p{L}+/gu, word =>
-    asked.has(fold(word)) || isPlainWord(fold(word))
+  if (text && quotes.some(({ headings }) => headings?.includes(text))) {
+    return undefined;
+  }
+  const questionWords = new Set(wordsOf(question));
+  const normalisedText = text.replace(/\p{L}+/gu, word =>
+    questionWords.has(fold(word)) || isPlainWord(fold(word))
       ? word.toLowerCase()
       : word,
   );
-  return faultOf(statementOf(lowered, quotes, language), quotes, question);
+  return findFault(
+    statementOf(normalisedText, quotes, language),
+    quotes,
+    question,
+  );
 }

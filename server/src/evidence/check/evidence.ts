@@ -14,8 +14,10 @@ export interface Evidence {
   text: string;
   /** Their titles and headings, one to a line. */
   headings: string;
+  /** The headings, and the sentence before each quote. */
+  context: string;
   figures: Figures;
-  headingFigures: Figures;
+  getHeadingFigures(): Figures;
 }
 
 const known = new WeakMap<Quote, Figures>();
@@ -27,7 +29,7 @@ export function figuresOf(quote: Quote): Figures {
 }
 
 export function readEvidence(quotes: Quote[]): Evidence {
-  const all = quotes.map(figuresOf);
+  const quoteFigures = quotes.map(figuresOf);
   const headings = [
     ...new Set(quotes.flatMap(quote => quote.headings ?? [])),
   ].join('\n');
@@ -35,12 +37,13 @@ export function readEvidence(quotes: Quote[]): Evidence {
     quotes,
     text: quotes.map(({ text }) => text).join('\n'),
     headings,
+    context: [headings, ...quotes.map(({ previous }) => previous)].join('\n'),
     figures: {
-      dates: all.flatMap(({ dates }) => dates),
-      times: all.flatMap(({ times }) => times),
-      quantities: all.flatMap(({ quantities }) => quantities),
+      dates: quoteFigures.flatMap(({ dates }) => dates),
+      times: quoteFigures.flatMap(({ times }) => times),
+      quantities: quoteFigures.flatMap(({ quantities }) => quantities),
     },
-    headingFigures: readFigures(headings, quotes[0]?.language ?? 'en'),
+    getHeadingFigures: () => readFigures(headings, quotes[0]?.language ?? 'en'),
   };
 }
 

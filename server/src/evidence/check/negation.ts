@@ -8,7 +8,7 @@ const NEGATORS = new Map(
       unlikely, deny, denies, denied, refuse, refuses, refused, declined to, turned down,
       rejected, rejects, fail to, fails to, failed to, ruled out, lack, lacks, lacked,
       excludes, excluding, except, yet to`,
-    de: 'nicht, nichts, kein, keine, keinen, keinem, keiner, keines, nie, niemals, niemand, ohne, weder',
+    de: 'nicht, nichts, kein, keine, keinen, keinem, keiner, keines, nie, niemals, niemand, ohne, weder, verboten',
     fr: 'pas, jamais, aucun, aucune, sans, ni, rien',
     es: 'no, nunca, ningún, ninguna, sin, ni, nadie, tampoco',
     it: 'non, mai, nessun, nessuno, nessuna, senza',
@@ -45,8 +45,9 @@ interface Clause {
   denied?: string[];
 }
 
-export function clausesOf({ text, language }: Statement): Clause[] {
+export function parseClauses({ text, language }: Statement): Clause[] {
   const negator = NEGATORS.get(language);
+  let previousTerms: string[] = [];
   return fold(text)
     .replace(/\b(?:ca|wo)n't\b|n't\b/g, ' not')
     .replace(/\bno\.? ?(?=\d)/g, '')
@@ -54,12 +55,20 @@ export function clausesOf({ text, language }: Statement): Clause[] {
     .replace(PROHIBITIONS, 'not $&')
     .replace(/\bnot not\b/g, '')
     .split(CLAUSE_BREAK)
+    .filter(clause => clause.trim())
     .map(clause => {
-      const [affirmed = [], ...rest] = (
+      const [affirmed = [], ...negatedParts] = (
         negator ? clause.split(negator) : [clause]
       ).map(part => termsOf(part, language));
-      const denied = rest.length > 0 ? rest.flat() : undefined;
-      return { terms: [...affirmed, ...(denied ?? [])], denied };
+      if (negatedParts.length === 0) {
+        previousTerms = affirmed;
+        return { terms: affirmed };
+      }
+      // Ellipsis: "Landlords qualify, but tenants do not" negates the previous predicate.
+      const negatedTerms = negatedParts.flat();
+      const denied =
+        negatedTerms.length > 0 ? negatedTerms : previousTerms.slice(1);
+      return { terms: [...affirmed, ...denied], denied };
     });
 }
 
@@ -77,23 +86,30 @@ function counterparts(clause: Clause, others: Clause[]): Clause[] {
   );
 }
 
-function reverses(claimed: Clause, quoted: Clause): boolean {
+function reversesPolarity(claimed: Clause, quoted: Clause): boolean {
   if (claimed.denied) {
     return !quoted.denied;
   }
   if (!quoted.denied) {
     return false;
   }
-  // A claim may leave a denial out whole, as "it opened" from "it opened without fuss".
+  // A claim may omit a negated phrase entirely, as "it opened" from "it opened without fuss".
   const affirmed = quoted.terms.slice(
     0,
     quoted.terms.length - quoted.denied.length,
   );
-  const beyond = claimed.terms.filter(term => !affirmed.includes(term));
-  const denied = new Set(quoted.denied.slice(0, 3));
-  const rephrasesIt =
+  const extraTerms = claimed.terms.filter(term => !affirmed.includes(term));
+  const leadingDeniedTerms = new Set(quoted.denied.slice(0, 3));
+  const containsAffirmedTerms =
     affirmed.length > 0 && shareFound(affirmed, new Set(claimed.terms)) === 1;
-  return beyond.some(term => denied.has(term) || rephrasesIt);
+  const isInNegationScope =
+    shareFound(claimed.terms, new Set(quoted.denied)) > 0.5;
+  return extraTerms.some(
+    term =>
+      leadingDeniedTerms.has(term) ||
+      containsAffirmedTerms ||
+      isInNegationScope,
+  );
 }
 
 /** Across languages all that can be compared is whether each side denies anything. */
@@ -104,8 +120,8 @@ function translationKeepsNegation(
   if (![claim, ...quotes].every(({ language }) => NEGATORS.has(language))) {
     return true;
   }
-  const quoted = quotes.map(clausesOf);
-  if (clausesOf(claim).some(({ denied }) => denied)) {
+  const quoted = quotes.map(parseClauses);
+  if (parseClauses(claim).some(({ denied }) => denied)) {
     return quoted.flat().some(({ denied }) => denied);
   }
   const longest = (clauses: Clause[]): Clause | undefined =>
@@ -113,18 +129,18 @@ function translationKeepsNegation(
   return quoted.some(clauses => !longest(clauses)?.denied);
 }
 
-export function negationHolds(claim: Statement, evidence: Evidence): boolean {
+export function verifyNegation(claim: Statement, evidence: Evidence): boolean {
   if (isTranslated(claim, evidence)) {
     return translationKeepsNegation(claim, evidence);
   }
-  const quoted = evidence.quotes.flatMap(clausesOf);
+  const quoted = evidence.quotes.flatMap(parseClauses);
   const deniesAnything = quoted.some(({ denied }) => denied);
-  return clausesOf(claim)
+  return parseClauses(claim)
     .filter(({ terms }) => terms.length > 0)
     .every(clause => {
       const others = counterparts(clause, quoted);
       return others.length > 0
-        ? others.some(other => !reverses(clause, other))
+        ? others.some(other => !reversesPolarity(clause, other))
         : !clause.denied || deniesAnything;
     });
 }

@@ -1,4 +1,4 @@
-import { fold, phrasePattern } from '../text/words';
+import { fold, phrasePattern, wordsOf } from '../text/words';
 import type { Evidence, Statement } from './evidence';
 
 const OPPOSITES = [
@@ -45,13 +45,40 @@ const OPPOSITES = [
 const DENIED_WORD =
   /(?:\bnot|n't|\bno|\bnever|\bnicht) (?:be |been |longer )?\p{L}+/gu;
 
-/** False when the claim takes one side of a pair, and its quotes only the other. */
-export function directionHolds(claim: Statement, evidence: Evidence): boolean {
-  const claimed = fold(claim.text).replace(DENIED_WORD, '');
-  const quoted = fold(evidence.text).replace(DENIED_WORD, '');
+const NEGATIVE_PREFIX = /^(?:un|im|in|il|ir|dis|non)(?=.{4})/;
+
+/** True if only `words` has a form such as "unsafe", and only `otherWords` has "safe". */
+function hasPrefixNegation(words: string[], otherWords: string[]): boolean {
+  return words.some(word => {
+    const root = word.replace(NEGATIVE_PREFIX, '');
+    return (
+      root !== word &&
+      otherWords.includes(root) &&
+      !otherWords.includes(word) &&
+      !words.includes(root)
+    );
+  });
+}
+
+/** Fails if `claim` uses one word of an antonym pair and `evidence` only the other. */
+export function verifyDirection(claim: Statement, evidence: Evidence): boolean {
+  const claimText = fold(claim.text).replace(DENIED_WORD, '');
+  const quotedText = fold(evidence.text).replace(DENIED_WORD, '');
+  const claimWords = wordsOf(claimText);
+  const quotedWords = wordsOf(quotedText);
+  if (
+    hasPrefixNegation(claimWords, quotedWords) ||
+    hasPrefixNegation(quotedWords, claimWords)
+  ) {
+    return false;
+  }
   return !OPPOSITES.some(
-    sides =>
-      sides.some(side => side.test(claimed) && !side.test(quoted)) &&
-      sides.some(side => side.test(quoted) && !side.test(claimed)),
+    patterns =>
+      patterns.some(
+        pattern => pattern.test(claimText) && !pattern.test(quotedText),
+      ) &&
+      patterns.some(
+        pattern => pattern.test(quotedText) && !pattern.test(claimText),
+      ),
   );
 }

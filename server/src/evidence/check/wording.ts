@@ -3,7 +3,7 @@ import { shareFound, stemOf, termsOf } from '../text/terms';
 import { UNITS } from '../text/units';
 import { fold, wordsOf } from '../text/words';
 import { isTranslated, type Evidence, type Statement } from './evidence';
-import { clausesOf } from './negation';
+import { parseClauses } from './negation';
 import { isPlainWord } from './plainWords';
 
 const MIN_GROUNDED_SHARE = 0.5;
@@ -11,31 +11,32 @@ const MIN_GROUNDED_SHARE = 0.5;
 const NEW_CLAUSE_TERMS = 3;
 const MAX_TRANSLATION_GROWTH = 3;
 
-/** `given` is further text whose words may be used, such as the user's question. */
-export function wordingHolds(
+/** The terms of `allowedText`, such as the user's question, also count as grounded. */
+export function verifyWording(
   claim: Statement,
   evidence: Evidence,
-  given: string = '',
+  allowedText: string = '',
 ): boolean {
   const { language } = claim;
   if (isTranslated(claim, evidence)) {
-    const limit = Buffer.byteLength(evidence.text) * MAX_TRANSLATION_GROWTH;
-    return Buffer.byteLength(claim.text) <= limit;
+    const maxByteLength =
+      Buffer.byteLength(evidence.text) * MAX_TRANSLATION_GROWTH;
+    return Buffer.byteLength(claim.text) <= maxByteLength;
   }
-  const previous = evidence.quotes.map(quote => quote.previous ?? '');
-  const all = [evidence.text, evidence.headings, ...previous, given].join('\n');
-  const known = new Set(termsOf(all, language));
+  const sourceText = [evidence.text, evidence.context, allowedText].join('\n');
+  const sourceTerms = new Set(termsOf(sourceText, language));
   const text = withDigits(fold(claim.text), language);
-  const exempt = wordsOf(text)
+  const exemptTerms = wordsOf(text)
     .filter(word => isPlainWord(word) || UNITS.has(word))
     .map(stemOf);
-  const clauses = clausesOf({ text, language }).map(({ terms }) =>
-    terms.filter(term => known.has(term) || !exempt.includes(term)),
+  const clauses = parseClauses({ text, language }).map(({ terms }) =>
+    terms.filter(term => sourceTerms.has(term) || !exemptTerms.includes(term)),
   );
   return (
-    shareFound(clauses.flat(), known) >= MIN_GROUNDED_SHARE &&
+    shareFound(clauses.flat(), sourceTerms) >= MIN_GROUNDED_SHARE &&
     clauses.every(
-      terms => terms.length < NEW_CLAUSE_TERMS || shareFound(terms, known) > 0,
+      terms =>
+        terms.length < NEW_CLAUSE_TERMS || shareFound(terms, sourceTerms) > 0,
     )
   );
 }

@@ -6,7 +6,7 @@ import type { Labels } from '../labels';
 import type { Passage } from '../passages';
 import { problemOf } from '../problemOf';
 import { isProse, type Sentence } from '../sentences';
-import { metricOf } from '../tiles/metrics';
+import { buildMetric } from '../tiles/metrics';
 import { settleEvent, type DatedEvent } from '../tiles/timeline';
 import type { Piece } from '../view';
 import { inputOf, NOTES } from './prompts';
@@ -53,7 +53,7 @@ async function notesOn(
       claims.length > 0
         ? claims
         : sentences.filter(isProse).slice(0, 1).map(quoted),
-    metrics: reply.figures.flatMap(figure => metricOf(figure, grounds)),
+    metrics: reply.figures.flatMap(figure => buildMetric(figure, grounds)),
     events: reply.events.flatMap(event => settleEvent(event, grounds)),
   };
 }

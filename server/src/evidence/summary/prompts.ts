@@ -14,7 +14,7 @@ export const NOTES = {
   name: 'summary_notes',
   instructions: `Take notes on this text for a summary. It may be one part of a longer text. ${SOURCE_RULES}
 ${CLAIM_RULES}
-claims: its key points, up to 6, the most important first.
+claims: its key points, up to 8, the most important first.
 ${FIGURES_RULE} Up to 3, or none.
 ${EVENTS_RULE} Up to 6 that matter, or none.`,
   schema: z.object({
@@ -22,7 +22,7 @@ ${EVENTS_RULE} Up to 6 that matter, or none.`,
     figures: z.array(figureReply).max(3),
     events: z.array(eventReply).max(6),
   }),
-  maxTokens: 700,
+  maxTokens: 800,
 };
 
 export const OVERVIEW = {

@@ -18,7 +18,7 @@ const MONTH_NAMES = [
   'mai maggio maio мая',
   'june juni juin junio giugno junho июня',
   'july juli juillet julio luglio julho июля',
-  'august août agosto августа',
+  'august augusti août agosto августа',
   'september septembre septiembre settembre setembro сентября',
   'october oktober octobre octubre ottobre outubro октября',
   'november novembre noviembre novembro ноября',

@@ -1,3 +1,4 @@
+import { isStopWord } from './language';
 import { anyOf, LETTER, wordList } from './words';
 
 /** Numbers the words from `first`, in steps. A dash skips a number. */
@@ -48,8 +49,21 @@ const NUMBER_WORDS: Record<string, [string, number][]> = {
   ],
 };
 
-/** Alone, these are seldom counts: "one of them", "at first", "per second". */
-const NOT_COUNTS = new Set(['one', 'first', 'ein']);
+/** False for non-numeric uses ("one of them", "per second") and for the scale in "2 thousand". */
+function isNumericUse(phrase: string, before: string, after: string): boolean {
+  if (/^(one|first)$/.test(phrase)) {
+    const nextWord = /^[ -]([a-z]+)/.exec(after)?.[1];
+    return (
+      nextWord !== undefined &&
+      nextWord !== 'march' &&
+      !isStopWord(nextWord, 'en')
+    );
+  }
+  if (/^(second|thousand|tausend)$/.test(phrase)) {
+    return !/(\d[ -]|per )$/.test(before);
+  }
+  return phrase !== 'ein';
+}
 
 function total(words: string[], values: Map<string, number>): number {
   return words.reduce((sum, word) => {
@@ -62,35 +76,41 @@ function total(words: string[], values: Map<string, number>): number {
   }, 0);
 }
 
-function createSpeller(
+function createNumberWordConverter(
   language: string,
   values: Map<string, number>,
 ): (text: string) => string {
-  const where = (test: (value: number) => boolean): string =>
-    anyOf([...values.keys()].filter(word => test(values.get(word) ?? 0)));
-  const word = where(() => true);
-  const afterTens = `(?<=${where(value => value >= 20 && value < 100)})[ -]${where(value => value < 10)}`;
-  const rest =
+  const buildPattern = (predicate: (value: number) => boolean): string =>
+    anyOf(
+      [...values].filter(([, value]) => predicate(value)).map(([word]) => word),
+    );
+  const anyWord = anyOf(values.keys());
+  const tens = buildPattern(value => value >= 20 && value < 100);
+  const ones = buildPattern(value => value < 10);
+  const continuation =
     language === 'de'
-      ? `(?:und)?${word}`
-      : `${afterTens}| (?:hundred|thousand|dozen)|(?<=hundred|thousand)(?: and)? ${word}`;
-  const run = new RegExp(`\\b${word}(?:${rest})*(?!${LETTER})`, 'gu');
-  const each = new RegExp(word, 'g');
+      ? `(?:und)?${anyWord}`
+      : `(?<=${tens})[ -]${ones}| (?:hundred|thousand|dozen)|(?<=hundred|thousand)(?: and)? ${anyWord}`;
+  const phraseRegExp = new RegExp(
+    `\\b${anyWord}(?:${continuation})*(?!${LETTER})`,
+    'gu',
+  );
+  const wordRegExp = new RegExp(anyWord, 'g');
   return text =>
-    text.replace(run, (words: string, at: number) => {
-      const isUnit =
-        /^(second|thousand|tausend)$/.test(words) &&
-        /(\d[ -]|per )$/.test(text.slice(Math.max(0, at - 4), at));
-      return isUnit || NOT_COUNTS.has(words)
-        ? words
-        : String(total(words.match(each) ?? [], values));
+    text.replace(phraseRegExp, (phrase: string, index: number) => {
+      const endIndex = index + phrase.length;
+      const before = text.slice(Math.max(0, index - 4), index);
+      const after = text.slice(endIndex, endIndex + 20);
+      return isNumericUse(phrase, before, after)
+        ? String(total(phrase.match(wordRegExp) ?? [], values))
+        : phrase;
     });
 }
 
-const SPELLERS = new Map(
+const NUMBER_WORD_CONVERTERS = new Map(
   Object.entries(NUMBER_WORDS).map(([language, words]) => [
     language,
-    createSpeller(language, new Map(words)),
+    createNumberWordConverter(language, new Map(words)),
   ]),
 );
 
@@ -107,5 +127,5 @@ export function withDigits(text: string, language: string): string {
     .replace(/(?![0-9])\p{Nd}/gu, latinDigit)
     .replace(/\b(?:half a|eine halbe)(?= [mb]illi(?:on|arde)\b)/g, '1⁄2')
     .replace(/\b(?:a|one|eine|un)(?= (?:[mb]|tr)illi?(?:on|arde?)\b)/g, '1');
-  return SPELLERS.get(language)?.(latin) ?? latin;
+  return NUMBER_WORD_CONVERTERS.get(language)?.(latin) ?? latin;
 }

@@ -8,11 +8,13 @@ export interface Amount {
 
 /** A number as it stands in a text. */
 export interface Quantity {
-  /** The likeliest first: "3.5m" is 3.5 million or 3.5 metres. */
+  /** The literal reading first: "3.5m" is 3.5 m or 3.5 million. */
   readings: [Amount, ...Amount[]];
   /** The words on either side, if nothing but a space or hyphen lies between. */
   before: string;
   after: string;
+  /** True for both numbers of "10–20 km", "£10 to £20" and "between 10 and 20". */
+  isRangeBound: boolean;
 }
 
 const SCALES = new Map(
@@ -29,7 +31,7 @@ const SCALES = new Map(
 );
 
 const DIGITS = [
-  '\\d+⁄\\d+',
+  '\\d+⁄[1-9]\\d*',
   "\\d{1,3}(?:[ ']\\d{3}(?!\\d))+(?:[.,]\\d+)?",
   '\\d+(?:[.,]\\d+)*',
   '(?<=^|\\s)\\.\\d+',
@@ -44,6 +46,8 @@ const QUANTITY = new RegExp(
 );
 
 const RANGE_LINK = /^ ?(?:[-–—]|to|and|or|bis|und|a|et|y) ?$/;
+
+const DIMENSION_WORD = /^(?:long|high|tall|wide|deep|thick|away|above|below)$/;
 
 const decimalMarks = new Map<string, string>();
 
@@ -81,23 +85,21 @@ function scaled(value: number, scale: number): number {
   return Number((value * scale).toPrecision(15));
 }
 
-function readingsOf(
+function getReadings(
   value: number,
   { sign, scale = '', unit }: Spelling,
-  written: string,
+  mayBeMillions: boolean,
 ): Quantity['readings'] {
-  const [likeliest, ...others] = UNITS.get(sign ?? unit ?? '') ?? [];
+  const [primaryUnit, ...otherUnits] = UNITS.get(sign ?? unit ?? '') ?? [];
   if (unit === 'm' && !scale && sign) {
-    return [{ value: scaled(value, 1e6), unit: likeliest }];
+    return [{ value: scaled(value, 1e6), unit: primaryUnit }];
   }
   const amount = scaled(value, SCALES.get(scale) ?? 1);
-  const readings: Quantity['readings'] = [
-    { value: amount, unit: likeliest },
-    ...others.map(other => ({ value: amount, unit: other })),
+  return [
+    { value: amount, unit: primaryUnit },
+    ...otherUnits.map(otherUnit => ({ value: amount, unit: otherUnit })),
+    ...(mayBeMillions ? [{ value: scaled(value, 1e6) }] : []),
   ];
-  return /\dm$/.test(written)
-    ? [{ value: scaled(value, 1e6) }, ...readings]
-    : readings;
 }
 
 /** In "£3 to 5 million" each end lends the other what it lacks. */
@@ -120,20 +122,49 @@ function shareAcrossRanges(text: string, matches: RegExpExecArray[]): void {
   });
 }
 
-/** Reads text that has been through `fold` and `withDigits`. */
+function formsRange(
+  text: string,
+  start?: RegExpExecArray,
+  end?: RegExpExecArray,
+): boolean {
+  if (!start || !end) {
+    return false;
+  }
+  const separator = text.slice(start.index + start[0].length, end.index).trim();
+  const prefix = text.slice(Math.max(0, start.index - 10), start.index);
+  return (
+    start.groups?.sign === end.groups?.sign &&
+    start.groups?.unit === end.groups?.unit &&
+    (/^(?:[-–—]|to|bis)$/.test(separator) ||
+      (/^[au]nd$/.test(separator) && /(?:between|zwischen) $/.test(prefix)))
+  );
+}
+
+/** `text` must be normalised by `fold` and `withDigits`. */
 export function readQuantities(text: string, language: string): Quantity[] {
   const matches = [...text.matchAll(QUANTITY)];
   shareAcrossRanges(text, matches);
-  return matches.flatMap(({ 0: written, index, groups = {} }) => {
-    const end = index + written.length;
-    const before = /(\p{L}+)[ -]?$/u.exec(
-      text.slice(Math.max(0, index - 30), index),
-    );
-    const after = /^[ -](\p{L}+)/u.exec(text.slice(end, end + 30));
+  return matches.flatMap((match, matchIndex) => {
+    const { 0: token, index, groups = {} } = match;
+    const endIndex = index + token.length;
+    const before =
+      /(\p{L}+)[ -]?$/u.exec(text.slice(Math.max(0, index - 30), index))?.[1] ??
+      '';
+    const after =
+      /^[ -](\p{L}+)/u.exec(text.slice(endIndex, endIndex + 30))?.[1] ?? '';
+    const mayBeMillions = /\dm$/.test(token) && !DIMENSION_WORD.test(after);
+    const isRangeBound =
+      formsRange(text, matches[matchIndex - 1], match) ||
+      formsRange(text, match, matches[matchIndex + 1]);
     return valuesOf(groups.digits ?? '', language).map(value => ({
-      readings: readingsOf(groups.minus ? -value : value, groups, written),
-      before: before?.[1] ?? '',
-      after: after?.[1] ?? '',
+      readings: getReadings(
+        groups.minus ? -value : value,
+        groups,
+        mayBeMillions,
+      ),
+      before,
+      after,
+      isRangeBound,
     }));
   });
 }

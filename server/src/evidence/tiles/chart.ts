@@ -7,7 +7,7 @@ import type { ChartReply } from '../replies';
 import type { Sentence } from '../sentences';
 import { isYear, yearsOf } from '../text/figures';
 import type { Piece } from '../view';
-import { namesSubject, partAbout } from './subjects';
+import { namesSubject, narrowToColumn, narrowToSubject } from './subjects';
 import { amountIn, dateIn, type QuotedAmount } from './values';
 
 interface Point {
@@ -44,29 +44,31 @@ function goesWithYear(
   );
 }
 
-function settlePoints(
+function verifyPoints(
   { points }: ChartReply,
   { sentences, language }: Grounds,
 ): Point[] {
-  const names = points.map(({ x }) => tidy(x));
+  const labels = points.map(({ x }) => tidy(x));
   return points.flatMap(({ id, x, y }) => {
     const sentence = sentences[id - 1];
     if (!sentence) {
       return [];
     }
-    const name = tidy(x);
-    const date = dateIn(sentence, name, language);
-    const [part] = date ? [sentence] : partAbout(sentence, name, names);
+    const label = tidy(x);
+    const date = dateIn(sentence, label, language);
+    const [part] = date
+      ? [narrowToColumn(sentence, label)]
+      : narrowToSubject(sentence, label, labels);
     const amount = part && amountIn(part, y, language);
     if (!amount) {
       return [];
     }
-    const holds = date
+    const isSupported = date
       ? goesWithYear(amount, parseInt(date, 10), sentence)
-      : namesSubject(name, [sentence], language);
+      : namesSubject(label, [sentence], language);
     const { value, unit } = amount;
-    return holds
-      ? { x: date ?? name, y: value, unit, isDated: Boolean(date), sentence }
+    return isSupported
+      ? { x: date ?? label, y: value, unit, isDated: Boolean(date), sentence }
       : [];
   });
 }
@@ -94,7 +96,7 @@ function seriesOf(points: Point[], title: string): ChartPayload['series'] {
 }
 
 export function chartOf(reply: ChartReply, grounds: Grounds): Piece[] {
-  const points = comparable(settlePoints(reply, grounds));
+  const points = comparable(verifyPoints(reply, grounds));
   const [first] = points;
   if (!first || new Set(points.map(({ x }) => x)).size < MIN_POINTS) {
     return [];

@@ -3,7 +3,7 @@ import { findingOf, quoted } from '../claims';
 import type { Labels } from '../labels';
 import type { Sentence } from '../sentences';
 import { isYear, yearsOf } from '../text/figures';
-import { namesIn, opensSentence } from '../text/names';
+import { extractNames, opensSentence } from '../text/names';
 import { shareFound, termsOf } from '../text/terms';
 import type { Piece } from '../view';
 import { cardOf } from './card';
@@ -33,7 +33,7 @@ function shareSubject(a: Sentence, b: Sentence): boolean {
     .map(({ text, language }) => termsOf(text, language))
     .sort((x, y) => x.length - y.length);
   const names = ({ text, language }: Sentence): string[] =>
-    namesIn(text, language)
+    extractNames(text, language)
       .filter((name, _, all) => !opensSentence(name) || all.length === 1)
       .map(({ word }) => word);
   const when = (sentence: Sentence): string =>
@@ -58,20 +58,26 @@ export function disagree(a: Sentence, b: Sentence): boolean {
   return differs && shareSubject(a, b);
 }
 
-/** Each side in its source's own words. It takes two sources to disagree. */
-export function disagreementOf(sides: Sentence[], say: Labels): Piece[] {
-  const sentences = [...new Set(sides)].slice(0, MAX_QUOTES);
+/** Quotes the `conflicting` sentences verbatim. Returns no card for fewer than two sources. */
+export function buildDisagreementCard(
+  conflicting: Sentence[],
+  getLabel: Labels,
+): Piece[] {
+  const sentences = [...new Set(conflicting)].slice(0, MAX_QUOTES);
   if (new Set(sentences.map(({ source }) => source)).size < 2) {
     return [];
   }
+  const hosts = new Set(sentences.map(({ source }) => source.source));
   const findings = sentences.map(sentence => {
     const { text, citations } = findingOf(quoted(sentence));
-    return { text: `${sentence.source.source}: “${text}”`, citations };
+    const { source: host, title } = sentence.source;
+    const attribution = hosts.size > 1 ? host : title;
+    return { text: `${attribution}: “${text}”`, citations };
   });
   return cardOf(findings, {
     key: 'disagreement',
-    section: 'detail',
-    title: say('disagreement'),
+    section: 'answer',
+    title: getLabel('disagreement'),
     asList: true,
   });
 }

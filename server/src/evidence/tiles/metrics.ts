@@ -1,3 +1,4 @@
+import { figuresOf } from '../check/evidence';
 import { citeSentences, idsOf } from '../citation';
 import { settleLabel, type Grounds } from '../claims';
 import type { FigureReply } from '../replies';
@@ -8,6 +9,9 @@ import { amountIn, unitOf, type QuotedAmount } from './values';
 
 const QUALIFIED =
   /\b(?:up to|at least|at most|more than|less than|fewer than|over|under|about|around|roughly|nearly|almost|an estimated|bis zu|mindestens|rund|etwa) \D?\d[\d.,]*(?<![.,])\S?(?<![.,;)])(?: \p{L}+)?/giu;
+
+const CHANGE_PHRASE =
+  /\b(?:(?:r[io]sen?|gr[eo]wn?|f[ae]ll(?:en)?|(?:in|de)creased?|raised?|cut|dropped|climbed|jumped)s?(?: \p{L}+){0,3}|up|down) from\b/u;
 
 /** "Up to £7,500" is not £7,500, so such words stay with their figure. */
 function qualifierOf(
@@ -25,16 +29,38 @@ function qualifierOf(
     .replace(/^./, first => first.toUpperCase());
 }
 
-export function metricOf(reply: FigureReply, grounds: Grounds): Piece[] {
+/** Returns the signed difference for the end value of "rose from £7,000 to £8,200". */
+function calculateDelta(
+  { quantity, value, unit }: QuotedAmount,
+  sentence: Sentence,
+): number | undefined {
+  const { quantities } = figuresOf(sentence);
+  const previous = quantities[quantities.indexOf(quantity) - 1];
+  const start = previous?.readings.find(reading => reading.unit === unit);
+  const isEndOfChange =
+    CHANGE_PHRASE.test(sentence.text) &&
+    previous?.before === 'from' &&
+    quantity.before === 'to';
+  // A difference of percentages is in points, but a delta is shown in the metric's unit.
+  return isEndOfChange && start && unit !== '%'
+    ? Number((value - start.value).toPrecision(12))
+    : undefined;
+}
+
+/** Returns no metric if `reply` fails the check, or its value is only one bound of a range. */
+export function buildMetric(reply: FigureReply, grounds: Grounds): Piece[] {
   const sentence = grounds.sentences[reply.id - 1];
   const amount = sentence && amountIn(sentence, reply.value, grounds.language);
   const label = amount && settleLabel(reply.label, [sentence], grounds);
-  if (!label) {
+  if (
+    !label ||
+    (amount.quantity.isRangeBound && !CHANGE_PHRASE.test(sentence.text))
+  ) {
     return [];
   }
   const citations = citeSentences([sentence]);
   const unit = unitOf(amount, reply.value, sentence);
-  const readsAsYear =
+  const isCalendarYear =
     !unit &&
     isYear(amount.quantity) &&
     sentence.text.includes(String(amount.value));
@@ -42,7 +68,9 @@ export function metricOf(reply: FigureReply, grounds: Grounds): Piece[] {
     label,
     value: amount.value,
     unit,
-    ...(readsAsYear && { isYear: true }),
+    ...(isCalendarYear
+      ? { isYear: true }
+      : { delta: calculateDelta(amount, sentence) }),
     caption: [qualifierOf(amount, sentence), sentence.source.source]
       .filter(Boolean)
       .join(' · '),

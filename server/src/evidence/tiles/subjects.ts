@@ -2,6 +2,7 @@ import { checkClaim } from '../check/checkClaim';
 import type { Sentence } from '../sentences';
 import { keywordsOf, shareFound } from '../text/terms';
 
+const CELL_SEPARATOR = ' | ';
 const CLAUSE_BREAK =
   /[,;] | (?:and|but|while|whereas|against|versus|than|compared (?:with|to)) /;
 
@@ -24,33 +25,63 @@ export function namesSubject(
   return !fault || fault === 'negation';
 }
 
-/**
- * The part of a sentence that speaks of `name` and not of its rivals, so that
- * "A costs £5 and B costs £9" gives B no price of £5.
- */
-export function partAbout(
+/** Reduces a table row to its label and its cells under `columnName`. Other sentences are unchanged. */
+export function narrowToColumn(
   sentence: Sentence,
-  name: string,
-  rivals: string[],
+  columnName: string,
+): Sentence {
+  const [rowLabel, ...cells] = sentence.text.split(CELL_SEPARATOR);
+  // Aligned from the right, because a header row often omits its first cell.
+  const headers =
+    sentence.heading?.split(CELL_SEPARATOR).slice(-cells.length) ?? [];
+  if (headers.length !== cells.length) {
+    return sentence;
+  }
+  const columnCells = cells.filter((_, index) =>
+    mentions(headers[index] ?? '', columnName, sentence.language),
+  );
+  return columnCells.length > 0
+    ? { ...sentence, text: [rowLabel, ...columnCells].join(CELL_SEPARATOR) }
+    : sentence;
+}
+
+/**
+ * Removes the clauses and cells that describe other `subjects`, so that
+ * "A costs £5 and B costs £9" does not support a price of £5 for B.
+ */
+export function narrowToSubject(
+  sentence: Sentence,
+  subject: string,
+  subjects: string[],
 ): Sentence[] {
   const { text, language, heading = '' } = sentence;
-  const isOurs = (part: string): boolean => mentions(part, name, language);
-  const isTheirs = (part: string): boolean =>
-    !isOurs(part) &&
-    rivals.some(rival => rival !== name && mentions(part, rival, language));
-  if (!isOurs(text)) {
-    return isTheirs(text) || isTheirs(heading) ? [] : [sentence];
+  const mentionsSubject = (part: string): boolean =>
+    mentions(part, subject, language);
+  const mentionsOnlyOthers = (part: string): boolean =>
+    !mentionsSubject(part) &&
+    subjects.some(
+      other => other !== subject && mentions(part, other, language),
+    );
+  if (!mentionsSubject(text)) {
+    return mentionsOnlyOthers(text) || mentionsOnlyOthers(heading)
+      ? []
+      : [narrowToColumn(sentence, subject)];
   }
   const clauses = text.split(CLAUSE_BREAK);
-  const first = clauses.find(clause => isOurs(clause) || isTheirs(clause));
-  let onRival = first !== undefined && isTheirs(first);
-  const kept = clauses.filter(clause => {
-    onRival = isTheirs(clause) || (onRival && !isOurs(clause));
-    return !onRival;
+  const firstMention = clauses.find(
+    clause => mentionsSubject(clause) || mentionsOnlyOthers(clause),
+  );
+  let isOtherSubject =
+    firstMention !== undefined && mentionsOnlyOthers(firstMention);
+  const subjectClauses = clauses.filter(clause => {
+    isOtherSubject =
+      mentionsOnlyOthers(clause) ||
+      (isOtherSubject && !mentionsSubject(clause));
+    return !isOtherSubject;
   });
   return [
-    kept.length === clauses.length
+    subjectClauses.length === clauses.length
       ? sentence
-      : { ...sentence, text: kept.join(', ') },
+      : { ...sentence, text: subjectClauses.join(', ') },
   ];
 }

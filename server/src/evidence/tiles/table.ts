@@ -5,7 +5,8 @@ import { pointedAt } from '../excerpt';
 import type { TableReply } from '../replies';
 import type { Sentence } from '../sentences';
 import type { Piece } from '../view';
-import { namesSubject, partAbout } from './subjects';
+import { convertNumericColumn } from './numericColumns';
+import { namesSubject, narrowToColumn, narrowToSubject } from './subjects';
 
 interface Row {
   /** The thing's name, then its cells. Null is a cell that the sources don't bear out. */
@@ -14,6 +15,8 @@ interface Row {
 }
 
 const MIN_ROWS = 2;
+/** A source table row that has been narrowed to one Yes or No cell. */
+const BOOLEAN_ROW = /^[^|]* \| (yes|no)$/i;
 
 /** "Yes" or "No" asserts its column's header. */
 function assertionOf(cell: string, header: string): string {
@@ -23,60 +26,88 @@ function assertionOf(cell: string, header: string): string {
   );
 }
 
-function settleRows({ rows, columns }: TableReply, grounds: Grounds): Row[] {
+function isCellSupported(
+  cell: string,
+  header: string,
+  sentences: Sentence[],
+  language: string,
+): boolean {
+  const quotes = sentences.map(sentence => narrowToColumn(sentence, header));
+  const quotedBoolean = quotes
+    .map(({ text }) => BOOLEAN_ROW.exec(text)?.[1])
+    .find(Boolean);
+  return quotedBoolean && /^(?:yes|no)$/i.test(cell)
+    ? cell.toLowerCase() === quotedBoolean.toLowerCase()
+    : !checkClaim(assertionOf(cell, header), quotes, language);
+}
+
+function verifyRows({ rows, columns }: TableReply, grounds: Grounds): Row[] {
   const { language } = grounds;
-  const names = rows.map(({ cells }) => tidy(cells[0] ?? ''));
-  return rows.flatMap(({ ids, cells: written }, index) => {
-    const name = names[index] ?? '';
-    const sentences = pointedAt(grounds.sentences, ids);
-    // In a row of another length, no cell is sure to be under its own header.
+  const subjects = rows.map(({ cells }) => tidy(cells[0] ?? ''));
+  return rows.flatMap(row => {
+    const [subject = '', ...values] = row.cells.map(tidy);
+    const sentences = pointedAt(grounds.sentences, row.ids);
+    // If the cell count differs from the column count, cells cannot be matched to headers.
     if (
-      written.length !== columns.length ||
-      !namesSubject(name, sentences, language)
+      row.cells.length !== columns.length ||
+      !namesSubject(subject, sentences, language)
     ) {
       return [];
     }
-    const parts = sentences.flatMap(each => partAbout(each, name, names));
-    const cells = written
-      .slice(1)
-      .map(tidy)
-      .map((cell, column) => {
-        const assertion = assertionOf(cell, columns[column + 1] ?? '');
-        return checkClaim(assertion, parts, language) ? null : cell;
-      });
-    return { cells: [name, ...cells], sentences };
+    const subjectSentences = sentences.flatMap(sentence =>
+      narrowToSubject(sentence, subject, subjects),
+    );
+    const cells = values.map((value, index) =>
+      isCellSupported(
+        value,
+        columns[index + 1] ?? '',
+        subjectSentences,
+        language,
+      )
+        ? value
+        : null,
+    );
+    return { cells: [subject, ...cells], sentences };
   });
 }
 
-/** A column whose header fails the check is left out, as is one with no cells. */
-export function tableOf(reply: TableReply, grounds: Grounds): Piece[] {
-  const settled = settleRows(reply, grounds);
-  const sentences = settled.flatMap(row => row.sentences);
-  const headers = reply.columns.map((header, column) =>
-    settled.some(({ cells }) => cells[column])
+/** Drops columns that are empty or whose header fails the check, then rows that are empty. */
+export function buildTable(reply: TableReply, grounds: Grounds): Piece[] {
+  const verifiedRows = verifyRows(reply, grounds);
+  const sentences = verifiedRows.flatMap(row => row.sentences);
+  const headers = reply.columns.map((header, columnIndex) =>
+    verifiedRows.some(({ cells }) => cells[columnIndex])
       ? settleLabel(header, sentences, grounds)
       : undefined,
   );
   headers[0] ??= grounds.say('name');
-  const kept = settled
+  const citedRows = verifiedRows
     .map(row => ({
-      cells: row.cells.filter((_, column) => headers[column]),
+      cells: row.cells.filter((_, columnIndex) => headers[columnIndex]),
       citations: citeSentences(row.sentences),
     }))
     .filter(({ cells }) => cells.slice(1).some(Boolean));
-  if (kept.length < MIN_ROWS) {
+  if (citedRows.length < MIN_ROWS) {
     return [];
   }
   const title =
     settleLabel(reply.title, sentences, grounds) ?? grounds.say('comparison');
-  const columns = headers.filter(header => header !== undefined);
-  const rows = kept.map(({ cells }) => cells);
-  const citations = kept.flatMap(row => row.citations);
+  const typedColumns = headers
+    .filter(header => header !== undefined)
+    .map((header, columnIndex) => {
+      const cells = citedRows.map(row => row.cells[columnIndex] ?? null);
+      return convertNumericColumn({ header, cells }, grounds.language);
+    });
+  const columns = typedColumns.map(({ header }) => header);
+  const rows = citedRows.map((_, rowIndex) =>
+    typedColumns.map(({ cells }) => cells[rowIndex] ?? null),
+  );
+  const citations = citedRows.flatMap(row => row.citations);
   const payload = {
     title,
     columns,
     rows,
-    rowCitations: kept.map(row => idsOf(row.citations)),
+    rowCitations: citedRows.map(row => idsOf(row.citations)),
     citations: idsOf(citations),
   };
   return [

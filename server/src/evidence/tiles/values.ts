@@ -1,6 +1,7 @@
 import { checkClaim } from '../check/checkClaim';
+import { supportsDate } from '../check/dates';
 import { readEvidence } from '../check/evidence';
-import { statedAmount, statesDate } from '../check/figures';
+import { matchAmount } from '../check/numbers';
 import type { Sentence } from '../sentences';
 import { toWallDate, type PartialDate } from '../text/dates';
 import { readFigures } from '../text/figures';
@@ -24,7 +25,7 @@ export function amountIn(
       const [claimed, another] = readFigures(written, spelling).quantities;
       return evidence.figures.quantities.flatMap(quantity => {
         const amount =
-          claimed && !another && statedAmount(claimed, quantity, evidence);
+          claimed && !another && matchAmount(claimed, quantity, evidence);
         return amount ? { ...amount, quantity } : [];
       });
     },
@@ -62,7 +63,7 @@ export function dateIn(
   const { year, month, day } = dateWritten(written, language) ?? {};
   const evidence = readEvidence([sentence]);
   const date = [{ year, month, day }, { year, month }, { year }].find(
-    candidate => year && statesDate(evidence, candidate),
+    candidate => year && supportsDate(evidence, candidate),
   );
   return date && toWallDate(date);
 }

@@ -1,0 +1,71 @@
+import { countriesIn } from '../text/countries';
+import {
+  createNameMatcher,
+  extractNames,
+  opensSentence,
+  type Name,
+} from '../text/names';
+import { wordsOf } from '../text/words';
+import type { Evidence, Statement } from './evidence';
+
+/** Lisbon, Lisbonne and Lissabon share a prefix of this length. */
+const PREFIX_LENGTH = 3;
+
+/** German capitalises every noun, so only two capitalised words after "von" or "laut" are a name. */
+function isGermanName({ before, after }: Name): boolean {
+  return (
+    /\b(?:von|laut|namens) \p{Lu}\p{Ll}+ $/u.test(before) ||
+    (/\b(?:von|laut|namens) $/.test(before) && /^ \p{Lu}/u.test(after))
+  );
+}
+
+function isUnambiguousName(name: Name, language: string): boolean {
+  return (
+    name.hasInnerCapital ||
+    (language === 'de' ? isGermanName(name) : !opensSentence(name))
+  );
+}
+
+function usesLatinScript(text: string): boolean {
+  return /[a-z]{2}/i.test(text);
+}
+
+/** Names are spelled differently across languages: countries match by ISO code, others by prefix. */
+export function verifyTranslatedNames(
+  claim: Statement,
+  evidence: Evidence,
+): boolean {
+  const sourceText = `${evidence.text}\n${evidence.context}`;
+  const sourceLanguages = new Set(
+    evidence.quotes.map(({ language }) => language),
+  );
+  const sourceCountryCodes = [...sourceLanguages].flatMap(language => [
+    ...countriesIn(sourceText, language).keys(),
+  ]);
+  const claimedCountries = [...countriesIn(claim.text, claim.language)];
+  const supportedCountryNames = claimedCountries
+    .filter(([code]) => sourceCountryCodes.includes(code))
+    .map(([, name]) => name);
+  if (
+    sourceCountryCodes.length > 0 &&
+    claimedCountries.some(([, name]) => !supportedCountryNames.includes(name))
+  ) {
+    return false;
+  }
+  const supportedText = `${sourceText}\n${supportedCountryNames.join(' ')}`;
+  const isInSource = createNameMatcher(supportedText);
+  const prefixes = new Set(
+    wordsOf(supportedText).map(word => word.slice(0, PREFIX_LENGTH)),
+  );
+  return extractNames(claim.text, claim.language)
+    .filter(name => isUnambiguousName(name, claim.language))
+    .filter(
+      name => usesLatinScript(name.word) === usesLatinScript(evidence.text),
+    )
+    .every(
+      name =>
+        isInSource(name) ||
+        (!name.hasInnerCapital &&
+          prefixes.has(name.word.slice(0, PREFIX_LENGTH))),
+    );
+}

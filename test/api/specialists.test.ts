@@ -1,0 +1,96 @@
+import type { Run } from '@binnacle/protocol';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { signIn, type ApiClient } from '../apiClient';
+import { startTestServer, type TestServer } from '../testServer';
+import { getPayloads } from './runPayloads';
+
+let server: TestServer;
+let user: ApiClient;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  user = await signIn(server);
+  await user.allow('research.web', 'summarise.page', 'weather.lookup');
+});
+
+function getCitations(run: Run) {
+  return getPayloads(run, 'citations').flat();
+}
+
+function expectAllCited(run: Run, citationIdLists: string[][]) {
+  const quotedIds = getCitations(run)
+    .filter(({ quotes }) => quotes.length > 0)
+    .map(({ id }) => id);
+  expect(citationIdLists).not.toEqual([]);
+  for (const [citationId] of citationIdLists) {
+    expect(quotedIds).toContain(citationId);
+  }
+}
+
+test('a comparison gets a table with a citation on each row', async () => {
+  const run = await user.answer('Compare the Wren, Heron and Pelican e-bikes');
+  expectAllCited(run, getPayloads(run, 'table')[0].rowCitations);
+});
+
+test('a history gets a timeline with a citation on each event', async () => {
+  const run = await user.answer(
+    'What is the history of Skerry Point lighthouse?',
+  );
+  const [{ items }] = getPayloads(run, 'timeline');
+  expectAllCited(
+    run,
+    items.map(({ citations }) => citations),
+  );
+});
+
+test('a trend gets a cited chart', async () => {
+  const run = await user.answer(
+    'How have electric car sales grown over the years?',
+  );
+  expectAllCited(
+    run,
+    getPayloads(run, 'chart').map(({ citations }) => citations),
+  );
+});
+
+test('the summary of a linked PDF cites page numbers', async () => {
+  const run = await user.answer(
+    `Summarise ${server.standIns.webUrl}/heat-pumps/running-costs.pdf`,
+  );
+  const pageNumbers = new Set(getCitations(run).map(({ page }) => page));
+  expect(pageNumbers.size).toBeGreaterThan(1);
+  expect(pageNumbers).not.toContain(undefined);
+});
+
+test('the lead card combines the findings of research and weather', async () => {
+  const run = await user.answer(
+    'What changed in heat pump grants? Will it rain in Oslo tomorrow?',
+  );
+  expect(run.components[0]?.payload).toMatchObject({
+    tone: 'lead',
+    body: expect.stringMatching(/\[\^\w+\].*Oslo/s),
+  });
+});
+
+test('a follow-up keeps the tool and period of the previous question', async () => {
+  const { conversationId } = await user.answer(
+    'Will it rain in Oslo tomorrow?',
+  );
+  const followUpRun = await user.answer('and Bergen?', { conversationId });
+  const explicitRun = await user.answer('Will it rain in Bergen tomorrow?');
+
+  expect(getPayloads(followUpRun, 'table')).toEqual([
+    getPayloads(explicitRun, 'table')[0],
+  ]);
+});
+
+test('"Paris, Texas" resolves to the United States', async () => {
+  const run = await user.answer('Weather in Paris, Texas');
+  expect(getPayloads(run, 'table')[0].caption).toContain(
+    'Texas, United States',
+  );
+});
