@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, IconButton, Screen } from '../../components';
@@ -29,6 +30,13 @@ export function ConversationScreen({
 
   function startAnother(): void {
     navigation.setParams({ conversationId: undefined });
+  }
+
+  // After a deep link the stack has no Tabs route; `popTo` then creates one.
+  function returnToList(): void {
+    navigation.dispatch(
+      StackActions.popTo('Tabs', { screen: 'Conversations' }),
+    );
   }
 
   return (
@@ -76,7 +84,7 @@ export function ConversationScreen({
           conversation={conversation}
           visible={menuOpen}
           onClose={() => setMenuOpen(false)}
-          onDeleted={() => navigation.popToTop()}
+          onDeleted={returnToList}
         />
       )}
     </Screen>

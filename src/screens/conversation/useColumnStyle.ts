@@ -1,21 +1,14 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { makeStyles } from '../../theme';
 
-const WIDEST = 1240;
+const MAX_WIDTH = 1240;
 
 /** The centred column that questions and dashboards fill. */
-export function useColumnStyle(): StyleProp<ViewStyle> {
-  const styles = useStyles();
-  return [styles.column, useLayout().wide && styles.wide];
-}
-
-const useStyles = makeStyles(({ space }) => ({
-  column: {
+export function useColumnStyle(): ViewStyle {
+  return {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: WIDEST,
-    paddingHorizontal: space.screen,
-  },
-  wide: { paddingHorizontal: space.xxl },
-}));
+    maxWidth: MAX_WIDTH,
+    paddingHorizontal: useLayout().screenMargin,
+  };
+}
