@@ -8,7 +8,7 @@ import { registerAuditRoutes } from './audit/routes';
 import { authChores } from './auth/chores';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
-import { messageRoutes } from './conversations/messageRoutes';
+import { registerMessageRoutes } from './conversations/messageRoutes';
 import { conversationRoutes } from './conversations/routes';
 import { socketRoute } from './events/socket';
 import type { Api } from './http/api';
@@ -37,7 +37,7 @@ export const routes: Routes[] = [
   registerAttachmentRoutes,
   registerAuditRoutes,
   conversationRoutes,
-  messageRoutes,
+  registerMessageRoutes,
   registerJournalRoutes,
   registerMemoryRoutes,
   permissionRoutes,

@@ -95,3 +95,17 @@ test('stays closed, even if it was dialling', async () => {
   await pass(60_000);
   expect(sockets.dialledAt).toHaveLength(1);
 });
+
+test.each([
+  [1008, 'too_many'],
+  [1009, 'too_large'],
+])('reports close code %d as a %s error', async (closeCode, errorCode) => {
+  const { sockets, onFrame } = await connect();
+
+  sockets.drop(closeCode);
+
+  expect(onFrame).toHaveBeenLastCalledWith({
+    type: 'error',
+    error: { code: errorCode, message: expect.any(String) },
+  });
+});

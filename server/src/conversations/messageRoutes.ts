@@ -9,15 +9,18 @@ import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import type { Api } from '../http/api';
 import { counter, idParams } from '../http/schemas';
+import { createUserRateLimit } from '../http/userRateLimit';
 import { listMessages } from './messages';
 import { sendMessage } from './sendMessage';
+
+const MAX_MESSAGES_PER_MINUTE = 1200;
 
 const pageQuery = z.object({
   cursor: counter.optional(),
   limit: counter.min(1).max(200).default(30),
 });
 
-export function messageRoutes(api: Api, context: Context): void {
+export function registerMessageRoutes(api: Api, context: Context): void {
   api.get(
     '/conversations/:id/messages',
     {
@@ -34,6 +37,9 @@ export function messageRoutes(api: Api, context: Context): void {
   api.post(
     '/conversations/:id/messages',
     {
+      config: {
+        rateLimit: createUserRateLimit(MAX_MESSAGES_PER_MINUTE, 'messages'),
+      },
       schema: {
         params: idParams,
         body: newMessageSchema,

@@ -1,20 +1,33 @@
 import type { ErrorReply } from '@binnacle/protocol';
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Log } from '../log';
 import { asProblem, notFound, Problem } from '../problem';
 import type { Api } from './api';
 
-const MAX_FAULTS_NAMED = 5;
+const MAX_REPORTED_ISSUES = 5;
 
-export function explain(error: FastifyError, log: Log): Problem {
+/** Maps an error thrown while handling `request` to a user-facing Problem. */
+export function mapRequestError(
+  error: FastifyError,
+  request: FastifyRequest,
+  log: Log,
+): Problem {
   const { statusCode = 500, message } = error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const limitKb = Math.floor(request.routeOptions.bodyLimit / 1024);
+    return new Problem(
+      'too_large',
+      `That is too much to send at once. The limit is ${limitKb} kB.`,
+      413,
+    );
+  }
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const faults = error.validation.slice(0, MAX_FAULTS_NAMED).map(fault => {
-      const field = fault.instancePath.slice(1).replaceAll('/', '.');
-      return field ? `${field}: ${fault.message}` : fault.message;
+    const issues = error.validation.slice(0, MAX_REPORTED_ISSUES).map(issue => {
+      const field = issue.instancePath.slice(1).replaceAll('/', '.');
+      return field ? `${field}: ${issue.message}` : issue.message;
     });
-    return new Problem('invalid', faults.join('; '));
+    return new Problem('invalid', issues.join('; '));
   }
   if (statusCode < 500) {
     const code = statusCode === 413 ? 'too_large' : 'bad_request';
@@ -23,10 +36,10 @@ export function explain(error: FastifyError, log: Log): Problem {
   return asProblem(error, log);
 }
 
-/** Gives every failure the one shape, with a message fit to show. */
+/** Serialises every error as an ErrorReply with a user-facing message. */
 export function handleErrors(api: Api, log: Log): void {
-  api.setErrorHandler<FastifyError>((error, _request, reply) => {
-    const { status, code, message } = explain(error, log);
+  api.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { status, code, message } = mapRequestError(error, request, log);
     const body: ErrorReply = { error: { code, message } };
     return reply.status(status).send(body);
   });

@@ -3,7 +3,7 @@ import type { Provider } from 'oidc-provider';
 import type { CustomFetch } from 'openid-client';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { explain } from '../../http/errors';
+import { mapRequestError } from '../../http/errors';
 import type { IdentityProvider } from '../identityProvider';
 import { PUBLIC_ROUTE } from '../limits';
 import { deriveSecret } from '../signing';
@@ -84,11 +84,11 @@ export async function serveBuiltInProvider(
       raw.headers['x-forwarded-host'] = host;
       raw.headers['x-forwarded-proto'] = protocol.replace(':', '');
     });
-    scope.setErrorHandler<FastifyError>((error, _request, reply) => {
+    scope.setErrorHandler<FastifyError>((error, request, reply) => {
       if (error.name === 'SessionNotFound') {
         return sendPage(reply, endedPage(), 400);
       }
-      const { message, status } = explain(error, context.log);
+      const { message, status } = mapRequestError(error, request, context.log);
       return sendPage(reply, problemPage(message), status);
     });
     await scope.register(async pages =>
