@@ -1,5 +1,6 @@
 import type { Notice } from '@binnacle/protocol';
 import type { Settings } from '../server/src/settings';
+import { journalAndMemoryQuestions } from './model/memory/questions';
 import { sampleWebQuestions } from './sampleWeb/questions';
 import type { StandIns } from './standIns';
 import { weatherQuestions } from './weather/questions';
@@ -34,7 +35,7 @@ export function standInNotice(
       inUse: settings.WEATHER_URL === env.WEATHER_URL,
       name: 'invented weather',
       replacedBy: ['WEATHER_URL', 'GEOCODER_URL'],
-      questions: weatherQuestions,
+      questions: [...weatherQuestions, ...journalAndMemoryQuestions],
     },
     {
       inUse: !settings.SMTP_URL && !settings.OIDC_ISSUER,

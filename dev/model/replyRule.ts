@@ -1,4 +1,5 @@
 import { readBriefing, type Briefing } from './briefing';
+import { listMemories } from './memory/recall';
 import type { Rule } from './rule';
 import { capitalise, sentencesIn, trimPunctuation } from './words';
 
@@ -100,7 +101,7 @@ function shortened({ message, findings }: Briefing): object | undefined {
 
 export const replyRule: Rule = ({ input }) => {
   const briefing = readBriefing(input);
-  const parts = [greeting, draft, list, shortened].map(write =>
+  const parts = [greeting, listMemories, draft, list, shortened].map(write =>
     write(briefing),
   );
   return { parts: [parts.find(Boolean) ?? NEEDS_A_MODEL] };

@@ -202,6 +202,7 @@ CREATE TABLE "runs" (
 	"outline" json,
 	"steps" json DEFAULT '[]'::json NOT NULL,
 	"closing" json,
+	"memory" json DEFAULT '{"recalled":[],"stated":[]}'::json NOT NULL,
 	"allowed_once" text[] DEFAULT '{}' NOT NULL,
 	"prompt" json,
 	"prompt_expires_at" timestamp (3) with time zone,

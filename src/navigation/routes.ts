@@ -15,6 +15,19 @@ const tabTable = {
       (await import('../screens/conversations/ConversationsScreen'))
         .ConversationsScreen,
   ),
+  Journal: tab(
+    'journal',
+    'book-outline',
+    'book',
+    async () =>
+      (await import('../screens/journal/JournalScreen')).JournalScreen,
+  ),
+  Memory: tab(
+    'memory',
+    'bulb-outline',
+    'bulb',
+    async () => (await import('../screens/memory/MemoryScreen')).MemoryScreen,
+  ),
   Tasks: tab(
     'tasks',
     'alarm-outline',
@@ -44,6 +57,12 @@ const pageTable = {
       (await import('../screens/tasks/editor/TaskEditorScreen'))
         .TaskEditorScreen,
   ),
+  JournalEntry: page(
+    'journal/entry/:entryId?',
+    async () =>
+      (await import('../screens/journal/JournalEntryScreen'))
+        .JournalEntryScreen,
+  ),
   Permissions: page(
     'settings/permissions',
     async () =>
@@ -70,6 +89,7 @@ const pageTable = {
 
 /** Only pages that take parameters are listed. */
 type PageParams = {
+  JournalEntry: { entryId?: string } | undefined;
   TaskEditor:
     | { taskId?: string; conversationId?: string; messageId?: string }
     | undefined;

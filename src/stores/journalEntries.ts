@@ -66,3 +66,8 @@ export function findLostEntries(
       !deletedIds.has(id) && updatedAt > (serverTimes.get(id) ?? ''),
   );
 }
+
+export function countUnsentEntries(edits: QueuedEdit[]): number {
+  const unsent = edits.filter(({ isAcknowledged }) => !isAcknowledged);
+  return new Set(unsent.map(({ entry }) => entry.id)).size;
+}

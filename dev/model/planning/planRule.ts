@@ -1,8 +1,11 @@
 import { readBriefing, type Briefing, type Call } from '../briefing';
+import { extractFacts } from '../memory/facts';
+import { isMemoryQuestion } from '../memory/recall';
 import { isSmallTalk, wantsWriting } from '../replyRule';
 import type { Rule } from '../rule';
 import { anyWord, capitalise, keywords, trimPunctuation } from '../words';
 import { clausesIn } from './clauses';
+import { planDictation, resolveSummarySubject } from './journalWrite';
 import type { ToolRule } from './toolRule';
 import { toolRules } from './toolRules';
 
@@ -68,7 +71,7 @@ function addClause(
   }
 }
 
-function outlineFor(briefing: Briefing, rules: ToolRule[]): Outline {
+function planRequests(briefing: Briefing, rules: ToolRule[]): Outline {
   const outline: Outline = {
     steps: followUpSteps(briefing, rules),
     ask: null,
@@ -80,7 +83,7 @@ function outlineFor(briefing: Briefing, rules: ToolRule[]): Outline {
   for (const clause of clausesIn(briefing.message).filter(
     each => !isSmallTalk(each),
   )) {
-    if (wantsWriting(clause)) {
+    if (wantsWriting(clause) || isMemoryQuestion(clause)) {
       outline.write = true;
     } else if (
       keywords(clause.replace(EMPTY_WORDS, '')) ||
@@ -96,6 +99,24 @@ function outlineFor(briefing: Briefing, rules: ToolRule[]): Outline {
     ...outline,
     write: outline.write || (outline.steps.length === 0 && !outline.ask),
   };
+}
+
+/** Separates a dictated journal entry and stated facts from the message's requests. */
+function planMessage(briefing: Briefing, rules: ToolRule[]): object {
+  const emptyPlan = { steps: [], remember: [], ask: null, write: false };
+  const dictation = planDictation(briefing);
+  if (dictation) {
+    return { ...emptyPlan, steps: [{ ...dictation, uses: [] }] };
+  }
+  const { remember, remainingMessage } = extractFacts(briefing);
+  if (!remainingMessage) {
+    return { ...emptyPlan, remember };
+  }
+  const message = resolveSummarySubject({
+    ...briefing,
+    message: remainingMessage,
+  });
+  return { ...planRequests({ ...briefing, message }, rules), remember };
 }
 
 /** A short answer to a question back completes the message before it. */
@@ -129,7 +150,7 @@ export const planRule: Rule = ({ instructions, input }) => {
   );
   return {
     language: 'en',
-    ...outlineFor(briefing, offered),
+    ...planMessage(briefing, offered),
     title: titleFor(briefing.message),
   };
 };

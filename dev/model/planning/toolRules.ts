@@ -1,3 +1,5 @@
+import { journalReadRule } from './journalRead';
+import { journalWriteRule } from './journalWrite';
 import { researchWebRule } from './researchWeb';
 import { summarisePageRule } from './summarisePage';
 import type { ToolRule } from './toolRule';
@@ -5,6 +7,8 @@ import { weatherLookupRule } from './weatherLookup';
 
 /** The first rule to want a clause gets it, so research, which takes any question, is last. */
 export const toolRules: ToolRule[] = [
+  journalWriteRule,
+  journalReadRule,
   summarisePageRule,
   weatherLookupRule,
   researchWebRule,

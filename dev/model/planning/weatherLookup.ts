@@ -1,3 +1,4 @@
+import { findHomeTown, parseMemories } from '../memory/recall';
 import { anyWord, keywords, trimPunctuation } from '../words';
 import type { ToolRule } from './toolRule';
 
@@ -75,24 +76,31 @@ function isAboutWeather(clause: string): boolean {
 export const weatherLookupRule: ToolRule = {
   tool: TOOL,
 
-  plan(clause, { previous }) {
+  plan(clause, briefing) {
     if (!isAboutWeather(clause)) {
       return [];
     }
     const args = {
       places: placesIn(clause),
       when: whenIn(clause),
-      units: unitsIn(clause) ?? 'local',
+      units:
+        unitsIn(clause) ??
+        unitsIn(parseMemories(briefing).join(' ')) ??
+        'local',
     };
-    const earlier = previous?.calls.find(({ tool }) => tool === TOOL);
+    const earlier = briefing.previous?.calls.find(({ tool }) => tool === TOOL);
     if (args.places.length > 0) {
       return [{ args }];
     }
     if (earlier) {
       return [{ args: { ...args, places: earlier.places } }];
     }
-    return /(?<!\b(is|will)) there\b/i.test(clause)
-      ? [{ args: { ...args, places: ['there'] }, refersBack: true }]
+    if (/(?<!\b(is|will)) there\b/i.test(clause)) {
+      return [{ args: { ...args, places: ['there'] }, refersBack: true }];
+    }
+    const homeTown = findHomeTown(briefing);
+    return homeTown
+      ? [{ args: { ...args, places: [homeTown] } }]
       : { ask: 'Which place would you like the weather for?' };
   },
 

@@ -1,5 +1,7 @@
 import type { Services } from '../context';
 import { createPageReader } from '../pages/pageReader';
+import { createJournalRead } from './journal/journalRead';
+import { journalWrite } from './journal/journalWrite';
 import { createResearchWeb } from './research/researchWeb';
 import { createSearchClient } from './research/searchClient';
 import { createSummarisePage } from './summarise/summarisePage';
@@ -8,7 +10,7 @@ import { createWeatherClient } from './weather/weatherClient';
 import { createWeatherLookup } from './weather/weatherLookup';
 
 /** Each agent is handed its own client, and never the settings or another's credential. */
-export function createTools({ settings, isolation }: Services): Tool[] {
+export function createTools({ settings, isolation, db }: Services): Tool[] {
   const pages = createPageReader({ allow: settings.FETCH_ALLOW, isolation });
   const search = createSearchClient({
     url: settings.SEARCH_URL,
@@ -23,5 +25,7 @@ export function createTools({ settings, isolation }: Services): Tool[] {
     createResearchWeb(search, pages),
     createSummarisePage(pages),
     createWeatherLookup(weather),
+    createJournalRead(db),
+    journalWrite,
   ];
 }

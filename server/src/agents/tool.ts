@@ -13,6 +13,7 @@ import type {
 import type * as z from 'zod';
 import type { TaskAttachment } from '../attachments/taskAttachments';
 import type { UserTransaction } from '../db/userTransaction';
+import type { RecalledMemory } from '../memory/recall';
 import type { Model } from '../model/model';
 import type { EarlierTurn } from '../planning/plan';
 
@@ -28,6 +29,8 @@ export interface Task {
   earlier: EarlierTurn[];
   /** The conversation's files and archive members, newest message first. */
   attachments: TaskAttachment[];
+  /** The memories most relevant to `question`. Undefined while memory is off. */
+  memories?: RecalledMemory[];
   askedAt: Date;
   timezone: string;
   locale: string;

@@ -1,5 +1,6 @@
 import type { Output, Task } from '../agents/tool';
 import { describeAttachments } from '../attachments/describeAttachments';
+import { describeMemories } from '../memory/recall';
 import type { Model, ModelRequest } from '../model/model';
 import { clipToTokens, countTokens } from '../model/tokens';
 import { Problem } from '../problem';
@@ -98,6 +99,7 @@ export function withBriefing<Reply>(
   const now = [
     describeNow(task),
     ...describeAttachments(task.attachments),
+    ...describeMemories(task.memories),
     note,
   ]
     .filter(Boolean)

@@ -1,11 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 import type { Tool } from '../agents/tool';
+import { plannedFactsSchema, type PlannedFacts } from '../memory/statedFacts';
 import { MAX_STEPS, PREVIOUS_ANSWER, type PlannedStep } from './plan';
 
 export interface PlanReply {
   language: string;
   steps: PlannedStep[];
+  remember: PlannedFacts;
   ask: string | null;
   write: boolean;
   title: string;
@@ -25,6 +27,7 @@ const GUIDE = `Plan how an assistant handles the user's message. Do not answer i
 language: ISO 639-1 code of the message.
 steps: the fewest tool calls that cover every part of it. Facts need a tool. Arguments must stand alone: complete a follow-up from the earlier turns.
 uses: numbers of the earlier steps (the first is 1) whose results a step needs, or ${PREVIOUS_ANSWER} for the previous answer. Usually [].
+remember: facts the user asks you to remember, copied word for word. They need no step. Usually [].
 ask: null, or one question back if the message is too vague to act on.
 write: true only for a greeting, or to draft, list, plan or reword something. That needs no step.
 title: 2 to 5 words, in the message's language.`;
@@ -49,17 +52,19 @@ function createForm(tools: Tool[]): PlanForm {
     tools.map(stepSchemaOf) as [StepSchema],
   );
   const catalogue = tools.map(({ id, usage }) => `${id}: ${usage}`);
+  // Limits given as `meta` constrain the model server's grammar; parsing does not enforce them.
+  const fields = {
+    language: z.string().meta({ pattern: '^[a-z]{2}$' }),
+    steps: z.array(stepSchema).meta({ maxItems: MAX_STEPS }),
+    remember: plannedFactsSchema,
+    ask: z.string().nullable(),
+    write: z.boolean(),
+    title: z.string().meta({ maxLength: MAX_TITLE_LENGTH }),
+  };
   return {
     instructions: [GUIDE, '', 'Tools:', ...catalogue].join('\n'),
     stepSchema,
-    // Limits given as `meta` bind a server's grammar; a reply beyond them is mended, not refused.
-    schema: z.object({
-      language: z.string().meta({ pattern: '^[a-z]{2}$' }),
-      steps: z.array(stepSchema).meta({ maxItems: MAX_STEPS }),
-      ask: z.string().nullable(),
-      write: z.boolean(),
-      title: z.string().meta({ maxLength: MAX_TITLE_LENGTH }),
-    }),
+    schema: z.object(fields).meta({ required: Object.keys(fields) }),
   };
 }
 

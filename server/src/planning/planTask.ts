@@ -1,4 +1,9 @@
 import type { Task, Tool } from '../agents/tool';
+import {
+  MEMORY_PLANNING_NOTE,
+  verifyFacts,
+  type StatedFact,
+} from '../memory/statedFacts';
 import { languageCode } from '../model/language';
 import type { Model, ModelRequest } from '../model/model';
 import { withBriefing } from './briefing';
@@ -15,6 +20,11 @@ interface PlanOptions {
   onStep(number: number, step: PlannedStep, language: string): void;
 }
 
+interface PlanResult extends PlanOutline {
+  language: string;
+  facts: StatedFact[];
+}
+
 const PLAN_TOKENS = 600;
 const JOURNAL_NOTE = "This conversation is about the user's journal.";
 
@@ -25,11 +35,11 @@ function asTitle(text: string): string {
     : characters.join('');
 }
 
-/** Whatever the model wrote, the user gets something: steps, a question or a reply. */
-function outlineOf(
+/** Falls back to a written reply if the plan has no steps, facts or question. */
+function buildOutline(
   reply: PlanReply,
   task: Task,
-  hasSteps: boolean,
+  { hasSteps, hasFacts }: { hasSteps: boolean; hasFacts: boolean },
 ): PlanOutline {
   const title =
     asTitle(withoutFalseClaims(reply.title)) || asTitle(task.question);
@@ -39,7 +49,9 @@ function outlineOf(
   const ask = withoutFalseClaims(reply.ask ?? '');
   // Small models spell null in words too.
   const isQuestion = !/^(null|none|n\/a)?$/i.test(ask);
-  return isQuestion ? { title, ask, write: false } : { title, write: true };
+  return isQuestion
+    ? { title, ask, write: false }
+    : { title, write: reply.write || !hasFacts };
 }
 
 export async function planTask({
@@ -47,7 +59,7 @@ export async function planTask({
   tools,
   model,
   onStep,
-}: PlanOptions): Promise<PlanOutline & { language: string }> {
+}: PlanOptions): Promise<PlanResult> {
   const { stepSchema, ...form } = getPlanForm(
     [...tools].filter(tool => tool.suits?.(task) ?? true),
   );
@@ -81,17 +93,24 @@ export async function planTask({
     }
   };
 
+  const note = [
+    task.scope === 'journal' && JOURNAL_NOTE,
+    task.memories && MEMORY_PLANNING_NOTE,
+  ]
+    .filter(Boolean)
+    .join('\n');
   const reply = await model.ask(
     withBriefing(
       { ...form, name: 'plan', maxTokens: PLAN_TOKENS, onValue },
-      {
-        task,
-        model,
-        note: task.scope === 'journal' ? JOURNAL_NOTE : undefined,
-      },
+      { task, model, note },
     ),
   );
-  const settled = settleLanguage(reply.language);
+  const planLanguage = settleLanguage(reply.language);
   steps.offer(reply.steps);
-  return { ...outlineOf(reply, task, steps.size() > 0), language: settled };
+  const facts = verifyFacts(reply.remember, task, planLanguage);
+  const outline = buildOutline(reply, task, {
+    hasSteps: steps.size() > 0,
+    hasFacts: facts.length > 0,
+  });
+  return { ...outline, language: planLanguage, facts };
 }

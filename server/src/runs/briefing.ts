@@ -3,6 +3,12 @@ import type { Task } from '../agents/tool';
 import { loadTaskAttachments } from '../attachments/taskAttachments';
 import { conversations, messages } from '../conversations/tables';
 import type { Database } from '../db/database';
+import {
+  redactTurns,
+  traceProvenance,
+  type MemoryProvenance,
+} from '../memory/provenance';
+import { loadReadableMemories, selectMemories } from '../memory/recall';
 import { notFound } from '../problem';
 import { outputsOf } from './inputs';
 import type { TracedOutput } from './records';
@@ -15,6 +21,7 @@ export interface Briefing {
   task: Task;
   /** Steps take it by reference; the planner never sees it. */
   previousAnswer: TracedOutput[];
+  memoryProvenance: MemoryProvenance;
 }
 
 type TaskRequest = Pick<
@@ -36,6 +43,7 @@ export async function loadTask(
 ): Promise<Task> {
   const { userId, conversationId, deviceId, question, timezone, locale } =
     request;
+  const readableMemories = await loadReadableMemories(db, userId);
   return {
     userId,
     conversationId,
@@ -43,6 +51,7 @@ export async function loadTask(
     deviceId,
     question,
     earlier: [],
+    memories: readableMemories && selectMemories(readableMemories, question),
     // The question immediately precedes the run's answer.
     attachments: await loadTaskAttachments(
       db,
@@ -71,15 +80,20 @@ export async function loadBriefing(
   const task = await loadTask(db, run, answer);
   if (run.scheduledFor) {
     // Earlier turns would change the meaning of a task's prompt from run to run.
-    return { task, previousAnswer: [] };
+    return {
+      task,
+      previousAnswer: [],
+      memoryProvenance: traceProvenance(task, []),
+    };
   }
 
-  const latestFirst = await db
+  const storedTurns = await db
     .select({
       question: runs.question,
       outline: runs.outline,
       steps: runs.steps,
       closing: runs.closing,
+      memory: runs.memory,
     })
     .from(messages)
     .innerJoin(runs, eq(runs.messageId, messages.id))
@@ -91,6 +105,9 @@ export async function loadBriefing(
     )
     .orderBy(desc(messages.position))
     .limit(REMEMBERED_TURNS);
+  const readableMemories =
+    task.memories && (await loadReadableMemories(db, run.userId));
+  const latestFirst = redactTurns(storedTurns, readableMemories ?? []);
 
   // A question that is run again follows what its first asking followed.
   while (latestFirst[0]?.question === question) {
@@ -105,5 +122,6 @@ export async function loadBriefing(
   return {
     task: { ...task, earlier },
     previousAnswer: answered ? outputsOf(answered) : [],
+    memoryProvenance: traceProvenance(task, latestFirst),
   };
 }

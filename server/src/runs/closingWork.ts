@@ -72,11 +72,11 @@ async function compose(
 }
 
 /** What follows the steps, if anything: a lead card, the model's own writing, or a question. */
-export function closingFor(
+export function createClosingWork(
   run: RunRecord,
   outline: PlanOutline,
 ): Work | undefined {
-  if (run.closing || !(outline.write || !run.steps[0] || expectsLead(run))) {
+  if (run.closing || !(outline.write || outline.ask || expectsLead(run))) {
     return undefined;
   }
   return {

@@ -6,11 +6,14 @@ import {
   type Placeholder,
 } from '@binnacle/protocol';
 import { v5 as uuidFromName } from 'uuid';
-import type { Slot } from '../agents/tool';
+import type { Slot, View } from '../agents/tool';
+import { MAX_STEPS } from '../planning/plan';
 import type { RunRecord } from './tables';
 
 const TILES_PER_STEP = 100;
 const CLOSING = 0;
+const MEMORY_STEP_NUMBER = MAX_STEPS + 1;
+const EMPTY_VIEW: View = { tiles: [] };
 const LEAD_SLOT: Slot = { key: 'lead', type: 'card', section: 'answer' };
 const SOURCES_SLOT: Slot = {
   key: 'sources',
@@ -48,9 +51,13 @@ function place(
 }
 
 /** The steps' views as one dashboard, with one list of sources. */
-export function componentsOf(run: RunRecord): DashboardComponent[] {
-  const { messageId, steps, closing } = run;
-  const parts = closing ? [...steps, { ...closing, number: CLOSING }] : steps;
+export function buildComponents(run: RunRecord): DashboardComponent[] {
+  const { messageId, steps, closing, memory } = run;
+  const parts = [
+    ...steps,
+    { number: CLOSING, view: closing?.view ?? EMPTY_VIEW },
+    { number: MEMORY_STEP_NUMBER, view: memory.view ?? EMPTY_VIEW },
+  ];
   const components: DashboardComponent[] = parts.flatMap(({ number, view }) =>
     view.tiles.map((tile, index) => ({
       ...place(run, number, tile, index),

@@ -1,8 +1,9 @@
 import { EventEmitter, once, setMaxListeners } from 'node:events';
 import { isFinal, type ServerFrame } from '@binnacle/protocol';
 import type { Context } from '../context';
+import { hasRevokedMemory, mergeProvenance } from '../memory/provenance';
 import { asProblem } from '../problem';
-import type { Briefing } from './briefing';
+import { loadBriefing, type Briefing } from './briefing';
 import { changeRun, type RunChange, type RunEdit } from './changeRun';
 import { nextWork } from './nextWork';
 import type { RunRecord } from './tables';
@@ -76,11 +77,22 @@ export class Executor {
     while (isOurs() && this.edits.length > 0) {
       await this.edits.shift()?.(change);
     }
+    await this.refreshMemories(change);
     const work = isOurs()
       ? await nextWork(change, this.workshop, this.busy)
       : [];
     this.isAsking = run.prompt !== null;
     return isOurs() ? work : undefined;
+  }
+
+  /** Applies a mid-run deletion to the next prompt, and records the memories that the run depends on. */
+  private async refreshMemories({ run, tx }: RunChange): Promise<void> {
+    if (
+      await hasRevokedMemory(tx, run.userId, this.workshop.memoryProvenance)
+    ) {
+      Object.assign(this.workshop, await loadBriefing(tx, run));
+    }
+    run.memory = mergeProvenance(run.memory, this.workshop.memoryProvenance);
   }
 
   private async start(work: Work): Promise<void> {

@@ -1,6 +1,6 @@
 import { admitSteps } from './admitSteps';
 import type { RunChange } from './changeRun';
-import { closingFor } from './closingWork';
+import { createClosingWork } from './closingWork';
 import { concludeRun } from './endRun';
 import { planning } from './planningWork';
 import type { Work, Workshop } from './work';
@@ -29,7 +29,7 @@ export async function nextWork(
     run.parked = true;
     return [];
   }
-  const closing = closingFor(run, run.outline);
+  const closing = createClosingWork(run, run.outline);
   if (closing) {
     return [closing];
   }

@@ -3,6 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Tool } from '../agents/tool';
 import { updateConversation } from '../conversations/conversations';
 import { titleUnlessNamed } from '../conversations/titles';
+import { loadMemoryLabels } from '../memory/memoryCards';
+import { rememberFacts } from '../memory/rememberFacts';
 import type { PlannedStep } from '../planning/plan';
 import { planTask } from '../planning/planTask';
 import type { RunChange } from './changeRun';
@@ -44,7 +46,7 @@ function addStep(
 export const planning: Work = {
   id: 'planning',
   async perform({ context: { tools }, task, model, save }) {
-    const { language, ...outline } = await planTask({
+    const { language, facts, ...outline } = await planTask({
       task,
       tools: [...tools.values()],
       model,
@@ -54,11 +56,16 @@ export const planning: Work = {
           addStep(change, number, planned, tools.get(planned.tool) as Tool);
         }),
     });
+    const memoryLabels =
+      facts.length > 0 ? await loadMemoryLabels(language, model) : undefined;
     return async change => {
       const { run } = change;
       run.language = language;
       // With steps to take, the request wasn't too vague after all.
       run.outline = run.steps[0] ? { ...outline, ask: undefined } : outline;
+      if (memoryLabels) {
+        await rememberFacts(change, facts, memoryLabels);
+      }
       if (!run.outline.ask) {
         await updateConversation(change, run.conversationId, {
           title: titleUnlessNamed(outline.title),

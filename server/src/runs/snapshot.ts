@@ -1,5 +1,5 @@
 import { stepSchema, type Run } from '@binnacle/protocol';
-import { componentsOf, placeholdersOf } from './dashboard';
+import { buildComponents, placeholdersOf } from './dashboard';
 import type { RunRecord } from './tables';
 
 /** The run as its user sees it. */
@@ -16,7 +16,7 @@ export function toRun(run: RunRecord): Run {
     // Parsing copies the public fields and leaves the rest.
     steps: run.steps.map(step => stepSchema.parse(step)),
     placeholders: placeholdersOf(run),
-    components: componentsOf(run),
+    components: buildComponents(run),
     prompt: run.prompt ?? undefined,
     error: run.error ?? undefined,
   };

@@ -12,6 +12,7 @@ import {
 import { owner } from '../account/tables';
 import { messages } from '../conversations/tables';
 import { instant } from '../db/columns';
+import type { RunMemory } from '../memory/provenance';
 import type { PlanOutline } from '../planning/plan';
 import type { Contribution, StepRecord } from './records';
 
@@ -47,6 +48,10 @@ export const runs = pgTable(
     outline: json().$type<PlanOutline>(),
     steps: json().$type<StepRecord[]>().notNull().default([]),
     closing: json().$type<Contribution>(),
+    memory: json()
+      .$type<RunMemory>()
+      .notNull()
+      .default({ recalled: [], stated: [] }),
     allowedOnce: text().array().notNull().default([]),
     prompt: json().$type<Prompt>(),
     promptExpiresAt: instant(),

@@ -1,4 +1,5 @@
 import type { Notice } from '@binnacle/protocol';
+import { useRoute } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +11,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services';
 import { makeStyles } from '../../theme';
 import { AskingContext } from './useAsking';
@@ -21,6 +23,13 @@ const USUAL_QUESTIONS = [
   'Make a packing list for three days of hiking',
 ];
 
+const JOURNAL_QUESTIONS = [
+  'How has my mood been in the past 30 days?',
+  'What did I write about this week?',
+  'Show a timeline of my journal',
+  'Chart my mood this year',
+];
+
 /** What an empty conversation shows: questions to tap, and the server's notice. */
 export function Suggestions(): ReactElement {
   const styles = useStyles();
@@ -29,9 +38,12 @@ export function Suggestions(): ReactElement {
     useServices().notice.store,
     ({ reply }) => reply?.notice,
   );
-  const questions = notice?.questions.length
+  const { params } = useRoute<ScreenProps<'Conversation'>['route']>();
+  const isJournalScope = params?.scope === 'journal';
+  const generalQuestions = notice?.questions.length
     ? notice.questions
     : USUAL_QUESTIONS;
+  const questions = isJournalScope ? JOURNAL_QUESTIONS : generalQuestions;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -40,7 +52,9 @@ export function Suggestions(): ReactElement {
       <View style={styles.greeting}>
         <BrandMark size={44} />
         <Text heading={2} variant="display" align="center">
-          What shall we find out?
+          {isJournalScope
+            ? 'Ask about your journal'
+            : 'What shall we find out?'}
         </Text>
         <Text variant="callout" color="quiet" align="center">
           Specialists use only the tools you allow.

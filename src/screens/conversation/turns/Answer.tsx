@@ -14,7 +14,7 @@ export function Answer({ message }: { message: Message }): ReactElement {
   const { run, components } = message;
   const styles = useStyles();
   const picture = useRef<View>(null);
-  const onAction = useCardActions();
+  const onAction = useCardActions(run);
   const placeholders = run?.placeholders ?? [];
   return (
     <View

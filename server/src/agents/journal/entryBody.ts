@@ -1,0 +1,41 @@
+import { MAX_ENTRY_BODY_LENGTH } from '@binnacle/protocol';
+import { storable } from '../../db/storable';
+import type { DataTable, Output } from '../tool';
+import type { JournalLabels } from './labels';
+
+interface EntryBody {
+  body: string;
+  isTruncated: boolean;
+}
+
+function formatTable({ name, columns, rows }: DataTable): string {
+  return [name, ...[columns, ...rows].map(row => row.join(' | '))].join('\n');
+}
+
+function formatSources(inputs: Output[], translate: JournalLabels): string {
+  const lines = inputs
+    .flatMap(({ findings }) => findings.flatMap(({ citations }) => citations))
+    .map(({ title, url }) => (url ? `${title}: ${url.split('#')[0]}` : title));
+  return lines.length > 0
+    ? [translate('sources'), ...new Set(lines)].join('\n')
+    : '';
+}
+
+/** Plain text: `text`, then the findings, sources and tables of `inputs`, copied unchanged. */
+export function composeEntryBody(
+  text: string,
+  inputs: Output[],
+  translate: JournalLabels,
+): EntryBody {
+  const paragraphs = [
+    text,
+    ...inputs.flatMap(({ findings }) => findings.map(finding => finding.text)),
+    formatSources(inputs, translate),
+    ...inputs.flatMap(({ tables = [] }) => tables.map(formatTable)),
+  ];
+  const fullText = [...new Set(paragraphs)].filter(Boolean).join('\n\n');
+  return {
+    body: storable(fullText.slice(0, MAX_ENTRY_BODY_LENGTH)),
+    isTruncated: fullText.length > MAX_ENTRY_BODY_LENGTH,
+  };
+}

@@ -1,0 +1,16 @@
+import { getEntryHeading, type JournalEntry } from '@binnacle/protocol';
+import type { Source } from '../../evidence/source';
+import type { JournalLabels } from './labels';
+
+export function toSource(
+  entry: JournalEntry,
+  translate: JournalLabels,
+): Source {
+  return {
+    title: getEntryHeading(entry) || translate('untitled'),
+    source: 'Journal',
+    publishedAt: entry.date,
+    journalEntryId: entry.id,
+    parts: [{ text: entry.body.trim() || entry.title }],
+  };
+}

@@ -1,0 +1,74 @@
+import { loadUser } from '../account/users';
+import { fold } from '../evidence/text/words';
+import type { RunChange } from '../runs/changeRun';
+import { createMemory, MAX_MEMORY_COUNT, updateMemory } from './memories';
+import {
+  createMemoryFullCard,
+  createMemoryOffCard,
+  createRememberedCard,
+  type MemoryLabels,
+  type StoredFact,
+} from './memoryCards';
+import { loadReadableMemories } from './recall';
+import type { StatedFact } from './statedFacts';
+
+/** Stores `fact` unless it is a duplicate. Returns undefined if memory is full. */
+async function storeFact(
+  change: RunChange,
+  { text, replaces }: StatedFact,
+): Promise<StoredFact | undefined> {
+  const { run, tx, userId } = change;
+  const { memory } = run;
+  const stored = (await loadReadableMemories(tx, userId)) ?? [];
+
+  const duplicate = stored.find(other => fold(other.text) === fold(text));
+  if (duplicate) {
+    memory.stated.push(duplicate.revision);
+    return { text };
+  }
+  // Matched by revision, so a memory that was edited since planning is not overwritten.
+  const replaced = stored.find(other => other.revision === replaces?.revision);
+  if (replaced) {
+    const updated = await updateMemory(change, replaced.id, text, run);
+    memory.stated.push(updated.revision);
+    memory.recalled = memory.recalled.filter(
+      revision => revision !== replaced.revision,
+    );
+    return { text, previous: replaced.text };
+  }
+  if (stored.length >= MAX_MEMORY_COUNT) {
+    return undefined;
+  }
+  const created = await createMemory(change, text, run);
+  memory.stated.push(created.revision);
+  return { text };
+}
+
+/** Stores `facts` if memory is on, and reports the outcome on the run's dashboard. */
+export async function rememberFacts(
+  change: RunChange,
+  facts: StatedFact[],
+  translate: MemoryLabels,
+): Promise<void> {
+  const { memory } = change.run;
+  const { memoryEnabled } = await loadUser(change.tx, change.userId);
+  if (!memoryEnabled) {
+    memory.hasUnstoredFact = true;
+    memory.view = { tiles: [createMemoryOffCard(translate)] };
+    return;
+  }
+
+  const results: (StoredFact | undefined)[] = [];
+  for (const fact of facts) {
+    results.push(await storeFact(change, fact));
+  }
+  const storedFacts = results.filter(result => result !== undefined);
+  memory.hasUnstoredFact = storedFacts.length < facts.length;
+  memory.view = { tiles: [] };
+  if (storedFacts.length > 0) {
+    memory.view.tiles.push(createRememberedCard(storedFacts, translate));
+  }
+  if (memory.hasUnstoredFact) {
+    memory.view.tiles.push(createMemoryFullCard(translate));
+  }
+}
