@@ -1,3 +1,5 @@
+import { analysisRule } from './data/analysisRule';
+import { seriesRule } from './data/seriesRule';
 import { evidenceRules } from './evidence/rules';
 import { argumentsRule } from './planning/argumentsRule';
 import { planRule } from './planning/planRule';
@@ -9,6 +11,8 @@ export const modelRules: Record<string, Rule> = {
   plan: planRule,
   arguments: argumentsRule,
   reply: replyRule,
+  analysis: analysisRule,
+  series: seriesRule,
   health_check: () => ({ status: 'ok' }),
   ...evidenceRules,
   // It knows no other language, so the phrases go back as they came.

@@ -36,6 +36,12 @@ function estimateTrend(values: number[], seasonLength: number): number[] {
   );
 }
 
+/** Weights rise linearly with the index, because seasonal patterns drift over time. */
+function computeRecencyWeightedMean(values: number[]): number {
+  const totalWeight = (values.length * (values.length + 1)) / 2;
+  return sum(values.map((value, index) => value * (index + 1))) / totalWeight;
+}
+
 /**
  * The mean deviation at each position, or undefined if the positions do not differ
  * significantly. Means get James-Stein shrinkage (Miller and Williams, 2003).
@@ -72,7 +78,10 @@ function estimateSeasonalMeans(
     1 -
     (Math.max(0, seasonLength - 3) * withinVariance) /
       ((seasonLength - 1) * betweenVariance);
-  return groups.map(({ average }) => shrinkage * (average - grandMean));
+  const recentMeans = groups.map(({ members }) =>
+    computeRecencyWeightedMean(members),
+  );
+  return recentMeans.map(value => shrinkage * (value - mean(recentMeans)));
 }
 
 /**

@@ -1,9 +1,13 @@
+import { analysisTasks } from '../analysis/isolatedTasks';
+import { forecastTasks } from '../forecast/isolatedTasks';
 import { formatTasks } from '../formats/isolatedTasks';
 import { pageTasks } from '../pages/isolatedTasks';
 import type { TaskRegistry } from './messages';
 
 /** Every feature's `isolatedTasks.ts`. Inputs and outputs are structured clones. */
 export const isolatedTasks = {
+  ...analysisTasks,
+  ...forecastTasks,
   ...formatTasks,
   ...pageTasks,
 } satisfies TaskRegistry;

@@ -1,0 +1,87 @@
+import { escapeMarkdown, type Detail } from '@binnacle/protocol';
+import type { QueryFailure } from '../../analysis/query';
+import type { StepResult, Task, Tile } from '../tool';
+import { getDisplayName } from './dataset';
+import type { Formatter } from './formatter';
+import { hasOnlyKnownNumbers, type RenderContext } from './provenance';
+
+export function createNoticeTile(
+  key: string,
+  title: string,
+  text: string,
+  method?: Detail[],
+): Tile {
+  const payload = {
+    title,
+    body: escapeMarkdown(text),
+    tone: 'notice' as const,
+    method,
+  };
+  return { key, type: 'card', section: 'notices', payload };
+}
+
+/** It has no findings, so nothing is written from it in place of the missing result. */
+export function createNoticeResult(title: string, text: string): StepResult {
+  return {
+    tiles: [createNoticeTile('notice', title, text)],
+    findings: [],
+    summary: title,
+  };
+}
+
+/** States why each unreadable attachment has no table. */
+export function listAttachmentErrors({ attachments }: Task): string[] {
+  return attachments
+    .filter(({ error, archiveId }) => error && !archiveId)
+    .map(({ fileName, error }) => `${fileName}: ${error}`);
+}
+
+export function createNoTableResult(
+  task: Task,
+  { getLabel }: Formatter,
+): StepResult {
+  return createNoticeResult(
+    getLabel('noTable'),
+    [...listAttachmentErrors(task), getLabel('noTableText')].join(' '),
+  );
+}
+
+export function createFailureTile(
+  key: string,
+  { sql, error }: QueryFailure,
+  { getLabel }: Formatter,
+): Tile {
+  return createNoticeTile(
+    key,
+    getLabel('queryFailed'),
+    getLabel('queryFailedText'),
+    [
+      { label: getLabel('query'), value: sql },
+      { label: getLabel('note'), value: error },
+    ],
+  );
+}
+
+/** Shows the model's `reason` for writing no query, and the columns that the user can ask about. */
+export function createUnanswerableResult(
+  reason: string | null,
+  context: RenderContext,
+): StepResult {
+  const { getLabel, formatList } = context.formatter;
+  const sentences = context.dataset.tables.map(table =>
+    getLabel('availableColumns', {
+      source: getDisplayName(table),
+      names: formatList(table.columns.map(({ name }) => name)),
+    }),
+  );
+  if (reason && hasOnlyKnownNumbers(reason, [], context)) {
+    sentences.unshift(reason);
+  }
+  return createNoticeResult(getLabel('unanswerable'), sentences.join(' '));
+}
+
+export function formatBulletList(sentences: string[]): string {
+  return [...new Set(sentences)]
+    .map(sentence => `- ${escapeMarkdown(sentence)}`)
+    .join('\n');
+}

@@ -1,0 +1,165 @@
+import type { TablePayload } from '@binnacle/protocol';
+import { splitHeaderUnit } from '../../analysis/columnUnits';
+import type { QueryResult, ResultColumn } from '../../analysis/query';
+import type { DataTable, Tile } from '../tool';
+import { joinCaption, type Formatter } from './formatter';
+import { createNoticeTile } from './notices';
+import {
+  describeSource,
+  type RenderContext,
+  type SourceDescription,
+} from './provenance';
+import { buildResultChart, splitColumns } from './resultChart';
+import { describeExtremes, describeRows } from './resultFindings';
+
+export interface TitledResult extends QueryResult {
+  title: string;
+}
+
+export interface RenderedResult {
+  source: SourceDescription;
+  tiles: Tile[];
+  /** Plain sentences, the most important first. */
+  findings: string[];
+  /** Absent for a truncated result, so that no later step computes over part of it. */
+  table?: DataTable;
+}
+
+type Annotations = Pick<TablePayload, 'caption' | 'method' | 'citations'>;
+
+const MAX_METRICS = 6;
+const MAX_METRIC_LABELS = 2;
+
+function formatHeader({ name, unit }: ResultColumn): string {
+  return unit && !splitHeaderUnit(name).unit ? `${name} (${unit})` : name;
+}
+
+function buildMetricTiles(
+  key: string,
+  result: TitledResult,
+  annotations: Annotations,
+  formatter: Formatter,
+): Tile[] {
+  const { labels, measures } = splitColumns(result);
+  const [row = [], ...otherRows] = result.rows;
+  const hasAllValues = measures.every(({ index }) => row[index] !== null);
+  if (
+    otherRows.length > 0 ||
+    !hasAllValues ||
+    measures.length > MAX_METRICS ||
+    labels.length > MAX_METRIC_LABELS
+  ) {
+    return [];
+  }
+  const subjects = labels.map(column =>
+    formatter.formatCell(row[column.index], column),
+  );
+  return measures.map(({ name, index, unit = '' }) => ({
+    key: `${key}-metric-${index}`,
+    type: 'metric',
+    section: 'numbers',
+    payload: {
+      ...annotations,
+      label: joinCaption(
+        measures.length > 1 ? splitHeaderUnit(name).label : result.title,
+        ...subjects,
+      ),
+      value: Number(row[index]),
+      unit,
+    },
+  }));
+}
+
+function buildDataTiles(
+  key: string,
+  result: TitledResult,
+  annotations: Annotations,
+  formatter: Formatter,
+): Tile[] {
+  const { getLabel, formatNumber, formatRowCount } = formatter;
+  const { title, columns, rows, totalRowCount } = result;
+  const describeTruncation = (count: number): string | false =>
+    count < totalRowCount &&
+    getLabel('firstRows', {
+      count: formatNumber(count),
+      rows: formatRowCount(totalRowCount),
+    });
+  const tableTile: Tile = {
+    key: `${key}-table`,
+    type: 'table',
+    section: 'data',
+    payload: {
+      ...annotations,
+      title,
+      columns: columns.map(formatHeader),
+      columnTypes: columns.map(({ type }) => type),
+      rows,
+      caption: joinCaption(
+        describeTruncation(rows.length),
+        annotations.caption,
+      ),
+    },
+  };
+  const resultChart = rows.length > 1 && buildResultChart(result, formatter);
+  if (!resultChart) {
+    return [tableTile];
+  }
+  const { plottedRowCount, ...chart } = resultChart;
+  const caption = joinCaption(
+    describeTruncation(plottedRowCount),
+    ...describeExtremes(result, formatter),
+  );
+  const payload = { ...annotations, ...chart, title, caption };
+  return [
+    { key: `${key}-chart`, type: 'chart', section: 'data', payload },
+    tableTile,
+  ];
+}
+
+/** Renders a single row as metrics, grouped rows as a chart with its table, and other rows as a table. */
+export function renderResult(
+  key: string,
+  result: TitledResult,
+  context: RenderContext,
+): RenderedResult {
+  const { formatter } = context;
+  const { title, columns, rows } = result;
+  const source = describeSource(result, context);
+  const { caption, method, citations } = source;
+  if (rows.every(row => row.every(cell => cell === null))) {
+    const text = formatter.getLabel('noMatchText', {
+      source: source.name,
+      title,
+    });
+    return {
+      source,
+      tiles: [
+        createNoticeTile(key, formatter.getLabel('noMatch'), text, method),
+      ],
+      findings: [text],
+    };
+  }
+  const annotations = {
+    caption,
+    method,
+    citations: citations.map(({ id }) => id),
+  };
+  const metricTiles = buildMetricTiles(key, result, annotations, formatter);
+  return {
+    source,
+    tiles:
+      metricTiles.length > 0
+        ? metricTiles
+        : buildDataTiles(key, result, annotations, formatter),
+    findings: [
+      describeExtremes(result, formatter).join('. '),
+      ...describeRows(result, formatter),
+    ]
+      .filter(Boolean)
+      .map(text => `${title}: ${text}.`),
+    table:
+      rows.length === result.totalRowCount
+        ? { name: title, columns: columns.map(formatHeader), rows, citations }
+        : undefined,
+  };
+}

@@ -1,0 +1,3 @@
+export const forecastTasks = {
+  forecastValues: async () => (await import('./forecastValues')).forecastValues,
+};
