@@ -12,7 +12,12 @@ import { showToast } from './components';
 import type { Platform } from './platform/platform';
 import { createAccountData, type AccountData } from './stores/accountData';
 import { createCache } from './stores/cache';
-import { createSession, type SessionStore } from './stores/session';
+import { isAccountDeleted } from './stores/deletion';
+import {
+  createSession,
+  type SessionState,
+  type SessionStore,
+} from './stores/session';
 import { createTaskAlerts, type TaskAlerts } from './stores/taskAlerts';
 
 interface Services extends AccountData {
@@ -57,6 +62,17 @@ export function createServices(platform: Platform): AppServices {
     return account && current.getState().keepCurrent();
   }
 
+  /** An expired session keeps its data for the next sign-in, unless the account was deleted. */
+  async function clearLocalData({
+    reason,
+    userId,
+  }: NonNullable<SessionState['ended']>): Promise<void> {
+    if (reason !== 'expired' || (await isAccountDeleted(http, userId))) {
+      await createCache(platform.storage, userId).wipe();
+      await platform.notifications.clearNotifications();
+    }
+  }
+
   function start(): () => void {
     let closeAccount = openAccount();
     const unsubscribe = session.subscribe(({ account, ended }, before) => {
@@ -64,9 +80,8 @@ export function createServices(platform: Platform): AppServices {
         closeAccount?.();
         closeAccount = openAccount();
       }
-      if (ended && ended !== before.ended && ended.reason !== 'expired') {
-        void createCache(platform.storage, ended.userId).wipe();
-        platform.notifications.clearNotifications().catch(console.warn);
+      if (ended && ended !== before.ended) {
+        clearLocalData(ended).catch(console.warn);
       }
     });
     void session.getState().start();

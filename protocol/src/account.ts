@@ -19,6 +19,8 @@ export const userUpdateSchema = userSchema.pick({ memoryEnabled: true });
 
 export const DELETION_CONFIRMATION = 'DELETE';
 export const PURGE_DELAY_DAYS = 7;
+/** The error code for a request from an account that awaits its purge. */
+export const DELETION_REQUESTED_CODE = 'deletion_requested';
 
 export const deletionRequestSchema = z.object({
   confirm: z.literal(DELETION_CONFIRMATION, 'Type DELETE to confirm.'),

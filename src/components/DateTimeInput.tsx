@@ -3,6 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { formatIsoDate } from '../format';
 import { useTheme } from '../theme';
 import { Button } from './Button';
 import type { DateTimeInputProps } from './dateTimeInputProps';
@@ -20,10 +21,7 @@ const MODES = {
     iosDisplay: 'inline',
     format: { day: 'numeric', month: 'short', year: 'numeric' },
     parseValue: (value: string): Date => new Date(`${value}T12:00:00`),
-    serializeValue: (date: Date): string =>
-      [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-        .map(padNumber)
-        .join('-'),
+    serializeValue: formatIsoDate,
   },
   time: {
     icon: 'time-outline',

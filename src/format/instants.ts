@@ -9,6 +9,11 @@ function localDay(date: Date): number {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY;
 }
 
+/** YYYY-MM-DD, in the device's time zone. */
+export function formatIsoDate(date: Date): string {
+  return new Date(localDay(date) * DAY).toISOString().slice(0, 10);
+}
+
 /** "2 Jan", with the year once that alone could mean two different days. */
 export function formatDay(instant: string, now: Date = new Date()): string {
   const date = new Date(instant);

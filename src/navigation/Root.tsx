@@ -4,6 +4,7 @@ import { SystemBars } from 'react-native-edge-to-edge';
 import { useStore } from 'zustand';
 import { ToastHost } from '../components';
 import { usePlatform } from '../platform/platform';
+import { DeletionStatusScreen } from '../screens/account/DeletionStatusScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useServices } from '../services';
 import { usePreferences } from '../stores/preferences';
@@ -32,10 +33,15 @@ export function Root(): ReactElement | null {
       textScale={platform.textScale()}
     >
       <ErrorBoundary key={userId}>
-        {userId ? <Navigator /> : <SignInScreen />}
+        {userId ? <SignedInApp /> : <SignInScreen />}
       </ErrorBoundary>
       <ToastHost />
       <SystemBars style="auto" />
     </ThemeProvider>
   );
+}
+
+function SignedInApp(): ReactElement {
+  const { deletionStatus = 'none' } = useStore(useServices().deletion.store);
+  return deletionStatus === 'none' ? <Navigator /> : <DeletionStatusScreen />;
 }

@@ -74,16 +74,25 @@ const pageTable = {
       icon: 'shield-checkmark-outline',
     },
   ),
+  Audit: page(
+    'settings/audit',
+    async () => (await import('../screens/audit/AuditScreen')).AuditScreen,
+    {
+      title: 'Audit log',
+      subtitle: 'Review and verify everything that was done',
+      icon: 'receipt-outline',
+    },
+  ),
+  Devices: page(
+    'settings/devices',
+    async () =>
+      (await import('../screens/account/DevicesScreen')).DevicesScreen,
+  ),
   ServiceStatus: page(
     'settings/services',
     async () =>
       (await import('../screens/serviceStatus/ServiceStatusScreen'))
         .ServiceStatusScreen,
-    {
-      title: 'Services',
-      subtitle: 'Check the model, search and weather servers',
-      icon: 'pulse-outline',
-    },
   ),
 };
 

@@ -1,4 +1,5 @@
 import {
+  DELETION_REQUESTED_CODE,
   noticeReplySchema,
   type Notice,
   type ServerFrame,
@@ -10,11 +11,13 @@ import { createConnection, type Connection } from '../api/connection';
 import type { HttpClient } from '../api/http';
 import type { Link, LinkHandlers } from '../api/link';
 import { createAsk, type Ask } from './ask';
+import { advanceAuditCheckpoint } from './auditCheckpoint';
 import type { Cache } from './cache';
 import { createCachedReply, type CachedReply } from './cachedReply';
 import type { Collection } from './collection';
 import { createCollections } from './collections';
 import { createConversations, type Conversations } from './conversations';
+import { createDeletion, type Deletion } from './deletion';
 import { createDrafts, type Drafts } from './drafts';
 import { createJournal, type Journal } from './journal';
 import { createMemories, type Memories } from './memories';
@@ -38,6 +41,9 @@ export interface AccountData {
   threads: Threads;
   drafts: Drafts;
   ask: Ask;
+  deletion: Deletion;
+  /** Resolves to the `seq` at which the log diverges from this device's checkpoint, if any. */
+  advanceAuditCheckpoint(): Promise<number | undefined>;
   /** Reads the cache and follows the server. Returns the way to stop. */
   keepCurrent(): () => void;
 }
@@ -80,17 +86,21 @@ export function createAccountData({
     collections.permissions,
   );
   const notice = createCachedReply(http, cache, '/notice', noticeReplySchema);
+  const deletion = createDeletion(http, cache);
   const connection = createConnection({
     openLink,
     accessToken: http.accessToken,
     onFrame,
   });
 
-  function catchUp(): void {
+  function refreshAll(): void {
     void sync.pull();
     void journal.flushQueue();
     void permissions.refreshTools();
     void notice.refresh();
+    void deletion.loadStatus();
+    // On failure the checkpoint stays where it is, and the next call continues from it.
+    advanceAuditCheckpoint(http, cache).catch(() => undefined);
     threads.runs.catchUp();
   }
 
@@ -98,19 +108,22 @@ export function createAccountData({
     if ('runId' in frame) {
       threads.runs.receive(frame);
     } else if (frame.type === 'ready') {
-      catchUp();
+      refreshAll();
     } else if (frame.type === 'changed') {
       void sync.pull();
     } else if (frame.type === 'signed_out') {
       onSignedOut(frame.reason, frame.deviceId);
-    } else if (frame.type === 'error') {
+    } else if (
+      frame.type === 'error' &&
+      frame.error.code !== DELETION_REQUESTED_CODE
+    ) {
       onRefusal(frame.error.message);
     }
   }
 
   function wake(): void {
     connection.check();
-    catchUp();
+    refreshAll();
   }
 
   function wakeInForeground(): void {
@@ -146,6 +159,8 @@ export function createAccountData({
     threads,
     drafts,
     ask: createAsk(http, drafts, threads),
+    deletion,
+    advanceAuditCheckpoint: () => advanceAuditCheckpoint(http, cache),
     keepCurrent,
   };
 }

@@ -1,4 +1,8 @@
-import { SIGN_OUT_MESSAGES, type SignOutReason } from '@binnacle/protocol';
+import {
+  DELETION_REQUESTED_CODE,
+  SIGN_OUT_MESSAGES,
+  type SignOutReason,
+} from '@binnacle/protocol';
 import { eq } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Context } from '../context';
@@ -36,7 +40,7 @@ export async function authenticate(
   }
   if (session.deletionStatus === 'requested' && !allowPendingDeletion) {
     throw new Problem(
-      'deletion_requested',
+      DELETION_REQUESTED_CODE,
       'Your data is waiting to be deleted.',
       403,
     );

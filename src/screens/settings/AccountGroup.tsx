@@ -1,12 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Group, Row } from '../../components';
-import { useServices } from '../../services';
 import { useUser } from '../../stores/hooks';
 
 export function AccountGroup(): ReactElement {
+  const navigation = useNavigation();
   const user = useUser();
-  const serverUrl = useStore(useServices().session, state => state.serverUrl);
   return (
     <Group title="Account">
       <Row
@@ -14,7 +13,13 @@ export function AccountGroup(): ReactElement {
         title={user?.displayName ?? 'Signed in'}
         subtitle={user?.email ?? undefined}
       />
-      <Row icon="server-outline" title="Server" subtitle={serverUrl} />
+      <Row
+        chevron
+        icon="phone-portrait-outline"
+        title="Devices and sessions"
+        subtitle="See where you are signed in"
+        onPress={() => navigation.navigate('Devices')}
+      />
     </Group>
   );
 }

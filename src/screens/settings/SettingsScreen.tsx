@@ -6,8 +6,10 @@ import { pages, type PlainPageName } from '../../navigation/routes';
 import type { AppearanceChoice } from '../../platform/platform';
 import { usePreferences } from '../../stores/preferences';
 import { makeStyles } from '../../theme';
+import { DeleteDataSheet } from '../account/DeleteDataSheet';
 import { OfflineBanner } from '../OfflineBanner';
 import { AccountGroup } from './AccountGroup';
+import { ServerGroup } from './ServerGroup';
 import { SignOutSheet } from './SignOutSheet';
 
 const APPEARANCES: Segment<AppearanceChoice>[] = [
@@ -20,7 +22,8 @@ export function SettingsScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { appearance, choose } = usePreferences();
-  const [leaving, setLeaving] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteData'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
   return (
     <Screen title="Settings" scroll>
       <OfflineBanner />
@@ -48,15 +51,22 @@ export function SettingsScreen(): ReactElement {
           />
         </View>
       </Group>
+      <ServerGroup />
       <Group>
         <Row
-          danger
           icon="log-out-outline"
           title="Sign out"
-          onPress={() => setLeaving(true)}
+          onPress={() => setOpenSheet('signOut')}
+        />
+        <Row
+          danger
+          icon="trash-outline"
+          title="Delete my data"
+          onPress={() => setOpenSheet('deleteData')}
         />
       </Group>
-      {leaving && <SignOutSheet onClose={() => setLeaving(false)} />}
+      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+      {openSheet === 'deleteData' && <DeleteDataSheet onClose={closeSheet} />}
     </Screen>
   );
 }

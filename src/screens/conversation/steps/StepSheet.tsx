@@ -1,7 +1,7 @@
 import type { AgentStep, Detail } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { agents, Banner, Sheet, Text } from '../../../components';
+import { DetailList } from '../../../components/DetailList';
 import { formatDuration } from '../../../format';
 
 interface StepSheetProps {
@@ -10,21 +10,12 @@ interface StepSheetProps {
   onClose(): void;
 }
 
-function timeTaken({ startedAt, endedAt }: AgentStep): Detail[] {
+function getDurationDetails({ startedAt, endedAt }: AgentStep): Detail[] {
   if (!endedAt) {
     return [];
   }
   const elapsed = Date.parse(endedAt) - Date.parse(startedAt);
   return [{ label: 'Time taken', value: formatDuration(elapsed) }];
-}
-
-/** Details that share a label, such as the pages read, stand under it together. */
-function grouped(details: Detail[]): [string, string[]][] {
-  const groups = new Map<string, string[]>();
-  for (const { label, value } of details) {
-    groups.set(label, [...(groups.get(label) ?? []), value]);
-  }
-  return [...groups];
 }
 
 /** What a step did: its queries, the pages it read, the rows it used. */
@@ -44,20 +35,7 @@ export function StepSheet({
       {step.error !== undefined && (
         <Banner tone="danger" message={step.error} />
       )}
-      {grouped([...step.details, ...timeTaken(step)]).map(([label, values]) => (
-        <View key={label} style={styles.group}>
-          <Text variant="caption" color="quiet">
-            {label}
-          </Text>
-          {values.map((value, index) => (
-            <Text key={index} selectable variant="callout">
-              {value}
-            </Text>
-          ))}
-        </View>
-      ))}
+      <DetailList details={[...step.details, ...getDurationDetails(step)]} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ group: { gap: 3 } });
