@@ -33,9 +33,21 @@ export async function enterCode(page: Page, code: string) {
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
+/** Reads the newest code for `email` over HTTP, which is faster than opening the mailbox tab. */
+async function fetchCode(page: Page, email: string) {
+  const mailboxUrl = await page
+    .getByRole('link', { name: /mailbox/ })
+    .getAttribute('href');
+  const html = await (await fetch(mailboxUrl!)).text();
+  const mail = html
+    .split('<section>')
+    .find(section => section.includes(`>${email}<`));
+  return /class="code">(\d+)/.exec(mail!)![1]!;
+}
+
 export async function passProvider(page: Page, email: string) {
   await askForCode(page, email);
-  await enterCode(page, await readCode(page, email));
+  await enterCode(page, await fetchCode(page, email));
 }
 
 export async function expectSignedIn(page: Page) {

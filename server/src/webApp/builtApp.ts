@@ -1,20 +1,25 @@
+import { createHash } from 'node:crypto';
 import { extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { Api } from '../http/api';
 
-const CONTENT_POLICY = [
+const EMPTY_STRING_HASH = createHash('sha256').digest('base64');
+
+const CONTENT_SECURITY_POLICY = [
+  // Also covers scripts, the socket, the service worker and the manifest.
   "default-src 'self'",
-  // react-native-web writes its style sheets while it runs.
-  "style-src 'self' 'unsafe-inline'",
+  // react-native-web inserts an empty <style> element and adds rules through the CSSOM.
+  `style-src 'self' 'sha256-${EMPTY_STRING_HASH}'`,
   "img-src 'self' data: blob:",
   "font-src 'self' data:",
   "object-src 'none'",
-  "base-uri 'none'",
+  // modern-screenshot resolves font URLs through a same-origin <base> element.
+  "base-uri 'self'",
   "form-action 'none'",
   "frame-ancestors 'none'",
 ].join('; ');
 
-/** Serves a Vite build under /app/, with the compressed copies that lie beside its files. */
+/** Serves the Vite build in `root` under /app/, using its precompressed files. */
 export function serveBuiltApp(root: string): (api: Api) => Promise<void> {
   return async api => {
     await api.register(async scope => {
@@ -35,10 +40,10 @@ export function serveBuiltApp(root: string): (api: Api) => Promise<void> {
         '/app/*',
         { config: { public: true }, schema: { hide: true } },
         ({ params: { '*': path } }, reply) => {
-          // An address without an extension is one of the app's own screens.
+          // A path without an extension is a client-side route.
           const file = extname(path) ? path : 'index.html';
           return reply
-            .header('content-security-policy', CONTENT_POLICY)
+            .header('content-security-policy', CONTENT_SECURITY_POLICY)
             .sendFile(file);
         },
       );
