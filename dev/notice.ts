@@ -16,13 +16,14 @@ const list = new Intl.ListFormat('en-GB');
 /** Tells the app's users what is standing in, if anything is. */
 export function standInNotice(
   settings: Settings,
-  { env, webUrl, mailUrl }: StandIns,
+  { env, url, webUrl, mailUrl }: StandIns,
 ): Notice | undefined {
   const all: StandIn[] = [
     {
       inUse: settings.MODEL_URL === env.MODEL_URL,
       name: 'a rule-based model',
       replacedBy: ['MODEL_URL', 'MODEL_NAME'],
+      links: [{ label: 'Get sample files', url: `${url}/samples` }],
     },
     {
       inUse: settings.SEARCH_URL === env.SEARCH_URL,

@@ -6,6 +6,7 @@ import { systemClock, type Clock } from '../server/src/clock';
 import { explainPort } from '../server/src/startup/ports';
 import { createMailbox, type Mailbox } from './mail/mailbox';
 import { modelStandIn } from './model/routes';
+import { registerSampleFiles } from './samples/routes';
 import { sampleWeb } from './sampleWeb/routes';
 import { searchStandIn } from './search/routes';
 import { geocoderStandIn, weatherStandIn } from './weather/routes';
@@ -51,6 +52,7 @@ export async function startStandIns(
     .register(modelStandIn, { prefix: '/model/v1' })
     .register(searchStandIn, { prefix: '/searxng', webUrl })
     .register(sampleWeb, { prefix: '/web', webUrl })
+    .register(registerSampleFiles, { prefix: '/samples' })
     .register(weatherStandIn, { prefix: '/weather', clock })
     .register(geocoderStandIn, { prefix: '/geocoder' })
     .register(mailbox.routes, { prefix: '/mail' })

@@ -42,6 +42,7 @@ export function createServices(platform: Platform): AppServices {
       http,
       cache: createCache(platform.storage, userId),
       openLink: handlers => openWebSocket(http.url('/socket'), handlers),
+      uploadFile: request => platform.files.uploadFile(request),
       onRefusal: message => showToast(message, 'danger'),
       onSignedOut(reason, deviceId) {
         const { account, end } = session.getState();

@@ -43,6 +43,11 @@ export const modelStandIn: FastifyPluginAsync<ModelCosts> = async (
     { bodyLimit: 50_000_000 },
     async ({ body }, reply) => {
       const request = readChatRequest(body);
+      if (request.name === 'image') {
+        // The reply of llama.cpp for a model without vision.
+        const error = { message: 'image input is not supported' };
+        return reply.code(400).send({ error });
+      }
       const rule = modelRules[request.name];
       if (!rule) {
         return reply

@@ -1,6 +1,7 @@
 import { analysisRule } from './data/analysisRule';
 import { seriesRule } from './data/seriesRule';
 import { evidenceRules } from './evidence/rules';
+import { generateHandler } from './handlers/handlerRule';
 import { argumentsRule } from './planning/argumentsRule';
 import { planRule } from './planning/planRule';
 import { replyRule } from './replyRule';
@@ -11,6 +12,7 @@ export const modelRules: Record<string, Rule> = {
   plan: planRule,
   arguments: argumentsRule,
   reply: replyRule,
+  handler: generateHandler,
   analysis: analysisRule,
   series: seriesRule,
   health_check: () => ({ status: 'ok' }),

@@ -25,9 +25,12 @@ const cardActionSchema = z.object({
     'open_memory',
     'enable_memory',
     'open_journal_entry',
+    'open_attachment',
   ]),
   label: z.string(),
   targetId: z.string().optional(),
+  /** For `open_attachment`, the citation whose quotes are highlighted. */
+  citationId: z.string().optional(),
 });
 export type CardAction = z.infer<typeof cardActionSchema>;
 

@@ -7,6 +7,7 @@ export * from './citations';
 export * from './common';
 export * from './components';
 export * from './conversations';
+export * from './formatHandlers';
 export * from './journal';
 export * from './markdown';
 export * from './memory';

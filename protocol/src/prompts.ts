@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from './common';
+import { handlerApprovalSchema } from './formatHandlers';
 import { agentSchema } from './permissions';
 
 const promptFields = {
@@ -29,6 +30,7 @@ const sensitiveActionSchema = z.discriminatedUnion('kind', [
     kind: z.literal('disclose'),
     derivedFrom: z.array(privateOriginSchema),
   }),
+  handlerApprovalSchema,
 ]);
 export type SensitiveAction = z.infer<typeof sensitiveActionSchema>;
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { userSchema } from './account';
 import { attachmentSchema } from './attachments';
 import { conversationSchema } from './conversations';
+import { formatHandlerSchema } from './formatHandlers';
 import { journalEntrySchema } from './journal';
 import { memorySchema } from './memory';
 import { toolPermissionSchema } from './permissions';
@@ -21,6 +22,7 @@ const collectionsSchema = z.object({
   /** Uploads only; `GET /attachments/{id}` lists an archive's members. */
   attachments: changesSchema(attachmentSchema),
   conversations: changesSchema(conversationSchema),
+  formatHandlers: changesSchema(formatHandlerSchema),
   journal: changesSchema(journalEntrySchema),
   memories: changesSchema(memorySchema),
   /** Only tools that the user has decided on; `GET /permissions` lists all. */

@@ -11,6 +11,7 @@ import type { Context } from './context';
 import { registerMessageRoutes } from './conversations/messageRoutes';
 import { conversationRoutes } from './conversations/routes';
 import { socketRoute } from './events/socket';
+import { registerFormatHandlerRoutes } from './formatHandlers/routes';
 import type { Api } from './http/api';
 import { registerPublicRoutes } from './http/publicRoutes';
 import type { Chore } from './jobs/chores';
@@ -38,6 +39,7 @@ export const routes: Routes[] = [
   registerAuditRoutes,
   conversationRoutes,
   registerMessageRoutes,
+  registerFormatHandlerRoutes,
   registerJournalRoutes,
   registerMemoryRoutes,
   permissionRoutes,

@@ -33,23 +33,31 @@ export interface HttpClient extends Credentials {
   delete(path: string, options?: RequestOptions): Promise<void>;
 }
 
+/** Calls `send` with an access token, and once more with a refreshed token after a 401. */
+export async function sendAuthorized<Reply>(
+  credentials: Credentials,
+  send: (accessToken: string) => Promise<Reply>,
+): Promise<Reply> {
+  const token = await credentials.accessToken();
+  try {
+    return await send(token);
+  } catch (error) {
+    if (!isUnauthorised(error)) {
+      throw error;
+    }
+    return send(await credentials.accessToken(token));
+  }
+}
+
 export function createHttpClient(credentials: Credentials): HttpClient {
-  async function send<Reply>(
+  function send<Reply>(
     path: string,
     request: HttpRequest,
     schema: z.ZodType<Reply>,
   ): Promise<Reply> {
-    const sendWith = (accessToken: string): Promise<Reply> =>
-      sendRequest(credentials.url(path), { ...request, accessToken }, schema);
-    const token = await credentials.accessToken();
-    try {
-      return await sendWith(token);
-    } catch (error) {
-      if (!isUnauthorised(error)) {
-        throw error;
-      }
-      return sendWith(await credentials.accessToken(token));
-    }
+    return sendAuthorized(credentials, accessToken =>
+      sendRequest(credentials.url(path), { ...request, accessToken }, schema),
+    );
   }
 
   function writer(method: HttpRequest['method']): Write {

@@ -75,10 +75,18 @@ export async function sendRequest<Reply>(
     withQuery(url, request.query),
     request,
   );
-  if (!response.ok) {
+  return parseResponse({ status: response.status, json }, schema);
+}
+
+/** Validates `json` against `schema`, or throws the server's error for a failure `status`. */
+export function parseResponse<Reply>(
+  { status, json }: { status: number; json: unknown },
+  schema: z.ZodType<Reply>,
+): Reply {
+  if (status >= 300) {
     const refusal = errorReplySchema.safeParse(json).data?.error;
     throw refusal
-      ? new RefusalError(response.status, refusal.code, refusal.message)
+      ? new RefusalError(status, refusal.code, refusal.message)
       : new ConnectionError();
   }
   const reply = schema.safeParse(json);

@@ -63,6 +63,12 @@ const pageTable = {
       (await import('../screens/journal/JournalEntryScreen'))
         .JournalEntryScreen,
   ),
+  Attachment: page(
+    'conversations/file/:attachmentId',
+    async () =>
+      (await import('../screens/attachments/AttachmentScreen'))
+        .AttachmentScreen,
+  ),
   Permissions: page(
     'settings/permissions',
     async () =>
@@ -88,6 +94,17 @@ const pageTable = {
     async () =>
       (await import('../screens/account/DevicesScreen')).DevicesScreen,
   ),
+  FormatHandlers: page(
+    'settings/format-handlers',
+    async () =>
+      (await import('../screens/formatHandlers/FormatHandlersScreen'))
+        .FormatHandlersScreen,
+    {
+      title: 'Format handlers',
+      subtitle: 'Readers built for unfamiliar files',
+      icon: 'extension-puzzle-outline',
+    },
+  ),
   ServiceStatus: page(
     'settings/services',
     async () =>
@@ -98,6 +115,7 @@ const pageTable = {
 
 /** Only pages that take parameters are listed. */
 type PageParams = {
+  Attachment: { attachmentId: string; citationId?: string };
   JournalEntry: { entryId?: string } | undefined;
   TaskEditor:
     | { taskId?: string; conversationId?: string; messageId?: string }

@@ -1,5 +1,6 @@
 import type { DevicePlatform } from '@binnacle/protocol';
 import { createContext, useContext } from 'react';
+import type { Files } from './files';
 import type { Notifications } from './notifications';
 import type { Secrets } from './secrets';
 import type { Sharing } from './sharing';
@@ -21,6 +22,7 @@ export interface Platform {
   /** Fetches the app afresh. In a browser, nothing less retries a script that failed to load. */
   reload?: () => void;
   updates?: AppUpdates;
+  files: Files;
   notifications: Notifications;
   secrets: Secrets;
   signInBrowser: SignInBrowser;

@@ -1,6 +1,7 @@
 import {
   DELETION_REQUESTED_CODE,
   noticeReplySchema,
+  type FormatHandler,
   type Notice,
   type ServerFrame,
   type SignOutReason,
@@ -10,7 +11,9 @@ import { AppState } from 'react-native';
 import { createConnection, type Connection } from '../api/connection';
 import type { HttpClient } from '../api/http';
 import type { Link, LinkHandlers } from '../api/link';
+import type { Files } from '../platform/files';
 import { createAsk, type Ask } from './ask';
+import { createAttachments, type Attachments } from './attachments';
 import { advanceAuditCheckpoint } from './auditCheckpoint';
 import type { Cache } from './cache';
 import { createCachedReply, type CachedReply } from './cachedReply';
@@ -32,7 +35,9 @@ export interface AccountData {
   connection: Connection;
   sync: Sync;
   account: Collection<User>;
+  attachments: Attachments;
   conversations: Conversations;
+  formatHandlers: Collection<FormatHandler>;
   journal: Journal;
   memories: Memories;
   tasks: Tasks;
@@ -52,6 +57,7 @@ interface AccountParts {
   http: HttpClient;
   cache: Cache;
   openLink(handlers: LinkHandlers): Link;
+  uploadFile: Files['uploadFile'];
   onSignedOut(reason: SignOutReason, deviceId?: string): void;
   /** The server refused a background request, such as a `stop` frame or a queued deletion. */
   onRefusal(message: string): void;
@@ -62,6 +68,7 @@ export function createAccountData({
   http,
   cache,
   openLink,
+  uploadFile,
   onSignedOut,
   onRefusal,
 }: AccountParts): AccountData {
@@ -71,6 +78,13 @@ export function createAccountData({
   const sync = createSync(http, collections, ({ conversations }) => {
     conversations.deleted.forEach(threads.forget);
     conversations.deleted.forEach(drafts.discard);
+  });
+  const attachments = createAttachments({
+    http,
+    sync,
+    drafts,
+    collection: collections.attachments,
+    uploadFile,
   });
   const journal = createJournal({
     http,
@@ -142,6 +156,7 @@ export function createAccountData({
       foreground.remove();
       connection.close();
       journal.close();
+      attachments.uploads.getState().forEach(attachments.cancelUpload);
       cache.close();
     };
   }
@@ -150,7 +165,9 @@ export function createAccountData({
     connection,
     sync,
     account: collections.account,
+    attachments,
     conversations: createConversations(http, sync, collections.conversations),
+    formatHandlers: collections.formatHandlers,
     journal,
     memories: createMemories(http, sync, collections.memories),
     tasks: createTasks(http, sync, collections.tasks),

@@ -19,30 +19,40 @@ export interface Destination {
 }
 
 /** Resolves with the assistant's message, which the run will fill. */
-export type Ask = (destination: Destination, text: string) => Promise<Message>;
+export type Ask = (
+  destination: Destination,
+  text: string,
+  attachmentIds?: string[],
+) => Promise<Message>;
 
 export function draftKey({ conversationId, scope }: Destination): string {
   return conversationId ?? `new-${scope ?? 'general'}`;
 }
 
-/** Sending the same text after a failure reuses its ids, so it makes one run. */
+/** Resending the same text and files after a failure reuses the ids, so the request is idempotent. */
 export function createAsk(
   http: HttpClient,
   drafts: Drafts,
   threads: Threads,
 ): Ask {
-  return async (destination, text) => {
+  return async (destination, text, attachmentIds = []) => {
     const key = draftKey(destination);
     const earlier = drafts.store.getState()[key]?.attempt;
-    const messageId = earlier?.text === text ? earlier.messageId : uuid();
+    const isResend =
+      earlier?.text === text &&
+      earlier.attachmentIds.join() === attachmentIds.join();
+    const messageId = isResend ? earlier.messageId : uuid();
     const conversationId =
       destination.conversationId ?? earlier?.conversationId ?? uuid();
-    drafts.change(key, { attempt: { text, messageId, conversationId } });
+    drafts.change(key, {
+      attempt: { text, attachmentIds, messageId, conversationId },
+    });
 
     const { timeZone, locale } = new Intl.DateTimeFormat().resolvedOptions();
     const body: NewMessage = {
       id: messageId,
       text,
+      attachmentIds,
       timezone: timeZone,
       locale,
     };
@@ -58,6 +68,7 @@ export function createAsk(
         sentMessageSchema,
       );
       drafts.change(key, { attempt: undefined });
+      drafts.removeAttachments(key, attachmentIds);
       threads.add(conversationId, [message, withRun(answer, run)]);
       return answer;
     } catch (error) {

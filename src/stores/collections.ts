@@ -1,6 +1,7 @@
 import {
   attachmentSchema,
   conversationSchema,
+  formatHandlerSchema,
   journalEntrySchema,
   memorySchema,
   scheduledTaskSchema,
@@ -38,6 +39,11 @@ const RULES: { [Kind in SyncKind]: CollectionRules<SyncItem<Kind>> } = {
     schema: conversationSchema,
     idOf,
     compare: pinnedThenNewest,
+  },
+  formatHandlers: {
+    schema: formatHandlerSchema,
+    idOf,
+    compare: (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
   },
   journal: { schema: journalEntrySchema, idOf, compare: compareEntries },
   memories: {

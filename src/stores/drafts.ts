@@ -6,10 +6,12 @@ const PREFIX = 'drafts/';
 
 const draftSchema = z.object({
   text: z.string(),
+  attachmentIds: z.array(z.string()).optional(),
   /** A send that got no reply, and so may have reached the server. */
   attempt: z
     .object({
       text: z.string(),
+      attachmentIds: z.array(z.string()),
       messageId: z.string(),
       conversationId: z.string(),
     })
@@ -23,6 +25,8 @@ export interface Drafts {
   change(key: string, change: Partial<Draft>): void;
   /** Whatever was typed while the text was on its way is the conversation's draft. */
   removeSent(key: string, sent: string, conversationId: string): void;
+  addAttachment(key: string, id: string): void;
+  removeAttachments(key: string, ids: string[]): void;
   settleAttempt(key: string): void;
   discard(key: string): void;
 }
@@ -34,11 +38,21 @@ export function createDrafts(cache: Cache): Drafts {
   function change(key: string, changed: Partial<Draft>): void {
     const draft = { text: '', ...store.getState()[key], ...changed };
     store.setState({ [key]: draft });
-    if (draft.text || draft.attempt) {
+    if (draft.text || draft.attempt || draft.attachmentIds?.length) {
       void cache.write({ [PREFIX + key]: draft });
     } else {
       void cache.remove([PREFIX + key]);
     }
+  }
+
+  function getAttachmentIds(key: string): string[] {
+    return store.getState()[key]?.attachmentIds ?? [];
+  }
+
+  function removeAttachments(key: string, ids: string[]): void {
+    change(key, {
+      attachmentIds: getAttachmentIds(key).filter(id => !ids.includes(id)),
+    });
   }
 
   return {
@@ -62,14 +76,18 @@ export function createDrafts(cache: Cache): Drafts {
         change(conversationId, { text: text.slice(sent.length) });
       }
     },
+    addAttachment: (key, id) =>
+      change(key, { attachmentIds: [...getAttachmentIds(key), id] }),
+    removeAttachments,
     settleAttempt(key) {
       const { text = '', attempt } = store.getState()[key] ?? {};
       const unsent = text.trim() === attempt?.text ? '' : text;
       change(key, { text: unsent, attempt: undefined });
+      removeAttachments(key, attempt?.attachmentIds ?? []);
     },
     discard(key) {
       if (key in store.getState()) {
-        change(key, { text: '', attempt: undefined });
+        change(key, { text: '', attachmentIds: [], attempt: undefined });
       }
     },
   };

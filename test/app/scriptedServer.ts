@@ -70,7 +70,12 @@ export function startScriptedServer() {
     return runs.find(run => run.id === id) ?? refuse(404);
   }
 
-  function ask(conversationId: string, text: string, id = uuid()) {
+  function ask(
+    conversationId: string,
+    text: string,
+    id = uuid(),
+    attachmentIds?: string[],
+  ) {
     if (!messages.some(message => message.id === id)) {
       const run = queuedRun(conversationId, text);
       const position = messages.length + 1;
@@ -83,7 +88,7 @@ export function startScriptedServer() {
       };
       runs.push(run);
       messages.push(
-        { ...common, id, role: 'user', text, position },
+        { ...common, id, role: 'user', text, position, attachmentIds },
         {
           ...common,
           id: run.messageId,
@@ -128,7 +133,7 @@ export function startScriptedServer() {
     putConversation({ id, ...body });
   routes['DELETE /conversations/:id'] = ({ id }) => put('conversations', id);
   routes['POST /conversations/:id/messages'] = ({ id, body }) =>
-    ask(id, body.text, body.id);
+    ask(id, body.text, body.id, body.attachmentIds);
   routes['GET /conversations/:id/messages'] = ({ id, query }) => {
     const before = messages.filter(
       ({ conversationId, position }) =>

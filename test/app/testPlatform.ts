@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import type { Platform } from '../../src/platform/platform';
 import { createVault } from '../../src/stores/sessionVault';
+import { createMemoryUploads } from './memoryUploads';
 import type { ScriptedServer } from './scriptedServer';
 
 /** A phone in the foreground, signed in to the scripted server. */
@@ -17,6 +18,11 @@ export async function signedInPlatform(
     setAppearance: jest.fn(),
     openLink: jest.fn(async () => {}),
     storage: createAsyncStorage(uuid()),
+    files: {
+      pickDocuments: jest.fn(async () => []),
+      pickPhotos: jest.fn(async () => []),
+      uploadFile: createMemoryUploads(server).uploadFile,
+    },
     notifications: {
       requestPermission: jest.fn(async () => {}),
       showNotification: jest.fn(async () => {}),

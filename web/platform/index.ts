@@ -1,5 +1,6 @@
 import { openLink } from '../../src/platform/openLink';
 import type { Platform } from '../../src/platform/platform';
+import { webFiles } from './files';
 import { webNotifications } from './notifications';
 import { webSecrets } from './secrets';
 import { webSharing } from './sharing';
@@ -21,6 +22,7 @@ export const webPlatform: Platform = {
   openLink,
   reload: () => location.reload(),
   updates: 'serviceWorker' in navigator ? createWebUpdates() : undefined,
+  files: webFiles,
   notifications: webNotifications,
   secrets: webSecrets,
   signInBrowser: webSignInBrowser,

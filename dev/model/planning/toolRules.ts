@@ -1,5 +1,6 @@
 import { journalReadRule } from './journalRead';
 import { journalWriteRule } from './journalWrite';
+import { filesReadRule, summariseDocumentRule } from './files';
 import { researchWebRule } from './researchWeb';
 import { summarisePageRule } from './summarisePage';
 import type { ToolRule } from './toolRule';
@@ -11,5 +12,7 @@ export const toolRules: ToolRule[] = [
   journalReadRule,
   summarisePageRule,
   weatherLookupRule,
+  summariseDocumentRule,
+  filesReadRule,
   researchWebRule,
 ];

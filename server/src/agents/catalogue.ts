@@ -1,9 +1,13 @@
+import { createAttachmentReader } from '../attachments/attachmentReader';
 import type { Services } from '../context';
 import { createPageReader } from '../pages/pageReader';
 import { createJournalRead } from './journal/journalRead';
 import { journalWrite } from './journal/journalWrite';
+import { createFilesExtend } from './files/filesExtend';
+import { createFilesRead } from './files/filesRead';
 import { createResearchWeb } from './research/researchWeb';
 import { createSearchClient } from './research/searchClient';
+import { createSummariseDocument } from './summarise/summariseDocument';
 import { createSummarisePage } from './summarise/summarisePage';
 import type { Tool } from './tool';
 import { createWeatherClient } from './weather/weatherClient';
@@ -11,6 +15,7 @@ import { createWeatherLookup } from './weather/weatherLookup';
 
 /** Each agent is handed its own client, and never the settings or another's credential. */
 export function createTools({ settings, isolation, db }: Services): Tool[] {
+  const attachments = createAttachmentReader(db);
   const pages = createPageReader({ allow: settings.FETCH_ALLOW, isolation });
   const search = createSearchClient({
     url: settings.SEARCH_URL,
@@ -24,8 +29,11 @@ export function createTools({ settings, isolation, db }: Services): Tool[] {
   return [
     createResearchWeb(search, pages),
     createSummarisePage(pages),
+    createSummariseDocument(attachments),
     createWeatherLookup(weather),
     createJournalRead(db),
     journalWrite,
+    createFilesRead(attachments),
+    createFilesExtend(attachments, isolation),
   ];
 }

@@ -83,12 +83,19 @@ export interface StepResult extends View, Output, Progress {
   commit?: (scope: UserTransaction) => Promise<void>;
 }
 
+/** Suspends a step until the user answers `confirm`. After a yes, the tool runs again. */
+export interface StepSuspension extends Pick<StepResult, 'commit'> {
+  confirm: SensitiveAction;
+}
+
 export interface StepContext {
   task: Task;
   /** The question's language, as an ISO 639-1 code. */
   language: string;
   /** The outputs of the earlier steps, or the earlier answer, that this step uses. */
   inputs: Output[];
+  /** Set when the step resumes from a StepSuspension. */
+  confirmedAction?: SensitiveAction;
   model: Model;
   signal: AbortSignal;
   /** Replaces all that the step has shown so far. Calls are saved in order. */
@@ -129,5 +136,5 @@ export interface Tool<Arguments extends ToolArguments = ToolArguments> {
   slots(args: Arguments): Slot[];
   intent(args: Arguments, task: Task, inputs: Output[]): Intent;
   /** Only the executor calls this. A thrown Problem is shown on the dashboard. */
-  run(args: Arguments, step: StepContext): Promise<StepResult>;
+  run(args: Arguments, step: StepContext): Promise<StepResult | StepSuspension>;
 }

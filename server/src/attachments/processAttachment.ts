@@ -1,5 +1,11 @@
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
+import { problemOf } from '../evidence/problemOf';
+import {
+  applyActiveHandlers,
+  findActiveHandler,
+} from '../formatHandlers/handlers';
+import { runHandler } from '../formatHandlers/runHandler';
 import type { FileResult } from '../formats/fileContent';
 import type { Job } from '../jobs/addJob';
 import { asProblem, Problem } from '../problem';
@@ -19,10 +25,26 @@ async function parseAttachment(
 ): Promise<FileResult> {
   const bytes = await createAttachmentReader(db).loadOriginal(attachment);
   const file = { fileName: attachment.fileName, bytes };
-  return isolation.run('readFile', file, {
+  const result = await isolation.run('readFile', file, {
     deadlineMs: PARSE_TIMEOUT_MS,
     signal,
   });
+  const handler =
+    result.status === 'unsupported' &&
+    (await findActiveHandler(db, attachment.userId, result.mimeType));
+  if (!handler) {
+    return result;
+  }
+  const { code, mimeType, formatName } = handler;
+  try {
+    const content = await runHandler(isolation, { code, bytes }, signal);
+    return { ...content, status: 'ready', mimeType };
+  } catch (error) {
+    throw new Problem(
+      'handler_failed',
+      `Your ${formatName} handler couldn’t read this file. ${problemOf(error).message} To build another, remove it in Settings and retry.`,
+    );
+  }
 }
 
 /** The job that moves an attachment from `processing` to a final state and wakes the runs waiting for it. */
@@ -38,6 +60,8 @@ export async function processAttachment(
   function commitResult(result: ProcessingResult): Promise<void> {
     return inUserTransaction(context, userId, async scope => {
       await saveResult(scope, id, result);
+      // Covers archive members, and a handler activated during parsing.
+      await applyActiveHandlers(scope);
       await wakeRuns(scope);
     });
   }

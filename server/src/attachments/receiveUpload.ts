@@ -1,5 +1,6 @@
 import { describeOversizeFile, MAX_ATTACHMENT_BYTES } from '@binnacle/protocol';
 import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
 import { oneLine } from '../formats/reading';
 import { Problem } from '../problem';
 
@@ -10,6 +11,7 @@ export interface Upload {
 }
 
 const MAX_NAME_LENGTH = 255;
+const nameFieldSchema = z.object({ value: z.string() });
 
 /** Returns one storable line. Truncation drops the start, which preserves the extension. */
 export function normalizeFileName(name: string): string {
@@ -33,7 +35,9 @@ export async function receiveUpload(request: FastifyRequest): Promise<Upload> {
   if (part?.fieldname !== 'file') {
     rejectMalformedUpload();
   }
-  const fileName = normalizeFileName(part.filename ?? '');
+  // React Native percent-encodes a part's filename, so the app sends the name as a field.
+  const nameField = nameFieldSchema.safeParse(part.fields.fileName).data;
+  const fileName = normalizeFileName(nameField?.value ?? part.filename ?? '');
   const bytes = await part.toBuffer().catch(rejectMalformedUpload);
   if (part.file.truncated) {
     throw new Problem('too_large', describeOversizeFile(fileName), 413);

@@ -1,5 +1,6 @@
 import { analysisTasks } from '../analysis/isolatedTasks';
 import { forecastTasks } from '../forecast/isolatedTasks';
+import { handlerTasks } from '../formatHandlers/isolatedTasks';
 import { formatTasks } from '../formats/isolatedTasks';
 import { pageTasks } from '../pages/isolatedTasks';
 import type { TaskRegistry } from './messages';
@@ -9,5 +10,6 @@ export const isolatedTasks = {
   ...analysisTasks,
   ...forecastTasks,
   ...formatTasks,
+  ...handlerTasks,
   ...pageTasks,
 } satisfies TaskRegistry;

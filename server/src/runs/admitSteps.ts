@@ -45,7 +45,10 @@ function ruleOn(
     );
     const verdict = judge(permissions, {
       tool: tool.id,
-      intent,
+      intent: {
+        ...intent,
+        sensitive: step.requestedAction ?? intent.sensitive,
+      },
       inherited: originsOf(inputs.outputs),
       allowedOnce: change.run.allowedOnce.includes(tool.id),
       confirmed: step.confirmed ?? false,

@@ -1,6 +1,7 @@
 import type { AppFrame, Prompt } from '@binnacle/protocol';
 import { appendAudit } from '../audit/appendAudit';
 import type { UserTransaction } from '../db/userTransaction';
+import { reviewHandler } from '../formatHandlers/handlers';
 import { setDecision } from '../permissions/permissions';
 import { editRun, type RunChange } from './changeRun';
 import { abandonStep } from './endStep';
@@ -62,15 +63,19 @@ export async function answerConfirmation(
       return;
     }
     closePrompt(change.run);
-    await appendAudit(scope, {
-      actor: 'user',
-      agent: prompt.agent,
-      tool: prompt.tool,
-      action: 'confirmation.answer',
-      outcome: confirmed ? 'confirmed' : 'rejected',
-      detail: { runId, stepId: step.id, deviceId },
-      personal: { action: prompt.action, outgoing: prompt.outgoing },
-    });
+    if (prompt.action.kind === 'approve_handler') {
+      await reviewHandler(scope, prompt.action.handlerId, confirmed);
+    } else {
+      await appendAudit(scope, {
+        actor: 'user',
+        agent: prompt.agent,
+        tool: prompt.tool,
+        action: 'confirmation.answer',
+        outcome: confirmed ? 'confirmed' : 'rejected',
+        detail: { runId, stepId: step.id, deviceId },
+        personal: { action: prompt.action, outgoing: prompt.outgoing },
+      });
+    }
     step.confirmed = confirmed;
     if (!confirmed) {
       abandonStep(change, step, 'denied', "You didn't confirm this step.");

@@ -11,7 +11,7 @@ import {
 import { loadReadableMemories, selectMemories } from '../memory/recall';
 import { notFound } from '../problem';
 import { outputsOf } from './inputs';
-import type { TracedOutput } from './records';
+import { getPlannedSteps, type TracedOutput } from './records';
 import { runs, type RunRecord } from './tables';
 
 const REMEMBERED_TURNS = 6;
@@ -116,7 +116,11 @@ export async function loadBriefing(
   const answered = latestFirst.find(({ outline }) => !outline?.ask);
   const earlier = latestFirst.toReversed().map(turn => ({
     question: turn.question,
-    steps: turn.steps.map(({ tool, args, uses }) => ({ tool, args, uses })),
+    steps: getPlannedSteps(turn).map(({ tool, args, uses }) => ({
+      tool,
+      args,
+      uses,
+    })),
     ask: turn.outline?.ask,
   }));
   return {

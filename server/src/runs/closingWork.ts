@@ -8,7 +8,12 @@ import { writeReply } from '../planning/writeReply';
 import { expectsLead } from './dashboard';
 import { failRun } from './endRun';
 import { outputsOf } from './inputs';
-import { originsOf, type Contribution, type TracedOutput } from './records';
+import {
+  getPlannedSteps,
+  originsOf,
+  type Contribution,
+  type TracedOutput,
+} from './records';
 import type { RunRecord } from './tables';
 import type { Work, Workshop } from './work';
 
@@ -38,7 +43,8 @@ async function compose(
   outline: PlanOutline,
   { context, task, model, previousAnswer }: Workshop,
 ): Promise<Contribution> {
-  const { language, steps } = run;
+  const { language } = run;
+  const steps = getPlannedSteps(run);
   const permissions = await listPermissions(context, run.userId);
   const readable = (all: TracedOutput[]): TracedOutput[] =>
     all.filter(({ origins }) => mayRead(permissions, origins));

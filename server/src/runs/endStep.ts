@@ -5,7 +5,7 @@ import {
   type CardAction,
   type PrivateOrigin,
 } from '@binnacle/protocol';
-import type { StepResult, Tile } from '../agents/tool';
+import type { StepResult, StepSuspension, Tile } from '../agents/tool';
 import { appendAudit } from '../audit/appendAudit';
 import type { RunChange } from './changeRun';
 import type { StepRecord } from './records';
@@ -29,6 +29,28 @@ export function auditStep(
   });
 }
 
+/** Runs `commit` under a savepoint, so that its failure affects only its step. */
+async function commitSideEffect(
+  change: RunChange,
+  commit: StepResult['commit'],
+): Promise<void> {
+  if (commit) {
+    await change.tx.transaction(tx => commit({ ...change, tx }));
+  }
+}
+
+/** The step stays pending, and the gate next asks the user to confirm its action. */
+export async function suspendStep(
+  change: RunChange,
+  step: StepRecord,
+  { confirm, commit }: StepSuspension,
+): Promise<void> {
+  await commitSideEffect(change, commit);
+  step.requestedAction = confirm;
+  step.confirmed = false;
+  step.summary = undefined;
+}
+
 export async function finishStep(
   change: RunChange,
   step: StepRecord,
@@ -36,10 +58,7 @@ export async function finishStep(
   origins: PrivateOrigin[],
 ): Promise<void> {
   const { tiles, citations, summary, details, commit, ...output } = result;
-  if (commit) {
-    // Under a savepoint, so that its failure spoils only this step.
-    await change.tx.transaction(tx => commit({ ...change, tx }));
-  }
+  await commitSideEffect(change, commit);
   step.status = 'done';
   step.endedAt = change.now.toISOString();
   step.summary = summary ?? step.summary;

@@ -3,6 +3,8 @@ import type { RunChange } from './changeRun';
 import { createClosingWork } from './closingWork';
 import { concludeRun } from './endRun';
 import { planning } from './planningWork';
+import { prepareAttachments } from './prepareAttachments';
+import { isSetupStep } from './records';
 import type { Work, Workshop } from './work';
 
 /**
@@ -15,11 +17,20 @@ export async function nextWork(
   busy: ReadonlySet<string>,
 ): Promise<Work[]> {
   const { run } = change;
+  if (!run.outline && busy.size === 0 && workshop.task.attachments.length > 0) {
+    await prepareAttachments(change, workshop);
+    if (run.parked) {
+      return [];
+    }
+  }
   const idle = run.steps.filter(
     ({ id, status }) => status === 'pending' && !busy.has(id),
   );
   const work = idle.length > 0 ? await admitSteps(change, workshop, idle) : [];
-  if (!run.outline) {
+  const hasPendingSetup = run.steps.some(
+    step => isSetupStep(step) && step.status === 'pending',
+  );
+  if (!run.outline && !hasPendingSetup) {
     return busy.has(planning.id) ? work : [planning, ...work];
   }
   if (work.length > 0 || busy.size > 0) {
@@ -29,7 +40,7 @@ export async function nextWork(
     run.parked = true;
     return [];
   }
-  const closing = createClosingWork(run, run.outline);
+  const closing = run.outline && createClosingWork(run, run.outline);
   if (closing) {
     return [closing];
   }

@@ -9,10 +9,11 @@ import type { PlannedStep } from '../planning/plan';
 import { planTask } from '../planning/planTask';
 import type { RunChange } from './changeRun';
 import { failRun } from './endRun';
+import { getPlannedSteps } from './records';
 import type { Work } from './work';
 
-/** A plan made again after a crash repeats its steps; those already saved stand. */
-function addStep(
+/** Idempotent, because replanning after a crash repeats steps that are already saved. */
+export function addStep(
   { run, now }: RunChange,
   number: number,
   planned: PlannedStep,
@@ -62,7 +63,10 @@ export const planning: Work = {
       const { run } = change;
       run.language = language;
       // With steps to take, the request wasn't too vague after all.
-      run.outline = run.steps[0] ? { ...outline, ask: undefined } : outline;
+      run.outline =
+        getPlannedSteps(run).length > 0
+          ? { ...outline, ask: undefined }
+          : outline;
       if (memoryLabels) {
         await rememberFacts(change, facts, memoryLabels);
       }

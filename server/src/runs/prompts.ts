@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describeTool } from '../permissions/permissions';
 import type { Ruling } from './admitSteps';
 import { moveRun, type RunChange } from './changeRun';
+import { isSetupStep } from './records';
 import type { RunRecord } from './tables';
 
 const PROMPT_LIFETIME_MS = 10 * 60_000;
@@ -52,8 +53,9 @@ export function keepPrompt(change: RunChange, asking: Ruling[]): void {
   if (prompt && !stillNeeded) {
     closePrompt(run);
   }
-  // Until the plan is whole, more steps may yet need the same answer.
-  if (asking[0] && !run.prompt && run.outline) {
-    openPrompt(change, asking[0], asking);
+  const [first] = asking;
+  // A planned step waits for the complete plan, whose later steps may share its prompt.
+  if (first && !run.prompt && (run.outline || isSetupStep(first.step))) {
+    openPrompt(change, first, asking);
   }
 }

@@ -1,6 +1,10 @@
-import type { AgentStep, PrivateOrigin } from '@binnacle/protocol';
+import type {
+  AgentStep,
+  PrivateOrigin,
+  SensitiveAction,
+} from '@binnacle/protocol';
 import type { Output, Slot, ToolArguments, View } from '../agents/tool';
-import type { PlannedStep } from '../planning/plan';
+import { MAX_STEPS, type PlannedStep } from '../planning/plan';
 
 /** An output, with the private data that went into it by any route. */
 export interface TracedOutput extends Output {
@@ -22,5 +26,16 @@ export interface StepRecord extends AgentStep, PlannedStep, Contribution {
   slots: Slot[];
   /** `args` rewritten from earlier results. The planner never sees these. */
   derivedArgs?: ToolArguments;
+  /** The action of the tool's last StepSuspension. */
+  requestedAction?: SensitiveAction;
   confirmed?: boolean;
+}
+
+/** Setup steps run before planning, and are numbered above the planner's range. */
+export function isSetupStep({ number }: StepRecord): boolean {
+  return number > MAX_STEPS;
+}
+
+export function getPlannedSteps(run: { steps: StepRecord[] }): StepRecord[] {
+  return run.steps.filter(step => !isSetupStep(step));
 }

@@ -1,7 +1,7 @@
 import { deriveArguments } from '../planning/deriveArguments';
 import type { Ruling } from './admitSteps';
 import type { RunChange } from './changeRun';
-import { abandonStep, auditStep, finishStep } from './endStep';
+import { abandonStep, auditStep, finishStep, suspendStep } from './endStep';
 import { originsOf, type StepRecord } from './records';
 import type { Work } from './work';
 
@@ -51,6 +51,7 @@ export function performStep(
         task,
         language,
         inputs,
+        confirmedAction: step.requestedAction,
         model,
         signal,
         show: view => update({ view }),
@@ -58,7 +59,9 @@ export function performStep(
           update({ ...(summary && { summary }), ...(details && { details }) }),
       });
       return change =>
-        finishStep(change, current(change, step), result, origins);
+        'confirm' in result
+          ? suspendStep(change, current(change, step), result)
+          : finishStep(change, current(change, step), result, origins);
     },
     async fail(change, reason) {
       await auditStep(change, step, 'error', { reason });

@@ -3,6 +3,7 @@ import { loadUser } from '../account/users';
 import { findAttachments, toAttachment } from '../attachments/attachments';
 import type { Context } from '../context';
 import { loadConversations } from '../conversations/conversations';
+import { listHandlers } from '../formatHandlers/listHandlers';
 import { loadEntries } from '../journal/entries';
 import { loadMemories, toMemory } from '../memory/memories';
 import { listPermissions } from '../permissions/permissions';
@@ -25,6 +26,7 @@ export const collections: { [Kind in SyncKind]: Loader<SyncItem<Kind>> } = {
     byId((await findAttachments(db, userId, ids)).map(toAttachment)),
   conversations: ({ db }, userId, ids) =>
     loadConversations(db, userId, ids).then(byId),
+  formatHandlers: ({ db }, userId) => listHandlers(db, userId).then(byId),
   journal: ({ db }, userId, ids) => loadEntries(db, userId, ids).then(byId),
   memories: async ({ db }, userId, ids) =>
     byId((await loadMemories(db, userId, ids)).map(toMemory)),

@@ -7,11 +7,12 @@ interface Opener {
   open: () => void;
 }
 
-/** How to go to a source. A file has nowhere to go: its quotes are the evidence. */
+/** Returns the action that opens `source`, or undefined if it has no valid target. */
 export function useSourceOpener(source: Source): Opener | undefined {
   const platform = usePlatform();
   const { onAction } = useDashboard();
-  const [{ url, journalEntryId: targetId }] = source.citations;
+  const [{ id: citationId, url, attachmentId, journalEntryId: targetId }] =
+    source.citations;
   if (isWebAddress(url)) {
     return { label: 'Open page', open: () => void platform.openLink(url) };
   }
@@ -19,6 +20,14 @@ export function useSourceOpener(source: Source): Opener | undefined {
     const label = 'Open journal entry';
     const kind = 'open_journal_entry';
     return { label, open: () => onAction({ kind, label, targetId }) };
+  }
+  if (attachmentId) {
+    const label = 'Open file';
+    const kind = 'open_attachment';
+    return {
+      label,
+      open: () => onAction({ kind, label, targetId: attachmentId, citationId }),
+    };
   }
   return undefined;
 }

@@ -1,6 +1,7 @@
 import { Appearance, Platform as System } from 'react-native';
 import { openLink } from '../openLink';
 import type { Platform } from '../platform';
+import { phoneFiles } from './files';
 import { createPhoneNotifications } from './notifications';
 import { phoneSecrets } from './secrets';
 import { phoneSharing } from './sharing';
@@ -15,6 +16,7 @@ export const phonePlatform: Platform = {
       appearance === 'system' ? 'unspecified' : appearance,
     ),
   openLink,
+  files: phoneFiles,
   notifications: createPhoneNotifications(),
   secrets: phoneSecrets,
   signInBrowser: phoneSignInBrowser,

@@ -1,4 +1,4 @@
-import { isFinal } from '@binnacle/protocol';
+import { isFinal, type Run } from '@binnacle/protocol';
 import {
   createContext,
   useEffect,
@@ -22,8 +22,10 @@ interface LastSend {
 
 interface Asking extends LastSend {
   canAsk: boolean;
-  /** Resolves with the conversation's id, unless sending failed. */
-  ask(text: string): Promise<string | undefined>;
+  /** Resolves with the conversation's id, unless sending failed. `attachmentIds` defaults to the draft's. */
+  ask(text: string, attachmentIds?: string[]): Promise<string | undefined>;
+  /** Sends a run's question again, with the same files. */
+  repeatRun(run: Pick<Run, 'id' | 'question'>): void;
   /** Present while a run is working. */
   stop?: () => void;
 }
@@ -31,6 +33,7 @@ interface Asking extends LastSend {
 export const AskingContext = createContext<Asking>({
   canAsk: false,
   ask: async () => undefined,
+  repeatRun: () => undefined,
 });
 
 /** The one way to ask, shared by the composer, the suggestions and Run again. */
@@ -74,10 +77,17 @@ export function useAsking(
     }
   }, [arrived, sending]);
 
-  async function ask(text: string): Promise<string | undefined> {
+  const hasPendingUpload = useStore(services.attachments.uploads, uploads =>
+    uploads.some(upload => upload.draftKey === key),
+  );
+
+  async function ask(
+    text: string,
+    attachmentIds = services.drafts.store.getState()[key]?.attachmentIds,
+  ): Promise<string | undefined> {
     record({ sending: true });
     try {
-      const answer = await services.ask(destination, text);
+      const answer = await services.ask(destination, text, attachmentIds);
       record({ answerId: answer.id });
       // The user may have moved to another conversation meanwhile.
       if (!destination.conversationId && shownKey.current === key) {
@@ -90,14 +100,22 @@ export function useAsking(
     }
   }
 
+  const repeatRun: Asking['repeatRun'] = ({ id, question }) => {
+    const original = thread.messages.find(
+      ({ runId, role }) => runId === id && role === 'user',
+    );
+    void ask(question, original?.attachmentIds ?? []);
+  };
+
   function stop(): void {
     working.forEach(runId => services.connection.send({ type: 'stop', runId }));
   }
 
   return {
     ...sends[key],
-    canAsk: !offline && !sending && working.length === 0,
+    canAsk: !offline && !sending && !hasPendingUpload && working.length === 0,
     ask,
+    repeatRun,
     stop: working.length > 0 ? stop : undefined,
   };
 }

@@ -8,11 +8,14 @@ import {
 } from 'react';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '../../../components';
+import { Banner, IconButton } from '../../../components';
 import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../services';
 import { useOffline } from '../../../stores/hooks';
 import { makeStyles, useTheme } from '../../../theme';
+import { AttachButton } from '../../attachments/AttachButton';
+import { DraftAttachments } from '../../attachments/DraftAttachments';
+import { useFileInput } from '../../attachments/useFileInput';
 import { AskingContext } from '../useAsking';
 import { LengthCounter } from './LengthCounter';
 import { onEnter } from './onEnter';
@@ -33,6 +36,8 @@ export function Composer({
   const { drafts } = useServices();
   const offline = useOffline();
   const { canAsk, ask, stop, sending } = useContext(AskingContext);
+  const canAttach = !offline && !sending;
+  const fileInput = useFileInput(draftKey, canAttach);
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const text = useStore(drafts.store, all => all[draftKey]?.text ?? '');
@@ -48,9 +53,10 @@ export function Composer({
     }
   }, [focusesOnOpen, draftKey]);
 
-  async function send(): Promise<void> {
-    const conversationId = canSend && (await ask(question));
+  async function sendMessage(messageText: string): Promise<void> {
+    const conversationId = await ask(messageText);
     if (conversationId) {
+      fileInput.clearError();
       drafts.removeSent(draftKey, text, conversationId);
       if (!IN_BROWSER) {
         Keyboard.dismiss();
@@ -58,10 +64,38 @@ export function Composer({
     }
   }
 
+  function sendDraft(): void {
+    if (canSend) {
+      void sendMessage(question);
+    }
+  }
+
   return (
     <>
+      {fileInput.isDragging && (
+        <Banner icon="attach" message="Drop files to attach them." />
+      )}
+      {fileInput.error !== undefined && (
+        <Banner
+          tone="danger"
+          title="Not attached"
+          message={fileInput.error}
+          action={{ label: 'Dismiss', onPress: fileInput.clearError }}
+        />
+      )}
+      <DraftAttachments
+        draftKey={draftKey}
+        // Any run that carries an unsupported file starts by building its handler.
+        onBuildHandler={fileName =>
+          sendMessage(question || `Summarise ${fileName}`)
+        }
+      />
       <LengthCounter length={question.length} />
       <View style={[styles.pill, focused && styles.focused]}>
+        <AttachButton
+          disabled={!canAttach}
+          onOpenPicker={fileInput.openPicker}
+        />
         <TextInput
           ref={input}
           multiline
@@ -71,7 +105,7 @@ export function Composer({
           keyboardAppearance={scheme}
           value={text}
           onChangeText={typed => drafts.change(draftKey, { text: typed })}
-          onKeyPress={IN_BROWSER ? onEnter(send) : undefined}
+          onKeyPress={IN_BROWSER ? onEnter(sendDraft) : undefined}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={styles.input}
@@ -91,7 +125,7 @@ export function Composer({
             icon={sending ? 'ellipsis-horizontal' : 'arrow-up'}
             label="Send"
             disabled={!canSend}
-            onPress={send}
+            onPress={sendDraft}
           />
         )}
       </View>
@@ -119,7 +153,7 @@ const useStyles = makeStyles(({ colors, shadow, size, space, type }) => ({
     flex: 1,
     minHeight: size.touch,
     maxHeight: TALLEST_INPUT,
-    paddingLeft: space.lg,
+    paddingLeft: space.xs,
     paddingRight: space.sm,
     paddingTop: 10,
     paddingBottom: 10,

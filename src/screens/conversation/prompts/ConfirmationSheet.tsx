@@ -1,6 +1,7 @@
 import type { ConfirmationPrompt } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
 import { agents, Button, Sheet } from '../../../components';
+import { HandlerApprovalSheet } from '../../formatHandlers/HandlerApprovalSheet';
 import { Disclosure } from './Disclosure';
 
 interface ConfirmationSheetProps {
@@ -16,6 +17,17 @@ export function ConfirmationSheet({
   onAnswer,
   onClose,
 }: ConfirmationSheetProps): ReactElement {
+  const { action, outgoing } = prompt;
+  if (action.kind === 'approve_handler') {
+    return (
+      <HandlerApprovalSheet
+        approval={action}
+        disabled={disabled}
+        onAnswer={onAnswer}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet
       title="Confirm action"
@@ -23,7 +35,7 @@ export function ConfirmationSheet({
       icon={agents[prompt.agent].icon}
       onClose={onClose}
     >
-      <ActionPart {...prompt} />
+      <Disclosure derivedFrom={action.derivedFrom} texts={outgoing} />
       <Button
         label="Confirm"
         disabled={disabled}
@@ -37,11 +49,4 @@ export function ConfirmationSheet({
       />
     </Sheet>
   );
-}
-
-function ActionPart({ action, outgoing }: ConfirmationPrompt): ReactElement {
-  switch (action.kind) {
-    case 'disclose':
-      return <Disclosure derivedFrom={action.derivedFrom} texts={outgoing} />;
-  }
 }

@@ -44,6 +44,7 @@ export function Answer({ message }: { message: Message }): ReactElement {
       )}
       {run && (
         <RunEnding
+          id={run.id}
           state={run.state}
           error={run.error}
           question={run.question}
@@ -51,6 +52,7 @@ export function Answer({ message }: { message: Message }): ReactElement {
       )}
       {run && isFinal(run.state) && (
         <AnswerActions
+          runId={run.id}
           question={run.question}
           components={components}
           picture={picture}

@@ -30,6 +30,7 @@ async function report(sharing: Promise<ShareOutcome>): Promise<void> {
 }
 
 interface AnswerActionsProps {
+  runId: string;
   question: string;
   components: DashboardComponent[];
   /** The view to share as an image. */
@@ -40,6 +41,7 @@ interface AnswerActionsProps {
 }
 
 export function AnswerActions({
+  runId,
   question,
   components,
   picture,
@@ -48,7 +50,7 @@ export function AnswerActions({
 }: AnswerActionsProps): ReactElement {
   const styles = useStyles();
   const { sharing } = usePlatform();
-  const { canAsk, ask } = useContext(AskingContext);
+  const { canAsk, repeatRun } = useContext(AskingContext);
 
   async function copy(): Promise<ShareOutcome> {
     await sharing.copyText(dashboardText(components));
@@ -84,7 +86,7 @@ export function AnswerActions({
           icon="refresh-outline"
           label="Run again"
           disabled={!canAsk}
-          onPress={() => ask(question)}
+          onPress={() => repeatRun({ id: runId, question })}
         />
       )}
       {children}

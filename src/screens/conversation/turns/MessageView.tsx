@@ -1,6 +1,7 @@
 import type { Message } from '@binnacle/protocol';
 import { memo, type ReactElement } from 'react';
 import { Banner } from '../../../components';
+import { MessageAttachments } from '../../attachments/MessageAttachments';
 import { Answer } from './Answer';
 import { Question } from './Question';
 
@@ -12,7 +13,12 @@ export const MessageView = memo(function MessageOfRole({
 }): ReactElement {
   switch (message.role) {
     case 'user':
-      return <Question text={message.text} />;
+      return (
+        <>
+          <MessageAttachments message={message} />
+          <Question text={message.text} />
+        </>
+      );
     case 'assistant':
       return <Answer message={message} />;
     case 'system':

@@ -6,12 +6,13 @@ import { AskingContext } from '../useAsking';
 
 /** Says why a run ended without finishing. */
 export function RunEnding({
+  id,
   state,
   error,
   question,
-}: Pick<Run, 'state' | 'error' | 'question'>): ReactElement | null {
+}: Pick<Run, 'id' | 'state' | 'error' | 'question'>): ReactElement | null {
   const styles = useStyles();
-  const { canAsk, ask } = useContext(AskingContext);
+  const { canAsk, repeatRun } = useContext(AskingContext);
   switch (state) {
     case 'failed':
       return (
@@ -21,7 +22,7 @@ export function RunEnding({
           message={error ?? ''}
           action={
             canAsk
-              ? { label: 'Retry', onPress: () => ask(question) }
+              ? { label: 'Retry', onPress: () => repeatRun({ id, question }) }
               : undefined
           }
           style={styles.ending}

@@ -25,11 +25,16 @@ export function useCardActions(
   }, [ask, memories, conversationId, repeatableQuestion]);
 
   return useCallback(
-    ({ kind, targetId }) => {
+    ({ kind, targetId, citationId }) => {
       if (kind === 'open_permissions') {
         navigation.navigate('Permissions');
       } else if (kind === 'open_journal_entry') {
         navigation.navigate('JournalEntry', { entryId: targetId });
+      } else if (kind === 'open_attachment' && targetId) {
+        navigation.navigate('Attachment', {
+          attachmentId: targetId,
+          citationId,
+        });
       } else if (kind === 'open_memory') {
         navigation.navigate('Tabs', { screen: 'Memory' });
       } else if (kind === 'enable_memory') {

@@ -1,0 +1,59 @@
+import type { AttachmentExcerpt, Citation } from '@binnacle/protocol';
+import type { ReactElement } from 'react';
+import { Card, Text } from '../../components';
+import { makeStyles } from '../../theme';
+import { splitAtQuotes } from './splitAtQuotes';
+
+interface FileExcerptProps {
+  excerpt: AttachmentExcerpt;
+  citation?: Citation;
+}
+
+export function FileExcerpt({
+  excerpt: { text, hasTextBefore, hasTextAfter },
+  citation,
+}: FileExcerptProps): ReactElement {
+  const styles = useStyles();
+  const marked = `${hasTextBefore ? '… ' : ''}${text}${hasTextAfter ? ' …' : ''}`;
+  return (
+    <Card style={styles.card}>
+      <Text heading={2} variant="cardTitle">
+        {citation?.page ? `Page ${citation.page}` : 'Text'}
+      </Text>
+      {marked.split(/\n+/).map((paragraph, paragraphIndex) => (
+        <Text
+          key={paragraphIndex}
+          selectable
+          variant="callout"
+          color="secondary"
+        >
+          {splitAtQuotes(paragraph, citation?.quotes ?? []).map(
+            (segment, index) =>
+              index % 2 === 0 ? (
+                segment
+              ) : (
+                <Text
+                  key={index}
+                  variant="callout"
+                  weight="semibold"
+                  style={styles.quote}
+                >
+                  {segment}
+                </Text>
+              ),
+          )}
+        </Text>
+      ))}
+      {(hasTextBefore || hasTextAfter) && (
+        <Text variant="caption" color="quiet">
+          Only part of the text is shown here.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  card: { gap: space.sm },
+  quote: { backgroundColor: colors.skeleton },
+}));
