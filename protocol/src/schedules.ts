@@ -13,6 +13,8 @@ export const MAX_TASK_PROMPT_LENGTH = 2000;
 export const MAX_DAY_OF_MONTH = 28;
 /** Android keeps at most 50 pending notification triggers, and each task uses one. */
 export const MAX_TASKS_PER_USER = 50;
+// Keeps nextRunAt within four-digit years in every time zone.
+const MAX_DATE = '9998-12-31';
 
 const recurrenceSchema = z.enum(['once', 'daily', 'weekly', 'monthly']);
 export type Recurrence = z.infer<typeof recurrenceSchema>;
@@ -31,7 +33,10 @@ const scheduleSchema = z.object({
     .max(MAX_DAY_OF_MONTH)
     .nullish(),
   /** For `once`. Defaults to the next date on which `timeOfDay` occurs. */
-  date: z.iso.date('Choose a date.').nullish(),
+  date: z.iso
+    .date('Choose a date.')
+    .refine(date => date <= MAX_DATE, 'Choose an earlier date.')
+    .nullish(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 

@@ -28,7 +28,13 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 export function toLocalTime(epochMs: number, timeZone: string): number {
   const formatted = getFormatter(timeZone).format(epochMs);
   const [day, month, year, hour, minute] = formatted.split(/\D+/);
-  return Date.parse(`${year}-${month}-${day}T${hour}:${minute}:00Z`);
+  return Date.UTC(
+    Number(year),
+    Number(month) - 1,
+    Number(day),
+    Number(hour),
+    Number(minute),
+  );
 }
 
 /**
