@@ -6,7 +6,6 @@ import { webSecrets } from './secrets';
 import { webSharing } from './sharing';
 import { webSignInBrowser } from './signInBrowser';
 import { webStorage } from './storage';
-import { createWebUpdates } from './updates';
 
 const USUAL_FONT_SIZE = 16;
 const page = document.documentElement;
@@ -21,7 +20,6 @@ export const webPlatform: Platform = {
   },
   openLink,
   reload: () => location.reload(),
-  updates: 'serviceWorker' in navigator ? createWebUpdates() : undefined,
   files: webFiles,
   notifications: webNotifications,
   secrets: webSecrets,
