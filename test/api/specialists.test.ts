@@ -88,6 +88,14 @@ test('a follow-up keeps the tool and period of the previous question', async () 
   ]);
 });
 
+test('a research follow-up with a pronoun keeps the previous topic', async () => {
+  const { conversationId } = await user.answer(
+    'What is the history of Skerry Point lighthouse?',
+  );
+  const run = await user.answer('How tall is it?', { conversationId });
+  expect(getPayloads(run, 'card')[0].body).toContain('41 metres');
+});
+
 test('"Paris, Texas" resolves to the United States', async () => {
   const run = await user.answer('Weather in Paris, Texas');
   expect(getPayloads(run, 'table')[0].caption).toContain(

@@ -37,9 +37,18 @@ function countLinesWithTerm(term: string, lines: Line[]): number {
 }
 
 /** Scores the `topic` terms in a line and its title by inverse document frequency. */
-function createRelevanceScorer({ lines, topic }: EvidencePrompt): LineScorer {
-  const topicTerms = new Set(termsOf(topic.replace(/\bnews\b/gi, ''), 'en'));
-  const weights = [...topicTerms].map(term => ({
+function createRelevanceScorer({
+  lines,
+  topic,
+  question,
+}: EvidencePrompt): LineScorer {
+  const topicTerms = termsOf(topic.replace(/\bnews\b/gi, ''), 'en');
+  // A follow-up's topic also has the terms of the earlier question, which was already answered.
+  const sharedTerms = termsOf(question, 'en').filter(term =>
+    topicTerms.includes(term),
+  );
+  const queryTerms = new Set(sharedTerms.length > 0 ? sharedTerms : topicTerms);
+  const weights = [...queryTerms].map(term => ({
     term,
     weight: Math.log(1 + lines.length / (1 + countLinesWithTerm(term, lines))),
   }));

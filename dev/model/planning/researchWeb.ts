@@ -1,3 +1,4 @@
+import type { Briefing } from '../briefing';
 import { anyWord, keywords, trimPunctuation } from '../words';
 import type { ToolRule } from './toolRule';
 
@@ -12,6 +13,7 @@ const NEWS = anyWord(
 const QUESTION_WORDS = anyWord(
   'changed compare explain happened in many much with',
 );
+const PRONOUN = anyWord('it its they them their');
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const REFERENCE = new RegExp(
   `\\b(?:(${ORDINALS.join('|')}|last) (?:one|point|story|item|result)|(?:about|on|research) (?:that|it|this)\\W*$|more\\W*$)`,
@@ -40,6 +42,19 @@ function buildQuery(text: string): string {
   return trimPunctuation(queryWords.join(' ').slice(0, MAX_QUERY_LENGTH));
 }
 
+/** A short question with a pronoun, such as "How tall is it?", continues the previous query. */
+function resolveQuery(clause: string, { previous }: Briefing): string {
+  const query = buildQuery(clause);
+  const previousCall = previous?.calls.find(
+    ({ tool }) => tool === 'research.web',
+  );
+  return previousCall &&
+    PRONOUN.test(clause) &&
+    clause.split(' ').length <= MAX_TOPIC_WORDS
+    ? `${previousCall.queries} ${query}`.slice(0, MAX_QUERY_LENGTH)
+    : query;
+}
+
 function recencyOf(clause: string): string {
   if (/\btoday\b/i.test(clause)) {
     return 'day';
@@ -53,7 +68,7 @@ function recencyOf(clause: string): string {
 export const researchWebRule: ToolRule = {
   tool: 'research.web',
 
-  plan(clause) {
+  plan(clause, briefing) {
     if (BEYOND_RESEARCH.test(clause)) {
       return [];
     }
@@ -61,11 +76,14 @@ export const researchWebRule: ToolRule = {
       return [{ args: { queries: [clause], recent: 'no' }, refersBack: true }];
     }
     const recent = recencyOf(clause);
-    const query = buildQuery(clause) || (recent === 'no' ? '' : 'news');
+    const query =
+      resolveQuery(clause, briefing) || (recent === 'no' ? '' : 'news');
     const isTopic = clause.split(' ').length <= MAX_TOPIC_WORDS;
-    const wanted =
+    const needsResearch =
       recent !== 'no' || isTopic || ASKS.test(clause) || clause.endsWith('?');
-    return query && wanted ? [{ args: { queries: [query], recent } }] : [];
+    return query && needsResearch
+      ? [{ args: { queries: [query], recent } }]
+      : [];
   },
 
   followUp(fragment, earlier) {

@@ -165,6 +165,8 @@ describe('a translation of an English source', () => {
       BRIDGE,
       undefined,
     ],
+    ['de', 'Sie steht in Hamburg.', 'It stands in Bergen.', 'name'],
+    ['de', 'Sie steht in München.', 'It stands in Munich.', undefined],
     ['de', 'Die Brücke ist 421 Meter lang.', BRIDGE, 'number'],
     ['de', 'Die Brücke wurde am 3. Juni 1998 eröffnet.', BRIDGE, 'date'],
     ['de', 'Die Brücke wurde von Maria Keller entworfen.', BRIDGE, 'name'],
@@ -250,7 +252,7 @@ describe('quote context', () => {
 });
 
 it.each([
-  ['Length', undefined],
+  ['Length And Opening Date', undefined],
   ['Alder Bridge: Key Facts', undefined],
   ['Crossing The River', undefined],
   ['A 421 m Bridge', 'number'],

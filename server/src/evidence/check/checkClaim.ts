@@ -1,7 +1,10 @@
 import type { Quote } from '../sentences';
 import { readFigures } from '../text/figures';
 import { guessLanguage } from '../text/language';
+import { stemOf } from '../text/terms';
 import { fold, wordsOf } from '../text/words';
+import { verifyNameOrder, verifyNumberAttribution } from './attribution';
+import { verifyCertainty } from './certainty';
 import { verifyDates } from './dates';
 import {
   isTranslated,
@@ -52,11 +55,14 @@ function findFault(
     ['address', () => verifyAddresses(claim, evidence)],
     ['date', () => verifyDates(figures, evidence)],
     ['number', () => verifyNumbers(claim, figures, evidence)],
+    ['number', () => verifyNumberAttribution(claim, evidence)],
     ['name', () => verifyClaimNames(claim, evidence)],
+    ['name', () => verifyNameOrder(claim, evidence)],
     ['negation', () => verifyNegation(claim, evidence)],
     ['negation', () => verifyDirection(claim, evidence)],
     ['wording', () => /[\p{L}\p{N}]/u.test(claim.text)],
     ['wording', () => verifyWording(claim, evidence, allowedText)],
+    ['wording', () => verifyCertainty(claim, evidence)],
   ];
   return checks.find(([, runCheck]) => !runCheck())?.[0];
 }
@@ -93,10 +99,18 @@ export function checkLabel(
     return undefined;
   }
   const questionWords = new Set(wordsOf(question));
+  const lowerCaseStems = new Set(
+    quotes
+      .flatMap(quote => wordsOf(quote.text.replace(/\p{Lu}\p{L}*/gu, '')))
+      .map(stemOf),
+  );
+  const isCommonWord = (word: string): boolean =>
+    questionWords.has(word) ||
+    isPlainWord(word) ||
+    lowerCaseStems.has(stemOf(word));
+  // Undoes title case.
   const normalisedText = text.replace(/\p{L}+/gu, word =>
-    questionWords.has(fold(word)) || isPlainWord(fold(word))
-      ? word.toLowerCase()
-      : word,
+    isCommonWord(fold(word)) ? word.toLowerCase() : word,
   );
   return findFault(
     statementOf(normalisedText, quotes, language),

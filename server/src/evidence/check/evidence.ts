@@ -1,5 +1,6 @@
 import type { Quote } from '../sentences';
 import { readFigures, type Figures } from '../text/figures';
+import { shareFound, termsOf } from '../text/terms';
 
 /** Something that the model wrote. */
 export interface Statement {
@@ -50,4 +51,16 @@ export function readEvidence(quotes: Quote[]): Evidence {
 /** A translation shares figures and names with its quotes, but not wording. */
 export function isTranslated(claim: Statement, { quotes }: Evidence): boolean {
   return quotes.some(quote => quote.language !== claim.language);
+}
+
+/** Returns the quotes that contain at least half the terms of `claim`. The others only add detail. */
+export function selectParaphrasedQuotes(
+  claim: Statement,
+  { quotes }: Evidence,
+): Quote[] {
+  const claimTerms = termsOf(claim.text, claim.language);
+  return quotes.filter(
+    ({ text, language }) =>
+      shareFound(claimTerms, new Set(termsOf(text, language))) >= 0.5,
+  );
 }

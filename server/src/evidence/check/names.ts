@@ -15,6 +15,8 @@ const NAME_LIST =
 const ADVERB_OR_PARTICIPLE = /.{3}(?:ly|ing|ed)$/;
 const LEADING_FUNCTION_WORD =
   /^(?:,? (?:the|an?|it|its|they)| in| on| at| by| to| with| for| from| as) /;
+const PLURAL_AGENT_NOUN = /.{4}(?:er|or|ant|ent|ee)s$/;
+const LEADING_PLURAL_VERB = /^ (?:can|must|should|are|were|have|need|who) /;
 const COMMON_NOUN = /.{4}(?:tion|ment|ness|ism|ist)s?$/;
 
 /** A sentence-initial word is treated as a name unless its form shows it is a common word. */
@@ -22,10 +24,15 @@ function isCapitalisedByPosition(name: Name): boolean {
   const { word, after, hasInnerCapital } = name;
   const isModifier =
     ADVERB_OR_PARTICIPLE.test(word) && LEADING_FUNCTION_WORD.test(after);
+  const isPluralSubject =
+    PLURAL_AGENT_NOUN.test(word) && LEADING_PLURAL_VERB.test(after);
   return (
     opensSentence(name) &&
     !hasInnerCapital &&
-    (isModifier || isPlainWord(word) || COMMON_NOUN.test(word))
+    (isModifier ||
+      isPluralSubject ||
+      isPlainWord(word) ||
+      COMMON_NOUN.test(word))
   );
 }
 

@@ -1,6 +1,11 @@
 import { shareFound, termsOf } from '../text/terms';
 import { fold, phrasePattern } from '../text/words';
-import { isTranslated, type Evidence, type Statement } from './evidence';
+import {
+  isTranslated,
+  selectParaphrasedQuotes,
+  type Evidence,
+  type Statement,
+} from './evidence';
 
 const NEGATORS = new Map(
   Object.entries({
@@ -129,18 +134,40 @@ function translationKeepsNegation(
   return quoted.some(clauses => !longest(clauses)?.denied);
 }
 
+/** Returns the terms that occur once in `clauses`, directly after a negator. */
+function findNegatedOnlyTerms(clauses: Clause[]): string[] {
+  const allTerms = clauses.flatMap(({ terms }) => terms);
+  return clauses
+    .flatMap(({ denied = [] }) => denied.slice(0, 1))
+    .filter(term => allTerms.indexOf(term) === allTerms.lastIndexOf(term));
+}
+
 export function verifyNegation(claim: Statement, evidence: Evidence): boolean {
   if (isTranslated(claim, evidence)) {
     return translationKeepsNegation(claim, evidence);
   }
-  const quoted = evidence.quotes.flatMap(parseClauses);
-  const deniesAnything = quoted.some(({ denied }) => denied);
-  return parseClauses(claim)
-    .filter(({ terms }) => terms.length > 0)
-    .every(clause => {
-      const others = counterparts(clause, quoted);
-      return others.length > 0
-        ? others.some(other => !reversesPolarity(clause, other))
-        : !clause.denied || deniesAnything;
-    });
+  const quotedClauses = evidence.quotes.flatMap(parseClauses);
+  const claimClauses = parseClauses(claim).filter(
+    ({ terms }) => terms.length > 0,
+  );
+  const hasNegation = (clauses: Clause[]): boolean =>
+    clauses.some(({ denied }) => denied);
+  const paraphrasedClauses = selectParaphrasedQuotes(claim, evidence).flatMap(
+    parseClauses,
+  );
+  const claimTerms = claimClauses.flatMap(({ terms }) => terms);
+  if (
+    !hasNegation(claimClauses) &&
+    findNegatedOnlyTerms(paraphrasedClauses).some(term =>
+      claimTerms.includes(term),
+    )
+  ) {
+    return false;
+  }
+  return claimClauses.every(clause => {
+    const matches = counterparts(clause, quotedClauses);
+    return matches.length > 0
+      ? matches.some(match => !reversesPolarity(clause, match))
+      : !clause.denied || hasNegation(quotedClauses);
+  });
 }

@@ -10,6 +10,7 @@ import type { Evidence, Statement } from './evidence';
 const PROPORTION_PATTERNS = [
   'double, doubles, doubled, doubling, twice, doppelt, verdoppelt',
   'triple, triples, tripled, trebled, three times, verdreifacht',
+  'a quarter, one quarter, one-quarter, 25%, ein viertel',
   'halved, halves, half, 50%, hälfte, halbiert',
 ].map(synonyms => phrasePattern(synonyms));
 
@@ -72,6 +73,16 @@ function isPartOfHeadingName(
     );
 }
 
+/** Distinguishes "rose by 2%" from "rose to 2%", and "£870 a year" from "£870 a month". */
+function hasSameMeaning(claimed: Quantity, quoted: Quantity): boolean {
+  const swapsByAndTo =
+    !isYear(claimed) &&
+    [claimed.before, quoted.before].sort().join() === 'by,to';
+  const changesPeriod =
+    claimed.period && quoted.period && claimed.period !== quoted.period;
+  return !swapsByAndTo && !changesPeriod;
+}
+
 function verifyQuantity(
   claimed: Quantity,
   { text, language }: Statement,
@@ -79,8 +90,9 @@ function verifyQuantity(
 ): boolean {
   const [{ value, unit }] = claimed.readings;
   const { quantities } = evidence.figures;
-  const matches = quantities.filter(quoted =>
-    matchAmount(claimed, quoted, evidence),
+  const matches = quantities.filter(
+    quoted =>
+      matchAmount(claimed, quoted, evidence) && hasSameMeaning(claimed, quoted),
   );
   const swapsFromAndTo =
     matches.length > 0 &&

@@ -57,8 +57,17 @@ export function verifyTranslatedNames(
   const prefixes = new Set(
     wordsOf(supportedText).map(word => word.slice(0, PREFIX_LENGTH)),
   );
+  const isLocation = ({ before }: Name): boolean => /\bin $/i.test(before);
+  const isInClaim = createNameMatcher(claim.text);
+  const omitsSourceLocation = evidence.quotes
+    .flatMap(({ text, language }) => extractNames(text, language))
+    .some(name => isLocation(name) && !isInClaim(name));
   return extractNames(claim.text, claim.language)
-    .filter(name => isUnambiguousName(name, claim.language))
+    .filter(
+      name =>
+        isUnambiguousName(name, claim.language) ||
+        (omitsSourceLocation && isLocation(name)),
+    )
     .filter(
       name => usesLatinScript(name.word) === usesLatinScript(evidence.text),
     )

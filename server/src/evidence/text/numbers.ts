@@ -15,6 +15,8 @@ export interface Quantity {
   after: string;
   /** True for both numbers of "10–20 km", "£10 to £20" and "between 10 and 20". */
   isRangeBound: boolean;
+  /** The denominator of a rate: "year" for "£870 a year". */
+  period?: string;
 }
 
 const SCALES = new Map(
@@ -48,6 +50,9 @@ const QUANTITY = new RegExp(
 const RANGE_LINK = /^ ?(?:[-–—]|to|and|or|bis|und|a|et|y) ?$/;
 
 const DIMENSION_WORD = /^(?:long|high|tall|wide|deep|thick|away|above|below)$/;
+
+const RATE_SUFFIX =
+  /^(?: (?:an?|per|each|every) |\/)(hour|day|night|week|month|year)\b(?! (?:ago|earlier|later|before|after))/;
 
 const decimalMarks = new Map<string, string>();
 
@@ -147,11 +152,11 @@ export function readQuantities(text: string, language: string): Quantity[] {
   return matches.flatMap((match, matchIndex) => {
     const { 0: token, index, groups = {} } = match;
     const endIndex = index + token.length;
+    const suffix = text.slice(endIndex, endIndex + 30);
     const before =
       /(\p{L}+)[ -]?$/u.exec(text.slice(Math.max(0, index - 30), index))?.[1] ??
       '';
-    const after =
-      /^[ -](\p{L}+)/u.exec(text.slice(endIndex, endIndex + 30))?.[1] ?? '';
+    const after = /^[ -](\p{L}+)/u.exec(suffix)?.[1] ?? '';
     const mayBeMillions = /\dm$/.test(token) && !DIMENSION_WORD.test(after);
     const isRangeBound =
       formsRange(text, matches[matchIndex - 1], match) ||
@@ -165,6 +170,7 @@ export function readQuantities(text: string, language: string): Quantity[] {
       before,
       after,
       isRangeBound,
+      period: RATE_SUFFIX.exec(suffix)?.[1],
     }));
   });
 }

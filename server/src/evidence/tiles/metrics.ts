@@ -8,25 +8,25 @@ import type { Piece } from '../view';
 import { amountIn, unitOf, type QuotedAmount } from './values';
 
 const QUALIFIED =
-  /\b(?:up to|at least|at most|more than|less than|fewer than|over|under|about|around|roughly|nearly|almost|an estimated|bis zu|mindestens|rund|etwa) \D?\d[\d.,]*(?<![.,])\S?(?<![.,;)])(?: \p{L}+)?/giu;
+  /\b(?:start(?:s|ing)? (?:at|from)|up to|at least|at most|more than|less than|fewer than|over|under|about|around|roughly|nearly|almost|an estimated|bis zu|mindestens|rund|etwa) \D?\d[\d.,]*(?<![.,])\S?(?<![.,;)])(?: \p{L}+)?/giu;
 
 const CHANGE_PHRASE =
   /\b(?:(?:r[io]sen?|gr[eo]wn?|f[ae]ll(?:en)?|(?:in|de)creased?|raised?|cut|dropped|climbed|jumped)s?(?: \p{L}+){0,3}|up|down) from\b/u;
 
-/** "Up to £7,500" is not £7,500, so such words stay with their figure. */
-function qualifierOf(
+/** Returns the qualifier of `amount` in `sentence`, such as "Up to" for "up to £7,500". */
+function findQualifier(
   amount: QuotedAmount,
   sentence: Sentence,
 ): string | undefined {
-  const phrase = sentence.text
+  return sentence.text
     .match(QUALIFIED)
     ?.find(
-      each =>
-        amountIn(sentence, each, sentence.language)?.value === amount.value,
-    );
-  return phrase
+      phrase =>
+        amountIn(sentence, phrase, sentence.language)?.value === amount.value,
+    )
     ?.replace(/ \D?\d.*/, '')
-    .replace(/^./, first => first.toUpperCase());
+    .replace(/^start.*/i, 'from')
+    .replace(/^./, letter => letter.toUpperCase());
 }
 
 /** Returns the signed difference for the end value of "rose from £7,000 to £8,200". */
@@ -71,7 +71,11 @@ export function buildMetric(reply: FigureReply, grounds: Grounds): Piece[] {
     ...(isCalendarYear
       ? { isYear: true }
       : { delta: calculateDelta(amount, sentence) }),
-    caption: [qualifierOf(amount, sentence), sentence.source.source]
+    caption: [
+      findQualifier(amount, sentence),
+      amount.quantity.period && `Per ${amount.quantity.period}`,
+      sentence.source.source,
+    ]
       .filter(Boolean)
       .join(' · '),
     citations: idsOf(citations),

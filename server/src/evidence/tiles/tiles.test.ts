@@ -40,6 +40,8 @@ describe('a metric', () => {
       { value: 520, unit: 'passengers' },
     ],
     ['It carries 520 passengers.', '520 cars', { unit: '' }],
+    ['Fares start at €49.', '€49', { caption: 'From · site0.example' }],
+    ['It costs £870 a year.', '£870', { caption: 'Per year · site0.example' }],
     ['It opened in 1998.', '1998', { isYear: true }],
     [
       'You can get up to £7,500.',

@@ -1,0 +1,116 @@
+import { isYear, readFigures } from '../text/figures';
+import { extractNames } from '../text/names';
+import type { Quantity } from '../text/numbers';
+import { termsOf } from '../text/terms';
+import { wordsOf } from '../text/words';
+import { isTranslated, type Evidence, type Statement } from './evidence';
+
+interface NumericClause {
+  quantities: Quantity[];
+  /** Its terms and numeric values. */
+  tokens: (string | number)[];
+}
+
+const COORDINATE_CLAUSE_BREAK =
+  /; |,? (?:and|but|while|whereas|against|versus|compared (?:with|to)) /;
+
+function getValue({ readings }: Quantity): number {
+  return readings[0].value;
+}
+
+function getDimension(quantity: Quantity): string | undefined {
+  return isYear(quantity) ? 'calendar year' : quantity.readings[0].unit;
+}
+
+function parseNumericClause({ text, language }: Statement): NumericClause {
+  const { quantities } = readFigures(text, language);
+  return {
+    quantities,
+    tokens: [...termsOf(text, language), ...quantities.map(getValue)],
+  };
+}
+
+/** True if `claim` takes `quantity` from `clause`, but its subject from `otherClause`. */
+function isMisattributed(
+  quantity: Quantity,
+  claim: NumericClause,
+  clause: NumericClause,
+  otherClause: NumericClause,
+): boolean {
+  const distinctTokens = clause.tokens.filter(
+    token =>
+      token !== getValue(quantity) && !otherClause.tokens.includes(token),
+  );
+  return (
+    distinctTokens.length > 0 &&
+    !distinctTokens.some(token => claim.tokens.includes(token)) &&
+    otherClause.tokens.some(
+      token => claim.tokens.includes(token) && !clause.tokens.includes(token),
+    ) &&
+    otherClause.quantities.some(
+      other =>
+        getDimension(other) === getDimension(quantity) &&
+        !claim.tokens.includes(getValue(other)),
+    )
+  );
+}
+
+/** Fails for "A costs £9" against "A costs £5 and B costs £9". */
+export function verifyNumberAttribution(
+  statement: Statement,
+  evidence: Evidence,
+): boolean {
+  const claim = parseNumericClause(statement);
+  if (claim.quantities.length === 0 || isTranslated(statement, evidence)) {
+    return true;
+  }
+  const clausesByQuote = evidence.quotes.map(({ text: quoteText, language }) =>
+    quoteText
+      .split(COORDINATE_CLAUSE_BREAK)
+      .map(text => parseNumericClause({ text, language })),
+  );
+  return claim.quantities.every(quantity => {
+    const results = clausesByQuote.flatMap(clauses =>
+      clauses
+        .filter(({ tokens }) => tokens.includes(getValue(quantity)))
+        .map(
+          clause =>
+            !clauses.some(other =>
+              isMisattributed(quantity, claim, clause, other),
+            ),
+        ),
+    );
+    return results.length === 0 || results.includes(true);
+  });
+}
+
+/** Returns each pair of consecutive names that has a content word between them. */
+function extractRelations({
+  text,
+  language,
+}: Statement): [first: string, link: string, second: string][] {
+  const names = new Set(extractNames(text, language).map(({ word }) => word));
+  const words = wordsOf(text);
+  return words.flatMap((word, index) => {
+    const following = names.has(word) ? words.slice(index + 1) : [];
+    const nextName = following.find(other => names.has(other));
+    if (!nextName) {
+      return [];
+    }
+    const link = following.slice(0, following.indexOf(nextName)).join(' ');
+    return termsOf(link, language).length > 0 ? [[word, link, nextName]] : [];
+  });
+}
+
+/** Fails for "B beat A" against "A beat B". */
+export function verifyNameOrder(
+  claim: Statement,
+  { quotes }: Evidence,
+): boolean {
+  const quotedRelations = new Set(quotes.flatMap(extractRelations).map(String));
+  return extractRelations(claim).every(
+    relation =>
+      quotedRelations.has(String(relation)) ||
+      !quotedRelations.has(String(relation.toReversed())),
+  );
+}
