@@ -10,6 +10,9 @@ const SAMPLE_QUESTIONS: Record<string, string> = {
   [MOORING_AGREEMENT.path]: 'How much is the deposit?',
   'committee-minutes.md': 'Summarise this',
   'harbour-walk.gpx': 'Where is the tea room?',
+  'meter-readings.csv':
+    'Forecast my electricity use, check this week’s weather in Leeds, and find out what changed in heat pump grants.',
+  'shop-orders.csv': 'What is the total revenue by region?',
   'safety-briefing.srt': 'Where are the life jackets?',
 };
 

@@ -1,3 +1,5 @@
+import { dataAnalyseRule } from './dataAnalyse';
+import { dataForecastRule } from './dataForecast';
 import { journalReadRule } from './journalRead';
 import { journalWriteRule } from './journalWrite';
 import { filesReadRule, summariseDocumentRule } from './files';
@@ -11,7 +13,9 @@ export const toolRules: ToolRule[] = [
   journalWriteRule,
   journalReadRule,
   summarisePageRule,
+  dataForecastRule,
   weatherLookupRule,
+  dataAnalyseRule,
   summariseDocumentRule,
   filesReadRule,
   researchWebRule,

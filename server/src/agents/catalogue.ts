@@ -1,6 +1,8 @@
 import { createAttachmentReader } from '../attachments/attachmentReader';
 import type { Services } from '../context';
 import { createPageReader } from '../pages/pageReader';
+import { createDataAnalyse } from './data/dataAnalyse';
+import { createDataForecast } from './data/dataForecast';
 import { createJournalRead } from './journal/journalRead';
 import { journalWrite } from './journal/journalWrite';
 import { createFilesExtend } from './files/filesExtend';
@@ -31,6 +33,8 @@ export function createTools({ settings, isolation, db }: Services): Tool[] {
     createSummarisePage(pages),
     createSummariseDocument(attachments),
     createWeatherLookup(weather),
+    createDataAnalyse({ attachments, isolation }),
+    createDataForecast({ attachments, isolation }),
     createJournalRead(db),
     journalWrite,
     createFilesRead(attachments),

@@ -47,7 +47,7 @@ function readsData(node: SyntaxNode): boolean {
   return listNodes(node).some(
     child =>
       ['COLUMN_REF', 'STAR', 'WINDOW'].includes(child.class ?? '') ||
-      /^count(_star)?$/.test(child.function_name ?? ''),
+      /^(count|count_star|sum)$/.test(child.function_name ?? ''),
   );
 }
 

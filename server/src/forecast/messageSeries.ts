@@ -1,5 +1,6 @@
 import { readQuantities, type Amount } from '../evidence/text/numbers';
 import { fold } from '../evidence/text/words';
+import { getSortedGaps } from './detectSpacing';
 import { parseDatedLabel, parseMonthIndex } from './periodLabels';
 import type { Observation } from './timeSeries';
 
@@ -18,10 +19,11 @@ interface Token {
 
 const LEXEME =
   /\d{4}-\d\d(?:-\d\d)?(?!\d)|(?:\d{4}[ -])?q[1-4]\b(?: \d{4}\b(?=\W+\d))?|\p{L}+(?: \d{4}\b(?=:| \W?\d| was))?|(?:(?<![\p{L}\d])[-−])?\p{Sc}?\d{4,}(?:\.\d+)?|(?:(?<![\p{L}\d])[-−])?\p{Sc}?\d+(?:[.,]\d+)*/giu;
-const HORIZON = /\b(next|coming|following|last|past) \d+\b/g;
+const HORIZON = /\b(next|coming|following|last|past) \d+\b|\b\d+ \w+ ahead\b/g;
 const UNIT_SUFFIX = /^ ?(\p{L}+|\p{Sc}|%|°[cf]?)( \p{L}+)?/u;
 const LIST_SEPARATOR = /^ ?[^\s,;:.?!]{0,10}[\s,;]+(\p{L}{1,4} ){0,2}$/u;
 const MAX_PAIR_GAP = 24;
+const MAX_YEAR_GAP = 10;
 
 function tokenize(message: string, language: string): Token[] {
   const text = fold(message).replace(HORIZON, '');
@@ -54,6 +56,8 @@ function tokenize(message: string, language: string): Token[] {
 interface Point {
   label: string;
   amount: Amount;
+  /** The text between the label and the amount. */
+  connector?: string;
 }
 
 /** Reads consecutive label-amount pairs, or amount-label pairs, from the start of `tokens`. */
@@ -63,17 +67,15 @@ function readPairs(tokens: Token[], isLabelFirst: boolean): Point[] {
     const [first, second] = tokens.slice(index, index + 2) as [Token, Token];
     const { label } = isLabelFirst ? first : second;
     const { amount } = isLabelFirst ? second : first;
-    const isListItem =
-      /[,;] |\n/.test(second.prefix) && !first.prefix.includes('\n');
     if (
       !label ||
       !amount ||
-      isListItem ||
+      /[.?!]\s+\p{L}/u.test(second.prefix) ||
       second.prefix.length > MAX_PAIR_GAP
     ) {
       break;
     }
-    points.push({ label, amount });
+    points.push({ label, amount, connector: second.prefix });
   }
   return points;
 }
@@ -103,13 +105,33 @@ function findLongestRun(
   return longest;
 }
 
-function findPoints(message: string, language: string): Point[] {
-  const tokens = tokenize(message, language);
-  const labelFirst = findLongestRun(tokens, rest => readPairs(rest, true));
-  const labelLast = findLongestRun(tokens, rest => readPairs(rest, false));
-  const pairs = labelLast.length > labelFirst.length ? labelLast : labelFirst;
-  const list = findLongestRun(tokens, readList);
-  return pairs.length > 1 && pairs.length * 2 >= list.length ? pairs : list;
+/** A misaligned run of pairs has separators in place of connectors, and those vary more. */
+function scorePairs(points: Point[]): number {
+  const connectors = new Set(points.map(({ connector }) => connector));
+  return points.length - connectors.size / (points.length + 1);
+}
+
+/** Distinguishes "2023 100, 2024 120" from a list of values near 2000. */
+function isYearlySeries(points: Point[]): boolean {
+  const gaps = getSortedGaps(
+    points.map(({ label }) => Number(label)).sort((a, b) => a - b),
+  );
+  return (
+    gaps.every(gap => gap >= 1 && gap <= MAX_YEAR_GAP) &&
+    points.some(
+      ({ amount }) => parseDatedLabel(String(amount.value)) === undefined,
+    )
+  );
+}
+
+/** On its own, "100,110,120" is a list and not one number with group separators. */
+function separateCompactList(message: string): string {
+  const [word = '', ...otherWords] = message
+    .split(/\s+/)
+    .filter(each => /\d,-?\d/.test(each));
+  return otherWords.length === 0 && /\d,-?[\d.]+,-?\d/.test(word)
+    ? message.replaceAll(',', ', ')
+    : message;
 }
 
 /** Extracts the longest series in `message`: "120, 135, 150", "Jan 120, Feb 135" or "120 in 2024, 135 in 2025". */
@@ -117,12 +139,18 @@ export function parseMessageSeries(
   message: string,
   language: string,
 ): MessageSeries {
-  const spacedPoints = findPoints(message, language);
-  // On its own, "100,110,120" is a list and not one number with group separators.
-  const points =
-    spacedPoints.length < 2 && /\d,[\d.]+,\d/.test(message)
-      ? findPoints(message.replaceAll(',', ', '), language)
-      : spacedPoints;
+  const tokens = tokenize(separateCompactList(message), language);
+  const labelFirst = findLongestRun(tokens, rest => readPairs(rest, true));
+  const labelLast = findLongestRun(tokens, rest => readPairs(rest, false));
+  const pairs =
+    scorePairs(labelLast) > scorePairs(labelFirst) ? labelLast : labelFirst;
+  const list = findLongestRun(tokens, readList);
+  const pairTokenCount = 2 * pairs.length;
+  const isLabelled =
+    pairs.length > 1 &&
+    (pairTokenCount > list.length ||
+      (pairTokenCount === list.length && isYearlySeries(pairs)));
+  const points = isLabelled ? pairs : list;
   return {
     observations: points.map(({ label, amount }) => ({
       label,
