@@ -9,6 +9,7 @@ import {
   ToastHost,
 } from '../../src/components';
 import { Dashboard } from '../../src/dashboard/Dashboard';
+import { useColumnStyle } from '../../src/screens/conversation/useColumnStyle';
 import { makeStyles, ThemeProvider } from '../../src/theme';
 import { webPlatform } from '../../web/platform';
 import { samples } from './samples';
@@ -76,11 +77,12 @@ function Canvas({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const columnStyle = useColumnStyle();
   return (
     <ScrollView
       role="main"
       style={styles.canvas}
-      contentContainerStyle={styles.page}
+      contentContainerStyle={[columnStyle, styles.page]}
     >
       <Text heading={1} variant="title">
         Component gallery
@@ -120,13 +122,7 @@ export function Gallery(): ReactElement {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   canvas: { backgroundColor: colors.canvas },
-  page: {
-    width: '100%',
-    maxWidth: 1110,
-    alignSelf: 'center',
-    gap: space.md,
-    padding: space.screen,
-  },
+  page: { gap: space.md, paddingVertical: space.screen },
   controls: { flexDirection: 'row', gap: space.md },
   control: { flex: 1 },
 }));

@@ -12,9 +12,9 @@ interface HeaderProps {
 
 export function Header({ title, leading, actions }: HeaderProps): ReactElement {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { screenMargin } = useLayout();
   return (
-    <View style={[styles.header, wide && styles.wide]}>
+    <View style={[styles.header, { paddingHorizontal: screenMargin }]}>
       {leading}
       <Title heading={1} numberOfLines={1} style={styles.title}>
         {title}
@@ -30,9 +30,7 @@ const useStyles = makeStyles(({ size, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.screen,
     paddingVertical: space.md,
   },
-  wide: { paddingHorizontal: space.xxl },
   title: { flex: 1 },
 }));

@@ -4,13 +4,16 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { makeStyles } from '../theme';
 import { Header } from './Header';
-import { KeyboardAvoidingView } from './keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { ScreenPlaceContext } from './screenPlace';
+
+/** The gap, in dp, between the keyboard and the caret. It fits a field's error line. */
+const KEYBOARD_OFFSET = 56;
 
 interface ScreenProps {
   /** Heads the screen and names the window. */
@@ -30,32 +33,36 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { screenMargin } = useLayout();
   const insets = useSafeAreaInsets();
   const { leading, aboveTabBar, setTitle } = useContext(ScreenPlaceContext);
   useEffect(() => setTitle?.(title), [setTitle, title]);
 
-  const clearance = {
+  const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
   };
   return (
-    <View role="main" style={[styles.screen, clearance]}>
+    <View role="main" style={[styles.screen, safeAreaPadding]}>
       <Header title={title} leading={leading} actions={actions} />
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, wide && styles.wide]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-      </KeyboardAvoidingView>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            { paddingHorizontal: screenMargin },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          {children}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
@@ -69,9 +76,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     width: '100%',
     maxWidth: size.prose,
     gap: space.lg,
-    paddingHorizontal: space.screen,
     paddingTop: space.sm,
     paddingBottom: space.xl,
   },
-  wide: { paddingHorizontal: space.xxl },
 }));

@@ -1,5 +1,5 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { makeStyles } from '../theme';
@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { Modal } from './Modal';
 import { ScreenPlaceContext } from './screenPlace';
 import { Text } from './Text';
 import { Title } from './Title';
@@ -41,16 +42,9 @@ function OpenSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { wide } = useLayout();
-  const { offset, dragHandlers } = useSheetMotion(wide ? 16 : 240, onClose);
+  const { translateY, dragHandlers } = useSheetMotion(wide ? 16 : 240, onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal label={title} onRequestClose={onClose}>
       <View
         style={[StyleSheet.absoluteFill, styles.scrim]}
         onStartShouldSetResponder={() => true}
@@ -75,7 +69,7 @@ function OpenSheet({
             wide
               ? styles.dialog
               : [styles.sheet, { paddingBottom: insets.bottom }],
-            { transform: [{ translateY: offset }] },
+            { transform: [{ translateY }] },
           ]}
         >
           <View {...(!wide && dragHandlers)}>

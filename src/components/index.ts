@@ -10,6 +10,7 @@ export { Header } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
+export { Modal } from './Modal';
 export { onKeys } from './onKeys';
 export { Row } from './Row';
 export { Screen } from './Screen';

@@ -1,3 +1,6 @@
-// A browser makes room for its keyboard itself, so the web loads no library for it.
+// Browsers resize the viewport for the keyboard, so the web build needs no keyboard library.
 export { Fragment as KeyboardProvider } from 'react';
-export { KeyboardAvoidingView } from 'react-native';
+export {
+  KeyboardAvoidingView,
+  ScrollView as KeyboardAwareScrollView,
+} from 'react-native';

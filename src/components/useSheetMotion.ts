@@ -7,41 +7,45 @@ import {
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { glide } from './motion';
 
-const DRAG_START = 6;
-const DRAG_TO_CLOSE = 80;
+const DISMISS_DISTANCE = 80;
 
 interface SheetMotion {
-  /** How far below its resting place the sheet is. */
-  offset: Animated.Value;
+  translateY: Animated.Value;
   dragHandlers: GestureResponderHandlers;
 }
 
-/** Raises a sheet by `rise` as it opens, and lets a drag downwards close it. */
-export function useSheetMotion(rise: number, onClose: () => void): SheetMotion {
-  const still = useReducedMotion();
-  const [offset] = useState(() => new Animated.Value(still ? 0 : rise));
-  useEffect(() => glide(offset, 0).start(), [offset]);
+/** Animates a sheet from `initialOffset` to 0, and calls `onClose` after a downward drag. */
+export function useSheetMotion(
+  initialOffset: number,
+  onClose: () => void,
+): SheetMotion {
+  const reducedMotion = useReducedMotion();
+  const [translateY] = useState(
+    () => new Animated.Value(reducedMotion ? 0 : initialOffset),
+  );
+  useEffect(() => glide(translateY, 0).start(), [translateY]);
 
-  // A responder rebuilt in the middle of a drag would forget its distance.
-  const close = useRef(onClose);
+  // Recreating the responder during a drag would reset its gesture state.
+  const onCloseRef = useRef(onClose);
   useEffect(() => {
-    close.current = onClose;
+    onCloseRef.current = onClose;
   });
 
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dy }) => dy > DRAG_START,
+        // On phones, Modal claims any unclaimed touch, and its descendants then get no move events.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderTerminationRequest: () => false,
-        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(0, dy)),
         onPanResponderEnd: (_, { dy }) => {
-          glide(offset, 0).start();
-          if (dy > DRAG_TO_CLOSE) {
-            close.current();
+          glide(translateY, 0).start();
+          if (dy > DISMISS_DISTANCE) {
+            onCloseRef.current();
           }
         },
       }),
-    [offset],
+    [translateY],
   );
-  return { offset, dragHandlers: panHandlers };
+  return { translateY, dragHandlers: panHandlers };
 }

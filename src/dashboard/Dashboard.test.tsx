@@ -104,15 +104,15 @@ test('a screen reader hears a summary and steps through the points', async () =>
   expect(chart).toHaveAccessibilityValue({ text: 'Jan 2026, Usage 612 kWh' });
 });
 
-test('a touch shows a tooltip, and scrolling takes it away', async () => {
+test('a tap shows the tooltip until a scroll cancels a touch', async () => {
   const chart = await showChart();
-  fireEvent(chart, 'responderGrant', {
+  fireEvent(chart, 'responderRelease', {
     nativeEvent: { locationX: 329, locationY: 50 },
   });
   expect(chart).toHaveAccessibilityValue({
     text: 'Jun 2027, Forecast 219 kWh (116–322)',
   });
-  fireEvent(chart, 'responderTerminate');
+  fireEvent(chart, 'touchCancel');
   expect(
     screen.queryByTestId('tooltip', { includeHiddenElements: true }),
   ).toBeNull();

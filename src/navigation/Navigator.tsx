@@ -14,6 +14,7 @@ import { pages, tabs, type StackParams, type TabParams } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { SidebarLayout } from './SidebarLayout';
 import { TabBar } from './TabBar';
+import { usePreloadConversation } from './usePreloadConversation';
 import { WhileNearTop } from './WhileNearTop';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -47,7 +48,8 @@ const stackedAndFramed = (slot: Slot): ReactElement =>
 export function Navigator(): ReactElement {
   const { colors, scheme } = useTheme();
   const { wide } = useLayout();
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
+  usePreloadConversation();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -66,7 +68,9 @@ export function Navigator(): ReactElement {
         layout={stackLayout}
         screenOptions={{
           headerShown: false,
-          animation: wide || still ? 'none' : 'default',
+          animation: wide || reducedMotion ? 'none' : 'default',
+          // From iOS 26 the default would turn a drag across a chart into Back.
+          fullScreenGestureEnabled: false,
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} layout={stacked} />

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from './accessibility';
 import { boxOf, test, tile } from './gallery';
 
-const MARGINS = 32;
+const MAX_SCREEN_MARGIN = 32;
 
 test('rows close without holes in 1, 2 and 3 columns', async ({
   page,
@@ -15,17 +15,18 @@ test('rows close without holes in 1, 2 and 3 columns', async ({
     [899, 2],
     [900, 3],
   ]) {
-    await page.setViewportSize({ width: width + MARGINS, height: 800 });
+    await page.setViewportSize({ width, height: 800 });
     await expect(async () => {
       const boxes = await page
         .getByRole('group')
         .evaluateAll(tiles =>
           tiles.map(one => one.getBoundingClientRect().toJSON()),
         );
+      const gridBox = await boxOf(page.getByTestId('dashboard'));
       const rows = boxes.map(({ y }) => boxes.filter(other => other.y === y));
       expect(Math.max(...rows.map(row => row.length))).toBe(columns);
       for (const row of rows) {
-        expect(row.at(-1).right - row[0].left).toBeCloseTo(width, 0);
+        expect(row.at(-1).right - row[0].left).toBeCloseTo(gridBox.width, 0);
         expect(new Set(row.map(({ height }) => height)).size).toBe(1);
       }
     }).toPass();
@@ -46,7 +47,7 @@ test('resizing keeps the sort order, hidden series and reading place', async ({
   for (const width of [1000, 390]) {
     await page.setViewportSize({ width, height: 400 });
     await expect
-      .poll(async () => (await boxOf(table)).x > MARGINS)
+      .poll(async () => (await boxOf(table)).x > MAX_SCREEN_MARGIN)
       .toBe(width > 390);
     await expect(table).toBeInViewport({ ratio: 0.1 });
     await expect(usage).not.toBeChecked();

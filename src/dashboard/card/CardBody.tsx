@@ -1,13 +1,9 @@
 import type { CardPayload } from '@binnacle/protocol';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, Text } from '../../components';
 import { makeStyles } from '../../theme';
-import { replaceMarks } from '../citations/marks';
 import { useDashboard } from '../dashboardContext';
-
-const Markdown = lazy(async () => ({
-  default: (await import('./Markdown')).Markdown,
-}));
+import { Markdown } from './Markdown';
 
 export function CardBody({ card }: { card: CardPayload }): ReactElement {
   const styles = useStyles();
@@ -19,11 +15,8 @@ export function CardBody({ card }: { card: CardPayload }): ReactElement {
       : ({ variant: 'callout', color: 'secondary' } as const);
   return (
     <>
-      <Suspense
-        fallback={<Text {...look}>{replaceMarks(body, () => '')}</Text>}
-      >
-        <Markdown source={body} look={look} />
-      </Suspense>
+      <Markdown source={body} look={look} />
+
       {action && (
         <Button
           compact

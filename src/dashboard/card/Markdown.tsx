@@ -9,7 +9,7 @@ import {
   type Weight,
 } from '../../theme';
 import { Quote } from '../citations/Quote';
-import { Sideways } from '../table/Sideways';
+import { HorizontalScroller } from '../table/HorizontalScroller';
 import { Inline, MONOSPACE } from './Inline';
 import { parseMarkdown } from './parseMarkdown';
 
@@ -76,7 +76,9 @@ function Block({ node, look }: BlockProps): ReactElement | ReactElement[] {
       );
     case 'table':
       return (
-        <Sideways>{blocks(children, { ...look, variant: 'small' })}</Sideways>
+        <HorizontalScroller>
+          {blocks(children, { ...look, variant: 'small' })}
+        </HorizontalScroller>
       );
     case 'hr':
     case 'tr':

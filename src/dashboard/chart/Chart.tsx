@@ -1,5 +1,5 @@
 import type { ChartPayload } from '@binnacle/protocol';
-import { lazy, Suspense, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { choose, useChoices } from '../choices';
@@ -7,8 +7,7 @@ import { Note } from '../tile/Note';
 import { readChart } from './chartData';
 import type { ChartKind } from './layout';
 import { Legend } from './Legend';
-
-const Plot = lazy(async () => ({ default: (await import('./Plot')).Plot }));
+import { Plot } from './Plot';
 
 interface ChartProps {
   id: string;
@@ -20,7 +19,7 @@ export function Chart({ id, chart, kind }: ChartProps): ReactElement {
   const styles = useStyles();
   const { hiddenSeries } = useChoices(id);
   const data = useMemo(() => readChart(chart), [chart]);
-  const shown = useMemo(
+  const visibleData = useMemo(
     () => ({
       ...data,
       series: data.series.filter(({ index }) => !hiddenSeries?.includes(index)),
@@ -33,9 +32,7 @@ export function Chart({ id, chart, kind }: ChartProps): ReactElement {
   return (
     <>
       <View style={styles.plot}>
-        <Suspense>
-          <Plot data={shown} kind={kind} unit={chart.unit} />
-        </Suspense>
+        <Plot data={visibleData} kind={kind} unit={chart.unit} />
       </View>
       <Legend
         series={data.series}

@@ -42,7 +42,7 @@ export function Legend({
             {...onKeys({ ' ': () => toggle(one) })}
             style={styles.entry}
           >
-            <Swatch series={one} hollow={off} />
+            <Swatch series={one} dimmed={off} />
             <Text
               variant="caption"
               color="quiet"
@@ -72,7 +72,7 @@ const useStyles = makeStyles(({ radius, size, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: space.sm,
+    padding: space.sm,
     borderRadius: radius.small,
   },
   name: { flexShrink: 1 },

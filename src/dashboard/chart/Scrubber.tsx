@@ -5,7 +5,7 @@ import { readingsAt } from './chartWords';
 import { Cursor } from './Cursor';
 import type { ChartLayout } from './layout';
 import { Tooltip } from './Tooltip';
-import { useChosenStop } from './useChosenStop';
+import { useChartCursor } from './useChartCursor';
 
 // A drag up or down scrolls the page; a drag across moves the tooltip.
 const SCROLL_THROUGH = Platform.select<object>({
@@ -26,14 +26,14 @@ export function Scrubber({
   unit,
   summary,
 }: ScrubberProps): ReactElement {
-  const { index, handlers } = useChosenStop(data, layout);
+  const { index, sliderProps, dragHandlers } = useChartCursor(data, layout);
   const stop = data.stops[index];
   const heading = stop ? stopLabel(stop, data.axis) : 'No point chosen';
   const readings = stop ? readingsAt(stop, data.series, unit) : [];
   const spoken = readings.map(({ series, text }) => `${series.name} ${text}`);
 
   return (
-    <>
+    <View {...dragHandlers} style={StyleSheet.absoluteFill}>
       {stop && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Cursor layout={layout} stop={stop} series={data.series} />
@@ -54,9 +54,9 @@ export function Scrubber({
         aria-valuemax={data.stops.length - 1}
         aria-valuenow={stop ? index : 0}
         aria-valuetext={[heading, ...spoken].join(', ')}
-        {...handlers}
+        {...sliderProps}
         style={[StyleSheet.absoluteFill, SCROLL_THROUGH]}
       />
-    </>
+    </View>
   );
 }

@@ -3,9 +3,9 @@ import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { formatCount } from '../../format';
-import { makeStyles } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
+import { clamp } from '../chart/scale';
 import { useDashboard } from '../dashboardContext';
-import { columnsFor } from '../grid/packing';
 import { Note } from '../tile/Note';
 import { TextButton } from '../tile/TextButton';
 import { useSize } from '../useSize';
@@ -15,9 +15,10 @@ import { Quote } from './Quote';
 import { quotesOf, sourceLine, type Source } from './sources';
 import { useSourceOpener } from './useSourceOpener';
 
-const MOST_IN_TILE = 6;
+const MAX_SOURCES_IN_TILE = 6;
 /** A tile with no more sources than this has room for a quote from each. */
-const FEW = 3;
+const MAX_QUOTED_SOURCES = 3;
+const MIN_COLUMN_WIDTH = 260;
 
 interface SourceRowProps {
   source: Source;
@@ -68,27 +69,31 @@ export function SourceList({
   onExpand,
 }: SourceListProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useTheme();
   const { width, measured } = useSize();
   const sources = useDashboard().cited(citations.map(({ id }) => id));
-  const shown = onExpand ? sources.slice(0, MOST_IN_TILE) : sources;
-  const columns = onExpand ? columnsFor(width) : 1;
-  const quotesInTile = sources.length <= FEW ? 1 : 0;
-  const mostQuotes = onExpand ? quotesInTile : Infinity;
+  const visibleSources = onExpand
+    ? sources.slice(0, MAX_SOURCES_IN_TILE)
+    : sources;
+  const maxColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
+  const columnCount = onExpand ? clamp(maxColumnCount, 1, 3) : 1;
+  const quotesInTile = sources.length <= MAX_QUOTED_SOURCES ? 1 : 0;
+  const maxQuoteCount = onExpand ? quotesInTile : Infinity;
   return (
     <View {...measured}>
       <View style={styles.list}>
-        {shown.map(source => (
-          <View key={source.number} style={{ width: `${99.9 / columns}%` }}>
+        {visibleSources.map(source => (
+          <View key={source.number} style={{ width: `${99.9 / columnCount}%` }}>
             <SourceRow
               source={source}
-              quotes={quotesOf(source).slice(0, mostQuotes)}
+              quotes={quotesOf(source).slice(0, maxQuoteCount)}
               lines={onExpand && 2}
             />
           </View>
         ))}
       </View>
       {sources.length === 0 && <Note>No sources found</Note>}
-      {shown.length < sources.length && (
+      {visibleSources.length < sources.length && (
         <TextButton
           label={`Show all ${formatCount(sources.length, 'source')}`}
           onPress={onExpand}

@@ -50,6 +50,10 @@ export function indexSources(citations: Citation[]): SourceIndex {
   };
 }
 
+export function countSources(citations: Citation[]): number {
+  return new Set(citations.map(sourceKey)).size;
+}
+
 export function isWebAddress(url: string | undefined): url is string {
   return /^https?:\/\/[^\s/]/i.test(url ?? '');
 }

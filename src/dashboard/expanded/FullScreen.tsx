@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { IconButton, Text, ToastHost } from '../../components';
+import { IconButton, Modal, Text, ToastHost } from '../../components';
 import { KeyboardAvoidingView } from '../../components/keyboard';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { makeStyles } from '../../theme';
@@ -30,20 +30,20 @@ export function FullScreen({
 }: FullScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const still = useReducedMotion();
-  const presence = useSharedValue(still ? 1 : 0);
+  const reducedMotion = useReducedMotion();
+  const progress = useSharedValue(reducedMotion ? 1 : 0);
   useEffect(() => {
     const easing = Easing.out(Easing.cubic);
-    presence.set(withTiming(1, { duration: OPEN_MS, easing }));
-  }, [presence]);
+    progress.set(withTiming(1, { duration: OPEN_MS, easing }));
+  }, [progress]);
   const motion = useAnimatedStyle(() => ({
-    opacity: presence.get(),
-    transform: [{ scale: 0.94 + 0.06 * presence.get() }],
+    opacity: progress.get(),
+    transform: [{ scale: 0.94 + 0.06 * progress.get() }],
   }));
 
   function close(): void {
-    const duration = still ? 0 : CLOSE_MS;
-    presence.set(withTiming(0, { duration }, () => scheduleOnRN(onClose)));
+    const duration = reducedMotion ? 0 : CLOSE_MS;
+    progress.set(withTiming(0, { duration }, () => scheduleOnRN(onClose)));
   }
 
   const safeArea = {
@@ -53,14 +53,7 @@ export function FullScreen({
     paddingLeft: insets.left,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Modal label={title} onRequestClose={close}>
       <Animated.View
         testID="full-view"
         onAccessibilityEscape={close}

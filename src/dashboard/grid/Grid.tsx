@@ -1,28 +1,34 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme';
 import { Tile } from '../tile/Tile';
 import { useSize } from '../useSize';
-import { columnsFor, packRows } from './packing';
+import { getColumnCount, packRows } from './packing';
 import type { Slot } from './slots';
-import { spanOf } from './spans';
+import { getTileSize } from './tileSize';
 
-/** A hair under its share, so that rounding never pushes a tile off its row. */
-function cellSize(share: number = 1): ViewStyle {
-  return { flexGrow: share, flexBasis: `${share * 99.9}%` };
+/** `flexBasis` is 0.1% under `fraction`, so that rounding never wraps a row early. */
+function getCellStyle(fraction: number = 1): ViewStyle {
+  return { flexGrow: fraction, flexBasis: `${fraction * 99.9}%` };
 }
 
 /** Tiles are siblings that wrap, so each keeps its state when the rows change. */
 export function Grid({ slots }: { slots: Slot[] }): ReactElement {
   const styles = useStyles();
+  const { screenMargin } = useLayout();
   const { width, measured } = useSize();
-  const shares = packRows(slots.map(spanOf), columnsFor(width)).flat();
+  const columnCount = getColumnCount(Math.round(width) + 2 * screenMargin);
+  const fractions = packRows(slots.map(getTileSize), columnCount).flat();
   const live = slots.some(({ filled }) => !filled);
   return (
     <View testID="dashboard" {...measured}>
       <View style={styles.rows}>
         {slots.map((slot, index) => (
-          <View key={slot.id} style={[styles.cell, cellSize(shares[index])]}>
+          <View
+            key={slot.id}
+            style={[styles.cell, getCellStyle(fractions[index])]}
+          >
             <Tile slot={slot} live={live} />
           </View>
         ))}

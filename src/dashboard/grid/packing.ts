@@ -1,31 +1,59 @@
-export function columnsFor(width: number): number {
-  if (width >= 900) {
-    return 3;
-  }
-  return width >= 600 ? 2 : 1;
+export interface TileSize {
+  /** The minimum width, in columns. */
+  span: number;
+  /** Short tiles share a row only with each other, so that none is stretched. */
+  isShort: boolean;
 }
 
-function sum(values: number[]): number {
+/** `paneWidth` includes the screen margins and excludes the sidebar. */
+export function getColumnCount(paneWidth: number): number {
+  if (paneWidth >= 900) {
+    return 3;
+  }
+  return paneWidth >= 600 ? 2 : 1;
+}
+
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+function canShareRow(tiles: TileSize[], columnCount: number): boolean {
+  return (
+    sumValues(tiles.map(({ span }) => span)) <= columnCount &&
+    tiles.every(({ isShort }) => isShort === tiles[0]?.isShort)
+  );
+}
+
+/** Turns rows of 3 + 1 single-column tiles into 2 + 2, in place. */
+function balanceRows(rows: TileSize[][]): void {
+  rows.forEach((row, index) => {
+    const previousRow = rows[index - 1];
+    if (
+      previousRow?.length === 3 &&
+      canShareRow([...previousRow.slice(-1), ...row], 2)
+    ) {
+      row.unshift(...previousRow.splice(-1));
+    }
+  });
+}
+
 /**
- * Deals tiles into rows, given the columns that each needs at least, and gives
- * each tile's share of its row. Tiles keep their order and widen to close a
- * row, so a later tile never disturbs the rows above its own.
+ * Splits `tiles` into rows, in order, and returns each tile's fraction of its
+ * row's width. The fractions of a row sum to 1.
  */
-export function packRows(spans: number[], columns: number): number[][] {
-  const rows: number[][] = [];
-  for (const span of spans) {
+export function packRows(tiles: TileSize[], columnCount: number): number[][] {
+  const rows: TileSize[][] = [];
+  for (const tile of tiles) {
     const row = rows.at(-1);
-    if (row && sum(row) + span <= columns) {
-      row.push(span);
+    if (row && canShareRow([...row, tile], columnCount)) {
+      row.push(tile);
     } else {
-      rows.push([span]);
+      rows.push([tile]);
     }
   }
+  balanceRows(rows);
   return rows.map(row => {
-    const weights = row.map(Math.ceil);
-    return weights.map(weight => weight / sum(weights));
+    const weights = row.map(({ span }) => Math.ceil(span));
+    return weights.map(weight => weight / sumValues(weights));
   });
 }

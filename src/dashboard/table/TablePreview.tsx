@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../format';
 import { Note } from '../tile/Note';
 import { TextButton } from '../tile/TextButton';
-import { Sideways } from './Sideways';
+import { HorizontalScroller } from './HorizontalScroller';
 import { TableHeader } from './TableHeader';
 import { TableRow } from './TableRow';
 import { useTable } from './useTable';
@@ -26,12 +26,12 @@ export function TablePreview({
   const { shape, rows } = useTable(id, table);
   return (
     <>
-      <Sideways role="table" aria-label={table.title}>
+      <HorizontalScroller role="table" aria-label={table.title}>
         <TableHeader id={id} shape={shape} />
         {rows.slice(0, MOST_IN_TILE).map((row, position) => (
           <TableRow key={position} shape={shape} row={row} />
         ))}
-      </Sideways>
+      </HorizontalScroller>
       {rows.length === 0 && <Note>No rows</Note>}
       {rows.length > MOST_IN_TILE && (
         <TextButton

@@ -27,7 +27,7 @@ const useStyles = makeStyles(({ radius, size, space }) => ({
     minHeight: size.touch,
     marginBottom: -space.sm,
     marginHorizontal: -space.sm,
-    paddingHorizontal: space.sm,
+    padding: space.sm,
     borderRadius: radius.small,
   },
 }));

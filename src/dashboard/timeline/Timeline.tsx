@@ -1,50 +1,49 @@
 import type { TimelinePayload } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Text } from '../../components';
-import { formatCount, formatWallDate } from '../../format';
-import { makeStyles } from '../../theme';
-import { CitationMarks } from '../citations/CitationMarks';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../format';
+import { useTheme } from '../../theme';
 import { Note } from '../tile/Note';
 import { TextButton } from '../tile/TextButton';
+import { useSize } from '../useSize';
 import { chronological } from './chronological';
+import { TimelineEvent } from './TimelineEvent';
 
-const MOST_IN_TILE = 6;
-const DOT = 10;
+const MAX_EVENTS_IN_TILE = 6;
+/** The timeline runs horizontally when its tile is at least this wide, in dp. */
+const HORIZONTAL_MIN_WIDTH = 800;
 
 interface TimelineProps {
   items: TimelinePayload['items'];
+  /** Undefined in the full view, which lists every event vertically. */
   onExpand?: () => void;
 }
 
 export function Timeline({ items, onExpand }: TimelineProps): ReactElement {
-  const styles = useStyles();
-  const shown = chronological(items).slice(0, onExpand && MOST_IN_TILE);
+  const { fontScale } = useTheme();
+  const { width, measured } = useSize();
   if (items.length === 0) {
     return <Note>No events</Note>;
   }
+  const isInTile = onExpand !== undefined;
+  const horizontal = isInTile && width >= HORIZONTAL_MIN_WIDTH * fontScale;
+  const visibleItems = chronological(items).slice(
+    0,
+    isInTile ? MAX_EVENTS_IN_TILE : undefined,
+  );
   return (
     <>
-      <View role="list">
-        {shown.map(({ at, label, citations }, index) => (
-          <View key={index} role="listitem" style={styles.item}>
-            <View style={styles.rail}>
-              <View style={styles.dot} />
-              {index < items.length - 1 && <View style={styles.thread} />}
-            </View>
-            <View style={styles.words}>
-              <Text variant="caption" color="quiet">
-                {formatWallDate(at)}
-              </Text>
-              <Text selectable variant="label">
-                {label}
-                <CitationMarks ids={citations} />
-              </Text>
-            </View>
-          </View>
+      <View role="list" {...measured} style={horizontal && styles.horizontal}>
+        {visibleItems.map((item, index) => (
+          <TimelineEvent
+            key={index}
+            item={item}
+            horizontal={horizontal}
+            hasNext={index < items.length - 1}
+          />
         ))}
       </View>
-      {shown.length < items.length && (
+      {visibleItems.length < items.length && (
         <TextButton
           label={`Show all ${formatCount(items.length, 'event')}`}
           onPress={onExpand}
@@ -54,16 +53,4 @@ export function Timeline({ items, onExpand }: TimelineProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, fontScale, radius, space }) => ({
-  item: { flexDirection: 'row', gap: space.md },
-  rail: { alignItems: 'center', gap: 3 },
-  dot: {
-    width: DOT,
-    height: DOT,
-    marginTop: space.sm * fontScale - DOT / 2,
-    borderRadius: radius.round,
-    backgroundColor: colors.series[0],
-  },
-  thread: { flex: 1, width: 2, backgroundColor: colors.line },
-  words: { flex: 1, gap: 1, paddingBottom: space.md },
-}));
+const styles = StyleSheet.create({ horizontal: { flexDirection: 'row' } });
