@@ -2,7 +2,8 @@
 import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import './page.css';
 
-const iconFont = new FontFace('Ionicons', `url(${iconFontUrl})`, {
-  display: 'block',
-});
-document.fonts.add(iconFont);
+// Share as image embeds only fonts that a style sheet declares, so this can't be a FontFace object.
+const iconStyle = document.head.appendChild(document.createElement('style'));
+iconStyle.sheet?.insertRule(
+  `@font-face { font-family: Ionicons; src: url("${iconFontUrl}"); font-display: block; }`,
+);

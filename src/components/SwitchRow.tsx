@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Switch } from 'react-native';
 import { useTheme } from '../theme';
+import { lightColors } from '../theme/colors';
 import { Row } from './Row';
 
 interface SwitchRowProps {
@@ -30,11 +31,11 @@ export function SwitchRow({
           value={value}
           disabled={disabled}
           onValueChange={onChange}
-          trackColor={{ false: colors.quiet, true: colors.action }}
+          trackColor={{ false: colors.quiet, true: colors.link }}
           ios_backgroundColor={colors.quiet}
-          thumbColor={colors.card}
+          thumbColor={lightColors.card}
           // react-native-web applies `thumbColor` only while `value` is false.
-          {...Platform.select({ web: { activeThumbColor: colors.card } })}
+          {...Platform.select({ web: { activeThumbColor: lightColors.card } })}
         />
       }
     />

@@ -3,7 +3,10 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useLayout } from '../hooks/useLayout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -88,9 +91,13 @@ export function Navigator(): ReactElement {
   );
 }
 
-function Tabs(): ReactElement {
+function Tabs({
+  route,
+}: NativeStackScreenProps<StackParams, 'Tabs'>): ReactElement {
   return (
     <Tab.Navigator
+      // `params.screen` applies only once, and WhileNearTop can remount this navigator.
+      initialRouteName={route.params?.screen}
       backBehavior="fullHistory"
       tabBar={tabBar}
       screenLayout={framed}
