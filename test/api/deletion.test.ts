@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { purgeDueAccounts } from '../../server/src/account/purge';
 import { verifyChain } from '../../server/src/audit/verifyChain';
+import { inUserTransaction } from '../../server/src/db/userTransaction';
+import { proposeHandler } from '../../server/src/formatHandlers/handlers';
 import { signIn, type ApiClient } from '../apiClient';
 import { openSocket } from '../socketClient';
 import { startTestServer, type TestServer } from '../testServer';
@@ -151,6 +153,14 @@ describe('the purge', () => {
     await client.answer(`What is the latest news about ${marker}?`, {
       attachmentIds: [attachment.id],
     });
+    await inUserTransaction(server.context, client.userId, scope =>
+      proposeHandler(scope, {
+        id: randomUUID(),
+        mimeType: marker,
+        formatName: marker,
+        code: marker,
+      }),
+    );
     return client;
   }
 

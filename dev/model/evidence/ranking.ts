@@ -8,6 +8,8 @@ import { groupBy, type EvidencePrompt, type Line } from './evidencePrompt';
 
 type LineScorer = (line: Line) => number;
 
+/** The relevance of a line that matches no query term. */
+const BASE_SCORE = 1;
 /** A source is kept if its score is at least this fraction of the top score. */
 const MIN_RELATIVE_SCORE = 0.4;
 /** A sentence that starts like this depends on the previous sentence. */
@@ -55,14 +57,20 @@ function createRelevanceScorer({
   const scoreTerms = (terms: Set<string>): number =>
     sum(weights.map(({ term, weight }) => (terms.has(term) ? weight : 0)));
   return ({ terms, titleTerms }) =>
-    1 + scoreTerms(terms) + scoreTerms(titleTerms);
+    BASE_SCORE + scoreTerms(terms) + scoreTerms(titleTerms);
 }
 
 /** Returns the lines of each relevant source. Sources and lines are in descending score order. */
 export function rankByRelevance(prompt: EvidencePrompt): Line[][] {
   const scoreLine = createRelevanceScorer(prompt);
+  const matchingLines = prompt.lines.filter(
+    line => scoreLine(line) > BASE_SCORE,
+  );
   const sources = groupBy(
-    sortByScore(prompt.lines, scoreLine),
+    sortByScore(
+      matchingLines.length > 0 ? matchingLines : prompt.lines,
+      scoreLine,
+    ),
     ({ group }) => group,
   );
   const scoreSource = (lines: Line[]): number =>

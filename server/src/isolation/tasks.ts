@@ -1,5 +1,6 @@
 import { analysisTasks } from '../analysis/isolatedTasks';
 import { forecastTasks } from '../forecast/isolatedTasks';
+import { fileAgentTasks } from '../agents/files/isolatedTasks';
 import { handlerTasks } from '../formatHandlers/isolatedTasks';
 import { formatTasks } from '../formats/isolatedTasks';
 import { pageTasks } from '../pages/isolatedTasks';
@@ -9,6 +10,7 @@ import type { TaskRegistry } from './messages';
 export const isolatedTasks = {
   ...analysisTasks,
   ...forecastTasks,
+  ...fileAgentTasks,
   ...formatTasks,
   ...handlerTasks,
   ...pageTasks,
