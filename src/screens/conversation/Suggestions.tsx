@@ -3,14 +3,8 @@ import { useRoute } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
-import {
-  Banner,
-  BrandMark,
-  Button,
-  Icon,
-  Text,
-  Touchable,
-} from '../../components';
+import { Banner, BrandMark, Icon, Text, Touchable } from '../../components';
+import { TextButton } from '../../dashboard/tile/TextButton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services';
 import { makeStyles } from '../../theme';
@@ -87,10 +81,8 @@ function ServerNotice({ notice }: { notice: Notice }): ReactElement {
     <Banner title={notice.title} message={notice.text}>
       <View style={styles.links}>
         {notice.links.map(({ label, url }) => (
-          <Button
+          <TextButton
             key={url}
-            compact
-            variant="link"
             label={label}
             onPress={() => platform.openLink(url)}
           />
@@ -112,7 +104,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     paddingVertical: space.sm,
   },
   greeting: { alignItems: 'center', gap: space.sm, paddingBottom: space.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   questions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   question: {
     flexGrow: 1,
