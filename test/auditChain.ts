@@ -4,6 +4,7 @@ import {
   type AuditEntry,
   type AuditFacts,
 } from '@binnacle/protocol';
+import { computeSha256Hex } from '../server/src/audit/sha256';
 
 const DEFAULT_USER_ID = '3f2b8c1e-5d4a-4b6f-9c7e-1a2b3c4d5e6f';
 
@@ -28,7 +29,7 @@ export function buildAuditChain(
       personal: null,
       prevHash: previous.hash,
     } as const;
-    chain.push({ ...entry, hash: computeAuditHash(entry) });
+    chain.push({ ...entry, hash: computeAuditHash(entry, computeSha256Hex) });
   }
   return chain;
 }

@@ -9,6 +9,10 @@ import {
   type ChainEntry,
 } from './auditChain';
 
+function computeSha256Hex(text: string) {
+  return createHash('sha256').update(text).digest('hex');
+}
+
 const chainWithIndex = fc
   .tuple(
     fc.array(fc.dictionary(fc.string(), fc.jsonValue({ maxDepth: 2 })), {
@@ -24,7 +28,11 @@ const chainWithIndex = fc
 function findInvalidIndex(chain: ChainEntry[]) {
   return chain.findIndex(
     (entry, index) =>
-      !isValidSuccessor(chain[index - 1] ?? GENESIS_CHECKPOINT, entry),
+      !isValidSuccessor(
+        chain[index - 1] ?? GENESIS_CHECKPOINT,
+        entry,
+        computeSha256Hex,
+      ),
   );
 }
 
@@ -32,15 +40,18 @@ test('the hash is SHA-256 of prevHash, seq, at, action, outcome and canonical de
   const prevHash = '0'.repeat(64);
   const input = `${prevHash}12027-01-07T10:00:00.000Ztool.useallowed{"a":"é","b":[1,null]}`;
   expect(
-    computeAuditHash({
-      prevHash,
-      seq: 1,
-      at: '2027-01-07T10:00:00.000Z',
-      action: 'tool.use',
-      outcome: 'allowed',
-      detail: { b: [1, null], a: 'é' },
-    }),
-  ).toBe(createHash('sha256').update(input).digest('hex'));
+    computeAuditHash(
+      {
+        prevHash,
+        seq: 1,
+        at: '2027-01-07T10:00:00.000Z',
+        action: 'tool.use',
+        outcome: 'allowed',
+        detail: { b: [1, null], a: 'é' },
+      },
+      computeSha256Hex,
+    ),
+  ).toBe(computeSha256Hex(input));
 });
 
 test('an unmodified chain is valid', () => {

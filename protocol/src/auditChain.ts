@@ -1,5 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import canonicalize from 'canonicalize';
 import type { AuditEntry, AuditFacts } from './audit';
 
@@ -19,23 +17,26 @@ export interface PersonalRecord {
   facts: AuditFacts;
 }
 
-function hashFacts(prefix: string, facts: AuditFacts): string {
-  return bytesToHex(sha256(utf8ToBytes(prefix + canonicalize(facts))));
-}
+/** Supplied by the caller: Node.js has a native SHA-256, and Hermes has none. */
+export type Sha256Hex = (text: string) => string;
 
 export function computeAuditHash(
   entry: Pick<
     AuditEntry,
     'prevHash' | 'seq' | 'at' | 'action' | 'outcome' | 'detail'
   >,
+  sha256: Sha256Hex,
 ): string {
   const { prevHash, seq, at, action, outcome, detail } = entry;
-  return hashFacts(`${prevHash}${seq}${at}${action}${outcome}`, detail);
+  return sha256(prevHash + seq + at + action + outcome + canonicalize(detail));
 }
 
 /** Binds personal facts to the chain. The hash reveals nothing once `salt` is deleted. */
-export function computePersonalHash({ salt, facts }: PersonalRecord): string {
-  return hashFacts(salt, facts);
+export function computePersonalHash(
+  { salt, facts }: PersonalRecord,
+  sha256: Sha256Hex,
+): string {
+  return sha256(salt + canonicalize(facts));
 }
 
 /** The hash formula omits these columns, so they are compared with their copies in `detail`. */
@@ -45,11 +46,12 @@ const MIRRORED_COLUMNS = ['userId', 'actor', 'agent', 'tool'] as const;
 export function isValidSuccessor(
   previous: AuditCheckpoint,
   entry: ChainEntry,
+  sha256: Sha256Hex,
 ): boolean {
   return (
     entry.seq === previous.seq + 1 &&
     entry.prevHash === previous.hash &&
-    entry.hash === computeAuditHash(entry) &&
+    entry.hash === computeAuditHash(entry, sha256) &&
     MIRRORED_COLUMNS.every(
       column => entry[column] === (entry.detail[column] ?? null),
     )

@@ -6,6 +6,8 @@ import {
   type AuditCheckpoint,
   type AuditEntry,
 } from '@binnacle/protocol';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { HttpClient } from '../api/http';
 import type { Cache } from './cache';
 
@@ -14,6 +16,10 @@ const PAGE_SIZE = 500;
 
 const checkpointSchema = auditEntrySchema.pick({ seq: true, hash: true });
 const auditPageSchema = pageSchema(auditEntrySchema);
+
+function computeSha256Hex(text: string): string {
+  return bytesToHex(sha256(utf8ToBytes(text)));
+}
 
 async function fetchEntries(
   http: HttpClient,
@@ -40,7 +46,7 @@ async function findInvalidSeq(
       return previous.seq + 1;
     }
     for (const entry of entries) {
-      if (!isValidSuccessor(previous, entry)) {
+      if (!isValidSuccessor(previous, entry, computeSha256Hex)) {
         return previous.seq + 1;
       }
       previous = entry;

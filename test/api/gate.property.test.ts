@@ -8,6 +8,7 @@ import {
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { computeSha256Hex } from '../../server/src/audit/sha256';
 import { PROBE_TOOLS } from '../probeTools';
 import { probeServer } from './probeServer';
 
@@ -105,7 +106,7 @@ test('no tool ever acts without permission or without its audit entry', async ()
     expect(unpermittedUses(entries)).toEqual([]);
     entries.forEach((entry, index) => {
       expect(entry.prevHash).toBe(entries[index - 1]?.hash ?? FIRST_PREV_HASH);
-      expect(entry.hash).toBe(computeAuditHash(entry));
+      expect(entry.hash).toBe(computeAuditHash(entry, computeSha256Hex));
     });
     // The events alone rebuild exactly what the server stored.
     expect(seen).toEqual(await user.get(`/runs/${runId}`));

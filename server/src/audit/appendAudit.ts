@@ -10,6 +10,7 @@ import {
 import { storable } from '../db/storable';
 import type { UserTransaction } from '../db/userTransaction';
 import { findChainHead } from './queries';
+import { computeSha256Hex } from './sha256';
 import { auditEntries, auditPersonal } from './tables';
 
 export interface AuditedAction extends Pick<
@@ -48,11 +49,14 @@ export async function appendAudit(
   const detail = normalizeFacts({
     ...facts.detail,
     ...attribution,
-    personalHash: personal && computePersonalHash(personal),
+    personalHash: personal && computePersonalHash(personal, computeSha256Hex),
   });
 
   const entry = { seq, action, outcome, detail, prevHash };
-  const hash = computeAuditHash({ ...entry, at: now.toISOString() });
+  const hash = computeAuditHash(
+    { ...entry, at: now.toISOString() },
+    computeSha256Hex,
+  );
   await tx
     .insert(auditEntries)
     .values({ ...attribution, ...entry, at: now, hash });

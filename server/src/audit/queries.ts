@@ -8,10 +8,7 @@ import { and, asc, desc, eq, gt, gte, lt, lte } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { auditEntries, auditPersonal } from './tables';
 
-export interface AuditRecord {
-  entry: ChainEntry;
-  personal: PersonalRecord | null;
-}
+export type AuditRecord = ChainEntry & { personal: PersonalRecord | null };
 
 export interface AuditQuery extends AuditFilter {
   order: 'asc' | 'desc';
@@ -40,36 +37,27 @@ export async function listAuditRecords(
   { agent, tool, outcome, from, to, order, cursor, limit }: AuditQuery,
 ): Promise<AuditRecord[]> {
   const [sortBy, isPast] = order === 'asc' ? [asc, gt] : [desc, lt];
-  const rows = await db
-    .select({
-      entry: auditEntries,
-      personal: { salt: auditPersonal.salt, facts: auditPersonal.facts },
-    })
-    .from(auditEntries)
-    .leftJoin(
-      auditPersonal,
-      and(
-        eq(auditPersonal.userId, userId),
-        eq(auditPersonal.seq, auditEntries.seq),
-        // Without this bound, a merge join rescans the table from seq 1 for every page.
-        cursor === undefined ? undefined : isPast(auditPersonal.seq, cursor),
-      ),
-    )
-    .where(
-      and(
-        eq(auditEntries.userId, userId),
-        cursor === undefined ? undefined : isPast(auditEntries.seq, cursor),
-        agent ? eq(auditEntries.agent, agent) : undefined,
-        tool ? eq(auditEntries.tool, tool) : undefined,
-        outcome ? eq(auditEntries.outcome, outcome) : undefined,
-        from ? gte(auditEntries.at, new Date(from)) : undefined,
-        to ? lte(auditEntries.at, new Date(to)) : undefined,
-      ),
-    )
-    .orderBy(sortBy(auditEntries.seq))
-    .limit(limit);
-  return rows.map(({ entry, personal }) => ({
-    entry: { ...entry, at: entry.at.toJSON() },
-    personal,
-  }));
+  const conditions = and(
+    eq(auditEntries.userId, userId),
+    cursor === undefined ? undefined : isPast(auditEntries.seq, cursor),
+    agent ? eq(auditEntries.agent, agent) : undefined,
+    tool ? eq(auditEntries.tool, tool) : undefined,
+    outcome ? eq(auditEntries.outcome, outcome) : undefined,
+    from ? gte(auditEntries.at, new Date(from)) : undefined,
+    to ? lte(auditEntries.at, new Date(to)) : undefined,
+  );
+  // Raw SQL, because the query builder's row mapping costs more than hashing the row.
+  const { rows } = await db.execute<AuditRecord>(sql`
+    select seq, user_id as "userId", actor, agent, tool, action, outcome, detail,
+      prev_hash as "prevHash", hash,
+      to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as at,
+      (
+        select json_build_object('salt', salt, 'facts', facts) from ${auditPersonal}
+        where user_id = ${userId} and seq = ${auditEntries.seq}
+      ) as personal
+    from ${auditEntries}
+    where ${conditions}
+    order by ${sortBy(auditEntries.seq)}
+    limit ${limit}`);
+  return rows;
 }

@@ -33,12 +33,10 @@ async function loadAuditPage(
     ...query,
     limit: limit + 1,
   });
-  const items = records
-    .slice(0, limit)
-    .map(({ entry, personal }) => ({
-      ...entry,
-      personal: personal?.facts ?? null,
-    }));
+  const items = records.slice(0, limit).map(({ personal, ...entry }) => ({
+    ...entry,
+    personal: personal?.facts ?? null,
+  }));
   const hasNextPage = records.length > limit;
   return { items, next: hasNextPage ? String(items.at(-1)?.seq) : undefined };
 }

@@ -6,6 +6,7 @@ import {
 } from '@binnacle/protocol';
 import type { Database } from '../db/database';
 import { findChainHead, listAuditRecords, type AuditRecord } from './queries';
+import { computeSha256Hex } from './sha256';
 
 const BATCH_SIZE = 1000;
 
@@ -13,12 +14,12 @@ const BATCH_SIZE = 1000;
 export const PURGE_ACTION = 'account.purge';
 
 function isPersonalRecordValid(
-  { entry, personal }: AuditRecord,
+  { detail, personal }: AuditRecord,
   isPurged: boolean,
 ): boolean {
-  const expectedHash = entry.detail.personalHash;
+  const expectedHash = detail.personalHash;
   return personal
-    ? computePersonalHash(personal) === expectedHash
+    ? computePersonalHash(personal, computeSha256Hex) === expectedHash
     : expectedHash === undefined || isPurged;
 }
 
@@ -38,12 +39,12 @@ export async function verifyChain(
     });
     for (const record of batch) {
       if (
-        !isValidSuccessor(previous, record.entry) ||
+        !isValidSuccessor(previous, record, computeSha256Hex) ||
         !isPersonalRecordValid(record, isPurged)
       ) {
         return { intact: false, brokenAt: previous.seq + 1 };
       }
-      previous = record.entry;
+      previous = record;
     }
     if (batch.length < BATCH_SIZE) {
       return { intact: true };
