@@ -241,6 +241,8 @@ test('no results gives "No sources found", with nothing from the model', async (
 
 test.each([
   ['JSON switched off', status(403)],
+  ['too many requests', status(429)],
+  ['is down', response => response.destroy()],
   [
     'blocked or not answering: brave (CAPTCHA)',
     json({ results: [], unresponsive_engines: [['brave', 'CAPTCHA']] }),

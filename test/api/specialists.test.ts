@@ -13,6 +13,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 beforeEach(async () => {
+  server.scriptModel();
   user = await signIn(server);
   await user.allow('research.web', 'summarise.page', 'weather.lookup');
 });
@@ -100,5 +101,33 @@ test('"Paris, Texas" resolves to the United States', async () => {
   const run = await user.answer('Weather in Paris, Texas');
   expect(getPayloads(run, 'table')[0].caption).toContain(
     'Texas, United States',
+  );
+});
+
+test('a client that reconnects in mid-run ends with each component once', async () => {
+  let releaseAnswer = () => {};
+  const answerReleased = new Promise<void>(
+    resolve => (releaseAnswer = resolve),
+  );
+  server.scriptModel(({ name }) =>
+    name === 'answer' ? answerReleased : undefined,
+  );
+  const droppedSocket = await user.connect();
+  const run = await user.ask('What changed in heat pump grants?');
+  await droppedSocket.next(frame => frame.component?.type === 'card');
+  droppedSocket.close();
+
+  const socket = await user.connect();
+  const snapshot: Run = await user.get(`/runs/${run.id}`);
+  releaseAnswer();
+  await socket.next(frame => frame.type === 'completed');
+
+  const receivedComponents = [
+    ...snapshot.components,
+    ...socket.frames.flatMap(frame => frame.component ?? []),
+  ];
+  const { components } = await user.settled(run);
+  expect(new Set(receivedComponents.map(({ id }) => id))).toEqual(
+    new Set(components.map(({ id }) => id)),
   );
 });

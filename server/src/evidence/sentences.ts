@@ -59,12 +59,12 @@ export function splitSentences(line: string, language: string): string[] {
     .filter(text => /[\p{L}\p{N}]/u.test(text));
 }
 
-/** A line that was wrapped in mid-sentence, as in a PDF, is joined up again. */
-function linesOf(text: string): string[] {
+/** Normalises whitespace in `text`, and joins lines that were hard-wrapped in mid-sentence. */
+function splitLines(text: string): string[] {
   return text
     .toWellFormed()
     .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
-    .replace(/(?<=[^\n|]{40}[\p{L}\d,] ?)\n ?(?=\p{Ll})/gu, ' ')
+    .replace(/\n(?<=[^\n|]{40}[\p{L}\d,] ?\n) ?(?=\p{Ll})/gu, ' ')
     .split('\n')
     .map(line => line.trim().replace(/ {2,}/g, ' '))
     .filter(Boolean);
@@ -88,7 +88,7 @@ function isHeading(lines: string[], index: number): boolean {
 export function sentencesOf(source: Source, expected: string): Sentence[] {
   const parts = source.parts.map(part => ({
     page: part.page,
-    lines: linesOf(part.text),
+    lines: splitLines(part.text),
   }));
   const longestFirst = parts
     .flatMap(({ lines }) => lines.slice(0, 100))

@@ -6,7 +6,10 @@ import {
   type Grounds,
 } from '../claims';
 import { cardOf } from '../tiles/card';
-import { disagree, buildDisagreementCard } from '../tiles/disagreement';
+import {
+  buildDisagreementCard,
+  haveConflictingFigures,
+} from '../tiles/disagreement';
 import { ANSWER_SLOT, type Piece } from '../view';
 import type { Draft, DraftCard } from './draft';
 
@@ -18,7 +21,7 @@ function reconciled(cards: DraftCard[], language: string): DraftCard[] {
     const fresh = card.claims.filter(
       ({ sentences }) =>
         !sentences.every(sentence => cited.includes(sentence)) &&
-        !sentences.some(a => cited.some(b => disagree(a, b))),
+        !sentences.some(a => cited.some(b => haveConflictingFigures(a, b))),
     );
     const claims = withoutRepeats(fresh, language, said);
     said.push(...claims);
@@ -46,7 +49,9 @@ export function compose(drafts: Draft[], grounds: Grounds): Piece[] {
   const contested = cards
     .flatMap(({ claims }) => claims.flatMap(({ sentences }) => sentences))
     .flatMap(sentence => {
-      const rival = grounds.sentences.find(other => disagree(sentence, other));
+      const rival = grounds.sentences.find(other =>
+        haveConflictingFigures(sentence, other),
+      );
       return rival ? [sentence, rival] : [];
     });
   const disputed = drafts.flatMap(draft => draft.disputed);

@@ -42,6 +42,17 @@ Cover only this part of it: ${briefly(topic)}
 ${languageRule(language)}`.trimStart();
 }
 
+/** Excludes what the direct answer is likely to use: the top source, or its top passages if it is the only one. */
+function selectDetailPassages(rankedPassages: Passage[]): Passage[] {
+  const candidates = rankedPassages.slice(DIRECT_PASSAGES);
+  const fromOtherSources = candidates.filter(
+    ({ source }) => source !== rankedPassages[0]?.source,
+  );
+  return (fromOtherSources.length > 0 ? fromOtherSources : candidates).sort(
+    (a, b) => a.position - b.position,
+  );
+}
+
 /** Returns one request, or up to four concurrent ones when `model.concurrency` is above 1. */
 export function buildAnswerParts(
   topic: string,
@@ -67,9 +78,7 @@ export function buildAnswerParts(
     return [buildPart(WHOLE_ANSWER, passages)];
   }
   // Detail cards get disjoint, contiguous slices, so that they do not overlap.
-  const detailPassages = passages
-    .slice(DIRECT_PASSAGES)
-    .sort((a, b) => a.position - b.position);
+  const detailPassages = selectDetailPassages(passages);
   return [
     buildPart(DIRECT_ANSWER, passages),
     buildPart(VISUALS, passages),

@@ -30,7 +30,7 @@ export type AnswerReply = z.infer<typeof partialAnswer>;
 export type AnswerPrompt = Omit<ModelRequest<AnswerReply>, 'input'>;
 
 const ANSWER_RULE = `title: a headline of up to 7 words.
-claims: the direct answer first. If the sentences don't answer the question, give no claims.`;
+claims: the direct answer first. If the sentences don't answer the question, give no claims. Else 1 to 3.`;
 
 const VISUALS_RULES = `disagree: the ids of sentences in which different sources contradict each other.
 Of the next four, fill only what the question calls for. Leave the rest [] or null.
@@ -43,7 +43,7 @@ export const WHOLE_ANSWER: AnswerPrompt = {
   name: 'answer',
   instructions: `Answer the question as a brief dashboard. ${SOURCE_RULES}
 ${CLAIM_RULES}
-${ANSWER_RULE} Else 1 to 3.
+${ANSWER_RULE}
 more: up to 3 cards of 1 or 2 claims, each on another side of the question or another story.
 ${VISUALS_RULES}`,
   schema: answerReply,
@@ -54,7 +54,7 @@ export const DIRECT_ANSWER: AnswerPrompt = {
   name: 'answer_direct',
   instructions: `Answer the question. ${SOURCE_RULES}
 ${CLAIM_RULES}
-${ANSWER_RULE} Else 1 or 2.`,
+${ANSWER_RULE}`,
   schema: cardReply,
   maxTokens: 300,
 };
@@ -64,7 +64,7 @@ export const FURTHER_CARD: AnswerPrompt = {
   instructions: `Someone else gives the direct answer to the question. Add one card of detail that the asker would want next: a cause, condition, exception or consequence. ${SOURCE_RULES}
 ${CLAIM_RULES}
 title: a headline of up to 7 words.
-claims: 1 or 2, or none if the sentences have nothing on the question.`,
+claims: 1 to 3, or none if the sentences have nothing on the question.`,
   schema: cardReply,
   maxTokens: 300,
 };

@@ -11,51 +11,70 @@ import { cardOf } from './card';
 const SAME_SUBJECT_SHARE = 0.6;
 const MAX_QUOTES = 4;
 
-/** Its figures, by their unit or by what they count. */
-function measuresOf(sentence: Sentence): Map<string, number[]> {
-  const measures = new Map<string, number[]>();
-  for (const quantity of figuresOf(sentence).quantities) {
+interface SentenceFeatures {
+  /** Keyed by unit, or by the counted noun. */
+  valuesByUnit: Map<string, number[]>;
+  terms: string[];
+  names: string[];
+  dateKey: string;
+}
+
+/** Every pair of sentences is compared again after each streamed value. */
+const featureCache = new WeakMap<Sentence, SentenceFeatures>();
+
+function extractFeatures(sentence: Sentence): SentenceFeatures {
+  const { text, language } = sentence;
+  const figures = figuresOf(sentence);
+  const valuesByUnit = new Map<string, number[]>();
+  for (const quantity of figures.quantities) {
     const [{ unit = quantity.after, value }] = quantity.readings;
     if (unit && !isYear(quantity)) {
-      measures.set(unit, [...(measures.get(unit) ?? []), value]);
+      valuesByUnit.set(unit, [...(valuesByUnit.get(unit) ?? []), value]);
     }
   }
-  return measures;
+  return {
+    valuesByUnit,
+    terms: termsOf(text, language),
+    names: extractNames(text, language)
+      .filter((name, _, names) => !opensSentence(name) || names.length === 1)
+      .map(({ word }) => word),
+    dateKey: JSON.stringify([yearsOf(figures), figures.dates]),
+  };
 }
 
-/** False when each has something that the other lacks. */
-function nest(a: unknown[], b: unknown[]): boolean {
-  return a.every(each => b.includes(each)) || b.every(each => a.includes(each));
+function getFeatures(sentence: Sentence): SentenceFeatures {
+  const features = featureCache.get(sentence) ?? extractFeatures(sentence);
+  featureCache.set(sentence, features);
+  return features;
 }
 
-function shareSubject(a: Sentence, b: Sentence): boolean {
-  const [few = [], many = []] = [a, b]
-    .map(({ text, language }) => termsOf(text, language))
-    .sort((x, y) => x.length - y.length);
-  const names = ({ text, language }: Sentence): string[] =>
-    extractNames(text, language)
-      .filter((name, _, all) => !opensSentence(name) || all.length === 1)
-      .map(({ word }) => word);
-  const when = (sentence: Sentence): string =>
-    JSON.stringify([yearsOf(figuresOf(sentence)), figuresOf(sentence).dates]);
+function isSubset(items: string[], superset: string[]): boolean {
+  return items.every(item => superset.includes(item));
+}
+
+function haveSameSubject(a: SentenceFeatures, b: SentenceFeatures): boolean {
+  const [shorter, longer] = a.terms.length <= b.terms.length ? [a, b] : [b, a];
   return (
-    few.length >= 3 &&
-    shareFound(few, new Set(many)) >= SAME_SUBJECT_SHARE &&
-    nest(names(a), names(b)) &&
-    when(a) === when(b)
+    a.dateKey === b.dateKey &&
+    shorter.terms.length >= 3 &&
+    shareFound(shorter.terms, new Set(longer.terms)) >= SAME_SUBJECT_SHARE &&
+    (isSubset(a.names, b.names) || isSubset(b.names, a.names))
   );
 }
 
-/** Whether two sources give different figures for what reads as the same thing. */
-export function disagree(a: Sentence, b: Sentence): boolean {
+/** True if sentences from different sources give different values for the same subject, date and unit. */
+export function haveConflictingFigures(a: Sentence, b: Sentence): boolean {
   if (a.source === b.source || !/\d/.test(a.text) || !/\d/.test(b.text)) {
     return false;
   }
-  const theirs = measuresOf(b);
-  const differs = [...measuresOf(a)].some(([unit, values]) =>
-    theirs.get(unit)?.every(value => !values.includes(value)),
+  const featuresA = getFeatures(a);
+  const featuresB = getFeatures(b);
+  return (
+    haveSameSubject(featuresA, featuresB) &&
+    [...featuresA.valuesByUnit].some(([unit, values]) =>
+      featuresB.valuesByUnit.get(unit)?.every(value => !values.includes(value)),
+    )
   );
-  return differs && shareSubject(a, b);
 }
 
 /** Quotes the `conflicting` sentences verbatim. Returns no card for fewer than two sources. */
