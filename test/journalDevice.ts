@@ -56,7 +56,7 @@ export async function createJournalDevice(
   function createStores() {
     const cache = createCache(storage, email);
     const collections = createCollections(cache);
-    const sync = createSync(http, collections, () => {});
+    const sync = createSync(http, cache, collections, () => {});
     const journal = createJournal({
       http,
       cache,

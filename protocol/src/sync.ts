@@ -39,7 +39,9 @@ export const syncPageSchema = collectionsSchema.extend({
   /** The next request's `since`. The first request uses 0. */
   cursor: z.int(),
   more: z.boolean(),
-  /** `since` was ahead of the server, so the pages restart from 0 and replace the device's copy. */
+  /** The next request's optional `epoch`. It changes when the database is restored. */
+  epoch: z.string(),
+  /** The database was restored, so the pages restart from 0 and replace the device's copy. */
   reset: z.boolean(),
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;

@@ -75,7 +75,7 @@ export function createAccountData({
   const collections = createCollections(cache);
   const threads = createThreads(http, cache);
   const drafts = createDrafts(cache);
-  const sync = createSync(http, collections, ({ conversations }) => {
+  const sync = createSync(http, cache, collections, ({ conversations }) => {
     conversations.deleted.forEach(threads.forget);
     conversations.deleted.forEach(drafts.discard);
   });

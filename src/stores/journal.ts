@@ -151,6 +151,10 @@ export function createJournal({
   });
 
   sync.addResetListener(async snapshot => {
+    // The restored server may have lost edits that it had acknowledged.
+    for (const edit of getEdits()) {
+      await queue.updateEdit(edit, { isAcknowledged: false });
+    }
     for (const entry of findLostEntries(getSynced(), snapshot)) {
       if (!findLatestEdit(getEdits(), entry.id)) {
         await queue.addEdit({ operation: 'write', entry, baseRevisions: [] });

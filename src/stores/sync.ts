@@ -3,11 +3,15 @@ import {
   type SyncKind,
   type SyncPage,
 } from '@binnacle/protocol';
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { coalesce } from '../api/coalesce';
 import type { HttpClient } from '../api/http';
 import { messageOf } from '../api/httpErrors';
+import type { Cache } from './cache';
 import type { Collection } from './collection';
+
+const EPOCH_KEY = 'sync-epoch';
 
 type ResetListener = (snapshot: SyncPage[]) => Promise<void>;
 
@@ -21,6 +25,7 @@ export interface Sync {
 
 export function createSync(
   http: HttpClient,
+  cache: Cache,
   collections: Record<SyncKind, Collection<unknown>>,
   onPage: (page: SyncPage) => void,
 ): Sync {
@@ -29,15 +34,20 @@ export function createSync(
   const resetListeners: ResetListener[] = [];
   let isRestored = false;
   let cursor = 0;
+  let epoch: string | undefined;
 
-  function fetchPage(since: number): Promise<SyncPage> {
-    return http.get('/sync', syncPageSchema, { query: { since } });
+  function fetchPage(query: {
+    since: number;
+    epoch?: string;
+  }): Promise<SyncPage> {
+    return http.get('/sync', syncPageSchema, { query });
   }
 
   function applyPage(page: SyncPage): void {
     kinds.forEach(kind => collections[kind].apply(page[kind]));
     onPage(page);
     cursor = page.cursor;
+    epoch = page.epoch;
   }
 
   /** Fetches the whole snapshot first, so a failure leaves the cached data intact. */
@@ -45,7 +55,7 @@ export function createSync(
     const snapshot = [firstPage];
     let page = firstPage;
     while (page.more) {
-      page = await fetchPage(page.cursor);
+      page = await fetchPage({ since: page.cursor });
       snapshot.push(page);
     }
     await Promise.all(resetListeners.map(listener => listener(snapshot)));
@@ -54,7 +64,7 @@ export function createSync(
   }
 
   async function pullPages(): Promise<void> {
-    const page = await fetchPage(cursor);
+    const page = await fetchPage({ since: cursor, epoch });
     if (page.reset) {
       return resetCollections(page);
     }
@@ -66,11 +76,13 @@ export function createSync(
     if (!isRestored) {
       const cursors = kinds.map(kind => collections[kind].restore());
       cursor = Math.min(...(await Promise.all(cursors)));
+      epoch = await cache.read(EPOCH_KEY, z.string());
       isRestored = true;
     }
     try {
       await pullPages();
       await Promise.all(kinds.map(kind => collections[kind].save(cursor)));
+      await cache.write({ [EPOCH_KEY]: epoch });
       store.setState({ error: undefined });
     } catch (error) {
       store.setState({ error: messageOf(error) });

@@ -216,6 +216,13 @@ describe('sync', () => {
     });
   });
 
+  test('a cursor from another epoch restarts from 0', async () => {
+    await putEntry(user);
+    const firstPage = await user.get('/sync');
+    const page = await user.get(`/sync?since=${firstPage.cursor}&epoch=other`);
+    expect(page).toEqual({ ...firstPage, reset: true });
+  });
+
   test('a current cursor causes no reset', async () => {
     await putEntry(user);
     const { cursor } = await user.get('/sync');

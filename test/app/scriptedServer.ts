@@ -18,7 +18,7 @@ import { scriptSockets, type Network } from './scriptedSockets';
 
 const SYNC_PAGE_SIZE = 50;
 const SYNC_KINDS = syncPageSchema
-  .omit({ cursor: true, more: true, reset: true })
+  .omit({ cursor: true, more: true, epoch: true, reset: true })
   .keyof().options;
 
 export type ScriptedServer = ReturnType<typeof startScriptedServer>;
@@ -36,6 +36,7 @@ export function startScriptedServer() {
   >();
   const messages: Message[] = [];
   const runs: Run[] = [];
+  const epoch = uuid();
   let cursor = 0;
 
   /** Without an item, it deletes. */
@@ -145,7 +146,7 @@ export function startScriptedServer() {
     return synced.get(id)?.item ? { items, next } : refuse(404);
   };
   routes['GET /sync'] = ({ query }) => {
-    const reset = Number(query.since) > cursor;
+    const reset = (query.epoch ?? epoch) !== epoch;
     const since = reset ? 0 : Number(query.since);
     const rows = [...synced.values()]
       .filter(({ at }) => at > since)
@@ -161,6 +162,7 @@ export function startScriptedServer() {
       ...Object.fromEntries(changes),
       cursor: rows.at(-1)?.at ?? since,
       more,
+      epoch,
       reset,
     };
   };

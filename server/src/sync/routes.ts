@@ -3,19 +3,24 @@ import {
   type SyncKind,
   type SyncPage,
 } from '@binnacle/protocol';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import * as z from 'zod';
-import { users } from '../account/tables';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { counter } from '../http/schemas';
 import { collections } from './collections';
+import { loadSyncState } from './syncState';
 import { syncChanges } from './tables';
 
 const MAX_PAGE_ROWS = 500;
 /** Characters of JSON, so that a page of long journal entries loads on a slow link. */
 const MAX_PAGE_LENGTH = 500_000;
 const SYNC_KINDS = Object.keys(collections) as SyncKind[];
+
+const syncQuery = z.object({
+  since: counter.default(0),
+  epoch: z.string().optional(),
+});
 
 /** `item` is undefined for a deletion. */
 type Change = typeof syncChanges.$inferSelect & { item: unknown };
@@ -58,15 +63,12 @@ function truncateToPageLength(changes: Change[]): Change[] {
 async function loadSyncPage(
   context: Context,
   userId: string,
-  requestedSince: number,
+  query: z.infer<typeof syncQuery>,
 ): Promise<SyncPage> {
-  // A cursor that the server never issued means its database was restored from a backup.
-  const isAheadOfServer = and(
-    eq(users.id, userId),
-    lt(users.syncCursor, requestedSince),
-  );
-  const reset = (await context.db.$count(users, isAheadOfServer)) > 0;
-  const since = reset ? 0 : requestedSince;
+  const { latestCursor, epoch } = await loadSyncState(context.db, userId);
+  // After a restore, new writes can overtake a device's cursor, so the epoch is compared too.
+  const reset = query.since > latestCursor || (query.epoch ?? epoch) !== epoch;
+  const since = reset ? 0 : query.since;
 
   const loaded = await loadChanges(context, userId, since);
   const changes = truncateToPageLength(loaded);
@@ -80,16 +82,17 @@ async function loadSyncPage(
     ...Object.fromEntries(changesByKind),
     cursor: changes.at(-1)?.cursor ?? since,
     more: loaded.length === MAX_PAGE_ROWS || changes.length < loaded.length,
+    epoch,
     reset,
   };
 }
 
 export function registerSyncRoutes(api: Api, context: Context): void {
   const schema = {
-    querystring: z.object({ since: counter.default(0) }),
+    querystring: syncQuery,
     response: { 200: syncPageSchema },
   };
   api.get('/sync', { schema }, ({ caller, query }) =>
-    loadSyncPage(context, caller.userId, query.since),
+    loadSyncPage(context, caller.userId, query),
   );
 }

@@ -11,6 +11,7 @@ import {
   Screen,
   Sheet,
 } from '../../components';
+import { formatIsoDate } from '../../format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services';
 import { useOffline } from '../../stores/hooks';
@@ -22,9 +23,7 @@ import { getSaveStatus } from './entryStatus';
 import { SaveStatusLabel } from './SaveStatusLabel';
 
 function createBlankContent(): JournalContent {
-  const now = new Date();
-  const today = Date.UTC(now.getFullYear(), now.getMonth(), now.getDate());
-  const date = new Date(today).toISOString().slice(0, 10);
+  const date = formatIsoDate(new Date());
   return { date, title: '', body: '', mood: null, tags: [] };
 }
 

@@ -1,4 +1,7 @@
-import { MAX_ENTRY_BODY_LENGTH } from '@binnacle/protocol';
+import {
+  MAX_ENTRY_BODY_LENGTH,
+  MAX_ENTRY_TITLE_LENGTH,
+} from '@binnacle/protocol';
 import { storable } from '../../db/storable';
 import type { DataTable, Output } from '../tool';
 import type { JournalLabels } from './labels';
@@ -19,6 +22,12 @@ function formatSources(inputs: Output[], translate: JournalLabels): string {
   return lines.length > 0
     ? [translate('sources'), ...new Set(lines)].join('\n')
     : '';
+}
+
+/** The title of the first source that `inputs` cite, or an empty string. */
+export function getSourceTitle(inputs: Output[]): string {
+  const title = inputs[0]?.findings[0]?.citations[0]?.title ?? '';
+  return storable(title.slice(0, MAX_ENTRY_TITLE_LENGTH));
 }
 
 /** Plain text: `text`, then the findings, sources and tables of `inputs`, copied unchanged. */

@@ -13,7 +13,7 @@ import * as z from 'zod';
 import { writeEntry } from '../../journal/writeEntry';
 import { Problem } from '../../problem';
 import type { Slot, Task, Tool } from '../tool';
-import { composeEntryBody } from './entryBody';
+import { composeEntryBody, getSourceTitle } from './entryBody';
 import { formatEntryDate, loadJournalLabels } from './labels';
 
 const SAVED_SLOT = {
@@ -68,7 +68,12 @@ export const journalWrite: Tool<z.infer<typeof argumentsSchema>> = {
       throw new Problem('empty_entry', 'There was nothing to save.');
     }
     const id = randomUUID();
-    const entry = { ...fields, body, date: fields.date ?? getLocalDate(task) };
+    const entry = {
+      ...fields,
+      body,
+      title: fields.title || getSourceTitle(inputs),
+      date: fields.date ?? getLocalDate(task),
+    };
     const confirmation = translate('saved', {
       title: getEntryHeading(entry) || translate('untitled'),
       date: formatEntryDate(entry.date, language, task.locale),

@@ -24,8 +24,8 @@ const PHRASES = {
   moodAverage:
     'Your mood averaged {average} out of 5 over {count} entries, from {from} to {to}.',
   moodSingle: 'Your mood was {mood} out of 5 on {date}.',
-  moodHighest: 'It was highest on {date}, at {mood}.',
-  moodLowest: 'It was lowest on {date}, at {mood}.',
+  moodHighest: 'It was highest ({mood}) on {date}.',
+  moodLowest: 'It was lowest ({mood}) on {date}.',
   method: 'Method',
   moodMethod: 'The mean mood, from 1 to 5, of the entries that have one.',
   timeline: 'Journal timeline',
