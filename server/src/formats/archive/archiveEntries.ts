@@ -1,5 +1,4 @@
 import { isUtf8 } from 'node:buffer';
-import { once } from 'node:events';
 import { posix } from 'node:path';
 import { Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
@@ -45,6 +44,9 @@ export async function* iterateTarEntries(
   const entries: ArchiveEntry[] = [];
   const parser = new Parser({
     strict: true,
+    // Decompression here would bypass the archive limits.
+    brotli: false,
+    zstd: false,
     filter: (_, entry) => TAR_FILE_TYPES.includes((entry as ReadEntry).type),
     onReadEntry(entry) {
       // The chunks are views of `bytes`, not copies.
@@ -56,9 +58,9 @@ export async function* iterateTarEntries(
       });
     },
   });
-  const finished = once(parser, 'end');
-  parser.end(bytes);
-  await finished;
+  await new Promise((resolve, reject) =>
+    parser.on('end', resolve).on('error', reject).end(bytes),
+  );
   yield* entries;
 }
 

@@ -37,10 +37,18 @@ export function isArchive({ format }: DetectedFormat): boolean {
 }
 
 /** Returns the files of `archive` and of the archives nested in it. Throws a Problem as soon as a limit is exceeded. */
-export function unpackArchive(
+export function unpackArchive(archive: DetectedFile): Promise<DetectedFile[]> {
+  const budget = new ArchiveBudget();
+  if (archive.format === 'tar') {
+    budget.countBytes(archive.bytes.length);
+  }
+  return unpackEntries(archive, budget, 1);
+}
+
+function unpackEntries(
   archive: DetectedFile,
-  budget = new ArchiveBudget(),
-  depth = 1,
+  budget: ArchiveBudget,
+  depth: number,
 ): Promise<DetectedFile[]> {
   return runParser('archive', async () => {
     budget.assertDepth(depth);
@@ -54,7 +62,7 @@ export function unpackArchive(
       }
       const file = await extractEntry(entry, archive, budget);
       if (archive.format === 'gz' && file.format === 'tar') {
-        return unpackArchive(file, budget, depth);
+        return unpackEntries(file, budget, depth);
       }
       budget.countFile();
       files.push(
@@ -74,7 +82,7 @@ async function unpackNested(
   depth: number,
 ): Promise<DetectedFile[]> {
   try {
-    const files = await unpackArchive(archive, budget, depth);
+    const files = await unpackEntries(archive, budget, depth);
     return files.map(file => ({
       ...file,
       path: `${archive.path}/${file.path}`,

@@ -1,68 +1,28 @@
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import type { Paragraph, Worker } from 'tesseract.js';
-import { oneLine } from '../reading';
+import type { Recognizer } from './recognizer';
 
-/** Leaves time to return the pages read so far before the task's deadline. */
+/** Leaves time to return the pages read so far before the task times out. */
 const TIME_BUDGET_MS = 120_000;
-/** Tesseract reports texture in photographs as lines with a confidence below this, out of 100. */
-const MIN_LINE_CONFIDENCE = 45;
 
-/** Text recognition for one upload. The Tesseract worker starts on first use. */
+/** Shares one lazily started Tesseract worker, and one time budget, among the pages and images of an upload. */
 export class OcrSession {
-  private worker: Promise<Worker> | undefined;
+  private recognizer: Recognizer | undefined;
   private readonly deadline: number;
 
   constructor(timeBudgetMs = TIME_BUDGET_MS) {
     this.deadline = performance.now() + timeBudgetMs;
   }
 
-  get isExpired(): boolean {
-    return performance.now() >= this.deadline;
-  }
-
-  /** Returns one line for each paragraph of an encoded image. */
-  async recognizeText(image: Buffer): Promise<string> {
-    const worker = await (this.worker ??= startWorker());
-    const { data } = await worker.recognize(
-      image,
-      { rotateAuto: true },
-      { blocks: true, text: false },
-    );
-    return (data.blocks ?? [])
-      .flatMap(block => block.paragraphs)
-      .map(formatParagraph)
-      .filter(Boolean)
-      .join('\n');
+  /** Returns undefined once the time budget is exhausted. */
+  async getRecognizer(): Promise<Recognizer | undefined> {
+    if (performance.now() >= this.deadline) {
+      return undefined;
+    }
+    const module = await import('./recognizer');
+    this.recognizer ??= await module.Recognizer.startWorker();
+    return this.recognizer;
   }
 
   async close(): Promise<void> {
-    await (await this.worker)?.terminate();
+    await this.recognizer?.terminateWorker();
   }
-}
-
-async function startWorker(): Promise<Worker> {
-  const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
-  const dataDirectory = dirname(
-    createRequire(import.meta.url).resolve(
-      '@tesseract.js-data/eng/package.json',
-    ),
-  );
-  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
-    langPath: join(dataDirectory, '4.0.0_best_int'),
-    cacheMethod: 'none',
-  });
-  // The default mode assumes a single block, and would read across columns.
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
-  return worker;
-}
-
-/** Joins a line to the previous one if it starts in lower case. */
-function formatParagraph({ lines }: Paragraph): string {
-  return lines
-    .filter(line => line.confidence >= MIN_LINE_CONFIDENCE)
-    .map(line => oneLine(line.text))
-    .filter(Boolean)
-    .join('\n')
-    .replace(/\n(?=\p{Ll})/gu, ' ');
 }

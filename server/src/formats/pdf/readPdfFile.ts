@@ -3,26 +3,25 @@ import {
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { Sharp } from 'sharp';
 import type { ParsedContent } from '../fileContent';
+import type { Size } from '../image/bitmap';
 import type { ParserInput } from '../parser';
 import { withPdf } from './openPdf';
 import { readTextLayer } from './readPdf';
 
 /** The part of pdf.js's Node canvas factory that is used here, which its types omit. */
 interface CanvasFactory {
-  create(
-    width: number,
-    height: number,
-  ): { canvas: { encode(format: 'jpeg', quality: number): Promise<Buffer> } };
+  create(width: number, height: number): { canvas: Size & { data(): Buffer } };
 }
 
 const MAX_PAGES = 2000;
 /** A scanned page may have this much text of its own, such as a page number or a scanner's watermark. */
 const MAX_WATERMARK_LENGTH = 100;
 const MIN_SCAN_PIXELS = 500_000;
-/** An A4 page at 200 dpi. */
-const RENDER_PIXELS = 3_900_000;
-const JPEG_QUALITY = 95;
+/** An A4 page at about 230 dpi. */
+const RENDER_PIXELS = 5e6;
+
 const GRAPHICS_OPERATORS = [
   OPS.constructPath,
   OPS.paintImageXObject,
@@ -41,12 +40,17 @@ export function readPdfFile({
       if (part.text.length > MAX_WATERMARK_LENGTH) {
         continue;
       }
-      if (ocr.isExpired) {
-        return { ...content, truncated: true };
-      }
+
       const page = await pdf.getPage(index + 1);
       if (await needsOcr(page, part.text)) {
-        const text = await ocr.recognizeText(await renderPage(pdf, page));
+        const recognizer = await ocr.getRecognizer();
+        if (!recognizer) {
+          return { ...content, truncated: true };
+        }
+        const text = await recognizer.recognizeText(
+          await renderPage(pdf, page),
+          { isEvenlyLit: true },
+        );
         part.text = text.length > part.text.length ? text : part.text;
       }
       page.cleanup();
@@ -73,7 +77,8 @@ async function needsOcr(page: PDFPageProxy, text: string): Promise<boolean> {
 async function renderPage(
   pdf: PDFDocumentProxy,
   page: PDFPageProxy,
-): Promise<Buffer> {
+): Promise<Sharp> {
+  const { default: sharp } = await import('sharp');
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({
     scale: Math.sqrt(RENDER_PIXELS / (width * height)),
@@ -83,5 +88,8 @@ async function renderPage(
     Math.ceil(viewport.height),
   );
   await page.render({ canvas, viewport }).promise;
-  return canvas.encode('jpeg', JPEG_QUALITY);
+  // Copied, because the canvas owns the memory that `data` returns.
+  return sharp(Buffer.from(canvas.data()), {
+    raw: { width: canvas.width, height: canvas.height, channels: 4 },
+  }).removeAlpha();
 }

@@ -18,6 +18,10 @@ import { Occurrences } from '../table/occurrences';
 import { parseCell } from '../table/parseCell';
 import { createCellConverter } from './convertCell';
 
+/** A zip package, a compound file, a bare BIFF stream, or XML or HTML after an optional BOM. */
+const WORKBOOK_SIGNATURE = /^(?:PK|\xd0\xcf|\t|[\xef\xbb\xbf\xfe\xff\s]*<)/;
+const SIGNATURE_BYTES = 256;
+
 // Workbooks from before Excel 97 store text in legacy code pages.
 set_cptable(codePages);
 
@@ -69,6 +73,10 @@ export async function readSpreadsheet({
 }
 
 function parseWorkbook(bytes: Buffer): WorkBook {
+  // SheetJS would parse any other content as delimited text.
+  if (!WORKBOOK_SIGNATURE.test(bytes.toString('latin1', 0, SIGNATURE_BYTES))) {
+    throw createDamagedProblem('spreadsheet');
+  }
   try {
     return read(bytes, {
       dense: true,

@@ -75,8 +75,8 @@ function isIdentifierColumn({ name, profile }: SourceColumn): boolean {
     profile.hasAlphanumericCode &&
     profile.text.count > profile.filledCount * MAX_CODE_RATIO;
   return (
-    profile.hasIdentifier ||
     (hasOnlyIntegers && hasCodes) ||
+    profile.hasIdentifier ||
     IDENTIFIER_NAME.test(name)
   );
 }
@@ -85,17 +85,36 @@ function mapTextColumn({ name, index, profile }: SourceColumn): ColumnMapping {
   const valueCount = profile.number.cells.count + profile.date.cells.count;
   const isMixed =
     valueCount >= profile.filledCount / 3 && !profile.hasIdentifier;
+  const replacements = profile.spellings.getReplacements();
   return {
     column: { name, type: 'text' },
     sourceIndex: index,
-    convertCell: cell => formatCell(cell) || null,
+    convertCell(cell) {
+      const text = formatCell(cell);
+      return replacements.get(text) ?? (text || null);
+    },
     isSummable: false,
-    notes: isMixed
-      ? profile.text.createNotes(
-          `“${name}” was kept as text, because of values such as`,
-        )
-      : [],
+    notes: [
+      ...(isMixed
+        ? profile.text.createNotes(
+            `“${name}” was kept as text, because of values such as`,
+          )
+        : []),
+      ...describeReplacements(name, replacements),
+    ],
   };
+}
+
+function describeReplacements(
+  name: string,
+  replacements: Map<string, string>,
+): string[] {
+  return [...replacements]
+    .slice(0, 1)
+    .map(
+      ([variant, spelling]) =>
+        `In “${name}”, spellings of the same word were combined, such as “${variant}” with “${spelling}”.`,
+    );
 }
 
 function mapTypedColumn(

@@ -3,6 +3,7 @@ import { Occurrences } from './occurrences';
 import { isMissingValue, type CellParser } from './parseCell';
 import { DAY_MS } from './parseDate';
 import { isIdentifier } from './parseNumber';
+import { SpellingVariants } from './spellingVariants';
 import {
   resolveValue,
   type Assumption,
@@ -52,7 +53,9 @@ export class ColumnProfile {
   readonly date = new ValueProfile();
   readonly text = new Occurrences();
   readonly missing = new Occurrences();
+  readonly spellings = new SpellingVariants();
   filledCount = 0;
+  maxTextLength = 0;
   hasIdentifier = false;
   hasAlphanumericCode = false;
   hasTimeOfDay = false;
@@ -85,9 +88,12 @@ export class ColumnProfile {
     } else if (isMissingValue(cell)) {
       this.missing.add(rowIndex, cell);
     } else {
-      this.text.add(rowIndex, cell);
-      this.hasIdentifier ||= isIdentifier(formatCell(cell));
-      this.hasAlphanumericCode ||= ALPHANUMERIC_CODE.test(formatCell(cell));
+      const text = formatCell(cell);
+      this.text.add(rowIndex, text);
+      this.spellings.add(text);
+      this.maxTextLength = Math.max(this.maxTextLength, text.length);
+      this.hasIdentifier ||= isIdentifier(text);
+      this.hasAlphanumericCode ||= ALPHANUMERIC_CODE.test(text);
     }
   }
 }

@@ -63,6 +63,11 @@ export function takeRows(
   return rows;
 }
 
+/** Returns the index of the first non-empty cell. */
+export function findFirstColumn(row: Row): number {
+  return row.cells.findIndex(cell => cell !== '');
+}
+
 export function formatCell(cell: Cell = ''): string {
   if (cell instanceof Date) {
     return cell

@@ -1,4 +1,10 @@
-import { formatCell, takeRows, type Grid, type Row } from './grid';
+import {
+  findFirstColumn,
+  formatCell,
+  takeRows,
+  type Grid,
+  type Row,
+} from './grid';
 import {
   findFirstTableRow,
   hasOnlyLabels,
@@ -21,6 +27,8 @@ export interface Header {
 }
 
 const SAMPLE_ROWS = 100;
+const COMMON_LABEL =
+  /^(?:amount|cost|count|date|price|qty|quantity|revenue|sales|score|total|value)$/i;
 const BRACKETS = /^[([](.*)[)\]]$/;
 
 /** Reads the header of the first table at or after `startIndex`. Returns undefined if only blank rows remain. */
@@ -57,7 +65,12 @@ export function readHeader(grid: Grid, startIndex: number): Header | undefined {
         isLabel(cell) ? formatCell(cell).replace(BRACKETS, '$1') : '',
       ) ?? [],
     dataStartIndex: (unitRow ?? row).index + 1,
-    notes: describePreamble(sample, groupRow ?? row),
+    notes: [
+      ...describePreamble(sample, groupRow ?? row),
+      ...(unitRow
+        ? [`Row ${unitRow.index + 1} was read as the columns’ units.`]
+        : []),
+    ],
   };
 }
 
@@ -67,7 +80,7 @@ function getNextRow(sample: Row[], row: Row): Row | undefined {
 
 function findLabelRow(sample: Row[], firstRow: Row): Row | undefined {
   const secondRow = getNextRow(sample, firstRow);
-  if (isDataRow(firstRow, secondRow)) {
+  if (isDataRow(firstRow, sample.slice(sample.indexOf(firstRow) + 1))) {
     // A header with many empty labels is too narrow to be detected as the first row.
     const rowAbove = sample.find(({ index }) => index === firstRow.index - 1);
     const isTitle =
@@ -89,13 +102,12 @@ function findLabelRow(sample: Row[], firstRow: Row): Row | undefined {
     return firstRow;
   }
   const labels = getCellsAboveValues(secondRow, thirdRow);
-  return labels.length > 1 && labels.every(isLabel) && new Set(labels).size > 1
-    ? secondRow
-    : firstRow;
-}
-
-function findFirstColumn(row: Row): number {
-  return row.cells.findIndex(cell => cell !== '');
+  // One label alone could be a data row with a word in place of its number.
+  const isHeader =
+    labels.every(isLabel) &&
+    (new Set(labels).size > 1 ||
+      labels.some(label => COMMON_LABEL.test(label)));
+  return isHeader ? secondRow : firstRow;
 }
 
 /** Returns the cells of `row` in the columns where `dataRow` has a number or date. */
@@ -106,11 +118,14 @@ function getCellsAboveValues(row: Row, dataRow: Row | undefined): string[] {
 }
 
 function isUnitRow(row: Row, dataRow: Row | undefined): boolean {
+  const texts = getCellsAboveValues(row, dataRow).filter(Boolean);
+  // A dash marks a column without a unit.
+  const hasOnlyDashes =
+    texts.length === row.filledCount && texts.every(text => text === '-');
   return (
-    hasOnlyLabels(row) &&
-    getCellsAboveValues(row, dataRow).some(
-      text => BRACKETS.test(text) || isUnit(text),
-    )
+    hasOnlyDashes ||
+    (hasOnlyLabels(row) &&
+      texts.some(text => BRACKETS.test(text) || isUnit(text)))
   );
 }
 

@@ -58,18 +58,20 @@ export function findFirstTableRow(grid: Grid, sample: Row[]): Row | undefined {
   );
 }
 
-/** True if `row` has values of the same kind as those in `nextRow`, so it is not a header. */
-export function isDataRow(row: Row, nextRow: Row = row): boolean {
+/** True if `row` has values of the same kind as those in `rowsBelow`, so it is not a header. */
+export function isDataRow(row: Row, rowsBelow: Row[]): boolean {
   const typedCells = row.cells.filter(cell => parseCell(cell));
   if (isYearSequence(typedCells)) {
     return false;
   }
   return row.cells.some((cell, columnIndex) => {
-    const cellBelow = nextRow.cells[columnIndex];
+    const cellsBelow = rowsBelow
+      .map(({ cells }) => cells[columnIndex])
+      .filter(cellBelow => parseCell(cellBelow));
     const kind = parseCell(cell)?.kind;
-    return isYear(cell)
-      ? isYear(cellBelow)
-      : kind !== undefined && kind === parseCell(cellBelow)?.kind;
+    const hasSameKind =
+      kind !== undefined && kind === parseCell(cellsBelow[0] ?? cell)?.kind;
+    return hasSameKind && (!isYear(cell) || cellsBelow.every(isYear));
   });
 }
 

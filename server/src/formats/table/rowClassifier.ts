@@ -1,5 +1,6 @@
-import { formatCell } from './grid';
+import { findFirstColumn, formatCell } from './grid';
 import { isMetadataRow } from './headerDetection';
+import { isLabel } from './parseCell';
 import type { ParsedRow, TableProfile } from './tableProfile';
 import {
   hasExactTotalLabel,
@@ -12,7 +13,7 @@ export type RowRole = 'data' | 'total' | 'note';
 
 const NOTE_PREFIX =
   /^(?:[*†©]|# |```|(?:sources?|notes?|quelle|hinweis) ?:|(?:generated|exported|printed|end of) )/i;
-const MIN_SENTENCE_WORDS = 5;
+const MIN_SENTENCE_WORDS = 3;
 
 /** Distinguishes data from totals and notes, given the data rows already in `profile`. */
 export class RowClassifier {
@@ -29,6 +30,7 @@ export class RowClassifier {
       !hasTotalLabel(row) &&
       !hasStatisticLabel(row) &&
       !this.isUnlabelled(row) &&
+      !this.hasSummaryShape(row) &&
       !this.isNoteCandidate(row)
     );
   }
@@ -71,10 +73,7 @@ export class RowClassifier {
       (profile.rowCount > 1 && verifier.matchesTotal(row)) ||
       (verifier.groupRowCount > 1 && verifier.matchesSubtotal(row));
     if (hasTotalLabel(row)) {
-      return (
-        isIrregular ||
-        (!hasDate && (matchesSum || verifier.matchesSubtotal(row)))
-      );
+      return isIrregular || (!hasDate && matchesSum);
     }
     if (hasStatisticLabel(row)) {
       return (
@@ -82,7 +81,10 @@ export class RowClassifier {
         (isIrregular || this.followsTotal || verifier.matchesMean(row))
       );
     }
-    return this.isUnlabelled(row) && matchesSum;
+    return (
+      (this.isUnlabelled(row) && matchesSum) ||
+      (isFooter && this.hasSummaryShape(row))
+    );
   }
 
   private isNote(row: ParsedRow, footer?: ParsedRow[]): boolean {
@@ -108,13 +110,13 @@ export class RowClassifier {
     if (!hasTypedColumn) {
       return (
         row.filledCount === 1 &&
-        (hasNotePrefix(row) || (isDetached && isSentence(row)))
+        (hasNotePrefix(row) || (isDetached && this.isSentence(row)))
       );
     }
     return (
       isDetached ||
       hasNotePrefix(row) ||
-      isSentence(row) ||
+      this.isSentence(row) ||
       this.hasScatteredText(footer)
     );
   }
@@ -123,10 +125,33 @@ export class RowClassifier {
   private hasScatteredText(footer: ParsedRow[]): boolean {
     return footer.some(
       row =>
+        (row.filledCount === 1 || this.profile.startsIndented(row)) &&
         !row.followsBlankRow &&
         !hasNotePrefix(row) &&
         !hasTotalLabel(row) &&
         this.profile.hasMismatchedText(row),
+    );
+  }
+
+  /** True for a row such as "Closing balance, , 500", whose label stands in a date column. */
+  private hasSummaryShape(row: ParsedRow): boolean {
+    return (
+      this.profile.columns[0]?.majorityKind === 'date' &&
+      !row.values[0] &&
+      isLabel(row.cells[0]) &&
+      this.profile.hasMatchingValue(row) &&
+      (row.followsBlankRow || this.profile.lacksRequiredCell(row))
+    );
+  }
+
+  /** True for a lone phrase that is longer than any value in its column. */
+  private isSentence(row: ParsedRow): boolean {
+    const text = getText(row);
+    const column = this.profile.columns[findFirstColumn(row)];
+    return (
+      row.filledCount === 1 &&
+      text.split(' ').length >= MIN_SENTENCE_WORDS &&
+      text.length > (column?.maxTextLength ?? 0)
     );
   }
 
@@ -140,7 +165,8 @@ export class RowClassifier {
 
   private isNoteCandidate(row: ParsedRow): boolean {
     const isSparse =
-      row.filledCount <= Math.ceil(this.profile.columns.length / 2);
+      row.filledCount <=
+      Math.max(2, Math.ceil(this.profile.columns.length / 2));
     return (
       isSparse &&
       (!this.profile.hasMatchingValue(row) ||
@@ -156,11 +182,4 @@ function getText(row: ParsedRow): string {
 
 function hasNotePrefix(row: ParsedRow): boolean {
   return NOTE_PREFIX.test(getText(row));
-}
-
-function isSentence(row: ParsedRow): boolean {
-  return (
-    row.filledCount === 1 &&
-    getText(row).split(' ').length >= MIN_SENTENCE_WORDS
-  );
 }

@@ -1,7 +1,7 @@
 import { formatCell, iterateRows, type Grid, type Row } from './grid';
 import type { Header } from './header';
 import { isTypedTableHeader } from './headerDetection';
-import { selectCellParsers } from './numericDates';
+import { selectCellParsers } from './cellParsers';
 import { Occurrences } from './occurrences';
 import { RowClassifier, type RowRole } from './rowClassifier';
 import { TableProfile, type ParsedRow } from './tableProfile';

@@ -1,6 +1,6 @@
 import { Problem } from '../../problem';
 import { ColumnProfile } from './columnProfile';
-import type { Row } from './grid';
+import { findFirstColumn, type Row } from './grid';
 import { parseCell, type CellParser } from './parseCell';
 import type { TypedValue } from './typedValue';
 
@@ -76,6 +76,14 @@ export class TableProfile {
           column.filledCount === this.rowCount &&
           column.majorityKind !== 'number',
       )
+    );
+  }
+
+  /** True if `row` is empty in the table's first column. */
+  startsIndented(row: ParsedRow): boolean {
+    return (
+      findFirstColumn(row) >
+      this.columns.findIndex(column => column.filledCount > 0)
     );
   }
 

@@ -1,23 +1,25 @@
-import chardet from 'chardet';
-import { decodeBuffer } from 'encoding-sniffer';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 
-const EXCERPT_BYTES = 2048;
-const SAMPLE_BYTES = 16_384;
+/** With any other single-byte code page as a candidate, some Windows-1252 files are misdetected. */
+const ENCODINGS = [
+  'ascii',
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'utf-32',
+  'cp1252',
+  'cp932',
+  'cp949',
+  'gb18030',
+];
 
 export function decodeText(bytes: Uint8Array): string {
-  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-  return decodeBuffer(buffer, {
-    transportLayerEncodingLabel: chardet.detect(getSample(buffer)) ?? undefined,
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: Number.MAX_SAFE_INTEGER,
   });
-}
-
-/** chardet's confidence grows with the number of non-ASCII characters, so the sample repeats the first lines that have any. */
-function getSample(buffer: Buffer): Buffer {
-  const start = Math.max(
-    buffer.findIndex(byte => byte > 0x7f),
-    0,
-  );
-  const end = buffer.indexOf('\n', start + EXCERPT_BYTES);
-  const excerpt = buffer.toString('latin1', start, end < 0 ? undefined : end);
-  return Buffer.alloc(SAMPLE_BYTES, excerpt, 'latin1');
+  return iconv.decode(bytes, encoding ?? 'utf-8');
 }

@@ -1,6 +1,5 @@
 import type { ParsedContent, Table } from '../fileContent';
 import type { ParserInput } from '../parser';
-import { runParser } from '../problems';
 import { buildTables } from '../table/buildTables';
 import type { Grid, RawCell } from '../table/grid';
 import { MAX_COLUMNS } from '../table/tableProfile';
@@ -8,15 +7,16 @@ import { oneLine } from '../reading';
 import { Problem } from '../../problem';
 import { decodeTextFile } from './decodeTextFile';
 import { joinLines } from './joinLines';
-
-type Scalar = string | number | boolean | null;
-type Container = Json[] | { [key: string]: Json };
-type Json = Scalar | Container;
+import {
+  parseJson,
+  parseJsonLines,
+  type Container,
+  type Json,
+  type Scalar,
+} from './parseJson';
 
 const MAX_DEPTH = 100;
 const MAX_TABLES = 20;
-const STRING_OR_NUMBER = /"[^"\\]*(?:\\.[^"\\]*)*"|-?\d[\d.eE+-]*/g;
-const LONG_INTEGER = /^\d{16,}$/;
 
 /** Reads JSON or JSON Lines. Each array of records also becomes a table. */
 export async function readJson({
@@ -24,13 +24,11 @@ export async function readJson({
   format,
   bytes,
 }: ParserInput): Promise<ParsedContent> {
-  const text = decodeTextFile(bytes).trim();
-  if (!text) {
+  const text = decodeTextFile(bytes);
+  if (!text.trim()) {
     return { parts: [], tables: [] };
   }
-  const root = await runParser('JSON file', () =>
-    format === 'json' ? parseJson(text) : text.split(/\n\s*/).map(parseJson),
-  );
+  const root = format === 'json' ? parseJson(text) : parseJsonLines(text);
   const arrays = findRecordArrays(root).sort(
     (left, right) => right.records.length - left.records.length,
   );
@@ -48,17 +46,6 @@ export async function readJson({
     );
   }
   return { ...joinLines(iterateLines(root)), tables };
-}
-
-/** Quotes integers that a double would round, such as 64-bit ids. */
-function parseJson(text: string): Json {
-  const quoteLongInteger = (token: string): string =>
-    LONG_INTEGER.test(token) ? `"${token}"` : token;
-  return JSON.parse(
-    /\d{16}/.test(text)
-      ? text.replace(STRING_OR_NUMBER, quoteLongInteger)
-      : text,
-  );
 }
 
 function isContainer(value: Json): value is Container {

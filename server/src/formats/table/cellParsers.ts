@@ -1,11 +1,13 @@
-import { takeRows, type Cell, type Grid } from './grid';
+import { formatCell, takeRows, type Cell, type Grid } from './grid';
 import type { Header } from './header';
+import { parseMonthName } from './monthNames';
 import { parseCell, type CellParser } from './parseCell';
 import { convertSerialDate, createTimestamp } from './parseDate';
 import { resolveValue, type TypedValue } from './typedValue';
 
 const DATE_LABEL =
-  /(?:^|(?<!to)[ _-])(?:date|datum|fecha)$|^date[ _]of[ _]|^日[付期]$/i;
+  /(?:^|(?<!to)[ _-])(?:date|datum|fecha)$|^date[ _]of[ _]|^(?:day|week|month|period|日[付期])$/i;
+const MONTH_AND_NUMBER = /^(\p{L}+\.?) (\d\d)$/u;
 const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 // 1954 to 2064.
 const MIN_SERIAL = 20_000;
@@ -17,13 +19,34 @@ export function selectCellParsers(grid: Grid, header: Header): CellParser[] {
   const sample = takeRows(grid, header.dataStartIndex, SAMPLE_ROWS);
   const columnCount = header.labels.findLastIndex(Boolean) + 1;
   return header.labels.slice(0, columnCount).map((label, index) => {
-    const isDateColumn =
+    const cells = sample.map(row => row.cells[index] ?? '');
+    if (
       DATE_LABEL.test(label) &&
-      sample.every(
-        ({ cells }) => parseDateCell(cells[index] ?? '')?.kind !== 'number',
-      );
-    return isDateColumn ? parseDateCell : parseCell;
+      cells.every(cell => parseDateCell(cell)?.kind !== 'number') &&
+      cells.some(cell => parseCell(cell))
+    ) {
+      return parseDateCell;
+    }
+    return isMonthlySeries(cells) ? parseMonthCell : parseCell;
   });
+}
+
+/** "Jan 24, Feb 24" are months of one year, whereas "Jan 24, Jan 25" are days. */
+function isMonthlySeries(cells: Cell[]): boolean {
+  const monthIndexes = cells.flatMap(cell => {
+    const [, name = '', year] = MONTH_AND_NUMBER.exec(formatCell(cell)) ?? [];
+    const month = name && parseMonthName(name);
+    return month ? Number(year) * 12 + month : [];
+  });
+  const distinctCount = new Set(monthIndexes).size;
+  return (
+    distinctCount > 1 &&
+    Math.max(...monthIndexes) - Math.min(...monthIndexes) < distinctCount * 2
+  );
+}
+
+function parseMonthCell(cell: Cell): TypedValue | undefined {
+  return parseCell(formatCell(cell).replace(MONTH_AND_NUMBER, '$1-$2'));
 }
 
 function parseDateCell(cell: Cell): TypedValue | undefined {
