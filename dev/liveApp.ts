@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { createServer } from 'vite';
 import type { Api } from '../server/src/http/api';
+import { registerServiceWorkerRoute } from './serviceWorker/route';
 
 export const GALLERY_PATH = '/dev/gallery';
 
@@ -14,24 +15,29 @@ function source(path: string): string {
 }
 
 /**
- * Serves the web app and the component gallery from source. Hot updates travel
- * through `updates`, because the API answers every WebSocket on its own port.
+ * Serves the web app and the component gallery from source. The HMR socket uses
+ * `hmrServer`, because the API handles every WebSocket upgrade on its own port.
  */
-export function serveLiveApp(updates: Server): (api: Api) => Promise<void> {
+export function serveLiveApp(hmrServer: Server): (api: Api) => Promise<void> {
   return async api => {
-    const { port } = updates.address() as AddressInfo;
+    const { port } = hmrServer.address() as AddressInfo;
     const vite = await createServer({
       configFile: source('../web/vite.config.ts'),
       logLevel: 'warn',
       server: {
         middlewareMode: true,
-        ws: { server: updates, clientPort: port },
+        ws: { server: hmrServer, clientPort: port },
       },
     });
     api.addHook('onClose', () => vite.close());
+    console.log('Preparing the web app. The first start takes longest.');
+    // Waits for dependency pre-bundling. On a cold cache it blocks the event
+    // loop for long enough to time out an open database transaction.
+    await vite.warmupRequest('react');
 
+    await registerServiceWorkerRoute(api);
     api.get('/app/*', PAGE, (request, reply) => {
-      // Vite's pages hold inline scripts, which the API's policy forbids.
+      // Vite injects inline scripts, which the API's content security policy forbids.
       reply.hijack().raw.removeHeader('content-security-policy');
       vite.middlewares(request.raw, reply.raw);
     });

@@ -1,3 +1,4 @@
+import { signIn as signInToApi } from '../apiClient';
 import { freePort } from '../freePort';
 import { startOutsideProvider } from '../outsideProvider';
 import {
@@ -9,7 +10,7 @@ import { answerPrompt, askInNewConversation, finishedAnswer } from './asking';
 import { BUILD_FOLDER } from './buildFolder';
 import { expect, test as base } from './fixtures';
 import { signInByMail } from './mailedSignIn';
-import { continueButton, expectSignedIn } from './signIn';
+import { continueButton, expectSignedIn, freshAddress } from './signIn';
 
 const QUESTION = 'What changed in heat pump grants?';
 
@@ -34,6 +35,26 @@ test('the production build answers a question after sign-in over SMTP', async ({
   await answerPrompt(page, 'Web research', 'Allow once');
 
   await expect(await finishedAnswer(page)).toContainText(/[1-9] sources read/);
+});
+
+test('the production build parses an attachment with its bundled dependencies', async ({
+  page,
+  production,
+}) => {
+  const tokensPromise = page
+    .waitForResponse('**/auth/token')
+    .then(response => response.json());
+  const email = freshAddress();
+  await signInByMail(page, production, email);
+  const client = await signInToApi(production, email, await tokensPromise);
+  const form = new FormData();
+  form.set('file', new Blob(['item,price\nrope,12\nflag,8\n']), 'prices.csv');
+
+  const { id } = await client.post('/attachments', form);
+
+  await expect
+    .poll(() => client.get(`/attachments/${id}`))
+    .toMatchObject({ state: 'ready', tables: [{ rowCount: 2 }] });
 });
 
 test('the production build has no test login route', async ({

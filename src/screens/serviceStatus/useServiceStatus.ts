@@ -3,8 +3,8 @@ import {
   type ServiceName,
   type ServiceStatus,
 } from '@binnacle/protocol';
-import { useEffect, useState } from 'react';
-import { messageOf } from '../../api/httpErrors';
+import { useCallback } from 'react';
+import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../services';
 
 export type ServiceStatusResult =
@@ -15,23 +15,13 @@ export type ServiceStatusResult =
 /** Requests the status of `service` once per mount. */
 export function useServiceStatus(service: ServiceName): ServiceStatusResult {
   const { http } = useServices();
-  const [result, setResult] = useState<ServiceStatusResult>({
-    state: 'loading',
-  });
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    http
-      .get(`/services/${service}/status`, serviceStatusSchema, { signal })
-      .then(setResult)
-      .catch(error => {
-        if (!signal.aborted) {
-          setResult({ state: 'request_failed', message: messageOf(error) });
-        }
-      });
-    return () => controller.abort();
-  }, [http, service]);
-
-  return result;
+  const fetchStatus = useCallback(
+    () => http.get(`/services/${service}/status`, serviceStatusSchema),
+    [http, service],
+  );
+  const { value, error } = useRequest(fetchStatus);
+  if (error !== undefined) {
+    return { state: 'request_failed', message: error };
+  }
+  return value ?? { state: 'loading' };
 }
