@@ -4,7 +4,7 @@ import type {
   ChainEntry,
   PersonalRecord,
 } from '@binnacle/protocol';
-import { and, asc, desc, eq, gt, gte, lt, lte } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { auditEntries, auditPersonal } from './tables';
 
