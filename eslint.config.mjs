@@ -54,6 +54,14 @@ export default defineConfig(
     files: ['App.tsx', 'src/**', 'protocol/**'],
     rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   },
+  {
+    // Format handlers are scripts that define a global function.
+    files: ['dev/model/handlers/*.js'],
+    languageOptions: {
+      sourceType: 'script',
+      parserOptions: { sourceType: 'script' },
+    },
+  },
   layer(['protocol/**'], ['src', 'web', 'server']),
   layer(['src/**'], ['web', 'server']),
   layer(['web/**'], ['server']),

@@ -12,6 +12,9 @@ export function uploadFile({
   signal,
   onProgress,
 }: UploadRequest): Promise<UploadResponse> {
+  if (signal.aborted) {
+    return Promise.reject(new ConnectionError());
+  }
   const form = new FormData();
   form.append('fileName', file.name);
   // The DOM typings lack React Native's `{ uri }` parts.
@@ -41,8 +44,5 @@ export function uploadFile({
     request.responseType = 'json';
     request.setRequestHeader('authorization', `Bearer ${accessToken}`);
     request.send(form);
-    if (signal.aborted) {
-      abortRequest();
-    }
   });
 }

@@ -46,6 +46,8 @@ export function createAttachments({
   uploadFile,
 }: AttachmentDependencies): Attachments {
   const uploads = createStore<Upload[]>(() => []);
+  // Sequential uploads keep the files in the order in which they were picked.
+  let uploadQueue = Promise.resolve();
 
   function updateUpload({ id }: Upload, fields: Partial<Upload>): void {
     uploads.setState(
@@ -97,7 +99,7 @@ export function createAttachments({
       const controller = new AbortController();
       const upload = { id: uuid(), draftKey, file, progress: 0, controller };
       uploads.setState(all => [...all, upload], true);
-      void runUpload(upload);
+      uploadQueue = uploadQueue.then(() => runUpload(upload));
     },
     retryUpload: runUpload,
     cancelUpload(upload) {

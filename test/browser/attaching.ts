@@ -26,5 +26,8 @@ export function createFilePayload(name: string, content: string | Buffer) {
 }
 
 export function getFileChip(page: Page, fileName: string) {
-  return page.getByRole('group', { name: fileName, exact: true });
+  return page.getByRole('group', {
+    name: `Attachment ${fileName}`,
+    exact: true,
+  });
 }

@@ -24,7 +24,7 @@ export interface EvidencePrompt {
 
 export function parseEvidencePrompt(input: string): EvidencePrompt {
   const lines = input.split('\n\n').flatMap((block, group) => {
-    const title = /^# (.*) \(/m.exec(block)?.[1] ?? '';
+    const title = /^# (.*?) \(/m.exec(block)?.[1] ?? '';
     const titleTerms = new Set(termsOf(title, 'en'));
     let heading: string | undefined;
     return [...block.matchAll(/^(?:## (.*)\n)?\[(\d+)\] (.*)/gm)].map(

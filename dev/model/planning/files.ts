@@ -11,7 +11,7 @@ const SUMMARY_REQUEST =
 const ENDS_WITH_REFERENCE =
   /\b(this|these|it|them|both|summari[sz]e|summary|points)\W*$/i;
 const WEB_REQUEST = anyWord(
-  'research search web online internet news headlines look\\s\\w*\\s?up',
+  'research search web online internet news headlines find\\sout look\\s\\w*\\s?up',
 );
 
 /** A question concerns the files if it comes with them, mentions them, or follows a turn that read them. */

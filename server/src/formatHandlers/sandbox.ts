@@ -9,10 +9,7 @@ import { Problem } from '../problem';
 
 // Only the DOM typings declare this global, and the server excludes them.
 declare const WebAssembly: {
-  Memory: new (pages: {
-    initial: number;
-    maximum: number;
-  }) => WebAssembly.Memory;
+  Memory: new (pages: { initial: number; maximum: number }) => object;
 };
 
 export interface SandboxInput {

@@ -25,11 +25,10 @@ interface FileContentsProps extends AttachmentContent {
 
 function FileContents({
   detail: { sizeBytes, tables, members },
-  excerpt,
-  citation,
+  excerpts,
   onOpenMember,
 }: FileContentsProps): ReactElement {
-  const isEmpty = excerpt.text === '' && members.length === 0;
+  const isEmpty = excerpts.length === 0 && members.length === 0;
   return (
     <>
       <Text variant="small" color="quiet">
@@ -46,9 +45,9 @@ function FileContents({
           />
         </Card>
       ))}
-      {excerpt.text !== '' && (
-        <FileExcerpt excerpt={excerpt} citation={citation} />
-      )}
+      {excerpts.map((excerpt, index) => (
+        <FileExcerpt key={index} {...excerpt} />
+      ))}
       {members.length > 0 && (
         <Group title={formatCount(members.length, 'file')}>
           {members.map(member => (

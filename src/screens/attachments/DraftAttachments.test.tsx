@@ -86,6 +86,7 @@ test('a file of exactly the size limit is uploaded', async () => {
 test('a sixth file is rejected before upload', async () => {
   await pickFiles([...'abcdef'].map(letter => createFile(`${letter}.pdf`)));
   expect(screen.getByText(/up to 5 files. Left out: f.pdf/)).toBeOnTheScreen();
+  await settle(undefined, 6 * UPLOAD_DELAY_MS);
   expect(uploads.uploadFile).toHaveBeenCalledTimes(5);
 });
 

@@ -74,7 +74,11 @@ export function FileChip({
     (action || onRemove) && styles.besideButton,
   ];
   return (
-    <View role="group" aria-label={fileName} style={styles.chip}>
+    <View
+      role="group"
+      aria-label={`Attachment ${fileName}`}
+      style={styles.chip}
+    >
       {onOpen ? (
         <Touchable onPress={onOpen} style={summaryStyle}>
           {summary}

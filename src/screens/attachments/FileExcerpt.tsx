@@ -1,24 +1,22 @@
-import type { AttachmentExcerpt, Citation } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
 import { Card, Text } from '../../components';
 import { makeStyles } from '../../theme';
 import { splitAtQuotes } from './splitAtQuotes';
-
-interface FileExcerptProps {
-  excerpt: AttachmentExcerpt;
-  citation?: Citation;
-}
+import type { PageExcerpt } from './useAttachmentContent';
 
 export function FileExcerpt({
-  excerpt: { text, hasTextBefore, hasTextAfter },
-  citation,
-}: FileExcerptProps): ReactElement {
+  text,
+  hasTextBefore,
+  hasTextAfter,
+  page,
+  quotes,
+}: PageExcerpt): ReactElement {
   const styles = useStyles();
   const marked = `${hasTextBefore ? '… ' : ''}${text}${hasTextAfter ? ' …' : ''}`;
   return (
     <Card style={styles.card}>
       <Text heading={2} variant="cardTitle">
-        {citation?.page ? `Page ${citation.page}` : 'Text'}
+        {page ? `Page ${page}` : 'Text'}
       </Text>
       {marked.split(/\n+/).map((paragraph, paragraphIndex) => (
         <Text
@@ -27,20 +25,19 @@ export function FileExcerpt({
           variant="callout"
           color="secondary"
         >
-          {splitAtQuotes(paragraph, citation?.quotes ?? []).map(
-            (segment, index) =>
-              index % 2 === 0 ? (
-                segment
-              ) : (
-                <Text
-                  key={index}
-                  variant="callout"
-                  weight="semibold"
-                  style={styles.quote}
-                >
-                  {segment}
-                </Text>
-              ),
+          {splitAtQuotes(paragraph, quotes).map((segment, index) =>
+            index % 2 === 0 ? (
+              segment
+            ) : (
+              <Text
+                key={index}
+                variant="callout"
+                weight="semibold"
+                style={styles.quote}
+              >
+                {segment}
+              </Text>
+            ),
           )}
         </Text>
       ))}

@@ -13,24 +13,46 @@ import type { Threads } from '../../stores/threads';
 /** The start of a quote is enough to locate it. */
 const QUOTE_PREFIX_LENGTH = 200;
 
-export interface AttachmentContent {
-  detail: AttachmentDetail;
-  excerpt: AttachmentExcerpt;
-  citation?: Citation;
+const MAX_CITED_PAGES = 10;
+
+interface CitedPage {
+  page?: number;
+  quotes: string[];
 }
 
-/** Routes carry a citation's id, which keeps its quotes out of the browser history. */
-function findCitation(
-  threads: Threads,
-  citationId?: string,
-): Citation | undefined {
-  return Object.values(threads.store.getState())
+export type PageExcerpt = AttachmentExcerpt & CitedPage;
+
+export interface AttachmentContent {
+  detail: AttachmentDetail;
+  excerpts: PageExcerpt[];
+}
+
+/**
+ * Returns what the answer containing `citationId` quotes from that citation's file, its
+ * own page first. Routes carry only the id, which keeps quotes out of the browser history.
+ */
+function findCitedPages(threads: Threads, citationId?: string): CitedPage[] {
+  const citations = Object.values(threads.store.getState())
     .flatMap(({ messages }) => messages)
     .flatMap(({ components }) => components)
-    .flatMap(component =>
-      component.type === 'citations' ? (component.payload as Citation[]) : [],
-    )
-    .find(({ id }) => id === citationId);
+    .filter(({ type }) => type === 'citations')
+    .map(({ payload }) => payload as Citation[])
+    .find(list => list.some(({ id }) => id === citationId));
+  const opened = citations?.find(({ id }) => id === citationId);
+  if (!citations || !opened?.quotes.length) {
+    return [{ quotes: [] }];
+  }
+  const related = [opened, ...citations].filter(
+    ({ attachmentId, quotes }) =>
+      attachmentId === opened.attachmentId && quotes.length > 0,
+  );
+  const pages = [...new Set(related.map(({ page }) => page))];
+  return pages.slice(0, MAX_CITED_PAGES).map(page => ({
+    page,
+    quotes: related
+      .filter(citation => citation.page === page)
+      .flatMap(({ quotes }) => quotes),
+  }));
 }
 
 export function useAttachmentContent(
@@ -40,18 +62,27 @@ export function useAttachmentContent(
   const { http, threads } = useServices();
   const loadContent = useCallback(async () => {
     const path = `/attachments/${encodeURIComponent(attachmentId)}`;
-    const citation = findCitation(threads, citationId);
-    const position = {
-      page: citation?.page,
-      quote: citation?.quotes[0]?.slice(0, QUOTE_PREFIX_LENGTH),
-    };
-    const [detail, excerpt] = await Promise.all([
+
+    async function loadExcerpt({
+      page,
+      quotes,
+    }: CitedPage): Promise<PageExcerpt> {
+      const body = { page, quote: quotes[0]?.slice(0, QUOTE_PREFIX_LENGTH) };
+      const excerpt = await http.post(
+        `${path}/excerpt`,
+        body,
+        attachmentExcerptSchema,
+      );
+      return { ...excerpt, page, quotes };
+    }
+
+    const [detail, ...excerpts] = await Promise.all([
       http.get(path, attachmentDetailSchema, {
         query: { includeText: 'false' },
       }),
-      http.post(`${path}/excerpt`, position, attachmentExcerptSchema),
+      ...findCitedPages(threads, citationId).map(loadExcerpt),
     ]);
-    return { detail, excerpt, citation };
+    return { detail, excerpts: excerpts.filter(({ text }) => text !== '') };
   }, [http, threads, attachmentId, citationId]);
   return useRequest(loadContent);
 }

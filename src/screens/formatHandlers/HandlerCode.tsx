@@ -1,28 +1,24 @@
 import type { ReactElement } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Text } from '../../components';
 import { makeStyles } from '../../theme';
 
 export function HandlerCode({ code }: { code: string }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="region"
-      aria-label="Handler code"
-      tabIndex={0}
-      style={styles.frame}
-      contentContainerStyle={styles.content}
-    >
+    <View role="region" aria-label="Handler code" style={styles.frame}>
       <Text selectable variant="caption" color="secondary" style={styles.code}>
         {code}
       </Text>
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  frame: { borderRadius: radius.button, backgroundColor: colors.inset },
-  content: { padding: space.md },
+  frame: {
+    padding: space.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.inset,
+  },
   code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 }));
