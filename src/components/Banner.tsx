@@ -26,8 +26,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const danger = tone === 'danger';
-  const ink = danger ? 'danger' : 'secondary';
-  const usualIcon = danger
+  const textColor = danger ? 'danger' : 'secondary';
+  const defaultIcon = danger
     ? 'alert-circle-outline'
     : 'information-circle-outline';
   return (
@@ -36,14 +36,18 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, danger && styles.danger, style]}
     >
-      <Icon name={icon ?? usualIcon} color={ink} />
-      <View style={styles.words}>
+      <Icon
+        name={icon ?? defaultIcon}
+        color={textColor}
+        style={title !== undefined && styles.iconBesideTitle}
+      />
+      <View style={styles.content}>
         {title !== undefined && (
           <Text variant="cardTitle" color={danger ? 'danger' : 'text'}>
             {title}
           </Text>
         )}
-        <Text variant="small" color={ink}>
+        <Text variant="small" color={textColor}>
           {message}
         </Text>
         {children}
@@ -68,5 +72,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderColor: colors.dangerGround,
     backgroundColor: colors.dangerGround,
   },
-  words: { flex: 1, paddingVertical: 10 },
+  iconBesideTitle: { alignSelf: 'flex-start', marginTop: 10 },
+  content: { flex: 1, paddingVertical: 10 },
 }));

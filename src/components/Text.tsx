@@ -6,12 +6,12 @@ import {
 } from 'react-native';
 import {
   makeStyles,
-  useTheme,
   weights,
   type ColorName,
   type TextVariant,
   type Weight,
 } from '../theme';
+import { COLOR_NAMES } from '../theme/colors';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -34,7 +34,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const variants = useVariants();
   return (
     <NativeText
@@ -42,9 +42,9 @@ export function Text({
       {...rest}
       style={[
         variants[variant],
-        { color: colors[color] },
-        weight && { fontWeight: weights[weight] },
-        align && { textAlign: align },
+        colorStyles[color],
+        weight && styles[weight],
+        align && styles[align],
         tabular && styles.tabular,
         style,
       ]}
@@ -54,6 +54,18 @@ export function Text({
 
 const useVariants = makeStyles(theme => ({ ...theme.type }));
 
+// Shared style objects render faster than inline ones, which matters in tables.
+const useColorStyles = makeStyles(({ colors }) =>
+  Object.fromEntries(COLOR_NAMES.map(name => [name, { color: colors[name] }])),
+);
+
 const styles = StyleSheet.create({
+  regular: { fontWeight: weights.regular },
+  medium: { fontWeight: weights.medium },
+  semibold: { fontWeight: weights.semibold },
+  bold: { fontWeight: weights.bold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -4,3 +4,6 @@ export {
   KeyboardAvoidingView,
   ScrollView as KeyboardAwareScrollView,
 } from 'react-native';
+
+// With 'on-drag', react-native-web blurs the input on every scroll, including programmatic ones.
+export const KEYBOARD_DISMISS_MODE = 'none';

@@ -7,7 +7,11 @@ import { formatCount, formatWallDate } from '../format';
 import { readChart } from './chart/chartData';
 import { chartSummary } from './chart/chartWords';
 import { replaceMarks, unmarkedCitations } from './citations/marks';
-import { citationsIn, indexSources, sourceLine } from './citations/sources';
+import {
+  citationsIn,
+  indexSources,
+  formatSourceLine,
+} from './citations/sources';
 import { contentTitle } from './contentTitle';
 import { slotsOf } from './grid/slots';
 import { deltaText, metricFigure } from './metric/metricWords';
@@ -75,7 +79,7 @@ export function dashboardText(
   );
   const list = sources.flatMap(source => {
     const [{ title, url }] = source.citations;
-    return [`[${source.number}] ${title} (${sourceLine(source)})`, url];
+    return [`[${source.number}] ${title} (${formatSourceLine(source)})`, url];
   });
   return [...tiles, list.length > 0 ? ['Sources', ...list] : []]
     .map(lines => lines.filter(Boolean).join('\n'))

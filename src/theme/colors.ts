@@ -34,6 +34,10 @@ export const lightColors = {
 export type Colors = typeof lightColors;
 export type ColorName = Exclude<keyof Colors, 'series'>;
 
+export const COLOR_NAMES = Object.keys(lightColors).filter(
+  (name): name is ColorName => name !== 'series',
+);
+
 export const darkColors: Colors = {
   canvas: '#101010',
   sidebar: '#070708',

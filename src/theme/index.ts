@@ -1,4 +1,9 @@
 export type { ColorName } from './colors';
 export { makeStyles } from './makeStyles';
 export { ThemeProvider, useTheme, type Scheme, type Theme } from './theme';
-export { weights, type TextVariant, type Weight } from './typography';
+export {
+  MONOSPACE,
+  weights,
+  type TextVariant,
+  type Weight,
+} from './typography';

@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 const FONT_FAMILY =
   Platform.OS === 'web' ? 'Inter, system-ui, sans-serif' : 'Inter';
 
+export const MONOSPACE = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
+
 export const weights = {
   regular: '400',
   medium: '500',

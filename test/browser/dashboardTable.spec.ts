@@ -46,7 +46,7 @@ test('a wide table scrolls sideways, in its tile and in full', async ({
     const view = expanded
       ? page.getByRole('dialog')
       : tile(page, 'Thirteen columns');
-    await view.getByRole('cell', { name: 'North' }).hover();
+    await view.getByRole('cell', { name: 'East' }).hover();
     await expect(view.getByRole('cell').last()).not.toBeInViewport();
     await page.mouse.wheel(2000, 0);
     await expect(view.getByRole('cell').last()).toBeInViewport();
@@ -82,4 +82,19 @@ test('the filtered rows export as CSV that holds no formula', async ({
     '\ufeff"Item","Price","Bought","Year","In use"\r\n' +
       `"'=1+1","n/a","2024",2024,false\r\n`,
   );
+});
+
+test('the filter keeps the focus when its results scroll to the top', async ({
+  page,
+  open,
+}) => {
+  await open('Large');
+  await page.getByRole('button', { name: 'Show all 10,000 rows' }).click();
+  const view = page.getByRole('dialog');
+  await view.getByRole('rowgroup').press('End');
+  await expect(view.getByRole('cell', { name: '10,000' })).toBeInViewport();
+  await view.getByRole('searchbox').fill('cedar');
+  await expect(view.getByRole('row').nth(1)).toContainText('Cedar');
+  await expect(view.getByRole('row').nth(1)).toBeInViewport();
+  await expect(view.getByRole('searchbox')).toBeFocused();
 });

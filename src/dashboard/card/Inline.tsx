@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Text } from 'react-native';
+import { Text } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-renderer';
 import { onKeys } from '../../components';
 import { usePlatform } from '../../platform/platform';
-import { makeStyles, weights } from '../../theme';
+import { makeStyles, MONOSPACE, weights } from '../../theme';
 import { CitationMarks } from '../citations/CitationMarks';
 import { idsInMarks } from '../citations/marks';
 import { isWebAddress } from '../citations/sources';
-
-export const MONOSPACE = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
 interface LinkProps {
   url: string;

@@ -4,13 +4,14 @@ import type { ASTNode } from 'react-native-markdown-renderer';
 import { Text } from '../../components';
 import {
   makeStyles,
+  MONOSPACE,
   type ColorName,
   type TextVariant,
   type Weight,
 } from '../../theme';
 import { Quote } from '../citations/Quote';
 import { HorizontalScroller } from '../table/HorizontalScroller';
-import { Inline, MONOSPACE } from './Inline';
+import { Inline } from './Inline';
 import { parseMarkdown } from './parseMarkdown';
 
 interface Look {

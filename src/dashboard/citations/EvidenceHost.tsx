@@ -7,7 +7,7 @@ import {
 import { Button, Sheet, Text } from '../../components';
 import { Note } from '../tile/Note';
 import { Quote } from './Quote';
-import { quotesOf, sourceLine, type Source } from './sources';
+import { quotesOf, formatSourceLine, type Source } from './sources';
 import { useSourceOpener } from './useSourceOpener';
 
 export const ShowEvidence = createContext<
@@ -25,7 +25,7 @@ function EvidenceSheet({ source, onClose }: EvidenceSheetProps): ReactElement {
   return (
     <Sheet
       title={source.citations[0].title}
-      subtitle={sourceLine(source)}
+      subtitle={formatSourceLine(source)}
       onClose={onClose}
     >
       {quotes.map(quote => (

@@ -12,7 +12,7 @@ import { useSize } from '../useSize';
 import { SourceNumber } from './CitationMarks';
 import { ShowEvidence } from './EvidenceHost';
 import { Quote } from './Quote';
-import { quotesOf, sourceLine, type Source } from './sources';
+import { quotesOf, formatSourceLine, type Source } from './sources';
 import { useSourceOpener } from './useSourceOpener';
 
 const MAX_SOURCES_IN_TILE = 6;
@@ -40,7 +40,7 @@ function SourceRow({ source, quotes, lines }: SourceRowProps): ReactElement {
           {source.citations[0].title}
         </Text>
         <Text variant="caption" color="quiet">
-          {sourceLine(source)}
+          {formatSourceLine(source)}
         </Text>
         {quotes.map(quote => (
           <Quote key={quote}>

@@ -63,12 +63,12 @@ export function quotesOf({ citations }: Source): string[] {
 }
 
 /** "example.org · 4 Jan 2027" or "lease.pdf · pages 2, 7". */
-export function sourceLine({ citations }: Source): string {
-  const [{ source, publishedAt }] = citations;
+export function formatSourceLine({ citations }: Source): string {
+  const [{ title, source, publishedAt, attachmentId }] = citations;
   const pages = [...new Set(citations.flatMap(({ page }) => page ?? []))];
   const pageList = pages.sort((a, b) => a - b).join(', ');
   return [
-    source,
+    attachmentId && source === title ? 'Attached file' : source,
     publishedAt && formatWallDate(publishedAt.replace(/T\d.*/, '')),
     pageList && `${pages.length > 1 ? 'pages' : 'page'} ${pageList}`,
     citations.some(({ snippetOnly }) => snippetOnly) &&

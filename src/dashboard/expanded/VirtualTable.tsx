@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { KEYBOARD_DISMISS_MODE } from '../../components/keyboard';
 import { useTheme } from '../../theme';
 import { TableHeader } from '../table/TableHeader';
 import { rowHeight, TableRow } from '../table/TableRow';
@@ -44,9 +45,9 @@ export function VirtualTable({
             ? (_, index) => ({ index, length, offset: index * length })
             : undefined
         }
-        initialNumToRender={24}
-        windowSize={3}
-        keyboardDismissMode="on-drag"
+        initialNumToRender={20}
+        windowSize={2}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       />
     </View>
   );

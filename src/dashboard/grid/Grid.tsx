@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { makeStyles } from '../../theme';
@@ -6,6 +6,7 @@ import { Tile } from '../tile/Tile';
 import { useSize } from '../useSize';
 import { getColumnCount, packRows } from './packing';
 import type { Slot } from './slots';
+import { TileLimitContext } from './tileLimit';
 import { getTileSize } from './tileSize';
 
 /** `flexBasis` is 0.1% under `fraction`, so that rounding never wraps a row early. */
@@ -17,6 +18,7 @@ function getCellStyle(fraction: number = 1): ViewStyle {
 export function Grid({ slots }: { slots: Slot[] }): ReactElement {
   const styles = useStyles();
   const { screenMargin } = useLayout();
+  const tileLimit = useContext(TileLimitContext);
   const { width, measured } = useSize();
   const columnCount = getColumnCount(Math.round(width) + 2 * screenMargin);
   const fractions = packRows(slots.map(getTileSize), columnCount).flat();
@@ -24,7 +26,7 @@ export function Grid({ slots }: { slots: Slot[] }): ReactElement {
   return (
     <View testID="dashboard" {...measured}>
       <View style={styles.rows}>
-        {slots.map((slot, index) => (
+        {slots.slice(0, tileLimit).map((slot, index) => (
           <View
             key={slot.id}
             style={[styles.cell, getCellStyle(fractions[index])]}

@@ -1,7 +1,7 @@
 import { sectionOf, type TablePayload } from '@binnacle/protocol';
 import { countSources } from '../citations/sources';
 import { columnsOf } from '../table/columns';
-import { CELL_FONT_SIZE, columnWidths } from '../table/columnWidths';
+import { CELL_FONT_SIZE, measureColumns } from '../table/columnWidths';
 import type { TileSize } from './packing';
 import type { Slot } from './slots';
 
@@ -14,7 +14,7 @@ const COLUMN_WIDTH = 300;
 const MAX_NARROW = { bodyLength: 700, eventCount: 4, sourceCount: 2 };
 
 function getTableSpan(table: TablePayload): number {
-  const { total } = columnWidths(columnsOf(table), CELL_FONT_SIZE);
+  const { total } = measureColumns(columnsOf(table), CELL_FONT_SIZE);
   return (
     [1, WIDE_SPAN, 2].find(span => total <= span * COLUMN_WIDTH) ?? FULL_SPAN
   );

@@ -1,14 +1,14 @@
-import { textWidth, widestOf } from '../textWidth';
+import { widestOf } from '../textWidth';
 import { alignmentOf, type Column } from './columns';
 
 export const CELL_FONT_SIZE = 13;
 export const CELL_PADDING = 6;
 export const SORT_ARROW = 14;
 /** In ems. Longer text wraps. */
-const WIDEST_TEXT = 18;
-const WIDEST_HEADING = 10;
+const MAX_TEXT_WIDTH = 18;
+const MAX_HEADING_WIDTH = 10;
 const MEASURED_CHARACTERS = 80;
-/** Keeps text clear of the right-aligned numbers before it. */
+/** Separates left-aligned text from the right-aligned column before it. */
 const INDENT = 12;
 
 interface ColumnWidths {
@@ -18,36 +18,48 @@ interface ColumnWidths {
   wraps: boolean;
 }
 
-export function columnWidths(
+/** The smallest width at which `name` fits on two lines. */
+function measureHeading(name: string, fontSize: number): number {
+  const words = name.slice(0, MEASURED_CHARACTERS).split(' ');
+  const widthsByBreak = words.map((_, index) =>
+    widestOf(
+      [words.slice(0, index).join(' '), words.slice(index).join(' ')],
+      fontSize,
+    ),
+  );
+  return Math.min(...widthsByBreak, MAX_HEADING_WIDTH * fontSize);
+}
+
+export function measureColumns(
   columns: Column[],
   fontSize: number,
 ): ColumnWidths {
-  const measured = columns.map((column, index) => {
-    const { name, samples } = column;
-    const before = columns[index - 1];
-    const indented =
-      before &&
-      alignmentOf(before) === 'right' &&
+  const measurements = columns.map((column, index) => {
+    const previousColumn = columns[index - 1];
+    const isIndented =
+      previousColumn &&
+      alignmentOf(previousColumn) === 'right' &&
       alignmentOf(column) === 'left';
-    const starts = samples.map(text => text.slice(0, MEASURED_CHARACTERS));
-    const content = widestOf(starts, fontSize);
-    const room = Math.max(
-      Math.min(content, WIDEST_TEXT * fontSize),
-      Math.min(textWidth(name, fontSize), WIDEST_HEADING * fontSize) +
-        SORT_ARROW,
+    const prefixes = column.samples.map(text =>
+      text.slice(0, MEASURED_CHARACTERS),
+    );
+    const contentWidth = widestOf(prefixes, fontSize);
+    const innerWidth = Math.max(
+      Math.min(contentWidth, MAX_TEXT_WIDTH * fontSize),
+      measureHeading(column.name, fontSize) + SORT_ARROW,
     );
     const size = {
-      width: room + 2 * CELL_PADDING,
-      marginLeft: indented ? INDENT : 0,
+      width: innerWidth + 2 * CELL_PADDING,
+      marginLeft: isIndented ? INDENT : 0,
     };
-    return { size, wraps: content > room };
+    return { size, wraps: contentWidth > innerWidth };
   });
   return {
-    sizes: measured.map(({ size }) => size),
-    total: measured.reduce(
+    sizes: measurements.map(({ size }) => size),
+    total: measurements.reduce(
       (total, { size }) => total + size.width + size.marginLeft,
       0,
     ),
-    wraps: measured.some(({ wraps }) => wraps),
+    wraps: measurements.some(({ wraps }) => wraps),
   };
 }

@@ -22,7 +22,7 @@ export interface Column {
 const MOST_SHARED_DECIMALS = 4;
 const LEADING_SAMPLES = 12;
 
-export function isBlank(cell: Cell): boolean {
+function isBlank(cell: Cell): boolean {
   return cell === null || (typeof cell === 'string' && cell.trim() === '');
 }
 

@@ -1,31 +1,50 @@
-import { rowTexts, type Column } from './columns';
+import type { Cell } from '@binnacle/protocol';
+import { cellText, type Column } from './columns';
 
-function fold(text: string): string {
+/** Only a query word with one of these characters can match a number. */
+const NUMERIC_CHARACTER = /[\p{Nd}-]/u;
+
+/** Lowercases `text` and removes its diacritics. */
+function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
 
+/** Formatting is slow, so each distinct cell is formatted once, on demand. */
+function createColumnMatcher(
+  column: Column,
+): (rowIndex: number, word: string) => boolean {
+  const searchTexts = new Map<Cell, string>();
+  return (rowIndex, word) => {
+    const cell = column.cells[rowIndex] ?? '';
+    if (typeof cell === 'number' && !NUMERIC_CHARACTER.test(word)) {
+      return false;
+    }
+    let searchText = searchTexts.get(cell);
+    if (searchText === undefined) {
+      searchText = normalizeText(`${cellText(cell, column)} ${cell}`);
+      searchTexts.set(cell, searchText);
+    }
+    return searchText.includes(word);
+  };
+}
+
 /**
- * Keeps the rows that hold every word of a query, as shown ("1,200") or as
- * stored ("1200"), whatever the case and accents.
+ * Keeps the rows that contain every word of `query`, as displayed ("1,200") or
+ * as stored ("1200"), ignoring case and diacritics.
  */
 export function createRowFilter(
   columns: Column[],
-): (rows: number[], query: string) => number[] {
-  const searchable: string[] = [];
-  function textOf(row: number): string {
-    searchable[row] ??= fold(
-      [
-        ...rowTexts(columns, row),
-        ...columns.map(({ cells }) => cells[row]),
-      ].join(' '),
+): (rowIndexes: number[], query: string) => number[] {
+  const matchers = columns.map(createColumnMatcher);
+  return (rowIndexes, query) => {
+    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    return rowIndexes.filter(rowIndex =>
+      words.every(word =>
+        matchers.some(matchesWord => matchesWord(rowIndex, word)),
+      ),
     );
-    return searchable[row];
-  }
-  return (rows, query) => {
-    const words = fold(query).split(/\s+/).filter(Boolean);
-    return rows.filter(row => words.every(word => textOf(row).includes(word)));
   };
 }

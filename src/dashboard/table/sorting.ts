@@ -1,6 +1,6 @@
 import type { Cell, CellType } from '@binnacle/protocol';
 import { wallTime } from '../../format';
-import { isBlank, type Column } from './columns';
+import type { Column } from './columns';
 
 export interface Sort {
   column: number;
@@ -23,32 +23,53 @@ export function nextSort(
 }
 
 /** NaN for a cell that sorts as text. */
-function magnitude(cell: Cell, type: CellType): number {
+function getNumericKey(cell: Cell, type: CellType): number {
   if (type === 'date') {
     return wallTime(String(cell));
   }
   return type === 'text' && typeof cell === 'string' ? NaN : Number(cell);
 }
 
-function sortColumn(column: Column, direction: Sort['direction']): number[] {
-  const measured: { row: number; size: number }[] = [];
-  const worded: { row: number; text: string }[] = [];
-  const blank: { row: number }[] = [];
-  column.cells.forEach((cell, row) => {
-    const size = magnitude(cell, column.type);
-    if (isBlank(cell)) {
-      blank.push({ row });
-    } else if (Number.isNaN(size)) {
-      worded.push({ row, text: String(cell).trim() });
+/** Maps each distinct trimmed cell to its row indexes. Blank cells share the key `null`. */
+function groupRowsByCell(cells: Cell[]): Map<Cell, number[]> {
+  const rowsByCell = new Map<Cell, number[]>();
+  cells.forEach((cell, rowIndex) => {
+    const key = typeof cell === 'string' ? cell.trim() || null : cell;
+    const rowIndexes = rowsByCell.get(key);
+    if (rowIndexes) {
+      rowIndexes.push(rowIndex);
     } else {
-      measured.push({ row, size });
+      rowsByCell.set(key, [rowIndex]);
     }
   });
-  const sign = direction === 'ascending' ? 1 : -1;
-  const { compare } = collator;
-  measured.sort((a, b) => sign * (a.size - b.size));
-  worded.sort((a, b) => sign * compare(a.text, b.text));
-  return [...measured, ...worded, ...blank].map(({ row }) => row);
+  return rowsByCell;
+}
+
+function sortColumn(column: Column, direction: Sort['direction']): number[] {
+  const rowsByCell = groupRowsByCell(column.cells);
+  const numericCells: { cell: Cell; key: number }[] = [];
+  const textCells: Cell[] = [];
+  for (const cell of rowsByCell.keys()) {
+    if (cell === null) {
+      continue;
+    }
+    const key = getNumericKey(cell, column.type);
+    if (Number.isNaN(key)) {
+      textCells.push(cell);
+    } else {
+      numericCells.push({ cell, key });
+    }
+  }
+  numericCells.sort((a, b) => a.key - b.key);
+  // Collation is slow. Sorting by code unit first leaves it far fewer comparisons.
+  textCells.sort().sort((a, b) => collator.compare(String(a), String(b)));
+  if (direction === 'descending') {
+    numericCells.reverse();
+    textCells.reverse();
+  }
+  return [...numericCells.map(({ cell }) => cell), ...textCells, null].flatMap(
+    cell => rowsByCell.get(cell) ?? [],
+  );
 }
 
 type Orders = Partial<Record<Sort['direction'] | 'given', number[]>>;

@@ -5,10 +5,11 @@ import { useTheme } from '../../theme';
 import { useChoices } from '../choices';
 import { MARK_WIDTH } from '../citations/CitationMarks';
 import { columnsOf, type Column } from './columns';
-import { CELL_FONT_SIZE, columnWidths } from './columnWidths';
+import { CELL_FONT_SIZE, CELL_PADDING, measureColumns } from './columnWidths';
 import { sortedRows } from './sorting';
 
-const MARKS_IN_A_LINE = 3;
+/** Fits the heading, or two citation marks on a line. */
+const SOURCE_COLUMN_WIDTH = 2.5 * MARK_WIDTH;
 
 /** What a table's header and rows share. */
 export interface TableShape {
@@ -20,15 +21,18 @@ export interface TableShape {
   uniform: boolean;
 }
 
-function shapeOf(table: TablePayload, fontScale: number): TableShape {
+function getTableShape(table: TablePayload, fontScale: number): TableShape {
   const columns = columnsOf(table);
-  const { sizes, wraps } = columnWidths(columns, CELL_FONT_SIZE * fontScale);
+  const { sizes, wraps } = measureColumns(columns, CELL_FONT_SIZE * fontScale);
   const rows = table.rowCitations ?? [];
-  const size = { width: MARKS_IN_A_LINE * MARK_WIDTH * fontScale };
+  const size = {
+    width: SOURCE_COLUMN_WIDTH * fontScale,
+    marginLeft: CELL_PADDING,
+  };
   const citing = rows.some(ids => ids.length > 0) ? { rows, size } : undefined;
   return {
     columns,
-    sizes: sizes.map(least => ({ ...least, flexGrow: least.width })),
+    sizes: sizes.map(minSize => ({ ...minSize, flexGrow: minSize.width })),
     citing,
     uniform: !wraps && !citing,
   };
@@ -42,7 +46,7 @@ export function useTable(
   const { fontScale } = useTheme();
   const { sort } = useChoices(id);
   return {
-    shape: useMemo(() => shapeOf(table, fontScale), [table, fontScale]),
+    shape: useMemo(() => getTableShape(table, fontScale), [table, fontScale]),
     rows: sortedRows(columnsOf(table), sort),
   };
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState, SearchField, Text } from '../../components';
+import { KEYBOARD_DISMISS_MODE } from '../../components/keyboard';
 import { formatRecency } from '../../format';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../services';
@@ -88,6 +89,7 @@ export function ConversationList({
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={[
           styles.column,
           styles.rows,

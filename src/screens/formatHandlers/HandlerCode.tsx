@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../components';
-import { makeStyles } from '../../theme';
+import { makeStyles, MONOSPACE } from '../../theme';
 
 export function HandlerCode({ code }: { code: string }): ReactElement {
   const styles = useStyles();
@@ -20,5 +20,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderRadius: radius.button,
     backgroundColor: colors.inset,
   },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  code: { fontFamily: MONOSPACE },
 }));

@@ -1,6 +1,8 @@
 import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner, IconButton } from '../../../components';
+import { TileLimitContext } from '../../../dashboard/grid/tileLimit';
+import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../services';
 import { useOffline } from '../../../stores/hooks';
 import type { Thread } from '../../../stores/thread';
@@ -10,6 +12,9 @@ import { useColumnStyle } from '../useColumnStyle';
 import { MessageView } from './MessageView';
 import { turnsOf } from './turns';
 import { useTurnWindow } from './useTurnWindow';
+
+/** About one screenful. The other tiles mount after the first layout. */
+const INITIAL_TILE_COUNT = { narrow: 5, wide: 9 };
 
 interface TurnListProps {
   conversationId: string;
@@ -22,6 +27,7 @@ export function TurnList({
 }: TurnListProps): ReactElement {
   const styles = useStyles();
   const column = useColumnStyle();
+  const { wide } = useLayout();
   const { threads } = useServices();
   const offline = useOffline();
   const { answerId } = useContext(AskingContext);
@@ -41,6 +47,9 @@ export function TurnList({
     scrollToLastTurn,
     scrollProps,
   } = useTurnWindow(turnsOf(thread.messages), `${opened.lastId} ${answerId}`);
+
+  const initialTileCount = INITIAL_TILE_COUNT[wide ? 'wide' : 'narrow'];
+  const tileLimit = viewportHeight === 0 ? initialTileCount : Infinity;
 
   const failed = thread.error !== undefined;
   useEffect(() => {
@@ -72,7 +81,9 @@ export function TurnList({
             ]}
           >
             {question && <MessageView message={question} />}
-            <MessageView message={message} />
+            <TileLimitContext value={tileLimit}>
+              <MessageView message={message} />
+            </TileLimitContext>
           </View>
         ))}
       </ScrollView>

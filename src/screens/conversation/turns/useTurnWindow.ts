@@ -1,5 +1,12 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
+import { KEYBOARD_DISMISS_MODE } from '../../../components/keyboard';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { createScrollPosition, type ScrollPosition } from './scrollPosition';
 import type { Turn } from './turns';
@@ -46,7 +53,8 @@ export function useTurnWindow(turns: Turn[], scrollKey: string): TurnWindow {
     const nearTop = scrollOffset <= viewportHeight * OVERSCAN_VIEWPORTS;
     const previousTurn = turns[firstIndex - 1];
     if (nearTop && previousTurn) {
-      setFirstId(previousTurn.message.id);
+      // The turn is off screen, so rendering it must not block input.
+      startTransition(() => setFirstId(previousTurn.message.id));
     }
     setIsNearTop(nearTop);
     setIsLastOffScreen(
@@ -82,13 +90,13 @@ export function useTurnWindow(turns: Turn[], scrollKey: string): TurnWindow {
     scrollProps: {
       scrollEventThrottle: 1,
       maintainVisibleContentPosition: { minIndexForVisible: 0 },
+      keyboardDismissMode: KEYBOARD_DISMISS_MODE,
       onScrollBeginDrag: position.unlockAnchor,
       ...Platform.select<object>({
         web: {
           onWheel: position.unlockAnchor,
           onTouchMove: position.unlockAnchor,
         },
-        default: { keyboardDismissMode: 'on-drag' },
       }),
       onContentSizeChange() {
         position.handleLayout();
