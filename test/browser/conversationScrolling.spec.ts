@@ -104,7 +104,7 @@ test.describe('scrolled to an earlier answer', () => {
   test.beforeEach(async ({ page, account }) => {
     conversationId = await createConversation(account, QUESTIONS.slice(0, 3));
     await openConversation(page, conversationId);
-    await expectAtTop(getUserMessage(page, QUESTIONS[2]), 4);
+    await expectAtTop(getUserMessage(page, QUESTIONS[2]));
     visibleTitle = getChartTitle(page, 'Bergen');
     await scrollToTop(visibleTitle);
   });

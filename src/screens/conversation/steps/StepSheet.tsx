@@ -1,6 +1,6 @@
 import type { AgentStep, Detail } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
-import { agents, Banner, Sheet, Text } from '../../../components';
+import { agents, Banner, Sheet } from '../../../components';
 import { DetailList } from '../../../components/DetailList';
 import { formatDuration } from '../../../format';
 
