@@ -123,6 +123,16 @@ test('an overview has totals, a trend and the largest groups', async () => {
   ]);
 });
 
+test('an overview adds up amounts and no other numbers', async () => {
+  const csv = 'Car,mpg,total_cost\nVan,30,100\nEstate,40,50';
+  const run = await askAbout({ 'cars.csv': csv }, 'What’s in this file?');
+  expect(getPayloads(run, 'metric').map(({ label }) => label)).toEqual([
+    'Rows',
+    'Total cost',
+    'Average mpg',
+  ]);
+});
+
 test('an overview names the gaps in the data', async () => {
   const [{ body }] = getPayloads(
     await askAbout(SALES, 'What’s in this file?'),

@@ -1,11 +1,14 @@
 import type { TitledQuery } from '../../../server/src/agents/data/overview';
-import { quoteIdentifier } from '../../../server/src/agents/data/queryPrompt';
 import {
   isAdditive,
   listMeasures,
 } from '../../../server/src/analysis/columnRoles';
-import { splitHeaderUnit } from '../../../server/src/analysis/columnUnits';
 import type { Rule } from '../rule';
+import {
+  buildAggregateQuery,
+  createAggregate,
+  type Aggregate,
+} from './aggregateQuery';
 import {
   appendFilterLabels,
   isUnderstood,
@@ -17,7 +20,6 @@ import {
   createColumnGroup,
   parseGroups,
   parseRanking,
-  type Group,
   type Ranking,
 } from './grouping';
 import {
@@ -26,11 +28,6 @@ import {
   type PromptTable,
 } from './queryPrompt';
 import { QuestionParser } from './questionParser';
-
-interface Aggregate {
-  name: string;
-  expression: string;
-}
 
 const OVERVIEW =
   "what(?:'s| is) in|overview|summary|summari[sz]e|describe|analy[sz]e|analysis|explore|about|contains?|look";
@@ -42,17 +39,6 @@ const FUNCTIONS = [
   { label: 'Average', sqlName: 'avg', words: 'average|mean' },
   { label: 'Median', sqlName: 'median', words: 'median' },
 ] as const;
-
-function createAggregate(
-  { label, sqlName }: { label: string; sqlName: string },
-  column: PromptColumn,
-): Aggregate {
-  const { label: columnLabel } = splitHeaderUnit(column.name);
-  return {
-    name: columnLabel === label ? label : `${label} ${columnLabel}`,
-    expression: `${sqlName}(${column.identifier})`,
-  };
-}
 
 function parseCount({ parser }: FilteredQuestion): Aggregate {
   const measures = listMeasures(parser.table.columns);
@@ -75,42 +61,6 @@ function parseCount({ parser }: FilteredQuestion): Aggregate {
   return {
     name: `Distinct ${column.name}`,
     expression: `count(DISTINCT ${column.identifier})`,
-  };
-}
-
-function buildAggregateQuery(
-  source: string,
-  aggregates: Aggregate[],
-  groups: Group[],
-  ranking?: Ranking,
-): TitledQuery {
-  const selections = [
-    ...groups.map(({ selection }) => selection),
-    ...aggregates.map(
-      ({ name, expression }) => `${expression} AS ${quoteIdentifier(name)}`,
-    ),
-  ];
-  const measureNames = aggregates.map(({ name }) => name).join(' and ');
-  const select = `SELECT ${selections.join(', ')} ${source}`;
-  if (groups.length === 0) {
-    return { title: measureNames, sql: select };
-  }
-  const groupNames = groups.map(({ name }) => name).join(' and ');
-  const grouped = `${select} GROUP BY ${groups.map((_, index) => index + 1).join(', ')}`;
-  const valuePosition = groups.length + 1;
-  if (ranking) {
-    return {
-      title: `${groupNames} with the ${ranking.direction === 'DESC' ? 'highest' : 'lowest'} ${measureNames}`,
-      sql: `${grouped} ORDER BY ${valuePosition} ${ranking.direction} LIMIT ${ranking.limit ?? 1}`,
-    };
-  }
-  const order = [
-    ...groups.flatMap(group => group.chronologicalOrder ?? []),
-    `${valuePosition} DESC`,
-  ];
-  return {
-    title: `${measureNames} by ${groupNames}`,
-    sql: `${grouped} ORDER BY ${order.join(', ')}`,
   };
 }
 

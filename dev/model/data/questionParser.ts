@@ -1,13 +1,9 @@
 import {
-  isAdditive,
+  containsMoney,
   isIdentifierColumn,
   listMeasures,
 } from '../../../server/src/analysis/columnRoles';
-import {
-  getColumnUnit,
-  isCurrency,
-  splitHeaderUnit,
-} from '../../../server/src/analysis/columnUnits';
+import { splitHeaderUnit } from '../../../server/src/analysis/columnUnits';
 import { anyOf } from '../../../server/src/evidence/text/words';
 import { anyWord } from '../words';
 import type { PromptColumn, PromptTable } from './queryPrompt';
@@ -21,7 +17,6 @@ const MONEY_WORDS =
   'sales|sell|sold|revenue|turnover|income|earn(?:ed|ings)?|spen[dt]|spending|expenses?|costs?|pay|paid|money';
 const QUANTITY_WORDS =
   '(?:(?:electricity|energy|gas|water) )?(?:used?|usage|consumption)|electricity|energy|values?|figures|numbers|amounts?';
-const MONEY_HEADER = /amount|revenue|sales|total|cost|spend|value/i;
 
 function toPhrasePattern(phrase: string): string {
   const stem = phrase.toLowerCase().replaceAll('_', ' ').trim();
@@ -133,15 +128,12 @@ export class QuestionParser {
     const asksForMoney = this.consume(MONEY_WORDS);
     this.consume(QUANTITY_WORDS);
     this.consume('used?');
-    const candidates = measures.filter(column => {
-      const unit = getColumnUnit(column);
-      return (
+    const candidates = measures.filter(
+      column =>
         !asksForMoney ||
-        (measures.length === 1 && !unit) ||
-        MONEY_HEADER.test(column.name) ||
-        (isCurrency(unit) && isAdditive(column))
-      );
-    });
+        containsMoney(column) ||
+        /^(value|total)$/i.test(column.name),
+    );
     return candidates.length === 1
       ? candidates
       : candidates.filter(column => column === filteredMeasure);

@@ -15,6 +15,10 @@ export const YEAR_HEADER =
   /(?<!\p{L})(year|yr|date|period|jahr|année|año|ano|anno|jaar|år|rok|год|年)(?!\p{L})/iu;
 const IDENTIFIER_HEADER =
   /(?<!\p{L})(id|no|nr|code|zip|postcode|phone|sku)\.?$|\p{L}[ _]number$|^#$/iu;
+const MONEY_HEADER =
+  /amount|revenue|sales|cost|spen[dt]|income|expense|profit|betrag|umsatz|kosten|montant|importe/i;
+const QUANTITY_HEADER =
+  /total|quantity|qty|units|\bcount\b|orders|visit|hours|usage|wh\b|menge|anzahl|cantidad/i;
 const NON_ADDITIVE_HEADER =
   /(?<!\p{L})(price|rate|ratio|rating|score|age|temp\w*|average|avg|mean|median|per|balance|reading|weight|height|length|width|index|lat\w*|long?(itude)?)(?!\p{L})/iu;
 
@@ -61,12 +65,31 @@ export function isAdditive(column: ColumnFacts): boolean {
   );
 }
 
-/** The number columns that hold quantities, with additive and monetary ones first. */
+export function containsMoney(column: ColumnFacts): boolean {
+  return (
+    isAdditive(column) &&
+    (MONEY_HEADER.test(column.name) || isCurrency(getColumnUnit(column)))
+  );
+}
+
+/** Whether the header or unit shows that a sum is meaningful. `isAdditive` only assumes so. */
+export function containsAmounts(column: ColumnFacts): boolean {
+  return (
+    containsMoney(column) ||
+    (isAdditive(column) && QUANTITY_HEADER.test(column.name))
+  );
+}
+
+/** The number columns that hold measurements, with totals, money and other amounts first. */
 export function listMeasures<Column extends ColumnFacts>(
   columns: Column[],
 ): Column[] {
   const getPriority = (column: Column): number =>
-    2 * Number(isAdditive(column)) + Number(isCurrency(getColumnUnit(column)));
+    [
+      containsAmounts(column),
+      containsMoney(column),
+      /total/i.test(column.name),
+    ].filter(Boolean).length;
   return columns
     .filter(
       column =>

@@ -11,6 +11,19 @@ function formatSeries(message, language = 'en') {
 test.each([
   ['Forecast the next 3 months: 120, 135 and 150.', '1=120 2=135 3=150'],
   ['Forecast 4 weeks ahead from 1.5 2.5 -3', '1=1.5 2=2.5 3=-3'],
+  ['Forecast 10, 20, 30 for 3 months', '1=10 2=20 3=30'],
+  ['Forecast 6 months, 10, 20, 30', '1=10 2=20 3=30'],
+  ['Forecast 10, 20, 30 to 2030', '1=10 2=20 3=30'],
+  ['We had 10 guests, 20 guests and then 30 guests', '1=10 2=20 3=30'],
+  ['Jan 1, Feb 2, Mar 3 to June 2027', 'jan=1 feb=2 mar=3'],
+  [
+    '5 in Dec 2025, 6 in Jan 2026, 7 in Feb 2026',
+    'dec 2025=5 jan 2026=6 feb 2026=7',
+  ],
+  [
+    '2023: 1, 2024: 2, 2025: 3. Forecast to 2030 with an 80% range',
+    '2023=1 2024=2 2025=3',
+  ],
   ['What comes next? 100,110,120', '1=100 2=110 3=120'],
   ['Forecast 1,200, 1,350, 1,500', '1=1200 2=1350 3=1500'],
   ['Forecast 1900, 1950, 2010, 2050', '1=1900 2=1950 3=2010 4=2050'],

@@ -1,7 +1,7 @@
-import { readQuantities, type Amount } from '../evidence/text/numbers';
-import { fold } from '../evidence/text/words';
+import type { Amount } from '../evidence/text/numbers';
 import { getSortedGaps } from './detectSpacing';
-import { parseDatedLabel, parseMonthIndex } from './periodLabels';
+import { tokenizeMessage, type Token } from './messageTokens';
+import { parseDatedLabel } from './periodLabels';
 import type { Observation } from './timeSeries';
 
 export interface MessageSeries {
@@ -9,55 +9,28 @@ export interface MessageSeries {
   unit?: string;
 }
 
-/** A year has both a `label` and an `amount`. */
-interface Token {
-  label?: string;
-  amount?: Amount;
-  /** The text between the previous token and this one. */
-  prefix: string;
-}
-
-const LEXEME =
-  /\d{4}-\d\d(?:-\d\d)?(?!\d)|(?:\d{4}[ -])?q[1-4]\b(?: \d{4}\b(?=\W+\d))?|\p{L}+(?: \d{4}\b(?=:| \W?\d| was))?|(?:(?<![\p{L}\d])[-−])?\p{Sc}?\d{4,}(?:\.\d+)?|(?:(?<![\p{L}\d])[-−])?\p{Sc}?\d+(?:[.,]\d+)*/giu;
-const HORIZON = /\b(next|coming|following|last|past) \d+\b|\b\d+ \w+ ahead\b/g;
-const UNIT_SUFFIX = /^ ?(\p{L}+|\p{Sc}|%|°[cf]?)( \p{L}+)?/u;
-const LIST_SEPARATOR = /^ ?[^\s,;:.?!]{0,10}[\s,;]+(\p{L}{1,4} ){0,2}$/u;
-const MAX_PAIR_GAP = 24;
+const CONJUNCTION = /,? (and then|and|then|und|et|y|e|en|og|och|&) /;
+/** An optional unit, followed by punctuation. Only an attached unit, as in "2k", may precede a bare space. */
+const LIST_SEPARATOR =
+  /^(( ?[\p{L}\p{Sc}%°]+){0,2} ?[,;\n]|[\p{L}\p{Sc}%°]*\s)\s*$/u;
+const SENTENCE_BOUNDARY = /[.?!]\s+\p{L}{3}/u;
+const DURATION_UNIT = /^(hour|day|week|month|year)s$/;
+const MAX_GAP_LENGTH = 24;
 const MAX_YEAR_GAP = 10;
-
-function tokenize(message: string, language: string): Token[] {
-  const text = fold(message).replace(HORIZON, '');
-  const tokens: Token[] = [];
-  const lexemes = new RegExp(LEXEME);
-  let previousEnd = 0;
-  for (let match = lexemes.exec(text); match; match = lexemes.exec(text)) {
-    const [lexeme] = match;
-    const isLabel =
-      (parseDatedLabel(lexeme) ?? parseMonthIndex(lexeme)) !== undefined;
-    const word = /^\p{L}+/u.exec(lexeme)?.[0];
-    if (word && !isLabel) {
-      lexemes.lastIndex = match.index + word.length;
-      continue;
-    }
-    const suffix = UNIT_SUFFIX.exec(text.slice(lexemes.lastIndex))?.[0] ?? '';
-    const isNumber = !/\p{L}|\d-/u.test(lexeme);
-    tokens.push({
-      label: isLabel ? lexeme : undefined,
-      amount: isNumber
-        ? readQuantities(lexeme + suffix, language)[0]?.readings[0]
-        : undefined,
-      prefix: text.slice(previousEnd, match.index),
-    });
-    previousEnd = lexemes.lastIndex;
-  }
-  return tokens;
-}
 
 interface Point {
   label: string;
   amount: Amount;
   /** The text between the label and the amount. */
   connector?: string;
+}
+
+function isAdjacent({ prefix }: Token): boolean {
+  return prefix.length <= MAX_GAP_LENGTH && !SENTENCE_BOUNDARY.test(prefix);
+}
+
+function isDuration({ unit = '' }: Amount): boolean {
+  return DURATION_UNIT.test(unit);
 }
 
 /** Reads consecutive label-amount pairs, or amount-label pairs, from the start of `tokens`. */
@@ -70,8 +43,8 @@ function readPairs(tokens: Token[], isLabelFirst: boolean): Point[] {
     if (
       !label ||
       !amount ||
-      /[.?!]\s+\p{L}/u.test(second.prefix) ||
-      second.prefix.length > MAX_PAIR_GAP
+      !isAdjacent(second) ||
+      (index > 0 && !isAdjacent(first))
     ) {
       break;
     }
@@ -83,8 +56,17 @@ function readPairs(tokens: Token[], isLabelFirst: boolean): Point[] {
 /** Reads an unlabelled list of amounts from the start of `tokens`. */
 function readList(tokens: Token[]): Point[] {
   const points: Point[] = [];
-  for (const { amount, prefix } of tokens) {
-    if (!amount || (points.length > 0 && !LIST_SEPARATOR.test(prefix))) {
+  for (const token of tokens) {
+    const { amount } = token;
+    const previous = points.at(-1)?.amount;
+    const isSeparated =
+      isAdjacent(token) &&
+      LIST_SEPARATOR.test(token.prefix.replace(CONJUNCTION, ', '));
+    if (
+      !amount ||
+      (previous &&
+        (!isSeparated || isDuration(previous) !== isDuration(amount)))
+    ) {
       break;
     }
     points.push({ label: String(points.length + 1), amount });
@@ -139,7 +121,7 @@ export function parseMessageSeries(
   message: string,
   language: string,
 ): MessageSeries {
-  const tokens = tokenize(separateCompactList(message), language);
+  const tokens = tokenizeMessage(separateCompactList(message), language);
   const labelFirst = findLongestRun(tokens, rest => readPairs(rest, true));
   const labelLast = findLongestRun(tokens, rest => readPairs(rest, false));
   const pairs =

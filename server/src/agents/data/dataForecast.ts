@@ -53,6 +53,10 @@ export function createDataForecast(
       ]);
       const hasTables =
         hasAttachedTables(task) || inputs.some(({ tables }) => tables?.length);
+      // A follow-up refers to numbers that were typed in an earlier turn.
+      const messages = [task, ...(typed ? task.earlier.toReversed() : [])].map(
+        ({ question }) => question,
+      );
       const history =
         hasTables && !typed
           ? await queryTableHistory(
@@ -61,7 +65,7 @@ export function createDataForecast(
               step,
               formatter,
             )
-          : readMessageHistory(step, formatter, getLabel);
+          : readMessageHistory(messages, language, formatter, getLabel);
       if ('tiles' in history) {
         return history;
       }

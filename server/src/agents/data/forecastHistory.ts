@@ -45,14 +45,15 @@ problem: null, or one sentence if no table has this history. Then sql is "".`,
   maxTokens: 350,
 };
 
-/** Reads the series typed in the question or, for a follow-up, in the latest question that has one. */
+/** Reads the series typed in the first of `messages` that has one. */
 export function readMessageHistory(
-  { task, language }: StepContext,
+  messages: string[],
+  language: string,
   formatter: Formatter,
   getLabel: ForecastLabels,
 ): History {
-  const candidates = [task, ...task.earlier.toReversed()].map(({ question }) =>
-    parseMessageSeries(question, language),
+  const candidates = messages.map(message =>
+    parseMessageSeries(message, language),
   );
   const { observations = [], unit } =
     candidates.find(series => series.observations.length > 1) ?? {};

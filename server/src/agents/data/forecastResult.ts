@@ -13,6 +13,7 @@ import {
   listForecastNotes,
 } from './forecastNotes';
 import { removeRoundingError, type ForecastReport } from './forecastReport';
+import { joinCaption } from './formatter';
 import { formatBulletList } from './notices';
 
 const MAX_FINDINGS = 6;
@@ -57,10 +58,10 @@ function buildTable({
   getLabel,
 }: ForecastReport): TablePayload {
   return {
-    title: getLabel('forecastAndRange'),
+    title: joinCaption(getLabel('forecastAndRange'), history.unit),
     columns: [
       formatter.getLabel(getPeriodUnit(series.spacing) ?? 'period'),
-      history.unit ?? getLabel('forecast'),
+      getLabel('forecast'),
       getLabel('low'),
       getLabel('high'),
     ],
@@ -87,6 +88,7 @@ export function buildForecastResult(report: ForecastReport): StepResult {
     ...history.source.method,
   ];
   const citationIds = citations.map(({ id }) => id);
+  const title = joinCaption(getLabel('forecast'), history.title);
   const table = buildTable(report);
   const body = `${escapeMarkdown(`${expectations[0]} ${methodText}`)}\n\n${formatBulletList(listForecastNotes(report))}`;
   const tiles: Tile[] = [
@@ -95,7 +97,7 @@ export function buildForecastResult(report: ForecastReport): StepResult {
       type: 'card',
       section: 'answer',
       payload: {
-        title: `${getLabel('forecast')} · ${history.title}`,
+        title,
         body: body.trim(),
         citations: citationIds,
       },
@@ -123,7 +125,7 @@ export function buildForecastResult(report: ForecastReport): StepResult {
     })),
     tables: [
       {
-        name: `${getLabel('forecast')} · ${history.title}`,
+        name: title,
         columns: table.columns,
         rows: table.rows,
         citations,

@@ -1,4 +1,5 @@
 import {
+  containsAmounts,
   containsDates,
   containsMonthNames,
   containsYears,
@@ -31,6 +32,7 @@ const MAX_MONTHLY_MONTHS = 240;
 
 function buildAggregate(
   column: ColumnProfile | undefined,
+  measureCount: number,
   { getLabel }: Formatter,
 ): Aggregate {
   if (!column) {
@@ -39,10 +41,12 @@ function buildAggregate(
       selection: `count(*) AS ${quoteIdentifier(getLabel('rows'))}`,
     };
   }
-  const isSum = isAdditive(column);
+  const isSum =
+    containsAmounts(column) || (measureCount === 1 && isAdditive(column));
+  const { label } = splitHeaderUnit(column.name);
   const title = getLabel(isSum ? 'total' : 'average', {
-    column: splitHeaderUnit(column.name).label,
-  });
+    column: isSum ? label.replace(/^total\b ?/i, '') : label,
+  }).trim();
   return {
     title,
     selection: `${isSum ? 'sum' : 'avg'}(${quoteIdentifier(column.name)}) AS ${quoteIdentifier(title)}`,
@@ -62,20 +66,18 @@ function selectTrendUnit({
   return monthCount > MAX_MONTHLY_MONTHS ? 'year' : 'month';
 }
 
-/** Text columns whose values repeat, by ascending cardinality. */
+/** Text columns whose values repeat. */
 export function listCategories({
   columns,
   summary,
 }: DatasetTable): ColumnProfile[] {
   const maxCount = Math.min(MAX_GROUP_COUNT, summary.rowCount / 2);
-  return columns
-    .filter(
-      column =>
-        column.distinctCount > 1 &&
-        column.distinctCount <= maxCount &&
-        !containsMonthNames(column),
-    )
-    .sort((a, b) => a.distinctCount - b.distinctCount);
+  return columns.filter(
+    column =>
+      column.distinctCount > 1 &&
+      column.distinctCount <= maxCount &&
+      !containsMonthNames(column),
+  );
 }
 
 /** The queries for "What's in this file?": row count, totals, trend and largest groups. */
@@ -89,7 +91,7 @@ export function buildOverviewQueries(
   const measures = listMeasures(table.columns).filter(
     ({ sum }) => sum !== undefined,
   );
-  const aggregate = buildAggregate(measures[0], formatter);
+  const aggregate = buildAggregate(measures[0], measures.length, formatter);
 
   function buildGroupQuery(
     group: string,
@@ -120,7 +122,7 @@ export function buildOverviewQueries(
   }
 
   const totals = [undefined, ...measures.slice(0, MAX_TOTALS)]
-    .map(column => buildAggregate(column, formatter))
+    .map(column => buildAggregate(column, measures.length, formatter))
     .map(({ title, selection }) => ({
       title,
       sql: `SELECT ${selection} ${from}`,

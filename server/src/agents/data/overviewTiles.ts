@@ -19,9 +19,15 @@ function formatRange(
   column: ColumnProfile,
   formatter: Formatter,
 ): Record<'minimum' | 'maximum', string> {
+  const isMonthly =
+    /month/i.test(column.name) &&
+    [column.minimum, column.maximum].every(bound => bound?.endsWith('-01'));
+
   function formatBound(bound: string): string {
     if (containsDates(column)) {
-      return formatter.formatWallDate(bound.slice(0, DATE_LENGTH));
+      return formatter.formatWallDate(
+        bound.slice(0, isMonthly ? MONTH_LENGTH : DATE_LENGTH),
+      );
     }
     return listMeasures([column]).length > 0
       ? formatter.formatNumber(Number(bound), getColumnUnit(column))

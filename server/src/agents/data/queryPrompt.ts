@@ -70,7 +70,8 @@ function describeHeading(table: DatasetTable): string {
   const duplicate = unpivotedFrom
     ? `, the values of ${JSON.stringify(unpivotedFrom)} as one row per period`
     : '';
-  return `Table ${quoteIdentifier(table.name)} (${JSON.stringify(getDisplayName(table))}, ${rowCount} rows${duplicate})`;
+  const origin = table.fileName ? '' : ', an earlier result';
+  return `Table ${quoteIdentifier(table.name)} (${JSON.stringify(getDisplayName(table))}, ${rowCount} rows${origin}${duplicate})`;
 }
 
 /** Spends `tokenBudget` on the columns that the question names, a date column, other names, and then their values. */
