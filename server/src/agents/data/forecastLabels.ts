@@ -22,8 +22,7 @@ export const loadForecastLabels = definePhrases({
   expectation:
     'Expect about {value} for {period}, most likely between {low} and {high}.',
   exactExpectation: 'Expect about {value} for {period}.',
-  rangeMeaning:
-    'The real value should fall between Low and High 8 times in 10.',
+  rangeMeaning: 'Expect 8 in 10 real values to fall between Low and High.',
   linear:
     'This extends the straight line that best fits the {count} past values.',
   trend:
