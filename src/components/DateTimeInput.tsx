@@ -10,10 +10,6 @@ import type { DateTimeInputProps } from './dateTimeInputProps';
 import { PickerButton } from './PickerButton';
 import { Sheet } from './Sheet';
 
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 // The pickers use Dates in the device's zone. Noon and 1 January avoid DST gaps.
 const MODES = {
   date: {
@@ -30,7 +26,9 @@ const MODES = {
     parseValue: (value: string): Date =>
       new Date(`${new Date().getFullYear()}-01-01T${value}:00`),
     serializeValue: (date: Date): string =>
-      [date.getHours(), date.getMinutes()].map(padNumber).join(':'),
+      [date.getHours(), date.getMinutes()]
+        .map(part => String(part).padStart(2, '0'))
+        .join(':'),
   },
 } as const;
 

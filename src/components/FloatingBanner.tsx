@@ -40,19 +40,22 @@ export function FloatingBanner({
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
-  banner: {
-    width: '100%',
-    maxWidth: size.dialog,
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: space.md,
-    paddingRight: space.xs,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: radius.dialog,
-    backgroundColor: colors.card,
-    boxShadow: shadow.overlay,
-  },
-  content: { flex: 1, marginLeft: space.md },
-}));
+const useStyles = makeStyles(
+  ({ colors, radius, scheme, shadow, size, space }) => ({
+    banner: {
+      width: '100%',
+      maxWidth: size.dialog,
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: space.md,
+      paddingRight: space.xs,
+      borderWidth: 1,
+      borderColor: colors.line,
+      borderRadius: radius.dialog,
+      // The shadow is invisible in the dark scheme, so a lighter fill marks the elevation.
+      backgroundColor: scheme === 'dark' ? colors.inset : colors.card,
+      boxShadow: shadow.overlay,
+    },
+    content: { flex: 1, marginLeft: space.md },
+  }),
+);

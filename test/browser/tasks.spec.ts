@@ -3,6 +3,7 @@ import type { TestServer } from '../testServer';
 import { expectAccessible } from './accessibility';
 import { answerPrompt, askInNewConversation, finishedAnswer } from './asking';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { waitForServiceWorker } from './serviceWorker';
 
 const PROMPT = 'What is the weather in Oslo today?';
@@ -17,8 +18,6 @@ const TWO_MINUTES_MS = 120_000;
 
 test.use({ permissions: ['notifications'], timezoneId: TIMEZONE });
 
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 const getPromptField = (page: Page) =>
   page.getByRole('textbox', { name: 'What should the assistant do?' });
 const getTaskCard = (page: Page) => page.getByRole('group', { name: PROMPT });
@@ -77,6 +76,8 @@ test('clicking the system notification opens the conversation', async ({
   await account.allow('weather.lookup');
   const timeOfDay = getTimeInTwoMinutes(server);
   const task = await account.post('/tasks', { ...DAILY_TASK, timeOfDay });
+  await getButton(page, 'Tasks').click();
+  await getTaskCard(page).waitFor();
   await waitForServiceWorker(page);
   server.clock.advance(TWO_MINUTES_MS);
   await expect.poll(() => listNotifications(page)).toHaveLength(1);

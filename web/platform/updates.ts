@@ -32,7 +32,9 @@ export function createWebUpdates(): AppUpdates {
     async applyUpdate() {
       const { waiting } = await navigator.serviceWorker.ready;
       if (waiting) {
-        workbox.addEventListener('controlling', () => location.reload());
+        waiting.addEventListener('statechange', () => location.reload(), {
+          once: true,
+        });
         workbox.messageSkipWaiting();
       } else {
         // Another tab has already activated the new worker.

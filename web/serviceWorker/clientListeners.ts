@@ -1,11 +1,15 @@
 import type { NotificationPressMessage } from './messages';
 
 async function openConversation(
-  { clients }: ServiceWorkerGlobalScope,
+  { clients, registration }: ServiceWorkerGlobalScope,
   message: NotificationPressMessage,
 ): Promise<void> {
   // matchAll() sorts windows by most recent focus.
-  const [client] = await clients.matchAll({ type: 'window' });
+  const windows = await clients.matchAll({
+    type: 'window',
+    includeUncontrolled: true,
+  });
+  const client = windows.find(({ url }) => url.startsWith(registration.scope));
   if (client) {
     client.postMessage(message);
     await client.focus();

@@ -57,7 +57,7 @@ export function LastRunLink({
       <Text variant="small" color="quiet" style={styles.time}>
         {formatRunTime(new Date(lastRunAt), now, getDeviceTimezone())}
       </Text>
-      <Icon name="chevron-forward" size={16} color="quiet" />
+      <Icon name="chevron-forward" size={18} color="quiet" />
     </Touchable>
   );
 }

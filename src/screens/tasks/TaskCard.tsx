@@ -47,7 +47,7 @@ export function TaskCard({
         <Text weight="semibold" numberOfLines={2} style={styles.prompt}>
           {task.prompt}
         </Text>
-        <Icon name="pencil-outline" size={18} color="quiet" />
+        <Icon name="chevron-forward" size={18} color="quiet" />
       </Touchable>
       <SwitchRow
         label={formatSchedule(task)}

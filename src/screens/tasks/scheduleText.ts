@@ -22,7 +22,9 @@ export function formatTimezone(timezone: string): string {
 }
 
 function formatTime(instant: Date, timeZone: string): string {
-  return dateFormatter({ timeStyle: 'short', timeZone }).format(instant);
+  return dateFormatter({ hour: '2-digit', minute: '2-digit', timeZone }).format(
+    instant,
+  );
 }
 
 /** For example "Every Monday at 07:00". Names the time zone if it is not the device's. */

@@ -1,6 +1,4 @@
-import type { TaskPlan } from '@binnacle/protocol';
-import { useEffect, useState, type ReactElement } from 'react';
-import { messageOf } from '../../../api/httpErrors';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import {
   Banner,
   Button,
@@ -11,6 +9,7 @@ import {
   Spinner,
   Text,
 } from '../../../components';
+import { useRequest } from '../../../hooks/useRequest';
 import { useServices } from '../../../services';
 import { RequiredToolRow } from './RequiredToolRow';
 
@@ -25,11 +24,9 @@ export function TaskPlanSheet({
   onClose,
 }: TaskPlanSheetProps): ReactElement {
   const { tasks } = useServices();
-  const [plan, setPlan] = useState<TaskPlan>();
-  const [error, setError] = useState<string>();
-  useEffect(() => {
-    tasks.fetchPlan(taskId).then(setPlan, cause => setError(messageOf(cause)));
-  }, [tasks, taskId]);
+  const { value: plan, error } = useRequest(
+    useCallback(() => tasks.fetchPlan(taskId), [tasks, taskId]),
+  );
 
   const blockedTools =
     plan?.tools.filter(({ decision }) => decision !== 'allowed') ?? [];
