@@ -20,14 +20,16 @@ export interface Cache {
   keys(prefix: string): Promise<string[]>;
   /** Refuses the writes of work that is still under way. */
   close(): void;
+  /** Removes the account's values of every format version. */
   wipe(): Promise<void>;
 }
 
 export function createCache(storage: DeviceStorage, userId: string): Cache {
-  const root = `cache/${userId}/v${FORMAT}/`;
+  const accountPrefix = `cache/${userId}/`;
+  const root = `${accountPrefix}v${FORMAT}/`;
   let closed = false;
 
-  const cache: Cache = {
+  return {
     read: (key, schema) =>
       storage
         .getItem(root + key)
@@ -58,10 +60,12 @@ export function createCache(storage: DeviceStorage, userId: string): Cache {
       closed = true;
     },
     async wipe() {
-      await cache.remove(await cache.keys(''));
+      const keys = await storage.getAllKeys().catch(() => []);
+      await storage
+        .removeMany(keys.filter(key => key.startsWith(accountPrefix)))
+        .catch(() => undefined);
     },
   };
-  return cache;
 }
 
 /** The leading items that fit in one cached value. */

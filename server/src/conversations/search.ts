@@ -1,7 +1,7 @@
 import type { ConversationMatch, Page } from '@binnacle/protocol';
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { hasWords, wordsOf } from '../db/wordSearch';
+import { matchAllWords, wordsOf } from '../db/wordSearch';
 import { conversationFields } from './conversations';
 import { conversations, messages } from './tables';
 
@@ -23,7 +23,9 @@ async function loadExcerpts(
       excerpt: sql<string>`substr(${text}, ${start}, ${EXCERPT_LENGTH})`,
     })
     .from(messages)
-    .where(and(inArray(conversationId, conversationIds), hasWords(text, words)))
+    .where(
+      and(inArray(conversationId, conversationIds), matchAllWords(text, words)),
+    )
     .orderBy(conversationId, desc(position));
   return new Map(
     rows.map(row => {
@@ -45,9 +47,11 @@ export async function searchConversations(
   const mentioning = db
     .select({ id: messages.conversationId })
     .from(messages)
-    .where(and(eq(messages.userId, userId), hasWords(messages.text, words)));
+    .where(
+      and(eq(messages.userId, userId), matchAllWords(messages.text, words)),
+    );
   const matches = or(
-    hasWords(conversations.title, words),
+    matchAllWords(conversations.title, words),
     inArray(conversations.id, mentioning),
   );
   const searching = words.length > 0;

@@ -1,11 +1,17 @@
-import { and, ilike, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 
 export function wordsOf(query: string): string[] {
   return [...new Set(query.match(/\S+/g))];
 }
 
-/** Parts of words match too, so it works while typing and in scripts without spaces. */
-export function hasWords(text: Column | SQL, words: string[]): SQL | undefined {
-  const literal = (word: string): string => word.replace(/[\\%_]/g, '\\$&');
-  return and(...words.map(word => ilike(text, `%${literal(word)}%`)));
+/**
+ * Whether `text` contains each of `words` as a substring, ignoring case.
+ * Unlike one ILIKE for each word, this lowercases `text` only once.
+ */
+export function matchAllWords(text: Column | SQL, words: string[]): SQL {
+  const patterns = words.map(word => {
+    const escaped = word.replace(/[\\%_]/g, '\\$&');
+    return sql`lower(${`%${escaped}%`})`;
+  });
+  return sql`lower(${text}) like all (array[${sql.join(patterns, sql`, `)}]::text[])`;
 }

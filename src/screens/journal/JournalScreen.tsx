@@ -7,7 +7,6 @@ import {
   type ReactElement,
 } from 'react';
 import { FlatList, View } from 'react-native';
-import { useStore } from 'zustand';
 import {
   EmptyState,
   Group,
@@ -25,6 +24,7 @@ import { OfflineBanner } from '../OfflineBanner';
 import { EntryRow } from './EntryRow';
 import { getSaveStatus } from './entryStatus';
 import { filterEntries } from './filterEntries';
+import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 const MONTH_LENGTH = 'YYYY-MM'.length;
 
@@ -33,9 +33,9 @@ export function JournalScreen(): ReactElement {
   const navigation = useNavigation();
   const { journal } = useServices();
   const isOffline = useOffline();
-  const { items: synced, loaded } = useStore(journal.syncedStore);
-  // Deferred, so that rebuilding a long list never delays a keystroke in the editor.
-  const edits = useDeferredValue(useStore(journal.queueStore).edits);
+  // Rebuilding a long list behind the editor would delay each keystroke.
+  const { items: synced, loaded } = useStoreWhileFocused(journal.syncedStore);
+  const { edits } = useStoreWhileFocused(journal.queueStore);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const entries = useMemo(
