@@ -40,7 +40,7 @@ export const evidenceRules: Record<string, Rule> = {
   })),
   answer_direct: createRule(createDirectAnswer),
   answer_detail: createRule(prompt =>
-    createCard(rankByRelevance(prompt)[0] ?? [], 2),
+    createCard(rankByRelevance(prompt)[0] ?? [], 3),
   ),
   answer_visuals: createRule(selectVisuals),
 

@@ -42,15 +42,17 @@ Cover only this part of it: ${briefly(topic)}
 ${languageRule(language)}`.trimStart();
 }
 
-/** Excludes what the direct answer is likely to use: the top source, or its top passages if it is the only one. */
+/** Avoids the sources that the direct answer is likely to cite: the top-ranked and the first in the prompt. */
 function selectDetailPassages(rankedPassages: Passage[]): Passage[] {
-  const candidates = rankedPassages.slice(DIRECT_PASSAGES);
+  const passages = rankedPassages.toSorted((a, b) => a.position - b.position);
+  const directSources = [rankedPassages[0]?.source, passages[0]?.source];
+  const candidates = passages.filter(
+    passage => rankedPassages.indexOf(passage) >= DIRECT_PASSAGES,
+  );
   const fromOtherSources = candidates.filter(
-    ({ source }) => source !== rankedPassages[0]?.source,
+    ({ source }) => !directSources.includes(source),
   );
-  return (fromOtherSources.length > 0 ? fromOtherSources : candidates).sort(
-    (a, b) => a.position - b.position,
-  );
+  return fromOtherSources.length > 0 ? fromOtherSources : candidates;
 }
 
 /** Returns one request, or up to four concurrent ones when `model.concurrency` is above 1. */
