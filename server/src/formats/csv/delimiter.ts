@@ -16,7 +16,7 @@ export function detectDelimiter(text: string): string {
     countEqualWidthRows(parseSample(text, delimiter).data),
   );
   const bestScore = Math.max(...scores);
-  const minScore = Math.min(2, parseSample(text, ',').data.length);
+  const minScore = parseSample(text, ',').data.length > 1 ? 2 : 1;
   return (
     (bestScore >= minScore && DELIMITERS[scores.indexOf(bestScore)]) || ','
   );
@@ -62,7 +62,7 @@ function countEqualWidthRows(rows: string[][]): number {
 function isSingleNumberColumn(text: string): boolean {
   const [label = '', ...lines] = text
     .slice(0, SAMPLE_LENGTH)
-    .split('\n', SAMPLE_ROWS)
+    .split(/\r?\n/, SAMPLE_ROWS)
     .filter(Boolean);
   const isSingleLabel = !DELIMITERS.some(delimiter =>
     label.includes(delimiter),

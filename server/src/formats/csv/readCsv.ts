@@ -6,7 +6,7 @@ import { createCsvGrid } from './csvGrid';
 import { detectDelimiter } from './delimiter';
 
 /** Excel's optional first line. Its line break is kept, so that row numbers match the file. */
-const DELIMITER_DECLARATION = /^"?sep=([^"\n])"?(?=\n)/i;
+const DELIMITER_DECLARATION = /^"?sep=([^"\n])"?(?=\r?\n)/i;
 const PADDED_QUOTED_FIELD = /(?<=^|[\n,;|\t]) *("[^"]*(?:""[^"]*)*")/g;
 
 export function readCsv({

@@ -8,6 +8,7 @@ import type { ParsedContent } from '../fileContent';
 import type { ParserInput } from '../parser';
 import { runParser } from '../problems';
 import { oneLine, raised, tidyTitle } from '../reading';
+import { expandWordTabs } from './expandWordTabs';
 import { MAX_PACKAGE_BYTES, validatePackage } from './validatePackage';
 
 /** Reads docx, pptx, odt, odp and epub. Each slide is a page. */
@@ -17,7 +18,7 @@ export async function readOfficeDocument({
 }: ParserInput): Promise<ParsedContent> {
   await validatePackage(bytes, 'document');
   const { content, auxiliary, metadata } = await runParser('document', () =>
-    parseOffice(bytes, {
+    parseOffice(format === 'docx' ? expandWordTabs(bytes) : bytes, {
       fileType: format as SupportedFileType,
       ignoreSlideMasters: true,
       includeBreakNodes: true,

@@ -91,7 +91,10 @@ function mapTextColumn({ name, index, profile }: SourceColumn): ColumnMapping {
     sourceIndex: index,
     convertCell(cell) {
       const text = formatCell(cell);
-      return replacements.get(text) ?? (text || null);
+      // The size check avoids hashing every cell.
+      const replacement =
+        replacements.size > 0 ? replacements.get(text) : undefined;
+      return replacement ?? (text || null);
     },
     isSummable: false,
     notes: [

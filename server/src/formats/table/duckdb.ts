@@ -26,6 +26,8 @@ const INSTANCE_OPTIONS = {
   temp_directory: '',
   threads: '2',
 };
+/** Smaller than the default, because each row group is buffered while it is written. */
+const PARQUET_ROW_GROUP_SIZE = 32_768;
 const QUERY_TIMEOUT_MS = 10_000;
 
 /**
@@ -62,7 +64,7 @@ export function exportParquet(
     await populate(connection);
     return withTemporaryPath(async path => {
       await connection.run(
-        `COPY ${quotedIdentifier(tableName)} TO ${quotedString(path)} (FORMAT parquet)`,
+        `COPY ${quotedIdentifier(tableName)} TO ${quotedString(path)} (FORMAT parquet, ROW_GROUP_SIZE ${PARQUET_ROW_GROUP_SIZE})`,
       );
       return readFile(path);
     });

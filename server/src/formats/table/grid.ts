@@ -23,7 +23,8 @@ export interface Row {
   filledCount: number;
 }
 
-const NON_PRINTABLE_ASCII = /[^ -~]/;
+/** Characters other than the common ones that normalization never changes. */
+const UNCOMMON_CHARACTER = /[^ -~¡-¬®-ɏЀ-џ€ぁ-ゖァ-ー一-鿿가-힣]/;
 const MIDNIGHT_SUFFIX = ' 00:00:00';
 
 /** Yields the non-blank rows with `startIndex <= index < endIndex`. */
@@ -90,9 +91,10 @@ function normalizeCell(cell: RawCell): Cell {
 }
 
 function normalizeText(text: string): string {
-  const trimmed = NON_PRINTABLE_ASCII.test(text)
-    ? oneLine(text).normalize()
-    : text.trim();
+  const trimmed = text.trim();
+  if (UNCOMMON_CHARACTER.test(trimmed)) {
+    return oneLine(trimmed).normalize();
+  }
   // Exporters write ="007" so that Excel keeps leading zeros.
   return trimmed.startsWith('="')
     ? trimmed.replace(/^="([^"]*)"$/, '$1')

@@ -1,20 +1,20 @@
 import type { Cell } from './grid';
 import { parseDate } from './parseDate';
-import { parseNumber } from './parseNumber';
+import { parseNumber, parsePlainNumber } from './parseNumber';
 import type { TypedValue } from './typedValue';
 
 export type CellParser = (cell: Cell) => TypedValue | undefined;
 
 const MAX_VALUE_LENGTH = 48;
 const DIGIT = /[\d０-９]/;
-const FULL_WIDTH_CHARACTER = /[！-～￠-￦]/g;
+const FULL_WIDTH_CHARACTER = /[！-～￠-￦]/;
 const MISSING_VALUE =
   /^(?:\p{Sc}? ?[-–—.?]{1,3} ?\p{Sc}?|n[/.]?a\.?|nan|null|none|nil|-?inf(?:inity)?|\\N|#[A-Z/0]+[!?]|#N\/A|#{3,})$/iu;
 
 /** Returns undefined for empty and text cells. */
 export function parseCell(cell: Cell = ''): TypedValue | undefined {
   if (typeof cell === 'string') {
-    return parseText(cell);
+    return parsePlainNumber(cell) ?? parseText(cell);
   }
   if (typeof cell === 'number') {
     return { kind: 'number', primary: cell, alternate: cell };
@@ -62,8 +62,12 @@ function parseText(text: string): TypedValue | undefined {
     return undefined;
   }
   // NFKC on the whole string would turn a superscript footnote mark into a digit.
-  const halfWidth = text.replace(FULL_WIDTH_CHARACTER, character =>
-    character.normalize('NFKC'),
-  );
+  const halfWidth = FULL_WIDTH_CHARACTER.test(text)
+    ? Array.from(text, character =>
+        FULL_WIDTH_CHARACTER.test(character)
+          ? character.normalize('NFKC')
+          : character,
+      ).join('')
+    : text;
   return parseNumber(halfWidth) ?? parseDate(halfWidth);
 }

@@ -13,7 +13,8 @@ const ANY_YEAR = String.raw`(?<year>(?:1[5-9]|2\d)?\d\d|9999)`;
 const MONTH = String.raw`(?<month>\d\d?)`;
 const MONTH_NAME = String.raw`(?<monthName>\p{L}{3,12})\.?`;
 const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th|er)?`;
-const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6},? )?`;
+const WEEKDAY_PREFIX = '(?:mon|tue|wed|thu|fri|sat|sun)';
+const WEEKDAY = `(?:${WEEKDAY_PREFIX}[a-z]{0,6},? )?`;
 const SEPARATOR = '(?:[-/.,] ?| de | of | )';
 
 /** The only format in which day and month can be swapped. */
@@ -36,6 +37,8 @@ const DATE_FORMATS = [
     `${YEAR}[-/ ]?Q(?<quarter>[1-4])`,
   ].map(compileFormat),
 ];
+const LEADING_WORD = /^\p{L}{3,}/u;
+const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY_PREFIX}`, 'i');
 const TIME_SUFFIX =
   /(?:T|,? (?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-5]\d(?:\.\d+)?))? ?(?<meridiem>[ap]m)? ?(?:Z|UTC|GMT)?(?:(?<offsetSign>[-+])(?<offsetHour>\d\d):?(?<offsetMinute>\d\d)?)?$/i;
 
@@ -43,6 +46,9 @@ type Fields = Partial<Record<string, string>>;
 
 /** Parses `text` day first (`primary`) and month first (`alternate`). A month or quarter is its first day. */
 export function parseDate(text: string): TypedValue | undefined {
+  if (startsWithOtherWord(text)) {
+    return undefined;
+  }
   const time = text.includes(':') ? TIME_SUFFIX.exec(text) : null;
   const date = parseCalendarDate(text.slice(0, time?.index));
   if (!date || !time?.groups) {
@@ -76,6 +82,14 @@ export function createTimestamp(
     day >= 1 &&
     timestamp < Date.UTC(year, month, 1);
   return isValid ? timestamp : NaN;
+}
+
+/** Rejects text such as "Customer 4711" without trying each format. */
+function startsWithOtherWord(text: string): boolean {
+  const word = LEADING_WORD.exec(text)?.[0];
+  return (
+    word !== undefined && !LEADING_WEEKDAY.test(word) && !parseMonthName(word)
+  );
 }
 
 function compileFormat(source: string): RegExp {

@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import type { TypedValue } from './typedValue';
 
 const CURRENCY =
@@ -5,7 +6,7 @@ const CURRENCY =
 const MEASUREMENT_UNIT =
   /^(?:[%‰]|[mk]?g|t|lbs?|oz|[mck]?m[²³]?|mi|ft|m?[lL]|m?s|secs?|mins?|h|hrs?|hours?|days?|[kM]?Wh?|[kKMGT]B|kcal|km\/h|mph|°[CF]?|pcs|units?)$/u;
 
-// Fast paths. Exactly three decimals could be a thousands group instead.
+// Exactly three decimals could be a thousands group instead.
 const PLAIN_INTEGER = /^-?(?:0|[1-9]\d{0,14})$/;
 const PLAIN_DECIMAL = /^-?\d+\.(?:\d\d?|\d{4,})$/;
 /** Leading zeros, more digits than a double holds, or an international phone number. */
@@ -23,6 +24,12 @@ const SIGN_CHARACTERS = /[-−–+()]/g;
 const NEGATIVE_SIGN = /^(?:[-−–]#|#[-−]|\(#\))$/;
 const POSITIVE_SIGN = /^\+?#$/;
 
+/** Takes a number whose digits are replaced by one zero, so that a column has few distinct inputs. */
+const parseAffixes = memoize((template: string) => {
+  const [prefix = '', suffix = ''] = template.split('0');
+  return { unit: parseUnit(prefix, suffix), sign: parseSign(prefix, suffix) };
+});
+
 export function isCurrency(unit: string): boolean {
   return CURRENCY.test(unit);
 }
@@ -36,27 +43,28 @@ export function isIdentifier(text: string): boolean {
   return IDENTIFIER.test(text);
 }
 
-/** Parses `text` with a decimal point (`primary`) and with a decimal comma (`alternate`). */
-export function parseNumber(text: string): TypedValue | undefined {
+/** The fast path of `parseNumber`, for unformatted numbers. */
+export function parsePlainNumber(text: string): TypedValue | undefined {
   if (PLAIN_INTEGER.test(text)) {
-    return { kind: 'number', primary: Number(text), alternate: Number(text) };
+    const value = Number(text);
+    return { kind: 'number', primary: value, alternate: value };
   }
   if (PLAIN_DECIMAL.test(text)) {
     return { kind: 'number', primary: Number(text), alternate: NaN };
   }
-  return isIdentifier(text) ? undefined : parseFormattedNumber(text);
+  return undefined;
 }
 
-function parseFormattedNumber(text: string): TypedValue | undefined {
+/** Parses `text` with a decimal point (`primary`) and with a decimal comma (`alternate`). */
+export function parseNumber(text: string): TypedValue | undefined {
   const [, prefix = '', digits, suffix = ''] = AFFIXED_DIGITS.exec(text) ?? [];
-  if (!digits) {
+  if (!digits || isIdentifier(text)) {
     return undefined;
   }
-  const unit = parseUnit(prefix, suffix);
+  const { unit, sign } = parseAffixes(`${prefix}0${suffix}`);
   if (unit === undefined) {
     return undefined;
   }
-  const sign = parseSign(prefix, suffix);
   const primary = DECIMAL_POINT.test(digits)
     ? sign * Number(digits.replace(/[,'’ ]/g, ''))
     : NaN;

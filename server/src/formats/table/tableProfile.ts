@@ -1,6 +1,7 @@
 import { Problem } from '../../problem';
 import { ColumnProfile } from './columnProfile';
 import { findFirstColumn, type Row } from './grid';
+import { memoize } from './memoize';
 import { parseCell, type CellParser } from './parseCell';
 import type { TypedValue } from './typedValue';
 
@@ -29,7 +30,9 @@ export class TableProfile {
 
   constructor(cellParsers: CellParser[]) {
     assertColumnCount(cellParsers.length);
-    this.columns = cellParsers.map(parser => new ColumnProfile(parser));
+    this.columns = cellParsers.map(
+      parser => new ColumnProfile(memoize(parser)),
+    );
   }
 
   parseRow(
@@ -90,7 +93,7 @@ export class TableProfile {
   private ensureColumns(columnCount: number): void {
     assertColumnCount(columnCount);
     while (this.columns.length < columnCount) {
-      this.columns.push(new ColumnProfile(parseCell));
+      this.columns.push(new ColumnProfile(memoize(parseCell)));
     }
   }
 }

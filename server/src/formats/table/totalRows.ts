@@ -1,4 +1,3 @@
-import type { Row } from './grid';
 import type { ParsedRow, TableProfile } from './tableProfile';
 import { resolveValue, type Notation } from './typedValue';
 
@@ -16,21 +15,24 @@ const NOTATIONS: Notation[] = ['primary', 'alternate'];
 /** Totals are often computed before their terms are rounded. */
 const RELATIVE_TOLERANCE = 0.0005;
 
-export function hasExactTotalLabel(row: Row): boolean {
+export function hasExactTotalLabel(row: ParsedRow): boolean {
   return hasLabel(row, EXACT_TOTAL_LABEL);
 }
 
 /** Also true for "Total North" and "North total", and so for names such as "Total Wine". */
-export function hasTotalLabel(row: Row): boolean {
+export function hasTotalLabel(row: ParsedRow): boolean {
   return hasLabel(row, PARTIAL_TOTAL_LABEL);
 }
 
-export function hasStatisticLabel(row: Row): boolean {
+export function hasStatisticLabel(row: ParsedRow): boolean {
   return hasLabel(row, STATISTIC_LABEL);
 }
 
-function hasLabel({ cells }: Row, pattern: RegExp): boolean {
-  return cells.some(cell => typeof cell === 'string' && pattern.test(cell));
+function hasLabel({ cells, values }: ParsedRow, pattern: RegExp): boolean {
+  return cells.some(
+    (cell, index) =>
+      !values[index] && typeof cell === 'string' && pattern.test(cell),
+  );
 }
 
 /** Compares a row's numbers with aggregates of the data rows in `profile`. */

@@ -2,7 +2,13 @@ import {
   DuckDBDateValue,
   DuckDBTimestampValue,
   quotedIdentifier,
-  type DuckDBAppender,
+  DATE,
+  DOUBLE,
+  TIMESTAMP,
+  VARCHAR,
+  DuckDBDataChunk,
+  type DuckDBType,
+  type DuckDBValue,
 } from '@duckdb/node-api';
 import type { ColumnType, Table } from '../fileContent';
 import type { ColumnMapping } from './columnMapping';
@@ -11,12 +17,13 @@ import type { Cell } from './grid';
 import { DAY_MS } from './parseDate';
 import { roundToPrecision } from './typedValue';
 
-const SQL_TYPES: Record<ColumnType, string> = {
-  number: 'DOUBLE',
-  date: 'DATE',
-  datetime: 'TIMESTAMP',
-  text: 'VARCHAR',
+const SQL_TYPES: Record<ColumnType, DuckDBType> = {
+  number: DOUBLE,
+  date: DATE,
+  datetime: TIMESTAMP,
+  text: VARCHAR,
 };
+const DUCKDB_VECTOR_SIZE = 2048;
 const STAGING_TABLE = 'staging';
 const MAX_NAME_LENGTH = 200;
 
@@ -36,22 +43,28 @@ export async function writeTable(
     ({ column }) =>
       `${quotedIdentifier(column.name)} ${SQL_TYPES[column.type]}`,
   );
+  const types = writers.map(({ column }) => SQL_TYPES[column.type]);
   let rowCount = 0;
   const parquet = await exportParquet(STAGING_TABLE, async connection => {
     await connection.run(
       `CREATE TABLE ${STAGING_TABLE} (${definitions.join(', ')})`,
     );
     const appender = await connection.createAppender(STAGING_TABLE);
-    for (const { cells } of rows) {
-      for (const { mapping, column, sum } of writers) {
-        const value = mapping.convertCell(cells[mapping.sourceIndex] ?? '');
-        appendValue(appender, column.type, value);
-        if (mapping.isSummable && typeof value === 'number') {
-          sum.add(value);
-        }
-      }
-      appender.endRow();
-      rowCount += 1;
+    // One native call for each batch is faster than one for each cell.
+    for (const batch of iterateBatches(rows)) {
+      const chunk = DuckDBDataChunk.create(types, batch.length);
+      writers.forEach(({ mapping, column, sum }, columnIndex) => {
+        const values = batch.map(({ cells }) => {
+          const value = mapping.convertCell(cells[mapping.sourceIndex] ?? '');
+          if (mapping.isSummable && typeof value === 'number') {
+            sum.add(value);
+          }
+          return toDuckDbValue(column.type, value);
+        });
+        chunk.setColumnValues(columnIndex, values);
+      });
+      appender.appendDataChunk(chunk);
+      rowCount += batch.length;
     }
     appender.closeSync();
   });
@@ -66,22 +79,30 @@ export async function writeTable(
   };
 }
 
-function appendValue(
-  appender: DuckDBAppender,
+function* iterateBatches<Item>(items: Iterable<Item>): Generator<Item[]> {
+  let batch: Item[] = [];
+  for (const item of items) {
+    batch.push(item);
+    if (batch.length === DUCKDB_VECTOR_SIZE) {
+      yield batch;
+      batch = [];
+    }
+  }
+  if (batch.length > 0) {
+    yield batch;
+  }
+}
+
+function toDuckDbValue(
   type: ColumnType,
   value: string | number | null,
-): void {
-  if (value === null) {
-    appender.appendNull();
-  } else if (typeof value === 'string') {
-    appender.appendVarchar(value);
-  } else if (type === 'date') {
-    appender.appendDate(new DuckDBDateValue(value / DAY_MS));
-  } else if (type === 'datetime') {
-    appender.appendTimestamp(new DuckDBTimestampValue(BigInt(value) * 1000n));
-  } else {
-    appender.appendDouble(value);
+): DuckDBValue {
+  if (typeof value !== 'number' || type === 'number') {
+    return value;
   }
+  return type === 'date'
+    ? new DuckDBDateValue(value / DAY_MS)
+    : new DuckDBTimestampValue(BigInt(value) * 1000n);
 }
 
 /** Appends " 2", " 3" and so on to repeated names. SQL identifiers are case-insensitive. */

@@ -1,25 +1,38 @@
-import iconv from 'iconv-lite';
+import { isAscii } from 'node:buffer';
+import { decodeBuffer } from 'encoding-sniffer';
 import { chardet } from 'jschardet';
 
-/** With any other single-byte code page as a candidate, some Windows-1252 files are misdetected. */
-const ENCODINGS = [
-  'ascii',
-  'utf-8',
-  'utf-8-sig',
-  'utf-16',
-  'utf-16-le',
-  'utf-16-be',
-  'utf-32',
-  'cp1252',
-  'cp932',
-  'cp949',
-  'gb18030',
-];
+/**
+ * The candidates for files without a byte order mark, with their WHATWG labels.
+ * Adding another single-byte code page makes some Windows-1252 files misdetected.
+ */
+const ENCODING_LABELS: Record<string, string> = {
+  ascii: 'utf-8',
+  'utf-8': 'utf-8',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  cp1252: 'windows-1252',
+  cp932: 'shift_jis',
+  cp949: 'euc-kr',
+  gb18030: 'gb18030',
+};
+const SAMPLE_ALIGNMENT = 4096;
 
 export function decodeText(bytes: Uint8Array): string {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: Number.MAX_SAFE_INTEGER,
+  const { encoding } = chardet.detect(getSample(bytes), {
+    includeEncodings: Object.keys(ENCODING_LABELS),
+    compatNames: false,
   });
-  return iconv.decode(bytes, encoding ?? 'utf-8');
+  return decodeBuffer(
+    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
+    {
+      transportLayerEncodingLabel: ENCODING_LABELS[encoding ?? 'utf-8'],
+    },
+  );
+}
+
+/** Only non-ASCII bytes distinguish the encodings, and the first may be far into the file. */
+function getSample(bytes: Uint8Array): Uint8Array {
+  const index = isAscii(bytes) ? 0 : bytes.findIndex(byte => byte > 0x7f);
+  return bytes.subarray(index - (index % SAMPLE_ALIGNMENT));
 }

@@ -6,13 +6,13 @@ const SAMPLE_LENGTH = 8192;
 /** Random bytes have about twice this ratio. */
 const MAX_CONTROL_RATIO = 0.05;
 
-/** Returns the text with `\n` line ends. Throws a Problem if the content is binary. */
+/** Returns the text with LF or CRLF line ends. Throws a Problem if the content is binary. */
 export function decodeTextFile(bytes: Uint8Array): string {
   const text = decodeText(bytes);
   if (isBinary(text)) {
     throw createDamagedProblem('file');
   }
-  return text.replace(/\r{1,2}\n|\r/g, '\n');
+  return text.replace(/\r\r\n|\r(?!\n)/g, '\n');
 }
 
 export function isBinary(text: string): boolean {

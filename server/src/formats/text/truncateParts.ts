@@ -3,12 +3,15 @@ import type { SourcePart } from '../../evidence/source';
 /** About 1,500 pages of prose. */
 const MAX_TEXT_LENGTH = 5_000_000;
 
-/** Limits the combined text of one file to `MAX_TEXT_LENGTH` characters. */
-export function truncateParts(parts: SourcePart[]): {
+/** Limits the combined text of `parts` to `maxLength` characters. */
+export function truncateParts(
+  parts: SourcePart[],
+  maxLength = MAX_TEXT_LENGTH,
+): {
   parts: SourcePart[];
   truncated: boolean;
 } {
-  let remainingLength = MAX_TEXT_LENGTH;
+  let remainingLength = maxLength;
   for (const [index, part] of parts.entries()) {
     if (part.text.length > remainingLength) {
       const lastPart = {
