@@ -1,15 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import type { Rule } from '../rule';
 
-const BINARY_READER = `function read() {
-  throw new Error('Reading a binary format needs a real model.');
+/** Brace-delimited formats, such as RTF, are neither XML nor line records. */
+const NESTED_FORMAT = /^\s*\{/;
+const FAILING_READER = `function read() {
+  throw new Error('Reading this format needs a real model.');
 }`;
 
 /** Returns a general reader for XML or for line records, chosen by the sample's first character. */
 export const generateHandler: Rule = async ({ input }) => {
   const sample = /^Start of the text:\n([^]*)/m.exec(input)?.[1];
-  if (sample === undefined) {
-    return { code: BINARY_READER };
+  if (sample === undefined || NESTED_FORMAT.test(sample)) {
+    return { code: FAILING_READER };
   }
   const fileName = sample.trimStart().startsWith('<')
     ? 'xmlReader.js'

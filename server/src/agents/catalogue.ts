@@ -37,7 +37,7 @@ export function createTools({ settings, isolation, db }: Services): Tool[] {
     createDataForecast({ attachments, isolation }),
     createJournalRead(db),
     journalWrite,
-    createFilesRead(attachments),
+    createFilesRead(attachments, isolation),
     createFilesExtend(attachments, isolation),
   ];
 }

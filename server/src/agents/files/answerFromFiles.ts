@@ -1,5 +1,4 @@
 import { formatFileSize } from '@binnacle/protocol';
-import type { AttachmentReader } from '../../attachments/attachmentReader';
 import type { TaskAttachment } from '../../attachments/taskAttachments';
 import type { Source } from '../../evidence/source';
 import { joinPieces, type Piece } from '../../evidence/view';
@@ -12,11 +11,11 @@ import {
   formatOmissions,
 } from './fileCards';
 import { loadFileLabels } from './labels';
-import { loadSources } from './loadSources';
+import { loadSources, type SourceRequest } from './loadSources';
 
-interface FileRequest {
-  reader: AttachmentReader;
-  files: TaskAttachment[];
+interface FileRequest extends SourceRequest {
+  /** By default, an answer that quotes some files omits the tables of the others. */
+  listsAllTables?: boolean;
   /** Receives the files that have text. It is not called when none has. */
   writeFromSources(sources: Source[]): Promise<Piece>;
 }
@@ -31,25 +30,32 @@ function describeFiles(files: TaskAttachment[]): Progress {
   };
 }
 
+function selectQuotedFiles(
+  files: TaskAttachment[],
+  written?: Piece,
+): TaskAttachment[] {
+  const quoted = files.filter(({ id }) =>
+    written?.citations?.some(
+      ({ attachmentId, quotes }) => attachmentId === id && quotes.length > 0,
+    ),
+  );
+  return quoted.length > 0 ? quoted : files;
+}
+
 /** Builds one result from the text, images and table sizes of `files`, and lists what was not read. */
 export async function answerFromFiles(
-  { reader, files, writeFromSources }: FileRequest,
+  request: FileRequest,
   step: StepContext,
 ): Promise<StepResult> {
+  const { reader, files, writeFromSources } = request;
   step.report(describeFiles(files));
   const formatLabel = await loadFileLabels(step.language, step.model);
-  const texts = await loadSources(reader, files, formatLabel);
+  const texts = await loadSources(request, formatLabel);
   const [written, images] = await Promise.all([
     texts.sources.length > 0 ? writeFromSources(texts.sources) : undefined,
     describeImages(reader, files, step, formatLabel),
   ]);
-  const truncations = texts.sources
-    .filter(({ truncated }) => truncated)
-    .map(({ title }) => ({
-      fileName: title,
-      reason: formatLabel('truncated'),
-    }));
-  const omissions = [...texts.omissions, ...images.omissions, ...truncations];
+  const omissions = [...texts.omissions, ...images.omissions];
 
   if (!written && images.pieces.length === 0) {
     const reasons = formatOmissions(omissions, formatLabel).join(' ');
@@ -57,12 +63,15 @@ export async function answerFromFiles(
   }
   // "No answer in the sources" would contradict an answer taken from an image.
   const isSuperseded = images.pieces.length > 0 && !written?.findings?.length;
+  const tableFiles = request.listsAllTables
+    ? files
+    : selectQuotedFiles(files, written);
   return joinPieces(
     [
       ...(written && !isSuperseded ? [written] : []),
       ...images.pieces,
-      ...createTablesCard(files, step.task.locale, formatLabel),
-      ...createOmissionsNotice(omissions, formatLabel),
+      ...createTablesCard(tableFiles, step.task.locale, formatLabel),
+      ...createOmissionsNotice('notRead', omissions, formatLabel),
     ],
     [],
   );

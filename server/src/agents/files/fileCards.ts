@@ -55,6 +55,7 @@ export function formatOmissions(
 }
 
 export function createOmissionsNotice(
+  titleKey: 'notRead' | 'partlyRead',
   omissions: Omission[],
   formatLabel: FileLabels,
 ): Piece[] {
@@ -63,9 +64,9 @@ export function createOmissionsNotice(
   }
   return [
     noticeOf(formatOmissions(omissions, formatLabel), {
-      key: 'file-omissions',
+      key: titleKey,
       section: 'notices',
-      title: formatLabel('notRead'),
+      title: formatLabel(titleKey),
     }),
   ];
 }

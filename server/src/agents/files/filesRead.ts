@@ -1,13 +1,52 @@
 import * as z from 'zod';
 import type { AttachmentReader } from '../../attachments/attachmentReader';
 import { selectAttachments } from '../../attachments/selectAttachments';
-import { ANSWER_SLOT } from '../../evidence/view';
+import type { Source } from '../../evidence/source';
+import { ANSWER_SLOT, joinPieces, type Piece } from '../../evidence/view';
 import { writeAnswer } from '../../evidence/writeAnswer';
-import type { Tool } from '../tool';
+import type { Isolation } from '../../isolation/isolation';
+import type { StepContext, Tool } from '../tool';
 import { answerFromFiles } from './answerFromFiles';
+import { createOmissionsNotice } from './fileCards';
+import { loadFileLabels } from './labels';
+import { countCharacters } from './loadSources';
+
+const MAX_TEXT_LENGTH = 10_000_000;
+/** Ranking more characters than this would block the event loop. */
+const MAX_IN_PROCESS_LENGTH = 150_000;
+const RANKING_TIMEOUT_MS = 60_000;
+
+async function searchSources(
+  isolation: Isolation,
+  { topic, sources }: { topic: string; sources: Source[] },
+  step: StepContext,
+): Promise<Piece> {
+  const { language, model, signal, task } = step;
+  const relevantSources =
+    countCharacters(sources) > MAX_IN_PROCESS_LENGTH
+      ? await isolation.run(
+          'selectRelevantText',
+          { sources, language, query: `${topic} ${task.question}` },
+          { deadlineMs: RANKING_TIMEOUT_MS, signal },
+        )
+      : sources;
+  const answer = await writeAnswer({ topic, sources: relevantSources }, step);
+  const formatLabel = await loadFileLabels(language, model);
+  const truncations = sources
+    .filter(({ truncated }) => truncated)
+    .map(({ title }) => ({
+      fileName: title,
+      reason: formatLabel('truncated'),
+    }));
+  return joinPieces(
+    [answer, ...createOmissionsNotice('partlyRead', truncations, formatLabel)],
+    [],
+  );
+}
 
 export function createFilesRead(
   reader: AttachmentReader,
+  isolation: Isolation,
 ): Tool<{ topic: string; file: string }> {
   return {
     id: 'files.read',
@@ -28,7 +67,9 @@ export function createFilesRead(
         {
           reader,
           files: selectAttachments(step.task.attachments, file),
-          writeFromSources: sources => writeAnswer({ topic, sources }, step),
+          maxTextLength: MAX_TEXT_LENGTH,
+          writeFromSources: sources =>
+            searchSources(isolation, { topic, sources }, step),
         },
         step,
       ),

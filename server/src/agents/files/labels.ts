@@ -2,6 +2,7 @@ import { definePhrases } from '../../model/phrases';
 
 export const loadFileLabels = definePhrases({
   notRead: 'Not read',
+  partlyRead: 'Partly read',
   unsupported: 'Binnacle can’t read this format yet.',
   noText: 'No text was found in it.',
   overLimit: 'The files are too long to read together. Ask about it by name.',

@@ -1,6 +1,7 @@
 import type { AttachmentReader } from '../../attachments/attachmentReader';
 import type { TaskAttachment } from '../../attachments/taskAttachments';
 import type { Source } from '../../evidence/source';
+import { truncateParts } from '../../formats/text/truncateParts';
 import type { FileLabels } from './labels';
 
 /** A file, or part of one, that a step did not use. */
@@ -9,18 +10,27 @@ export interface Omission {
   reason: string;
 }
 
-/** No further file is loaded once this many characters have been. */
-const MAX_TOTAL_TEXT_LENGTH = 2_000_000;
+export interface SourceRequest {
+  reader: AttachmentReader;
+  files: TaskAttachment[];
+  /** The limit on the combined text, in characters. */
+  maxTextLength: number;
+}
+
+export function countCharacters(sources: Source[]): number {
+  return sources
+    .flatMap(({ parts }) => parts)
+    .reduce((count, { text }) => count + text.length, 0);
+}
 
 /** Loads the text of `files` in order, and records the reason for each file that yields none. */
 export async function loadSources(
-  reader: AttachmentReader,
-  files: TaskAttachment[],
+  { reader, files, maxTextLength }: SourceRequest,
   formatLabel: FileLabels,
 ): Promise<{ sources: Source[]; omissions: Omission[] }> {
   const sources: Source[] = [];
   const omissions: Omission[] = [];
-  let totalLength = 0;
+  let remainingLength = maxTextLength;
 
   for (const file of files) {
     const { fileName } = file;
@@ -29,13 +39,19 @@ export async function loadSources(
       omissions.push({ fileName, reason });
       continue;
     }
-    if (totalLength >= MAX_TOTAL_TEXT_LENGTH) {
+    if (remainingLength <= 0) {
       omissions.push({ fileName, reason: formatLabel('overLimit') });
       continue;
     }
-    const source = await reader.loadSource(file);
-    const length = source.parts.reduce((sum, { text }) => sum + text.length, 0);
-    totalLength += length;
+    const stored = await reader.loadSource(file);
+    const { parts, truncated } = truncateParts(stored.parts, remainingLength);
+    const source = {
+      ...stored,
+      parts,
+      truncated: truncated || stored.truncated,
+    };
+    const length = countCharacters([source]);
+    remainingLength -= length;
     if (length > 0) {
       sources.push(source);
     } else if (!file.hasImage) {

@@ -1,11 +1,31 @@
 import * as z from 'zod';
 import type { AttachmentReader } from '../../attachments/attachmentReader';
 import { selectAttachments } from '../../attachments/selectAttachments';
+import type { TaskAttachment } from '../../attachments/taskAttachments';
+import type { Source } from '../../evidence/source';
 import { summarise } from '../../evidence/summarise';
 import { ANSWER_SLOT, type Piece } from '../../evidence/view';
+import { truncateParts } from '../../formats/text/truncateParts';
 import { Problem } from '../../problem';
 import { answerFromFiles } from '../files/answerFromFiles';
 import type { Tool } from '../tool';
+
+/** About 300 pages of prose. */
+const MAX_TEXT_LENGTH = 1_000_000;
+const MAX_TABLE_TEXT_LENGTH = 20_000;
+
+/** Summarising every row of a large table would take up to a hundred model calls. */
+function limitTableText(source: Source, files: TaskAttachment[]): Source {
+  const file = files.find(({ id }) => id === source.attachmentId);
+  if (!file?.tables.length) {
+    return source;
+  }
+  const { parts, truncated } = truncateParts(
+    source.parts,
+    MAX_TABLE_TEXT_LENGTH,
+  );
+  return { ...source, parts, truncated: truncated || source.truncated };
+}
 
 export function createSummariseDocument(
   reader: AttachmentReader,
@@ -45,8 +65,13 @@ export function createSummariseDocument(
         {
           reader,
           files,
+          maxTextLength: MAX_TEXT_LENGTH,
+          listsAllTables: true,
           writeFromSources: sources =>
-            summarise(sources, step).catch(ignoreMissingProse),
+            summarise(
+              sources.map(source => limitTableText(source, files)),
+              step,
+            ).catch(ignoreMissingProse),
         },
         step,
       );
