@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
 import { useLayout } from '../hooks/useLayout';
-import { makeStyles } from '../theme';
+import { makeStyles, useTheme } from '../theme';
 import { tabs } from './routes';
+
+/** The width, in dp, that the labels need at a `fontScale` of 1. */
+const MIN_BAR_WIDTH = 320;
 
 export function TabBar({
   state,
@@ -12,10 +15,17 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
-  if (useLayout().wide) {
+  const { fontScale, type } = useTheme();
+  const { wide, width } = useLayout();
+  if (wide) {
     return null;
   }
-  const clearance = {
+  const labelScale = Math.min(1, width / (MIN_BAR_WIDTH * fontScale));
+  const labelStyle = {
+    fontSize: type.tab.fontSize * labelScale,
+    lineHeight: type.tab.lineHeight * labelScale,
+  };
+  const safeAreaPadding = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -24,25 +34,27 @@ export function TabBar({
     <View
       role="navigation"
       aria-label="Sections"
-      style={[styles.bar, clearance]}
+      style={[styles.bar, safeAreaPadding]}
     >
       {tabs.map(({ name, icon, activeIcon }, index) => {
         const current = index === state.index;
-        const ink = current ? 'text' : 'quiet';
+        const color = current ? 'text' : 'quiet';
         return (
           <Touchable
             key={name}
             current={current}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Icon name={current ? activeIcon : icon} size={24} color={ink} />
+            <Icon name={current ? activeIcon : icon} size={24} color={color} />
             <Text
               variant="tab"
-              color={ink}
+              color={color}
               weight={current ? 'semibold' : 'medium'}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              style={labelStyle}
             >
               {name}
             </Text>

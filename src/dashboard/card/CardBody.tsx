@@ -1,6 +1,6 @@
 import type { CardPayload } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
-import { Button, Text } from '../../components';
+import { Button } from '../../components';
 import { makeStyles } from '../../theme';
 import { useDashboard } from '../dashboardContext';
 import { Markdown } from './Markdown';

@@ -39,7 +39,7 @@ export function Scrubber({
           <Cursor layout={layout} stop={stop} series={data.series} />
           <Tooltip
             layout={layout}
-            place={layout.place(stop.at)}
+            stop={stop}
             heading={heading}
             readings={readings}
           />

@@ -63,6 +63,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     minHeight: size.touch,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
     borderRadius: radius.round,
     // Hover then shades the pill, and doesn't tint the taller touch target.
     backgroundColor: 'transparent',
