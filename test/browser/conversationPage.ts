@@ -14,7 +14,10 @@ export function getMessageList(page: Page) {
 }
 
 export function getUserMessage(page: Page, text: string) {
-  return getMessageList(page).getByText(text, { exact: true });
+  const outsideAnswers = page.locator(':not(article *)');
+  return getMessageList(page)
+    .getByText(text, { exact: true })
+    .and(outsideAnswers);
 }
 
 /** Without `conversationId`, opens a new conversation. */
