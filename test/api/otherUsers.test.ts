@@ -81,10 +81,14 @@ test.each([
 
 test('every route but the public few needs a token', async () => {
   const { paths } = await (await fetch(`${server().url}/openapi.json`)).json();
-  const isPublic = /^\/(health|openapi\.json|notice|(auth|oidc|dev)\/.*)$/;
-  const guarded = Object.keys(paths).filter(path => !isPublic.test(path));
-  expect(guarded).toContain('/runs/{id}');
-  for (const path of guarded) {
+  // The deletion lookup serves signed-out devices, and needs the account's random id.
+  const publicPathPattern =
+    /^\/(health|openapi\.json|notice|users\/{id}\/deletion|(auth|oidc|dev)\/.*)$/;
+  const protectedPaths = Object.keys(paths).filter(
+    path => !publicPathPattern.test(path),
+  );
+  expect(protectedPaths).toContain('/runs/{id}');
+  for (const path of protectedPaths) {
     for (const method of Object.keys(paths[path])) {
       const url = server().url + path.replace(/{\w+}/g, randomUUID());
       const { status } = await fetch(url, { method: method.toUpperCase() });
