@@ -181,6 +181,14 @@ describe('columns', () => {
     expect(await parseColumn('Price', ['$5', '€6'])).not.toHaveProperty('sum');
   });
 
+  test('stores empty cells at their own index in every batch', async () => {
+    const expected = Array.from({ length: 5000 }, (_, index) =>
+      index % 7 === 3 ? null : index,
+    );
+    const cells = expected.map(value => String(value ?? ''));
+    expect((await parseColumn('Amount', cells)).values).toEqual(expected);
+  });
+
   test('sums every row without rounding error', async () => {
     const cells = Array.from({ length: 5000 }, (_, index) => `${index + 1}.10`);
     expect((await parseColumn('Amount', cells)).sum).toBe(12_503_000);

@@ -51,8 +51,11 @@ export async function writeTable(
     );
     const appender = await connection.createAppender(STAGING_TABLE);
     // One native call for each batch is faster than one for each cell.
+    // The chunk is reused, because its native memory is not freed while this loop runs.
+    const chunk = DuckDBDataChunk.create(types);
     for (const batch of iterateBatches(rows)) {
-      const chunk = DuckDBDataChunk.create(types, batch.length);
+      chunk.reset();
+      chunk.rowCount = batch.length;
       writers.forEach(({ mapping, column, sum }, columnIndex) => {
         const values = batch.map(({ cells }) => {
           const value = mapping.convertCell(cells[mapping.sourceIndex] ?? '');
