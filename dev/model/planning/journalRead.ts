@@ -12,8 +12,8 @@ const PERIOD = new RegExp(
 );
 const JOURNAL_QUESTION =
   /\bmy (journal|diary|moods?|entries)\b|\b(did|have) I (write|written|feel|felt|been feeling)\b/i;
-const OTHER_TOOL_REQUEST =
-  /\b(weather|news|research|https?)\b|^(please )?(delete|remove|edit)\b/i;
+const OTHER_TOOL_REQUEST = /\b(weather|news|research|https?)\b/i;
+const UNSUPPORTED_REQUEST = /^(please )?(delete|remove|edit)\b/i;
 const MOOD_WORDS = anyWord('moods? feel(ing)? felt happiest saddest');
 const TIMELINE_WORDS = anyWord('timeline list');
 const NON_TOPIC_WORDS = anyWord(
@@ -88,7 +88,8 @@ export const journalReadRule: ToolRule = {
     const isInScope =
       notes.includes("about the user's journal") &&
       !OTHER_TOOL_REQUEST.test(clause);
-    if (!isInScope && !JOURNAL_QUESTION.test(clause)) {
+    const isAboutJournal = isInScope || JOURNAL_QUESTION.test(clause);
+    if (!isAboutJournal || UNSUPPORTED_REQUEST.test(clause)) {
       return [];
     }
     const words = keywords(

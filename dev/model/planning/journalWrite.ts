@@ -8,7 +8,7 @@ const DESTINATION = '(?:to|in|into) my (?:journal|diary)';
 
 /** "Add to my journal: TEXT", "Write in my diary that TEXT" or "Add “TEXT” to my journal". */
 const DICTATION = new RegExp(
-  `^${VERB} (?:(?:this |an entry )?${DESTINATION}(?::|,| that)\\s+([^]+)|["“]([^]+)["”] ${DESTINATION})`,
+  `^${VERB} (?:(?:(?:this |an entry )?${DESTINATION}|a journal entry)(?::|,| that)\\s+([^]+)|["“]([^]+)["”] ${DESTINATION})`,
   'i',
 );
 const SAVE_REQUEST = new RegExp(
