@@ -1,6 +1,7 @@
 import type { Notice } from '@binnacle/protocol';
 import type { Settings } from '../server/src/settings';
 import { journalAndMemoryQuestions } from './model/memory/questions';
+import { workspaceQuestions } from './model/planning/deviceFiles';
 import { sampleWebQuestions } from './sampleWeb/questions';
 import type { StandIns } from './standIns';
 import { weatherQuestions } from './weather/questions';
@@ -36,7 +37,11 @@ export function standInNotice(
       inUse: settings.WEATHER_URL === env.WEATHER_URL,
       name: 'invented weather',
       replacedBy: ['WEATHER_URL', 'GEOCODER_URL'],
-      questions: [...weatherQuestions, ...journalAndMemoryQuestions],
+      questions: [
+        ...weatherQuestions,
+        ...journalAndMemoryQuestions,
+        ...workspaceQuestions,
+      ],
     },
     {
       inUse: !settings.SMTP_URL && !settings.OIDC_ISSUER,

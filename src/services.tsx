@@ -19,6 +19,7 @@ import {
   type SessionStore,
 } from './stores/session';
 import { createTaskAlerts, type TaskAlerts } from './stores/taskAlerts';
+import { releaseStoredGrant } from './stores/workspace';
 
 interface Services extends AccountData {
   platform: Platform;
@@ -43,6 +44,7 @@ export function createServices(platform: Platform): AppServices {
       cache: createCache(platform.storage, userId),
       openLink: handlers => openWebSocket(http.url('/socket'), handlers),
       uploadFile: request => platform.files.uploadFile(request),
+      workspaceAccess: platform.workspace,
       onRefusal: message => showToast(message, 'danger'),
       onSignedOut(reason, deviceId) {
         const { account, end } = session.getState();
@@ -69,7 +71,9 @@ export function createServices(platform: Platform): AppServices {
     userId,
   }: NonNullable<SessionState['ended']>): Promise<void> {
     if (reason !== 'expired' || (await isAccountDeleted(http, userId))) {
-      await createCache(platform.storage, userId).wipe();
+      const cache = createCache(platform.storage, userId);
+      await releaseStoredGrant(cache, platform.workspace);
+      await cache.wipe();
       await platform.notifications.clearNotifications();
     }
   }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema } from './common';
 import { handlerApprovalSchema } from './formatHandlers';
 import { agentSchema } from './permissions';
+import { deviceActionSchema } from './workspace';
 
 const promptFields = {
   id: idSchema,
@@ -31,6 +32,7 @@ const sensitiveActionSchema = z.discriminatedUnion('kind', [
     derivedFrom: z.array(privateOriginSchema),
   }),
   handlerApprovalSchema,
+  deviceActionSchema,
 ]);
 export type SensitiveAction = z.infer<typeof sensitiveActionSchema>;
 

@@ -3,6 +3,7 @@ import { signOutReasonSchema } from './auth';
 import { errorReplySchema, idSchema } from './common';
 import { permissionAnswerSchema } from './permissions';
 import { runEventSchema } from './runEvents';
+import { deviceResultSchema } from './workspace';
 
 export const appFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), token: z.string().max(4096) }),
@@ -19,6 +20,11 @@ export const appFrameSchema = z.discriminatedUnion('type', [
     promptId: idSchema,
     confirmed: z.boolean(),
   }),
+  deviceResultSchema.extend({
+    type: z.literal('device_result'),
+    runId: idSchema,
+    promptId: idSchema,
+  }),
   z.object({ type: z.literal('stop'), runId: idSchema }),
 ]);
 export type AppFrame = z.infer<typeof appFrameSchema>;
@@ -34,6 +40,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     reason: signOutReasonSchema,
     deviceId: idSchema.optional(),
   }),
+  /** Asks for the confirmed action of `promptId`. It is resent until a `device_result` arrives. */
+  z.object({ type: z.literal('device_request'), promptId: idSchema }),
   errorReplySchema.extend({ type: z.literal('error') }),
   runEventSchema,
 ]);

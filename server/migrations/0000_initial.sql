@@ -249,6 +249,30 @@ CREATE TABLE "sync_changes" (
 	CONSTRAINT "sync_changes_user_id_kind_key_pk" PRIMARY KEY("user_id","kind","key")
 );
 --> statement-breakpoint
+CREATE TABLE "device_requests" (
+	"prompt_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"step_id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"operation" text NOT NULL,
+	"path" text NOT NULL,
+	"destination" text,
+	"confirmed_at" timestamp (3) with time zone NOT NULL,
+	"data" json,
+	"result" json,
+	CONSTRAINT "device_requests_by_step" UNIQUE("step_id")
+);
+--> statement-breakpoint
+CREATE TABLE "device_workspaces" (
+	"device_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"supported" boolean NOT NULL,
+	"folder_uri" text,
+	"folder_path" text,
+	"granted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "attachment_chunks" ADD CONSTRAINT "attachment_chunks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachment_chunks" ADD CONSTRAINT "attachment_chunks_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +298,10 @@ ALTER TABLE "runs" ADD CONSTRAINT "runs_message_id_messages_id_fk" FOREIGN KEY (
 ALTER TABLE "scheduled_tasks" ADD CONSTRAINT "scheduled_tasks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scheduled_tasks" ADD CONSTRAINT "scheduled_tasks_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_requests" ADD CONSTRAINT "device_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_requests" ADD CONSTRAINT "device_requests_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_workspaces" ADD CONSTRAINT "device_workspaces_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_workspaces" ADD CONSTRAINT "device_workspaces_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachment_chunks_by_user" ON "attachment_chunks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_user" ON "attachments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_message" ON "attachments" USING btree ("message_id");--> statement-breakpoint

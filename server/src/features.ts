@@ -26,6 +26,8 @@ import { registerTaskRoutes } from './schedules/routes';
 import { createScheduler } from './schedules/scheduler';
 import { registerServiceStatusRoutes } from './serviceStatus/routes';
 import { registerSyncRoutes } from './sync/routes';
+import { createDeviceRequestCleanup } from './workspace/deviceRequests';
+import { registerWorkspaceRoutes } from './workspace/routes';
 
 type Routes = (api: Api, context: Context) => void | Promise<void>;
 
@@ -47,6 +49,7 @@ export const routes: Routes[] = [
   registerServiceStatusRoutes,
   registerSyncRoutes,
   registerTaskRoutes,
+  registerWorkspaceRoutes,
 ];
 
 export const jobHandlers: JobHandlers = { advanceRun, processAttachment };
@@ -54,6 +57,7 @@ export const jobHandlers: JobHandlers = { advanceRun, processAttachment };
 export function chores(context: Context): Chore[] {
   return [
     promptExpiry(context),
+    createDeviceRequestCleanup(context),
     createPurgeTask(context),
     createScheduler(context),
     createUploadCleanup(context),

@@ -94,6 +94,16 @@ const pageTable = {
     async () =>
       (await import('../screens/account/DevicesScreen')).DevicesScreen,
   ),
+  Workspace: page(
+    'settings/workspace',
+    async () =>
+      (await import('../screens/workspace/WorkspaceScreen')).WorkspaceScreen,
+    {
+      title: 'Device workspace',
+      subtitle: 'The folder the assistant may work in',
+      icon: 'folder-outline',
+    },
+  ),
   FormatHandlers: page(
     'settings/format-handlers',
     async () =>

@@ -7,6 +7,7 @@ import type { Sharing } from './sharing';
 import type { SignInBrowser } from './signInBrowser';
 import type { DeviceStorage } from './storage';
 import type { AppUpdates } from './updates';
+import type { WorkspaceAccess } from './workspace';
 
 /** Everything that the app needs from the device. Each entry point hands one in. */
 export interface Platform {
@@ -28,6 +29,8 @@ export interface Platform {
   signInBrowser: SignInBrowser;
   storage: DeviceStorage;
   sharing: Sharing;
+  /** Undefined in a browser without the File System Access API. */
+  workspace?: WorkspaceAccess;
 }
 
 export type AppearanceChoice = 'system' | 'light' | 'dark';

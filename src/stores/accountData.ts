@@ -12,6 +12,7 @@ import { createConnection, type Connection } from '../api/connection';
 import type { HttpClient } from '../api/http';
 import type { Link, LinkHandlers } from '../api/link';
 import type { Files } from '../platform/files';
+import type { WorkspaceAccess } from '../platform/workspace';
 import { createAsk, type Ask } from './ask';
 import { createAttachments, type Attachments } from './attachments';
 import { advanceAuditCheckpoint } from './auditCheckpoint';
@@ -21,6 +22,7 @@ import type { Collection } from './collection';
 import { createCollections } from './collections';
 import { createConversations, type Conversations } from './conversations';
 import { createDeletion, type Deletion } from './deletion';
+import { createDeviceActions, type DeviceActions } from './deviceActions';
 import { createDrafts, type Drafts } from './drafts';
 import { createJournal, type Journal } from './journal';
 import { createMemories, type Memories } from './memories';
@@ -28,6 +30,7 @@ import { createPermissions, type Permissions } from './permissions';
 import { createSync, type Sync } from './sync';
 import { createTasks, type Tasks } from './tasks';
 import { createThreads, type Threads } from './threads';
+import { createWorkspace, type Workspace } from './workspace';
 
 const SYNC_EVERY_MS = 60_000;
 
@@ -47,6 +50,8 @@ export interface AccountData {
   drafts: Drafts;
   ask: Ask;
   deletion: Deletion;
+  workspace: Workspace;
+  deviceActions: DeviceActions;
   /** Resolves to the `seq` at which the log diverges from this device's checkpoint, if any. */
   advanceAuditCheckpoint(): Promise<number | undefined>;
   /** Reads the cache and follows the server. Returns the way to stop. */
@@ -58,6 +63,7 @@ interface AccountParts {
   cache: Cache;
   openLink(handlers: LinkHandlers): Link;
   uploadFile: Files['uploadFile'];
+  workspaceAccess?: WorkspaceAccess;
   onSignedOut(reason: SignOutReason, deviceId?: string): void;
   /** The server refused a background request, such as a `stop` frame or a queued deletion. */
   onRefusal(message: string): void;
@@ -69,6 +75,7 @@ export function createAccountData({
   cache,
   openLink,
   uploadFile,
+  workspaceAccess,
   onSignedOut,
   onRefusal,
 }: AccountParts): AccountData {
@@ -106,6 +113,14 @@ export function createAccountData({
     accessToken: http.accessToken,
     onFrame,
   });
+  const workspace = createWorkspace(http, cache, workspaceAccess);
+  const deviceActions = createDeviceActions({
+    http,
+    cache,
+    workspace,
+    sendFrame: connection.send,
+    runWithLock: workspaceAccess?.runWithLock,
+  });
 
   function refreshAll(): void {
     void sync.pull();
@@ -113,6 +128,7 @@ export function createAccountData({
     void permissions.refreshTools();
     void notice.refresh();
     void deletion.loadStatus();
+    void workspace.syncGrant();
     // On failure the checkpoint stays where it is, and the next call continues from it.
     advanceAuditCheckpoint(http, cache).catch(() => undefined);
     threads.runs.catchUp();
@@ -125,6 +141,8 @@ export function createAccountData({
       refreshAll();
     } else if (frame.type === 'changed') {
       void sync.pull();
+    } else if (frame.type === 'device_request') {
+      void deviceActions.handleRequest(frame.promptId);
     } else if (frame.type === 'signed_out') {
       onSignedOut(frame.reason, frame.deviceId);
     } else if (
@@ -177,6 +195,8 @@ export function createAccountData({
     drafts,
     ask: createAsk(http, drafts, threads),
     deletion,
+    workspace,
+    deviceActions,
     advanceAuditCheckpoint: () => advanceAuditCheckpoint(http, cache),
     keepCurrent,
   };

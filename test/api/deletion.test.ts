@@ -7,6 +7,7 @@ import { proposeHandler } from '../../server/src/formatHandlers/handlers';
 import { signIn, type ApiClient } from '../apiClient';
 import { openSocket } from '../socketClient';
 import { startTestServer, type TestServer } from '../testServer';
+import { answerWithFile } from './workspaceDevice';
 
 const DAY_MS = 86_400_000;
 
@@ -143,6 +144,9 @@ describe('the purge', () => {
       timezone: 'UTC',
       active: false,
     });
+    await client.put('/workspace', { folderUri: marker, folderPath: marker });
+    await client.allow('device.files');
+    await answerWithFile(client, `Read ${marker}.txt in my workspace`, marker);
     const form = new FormData();
     form.set(
       'file',

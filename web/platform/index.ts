@@ -6,6 +6,7 @@ import { webSecrets } from './secrets';
 import { webSharing } from './sharing';
 import { webSignInBrowser } from './signInBrowser';
 import { webStorage } from './storage';
+import { webWorkspace } from './workspace';
 
 const USUAL_FONT_SIZE = 16;
 const page = document.documentElement;
@@ -26,4 +27,5 @@ export const webPlatform: Platform = {
   signInBrowser: webSignInBrowser,
   storage: webStorage,
   sharing: webSharing,
+  workspace: webWorkspace,
 };

@@ -1,7 +1,7 @@
 import { sentencesIn } from '../words';
 
 const OPENER =
-  "what|how|who|when|where|which|why|will|is it|tell|give|show|find|check|look|research|summari[sz]e|compare|forecast|save|add|write|draft|make|(?:the |any )?(?:latest |recent |today's )?(?:weather|news|headlines)";
+  "what|how|who|when|where|which|why|will|is it|tell|give|show|find|check|look|research|summari[sz]e|compare|forecast|(?:analy[sz]e|chart|plot|total) it|save|add|write|draft|make|(?:the |any )?(?:latest |recent |today's )?(?:weather|news|headlines)";
 const SUBJECT = '\\b(?:news|latest|weather|https?)\\b';
 
 /** "And" joins two requests only when a new one opens after it, or each side has its own subject. */

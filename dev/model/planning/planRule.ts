@@ -5,6 +5,7 @@ import { isSmallTalk, wantsWriting } from '../replyRule';
 import type { Rule } from '../rule';
 import { anyWord, capitalise, keywords, trimPunctuation } from '../words';
 import { clausesIn } from './clauses';
+import { isFileWrite } from './deviceFiles';
 import { planDictation, resolveSummarySubject } from './journalWrite';
 import type { ToolRule } from './toolRule';
 import { toolRules } from './toolRules';
@@ -83,7 +84,10 @@ function planRequests(briefing: Briefing, rules: ToolRule[]): Outline {
   for (const clause of clausesIn(briefing.message).filter(
     each => !isSmallTalk(each),
   )) {
-    if (wantsWriting(clause) || isMemoryQuestion(clause)) {
+    if (
+      (wantsWriting(clause) && !isFileWrite(clause)) ||
+      isMemoryQuestion(clause)
+    ) {
       outline.write = true;
     } else if (
       keywords(clause.replace(EMPTY_WORDS, '')) ||

@@ -1,5 +1,6 @@
 import { dataAnalyseRule } from './dataAnalyse';
 import { dataForecastRule } from './dataForecast';
+import { deviceFilesRule } from './deviceFiles';
 import { journalReadRule } from './journalRead';
 import { journalWriteRule } from './journalWrite';
 import { filesReadRule, summariseDocumentRule } from './files';
@@ -10,6 +11,7 @@ import { weatherLookupRule } from './weatherLookup';
 
 /** The first rule to want a clause gets it, so research, which takes any question, is last. */
 export const toolRules: ToolRule[] = [
+  deviceFilesRule,
   journalWriteRule,
   journalReadRule,
   summarisePageRule,

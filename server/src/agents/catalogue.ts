@@ -1,8 +1,11 @@
 import { createAttachmentReader } from '../attachments/attachmentReader';
+import { createFileParser } from '../attachments/fileParser';
 import type { Services } from '../context';
 import { createPageReader } from '../pages/pageReader';
+import { createDeviceClient } from '../workspace/deviceClient';
 import { createDataAnalyse } from './data/dataAnalyse';
 import { createDataForecast } from './data/dataForecast';
+import { createDeviceFiles } from './device/deviceFiles';
 import { createJournalRead } from './journal/journalRead';
 import { journalWrite } from './journal/journalWrite';
 import { createFilesExtend } from './files/filesExtend';
@@ -16,7 +19,12 @@ import { createWeatherClient } from './weather/weatherClient';
 import { createWeatherLookup } from './weather/weatherLookup';
 
 /** Each agent is handed its own client, and never the settings or another's credential. */
-export function createTools({ settings, isolation, db }: Services): Tool[] {
+export function createTools({
+  settings,
+  isolation,
+  db,
+  clock,
+}: Services): Tool[] {
   const attachments = createAttachmentReader(db);
   const pages = createPageReader({ allow: settings.FETCH_ALLOW, isolation });
   const search = createSearchClient({
@@ -39,5 +47,9 @@ export function createTools({ settings, isolation, db }: Services): Tool[] {
     journalWrite,
     createFilesRead(attachments, isolation),
     createFilesExtend(attachments, isolation),
+    createDeviceFiles(createDeviceClient(db, clock), {
+      parseFile: createFileParser(db, isolation),
+      isolation,
+    }),
   ];
 }

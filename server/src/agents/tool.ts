@@ -1,11 +1,13 @@
 import type {
   Agent,
+  CardAction,
   Cell,
   Citation,
   ComponentContent,
   ComponentType,
   ConversationScope,
   Detail,
+  DeviceWorkspace,
   PrivateOrigin,
   Section,
   SensitiveAction,
@@ -24,6 +26,8 @@ export interface Task {
   scope: ConversationScope;
   /** The device that asked. A scheduled run has none. */
   deviceId: string | null;
+  /** The workspace of `deviceId`. Undefined if that is null. */
+  workspace?: DeviceWorkspace;
   question: string;
   /** The conversation's last few turns, oldest first. */
   earlier: EarlierTurn[];
@@ -88,7 +92,13 @@ export interface StepSuspension extends Pick<StepResult, 'commit'> {
   confirm: SensitiveAction;
 }
 
+/** Ends a step as denied, for a cause that the gate could not know. */
+export interface StepRefusal {
+  refusal: string;
+}
+
 export interface StepContext {
+  stepId: string;
   task: Task;
   /** The question's language, as an ISO 639-1 code. */
   language: string;
@@ -112,6 +122,8 @@ export interface Intent {
   sensitive?: SensitiveAction;
   /** Why the call is out of bounds whatever the user has allowed. */
   refusal?: string;
+  /** The button on the notice of a `refusal`. */
+  refusalAction?: CardAction;
 }
 
 export type ToolArguments = Record<string, unknown>;
@@ -136,5 +148,8 @@ export interface Tool<Arguments extends ToolArguments = ToolArguments> {
   slots(args: Arguments): Slot[];
   intent(args: Arguments, task: Task, inputs: Output[]): Intent;
   /** Only the executor calls this. A thrown Problem is shown on the dashboard. */
-  run(args: Arguments, step: StepContext): Promise<StepResult | StepSuspension>;
+  run(
+    args: Arguments,
+    step: StepContext,
+  ): Promise<StepResult | StepSuspension | StepRefusal>;
 }

@@ -1,21 +1,16 @@
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
-import { problemOf } from '../evidence/problemOf';
-import {
-  applyActiveHandlers,
-  findActiveHandler,
-} from '../formatHandlers/handlers';
-import { runHandler } from '../formatHandlers/runHandler';
+import { applyActiveHandlers } from '../formatHandlers/handlers';
 import type { FileResult } from '../formats/fileContent';
 import type { Job } from '../jobs/addJob';
 import { asProblem, Problem } from '../problem';
 import { wakeRuns } from '../runs/wakeRuns';
 import { createAttachmentReader } from './attachmentReader';
 import { findAttachments } from './attachments';
+import { createFileParser } from './fileParser';
 import { saveResult, type ProcessingResult } from './saveResult';
 import type { AttachmentRecord } from './tables';
 
-const PARSE_TIMEOUT_MS = 180_000;
 const MAX_ATTEMPTS = 3;
 
 async function parseAttachment(
@@ -23,28 +18,10 @@ async function parseAttachment(
   attachment: AttachmentRecord,
   signal: AbortSignal,
 ): Promise<FileResult> {
+  const { userId, fileName } = attachment;
   const bytes = await createAttachmentReader(db).loadOriginal(attachment);
-  const file = { fileName: attachment.fileName, bytes };
-  const result = await isolation.run('readFile', file, {
-    deadlineMs: PARSE_TIMEOUT_MS,
-    signal,
-  });
-  const handler =
-    result.status === 'unsupported' &&
-    (await findActiveHandler(db, attachment.userId, result.mimeType));
-  if (!handler) {
-    return result;
-  }
-  const { code, mimeType, formatName } = handler;
-  try {
-    const content = await runHandler(isolation, { code, bytes }, signal);
-    return { ...content, status: 'ready', mimeType };
-  } catch (error) {
-    throw new Problem(
-      'handler_failed',
-      `Your ${formatName} handler couldn’t read this file. ${problemOf(error).message} To build another, remove it in Settings and retry.`,
-    );
-  }
+  const parseFile = createFileParser(db, isolation);
+  return parseFile(userId, { fileName, bytes }, signal);
 }
 
 /** The job that moves an attachment from `processing` to a final state and wakes the runs waiting for it. */

@@ -9,7 +9,7 @@ import { authenticate } from '../auth/authenticate';
 import type { Context } from '../context';
 import type { Api, Caller } from '../http/api';
 import { asProblem, Problem } from '../problem';
-import { obeyFrame } from './obeyFrame';
+import { handleCommand } from './handleCommand';
 
 const MAX_FRAME_BYTES = 256 * 1024;
 const MAX_UNREAD_BYTES = 16 * 1024 * 1024;
@@ -80,7 +80,7 @@ function serveSocket(socket: WebSocket, context: Context): void {
     } else if (frame.type === 'hello' && !session) {
       await greet(frame.token);
     } else if (frame.type !== 'hello' && session) {
-      await obeyFrame(context, session.caller, frame);
+      await handleCommand(context, session.caller, frame);
     } else {
       throw new Problem('hello_first', 'Say hello first, and once.', 401);
     }

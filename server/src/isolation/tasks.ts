@@ -1,5 +1,6 @@
 import { analysisTasks } from '../analysis/isolatedTasks';
 import { forecastTasks } from '../forecast/isolatedTasks';
+import { deviceAgentTasks } from '../agents/device/isolatedTasks';
 import { fileAgentTasks } from '../agents/files/isolatedTasks';
 import { handlerTasks } from '../formatHandlers/isolatedTasks';
 import { formatTasks } from '../formats/isolatedTasks';
@@ -10,6 +11,7 @@ import type { TaskRegistry } from './messages';
 export const isolatedTasks = {
   ...analysisTasks,
   ...forecastTasks,
+  ...deviceAgentTasks,
   ...fileAgentTasks,
   ...formatTasks,
   ...handlerTasks,

@@ -3,7 +3,7 @@ import type { Intent, Tool } from '../agents/tool';
 import { judge, type Permissions, type Verdict } from '../permissions/gate';
 import { listPermissions } from '../permissions/permissions';
 import type { RunChange } from './changeRun';
-import { abandonStep, auditStep } from './endStep';
+import { abandonStep, auditStep, denyStep } from './endStep';
 import { inputsFor } from './inputs';
 import { keepPrompt } from './prompts';
 import { originsOf, type StepRecord, type TracedOutput } from './records';
@@ -64,41 +64,40 @@ function ruleOn(
  */
 export async function admitSteps(
   change: RunChange,
-  workshop: Workshop,
-  idle: StepRecord[],
+  runContext: Workshop,
+  idleSteps: StepRecord[],
 ): Promise<Work[]> {
-  const { tools } = workshop.context;
+  const { tools } = runContext.context;
   const permissions = await listPermissions(
     { db: change.tx, tools },
     change.userId,
   );
   const work: Work[] = [];
-  const asking: Ruling[] = [];
+  const awaitingUser: Ruling[] = [];
 
-  for (const step of idle) {
-    const ruling = ruleOn(change, workshop, permissions, step);
-    if (!ruling) {
+  for (const step of idleSteps) {
+    const decision = ruleOn(change, runContext, permissions, step);
+    if (!decision) {
       continue;
     }
-    const { tool, inputs, intent, verdict } = ruling;
+    const { tool, inputs, intent, verdict } = decision;
     if (verdict.kind === 'deny') {
       const { reason, deniedTool } = verdict;
-      const action = deniedTool ? OPEN_PERMISSIONS : undefined;
-      await auditStep(change, step, 'denied', { reason });
-      abandonStep(change, step, 'denied', reason, action);
+      const action = deniedTool ? OPEN_PERMISSIONS : intent.refusalAction;
+      await denyStep(change, step, reason, action);
     } else if (
       tool.derivesArguments &&
       inputs.length > 0 &&
       !step.derivedArgs
     ) {
-      work.push(deriveStep(ruling));
+      work.push(deriveStep(decision));
     } else if (verdict.kind === 'allow') {
       await auditStep(change, step, 'allowed', { outgoing: intent.outgoing });
-      work.push(performStep(ruling, change.run.language));
+      work.push(performStep(decision, change.run.language));
     } else {
-      asking.push(ruling);
+      awaitingUser.push(decision);
     }
   }
-  keepPrompt(change, asking);
+  keepPrompt(change, awaitingUser);
   return work;
 }

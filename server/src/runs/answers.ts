@@ -1,21 +1,42 @@
-import type { AppFrame, Prompt } from '@binnacle/protocol';
+import type { AppFrame, ConfirmationPrompt, Prompt } from '@binnacle/protocol';
 import { appendAudit } from '../audit/appendAudit';
 import type { UserTransaction } from '../db/userTransaction';
 import { reviewHandler } from '../formatHandlers/handlers';
 import { setDecision } from '../permissions/permissions';
+import { Problem } from '../problem';
+import {
+  createDeviceRequest,
+  saveDeviceResult,
+} from '../workspace/deviceRequests';
 import { editRun, type RunChange } from './changeRun';
-import { abandonStep } from './endStep';
+import { abandonStep, denyStep } from './endStep';
 import { closePrompt } from './prompts';
 import { wakeRuns } from './wakeRuns';
 
 type Answer<Type> = Extract<AppFrame, { type: Type }> & { deviceId: string };
 
-/** The first answer finds the prompt; a later or late one finds nothing. */
-function openPrompt({ run, now }: RunChange, id: string): Prompt | undefined {
+/** Undefined once the prompt `id` has been answered or has expired. */
+function findOpenPrompt(
+  { run, now }: RunChange,
+  id: string,
+): Prompt | undefined {
   const { prompt } = run;
   return prompt?.id === id && new Date(prompt.expiresAt) > now
     ? prompt
     : undefined;
+}
+
+function assertActingDevice(
+  { action }: ConfirmationPrompt,
+  deviceId: string,
+): void {
+  if (action.kind === 'device' && action.deviceId !== deviceId) {
+    throw new Problem(
+      'wrong_device',
+      'Only the device that asked can answer this.',
+      403,
+    );
+  }
 }
 
 export async function answerPermission(
@@ -23,7 +44,7 @@ export async function answerPermission(
   { runId, promptId, answer, deviceId }: Answer<'answer_permission'>,
 ): Promise<void> {
   const answered = await editRun(scope, runId, change => {
-    const prompt = openPrompt(change, promptId);
+    const prompt = findOpenPrompt(change, promptId);
     if (prompt?.kind !== 'permission') {
       return undefined;
     }
@@ -57,11 +78,12 @@ export async function answerConfirmation(
   { runId, promptId, confirmed, deviceId }: Answer<'answer_confirmation'>,
 ): Promise<void> {
   await editRun(scope, runId, async change => {
-    const prompt = openPrompt(change, promptId);
+    const prompt = findOpenPrompt(change, promptId);
     const step = change.run.steps.find(({ id }) => id === prompt?.stepId);
     if (prompt?.kind !== 'confirmation' || !step) {
       return;
     }
+    assertActingDevice(prompt, deviceId);
     closePrompt(change.run);
     if (prompt.action.kind === 'approve_handler') {
       await reviewHandler(scope, prompt.action.handlerId, confirmed);
@@ -73,12 +95,44 @@ export async function answerConfirmation(
         action: 'confirmation.answer',
         outcome: confirmed ? 'confirmed' : 'rejected',
         detail: { runId, stepId: step.id, deviceId },
-        personal: { action: prompt.action, outgoing: prompt.outgoing },
+        // The audit log records which file is written, but not its content.
+        personal: {
+          action: { ...prompt.action, content: undefined },
+          outgoing: prompt.outgoing,
+        },
       });
     }
     step.confirmed = confirmed;
     if (!confirmed) {
       abandonStep(change, step, 'denied', "You didn't confirm this step.");
+    } else if (prompt.action.kind === 'device') {
+      const ids = { promptId, runId, stepId: step.id };
+      await createDeviceRequest(scope, ids, prompt.action);
+    }
+  });
+  await wakeRuns(scope, runId);
+}
+
+/** Before the user has confirmed, the only valid result is a denial by the device's path check. */
+export async function receiveDeviceResult(
+  scope: UserTransaction,
+  { runId, promptId, deviceId, outcome, reason }: Answer<'device_result'>,
+): Promise<void> {
+  await saveDeviceResult(scope, { promptId, deviceId }, { outcome, reason });
+  if (outcome !== 'denied') {
+    return;
+  }
+  await editRun(scope, runId, async change => {
+    const prompt = findOpenPrompt(change, promptId);
+    const step = change.run.steps.find(({ id }) => id === prompt?.stepId);
+    if (
+      prompt?.kind === 'confirmation' &&
+      prompt.action.kind === 'device' &&
+      step
+    ) {
+      assertActingDevice(prompt, deviceId);
+      closePrompt(change.run);
+      await denyStep(change, step, reason ?? 'Your device refused this.');
     }
   });
   await wakeRuns(scope, runId);

@@ -10,6 +10,7 @@ import {
 } from '../memory/provenance';
 import { loadReadableMemories, selectMemories } from '../memory/recall';
 import { notFound } from '../problem';
+import { loadWorkspace } from '../workspace/workspaces';
 import { outputsOf } from './inputs';
 import { getPlannedSteps, type TracedOutput } from './records';
 import { runs, type RunRecord } from './tables';
@@ -49,6 +50,7 @@ export async function loadTask(
     conversationId,
     scope: answer.scope,
     deviceId,
+    workspace: deviceId ? await loadWorkspace(db, userId, deviceId) : undefined,
     question,
     earlier: [],
     memories: readableMemories && selectMemories(readableMemories, question),

@@ -93,3 +93,13 @@ export function abandonStep(
   step.error = reason;
   step.view = { ...step.view, tiles: [...step.view.tiles, notice] };
 }
+
+export async function denyStep(
+  change: RunChange,
+  step: StepRecord,
+  reason: string,
+  action?: CardAction,
+): Promise<void> {
+  await auditStep(change, step, 'denied', { reason });
+  abandonStep(change, step, 'denied', reason, action);
+}

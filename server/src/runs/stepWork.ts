@@ -1,7 +1,13 @@
 import { deriveArguments } from '../planning/deriveArguments';
 import type { Ruling } from './admitSteps';
 import type { RunChange } from './changeRun';
-import { abandonStep, auditStep, finishStep, suspendStep } from './endStep';
+import {
+  abandonStep,
+  auditStep,
+  denyStep,
+  finishStep,
+  suspendStep,
+} from './endStep';
 import { originsOf, type StepRecord } from './records';
 import type { Work } from './work';
 
@@ -31,7 +37,7 @@ export function deriveStep({ step, tool, inputs }: Ruling): Work {
   };
 }
 
-/** The one place where a tool is called. */
+/** The only caller of `Tool.run`. */
 export function performStep(
   { step, tool, inputs, intent }: Ruling,
   language: string,
@@ -48,6 +54,7 @@ export function performStep(
           }
         });
       const result = await tool.run(step.derivedArgs ?? step.args, {
+        stepId: step.id,
         task,
         language,
         inputs,
@@ -58,6 +65,10 @@ export function performStep(
         report: ({ summary, details }) =>
           update({ ...(summary && { summary }), ...(details && { details }) }),
       });
+      if ('refusal' in result) {
+        return change =>
+          denyStep(change, current(change, step), result.refusal);
+      }
       return change =>
         'confirm' in result
           ? suspendStep(change, current(change, step), result)

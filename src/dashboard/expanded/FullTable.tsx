@@ -11,7 +11,7 @@ import { Button, SearchField, showToast, Text } from '../../components';
 import { formatCount, formatNumber } from '../../format';
 import { usePlatform } from '../../platform/platform';
 import { makeStyles } from '../../theme';
-import { csvFile } from '../table/csv';
+import { createCsvFile } from '../table/csv';
 import { createRowFilter } from '../table/filtering';
 import { useTable } from '../table/useTable';
 import { VirtualTable } from './VirtualTable';
@@ -34,7 +34,7 @@ export function FullTable({ id, table, foot }: FullTableProps): ReactElement {
 
   function exportRows(): void {
     sharing
-      .saveFile(csvFile(table, matching))
+      .saveFile(createCsvFile(table, matching))
       .catch(() => showToast('The file couldn’t be saved.', 'danger'));
   }
 

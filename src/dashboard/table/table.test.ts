@@ -3,7 +3,7 @@ import type { Cell } from '@binnacle/protocol';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { columnsOf, rowTexts } from './columns';
-import { csvFile } from './csv';
+import { createCsvFile } from './csv';
 import { createRowFilter } from './filtering';
 import { sortedRows } from './sorting';
 
@@ -77,7 +77,7 @@ test.each([
 
 test('exports text and unrounded numbers as they are', () => {
   const cells = ['say "hi", twice\nor more', -0.123456789, '007'];
-  const { name, text } = csvFile(tableOf(cells), [0, 1, 2]);
+  const { name, text } = createCsvFile(tableOf(cells), [0, 1, 2]);
   expect(name).toBe('Costs 2026 27.csv');
   expect(Papa.parse(text.trim(), { delimiter: ',' }).data.flat()).toEqual([
     'A',
@@ -93,7 +93,7 @@ test('no exported cell is a formula, whichever separator reads the file', () => 
       text,
       fc.constantFrom(',', ';', '\t'),
       (a, b, delimiter) => {
-        const file = csvFile(
+        const file = createCsvFile(
           { title: '', columns: [a, b], rows: [[b, a]] },
           [0],
         );

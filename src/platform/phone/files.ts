@@ -1,12 +1,9 @@
-import {
-  errorCodes,
-  isErrorWithCode,
-  pick,
-} from '@react-native-documents/picker';
+import { pick } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { ExplainedError } from '../../api/httpErrors';
 import type { Files, PickedFile } from '../files';
 import { uploadFile } from '../uploadFile';
+import { ignoreCancellation } from './pickerErrors';
 
 interface NativeFile {
   uri: string;
@@ -28,17 +25,10 @@ function toPickedFile(file: NativeFile): PickedFile {
 
 /** Offers every file type, because a format handler can be built for any of them. */
 async function pickDocuments(): Promise<PickedFile[]> {
-  try {
-    return (await pick({ allowMultiSelection: true })).map(toPickedFile);
-  } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
-      return [];
-    }
-    throw error;
-  }
+  const files = await pick({ allowMultiSelection: true }).catch(
+    ignoreCancellation,
+  );
+  return files?.map(toPickedFile) ?? [];
 }
 
 async function pickPhotos(maxCount: number): Promise<PickedFile[]> {

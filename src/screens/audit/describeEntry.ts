@@ -1,4 +1,8 @@
-import type { AuditEntry, DevicePlatform } from '@binnacle/protocol';
+import type {
+  AuditEntry,
+  DeviceOperation,
+  DevicePlatform,
+} from '@binnacle/protocol';
 import { DEVICE_PLATFORMS } from '../account/devicePlatforms';
 
 type SentenceBuilder = (entry: AuditEntry, toolName: string) => string;
@@ -59,6 +63,25 @@ function describeSessionEnd({ detail }: AuditEntry): string {
     : 'Every device was signed out';
 }
 
+const COMPLETED_OPERATIONS: Record<DeviceOperation, string> = {
+  list: 'listed a folder',
+  read: 'read a file',
+  write: 'wrote a file',
+  move: 'moved a file',
+  delete: 'deleted a file',
+};
+
+function describeDeviceResult({ outcome, detail }: AuditEntry): string {
+  switch (outcome) {
+    case 'denied':
+      return 'Your device refused an action';
+    case 'error':
+      return 'Your device couldn’t carry out an action';
+    default:
+      return `Your device ${COMPLETED_OPERATIONS[detail.operation as DeviceOperation]}`;
+  }
+}
+
 const SENTENCES_BY_ACTION = new Map<string, string | SentenceBuilder>([
   ['tool.use', describeToolUse],
   ['permission.answer', describePermissionAnswer],
@@ -77,6 +100,9 @@ const SENTENCES_BY_ACTION = new Map<string, string | SentenceBuilder>([
   ['conversation.delete', 'You deleted a conversation'],
   ['attachment.upload', 'You uploaded a file'],
   ['attachment.delete', 'You removed a file'],
+  ['workspace.grant', 'You chose a workspace folder'],
+  ['workspace.revoke', 'You revoked a workspace folder'],
+  ['workspace.execute', describeDeviceResult],
   ['handler.propose', 'The assistant proposed a format handler'],
   ['handler.approve', 'You approved a format handler'],
   ['handler.reject', 'You rejected a format handler'],

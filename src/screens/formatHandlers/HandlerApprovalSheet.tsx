@@ -2,9 +2,9 @@ import type { HandlerApproval } from '@binnacle/protocol';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet, Text } from '../../components';
+import { CodeBlock } from '../../components/CodeBlock';
 import { makeStyles } from '../../theme';
 import { TableOverview } from '../attachments/TableOverview';
-import { HandlerCode } from './HandlerCode';
 
 const PREVIEW_LINE_COUNT = 6;
 
@@ -53,7 +53,7 @@ export function HandlerApprovalSheet({
         aria-expanded={isCodeVisible}
         onPress={() => setIsCodeVisible(!isCodeVisible)}
       />
-      {isCodeVisible && <HandlerCode code={code} />}
+      {isCodeVisible && <CodeBlock label="Handler code" text={code} />}
       <Button
         label="Approve"
         disabled={disabled}

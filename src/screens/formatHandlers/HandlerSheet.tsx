@@ -1,9 +1,9 @@
 import type { FormatHandler } from '@binnacle/protocol';
 import { useState, type ReactElement } from 'react';
 import { Button, Confirmation, Sheet } from '../../components';
+import { CodeBlock } from '../../components/CodeBlock';
 import { useServices } from '../../services';
 import { useOffline } from '../../stores/hooks';
-import { HandlerCode } from './HandlerCode';
 
 interface HandlerSheetProps {
   handler: FormatHandler;
@@ -49,7 +49,7 @@ export function HandlerSheet({
             disabled={isOffline}
             onPress={() => setIsConfirming(true)}
           />
-          <HandlerCode code={code} />
+          <CodeBlock label="Handler code" text={code} />
         </>
       )}
     </Sheet>

@@ -9,7 +9,7 @@ import type { Omission } from './loadSources';
 const MAX_LISTED_OMISSIONS = 10;
 const MAX_LISTED_COLUMNS = 12;
 
-function listColumns(columns: { name: string }[]): string {
+export function listColumns(columns: { name: string }[]): string {
   const names = columns.slice(0, MAX_LISTED_COLUMNS).map(({ name }) => name);
   const hiddenCount = columns.length - names.length;
   return names.join(', ') + (hiddenCount > 0 ? ` (+${hiddenCount})` : '');

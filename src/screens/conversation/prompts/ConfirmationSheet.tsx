@@ -35,7 +35,9 @@ export function ConfirmationSheet({
       icon={agents[prompt.agent].icon}
       onClose={onClose}
     >
-      <Disclosure derivedFrom={action.derivedFrom} texts={outgoing} />
+      {action.kind === 'disclose' && (
+        <Disclosure derivedFrom={action.derivedFrom} texts={outgoing} />
+      )}
       <Button
         label="Confirm"
         disabled={disabled}

@@ -1,14 +1,16 @@
 import type { AppFrame, Message } from '@binnacle/protocol';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Banner } from '../../../components';
 import { useServices } from '../../../services';
 import { useOffline } from '../../../stores/hooks';
+import { DeviceActionSheet } from '../../workspace/DeviceActionSheet';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { PermissionSheet } from './PermissionSheet';
 
 /** Long enough that a double tap can't answer the next prompt unread. */
-const REST_MS = 500;
+const DEBOUNCE_MS = 500;
 
 /** The sheet stays until the server closes the prompt, whichever device answered. */
 export function PendingPrompt({
@@ -16,55 +18,81 @@ export function PendingPrompt({
 }: {
   messages: Message[];
 }): ReactElement | null {
-  const { connection } = useServices();
+  const { connection, session } = useServices();
+  const deviceId = useStore(session, ({ account }) => account?.deviceId);
   const offline = useOffline();
   const focused = useIsFocused();
-  const [asideId, setAsideId] = useState<string>();
-  const [resting, setResting] = useState(false);
+  const [dismissedId, setDismissedId] = useState<string>();
+  const [isDebouncing, setIsDebouncing] = useState(false);
 
   useEffect(() => {
-    if (resting) {
-      const timer = setTimeout(() => setResting(false), REST_MS);
+    if (isDebouncing) {
+      const timer = setTimeout(() => setIsDebouncing(false), DEBOUNCE_MS);
       return () => clearTimeout(timer);
     }
-  }, [resting]);
+  }, [isDebouncing]);
 
   const run = messages.find(message => message.run?.prompt)?.run;
   if (!run?.prompt || offline || !focused) {
     return null;
   }
   const { prompt } = run;
-  if (prompt.id === asideId) {
+  const action = prompt.kind === 'confirmation' ? prompt.action : undefined;
+  if (action?.kind === 'device' && action.deviceId !== deviceId) {
+    return (
+      <Banner
+        icon="lock-closed-outline"
+        message={`${prompt.name} is waiting for your confirmation on the device that asked.`}
+      />
+    );
+  }
+  if (prompt.id === dismissedId) {
     return (
       <Banner
         icon="lock-closed-outline"
         message={`${prompt.name} is waiting for your ${prompt.kind}.`}
-        action={{ label: 'Review', onPress: () => setAsideId(undefined) }}
+        action={{ label: 'Review', onPress: () => setDismissedId(undefined) }}
       />
     );
   }
 
-  function send(frame: AppFrame): void {
-    setResting(true);
+  function sendAnswer(frame: AppFrame): void {
+    setIsDebouncing(true);
     connection.send(frame);
   }
 
   const ids = { runId: run.id, promptId: prompt.id };
-  const shared = { disabled: resting, onClose: () => setAsideId(prompt.id) };
+  const commonProps = {
+    disabled: isDebouncing,
+    onClose: () => setDismissedId(prompt.id),
+  };
+  if (action?.kind === 'device') {
+    return (
+      <DeviceActionSheet
+        key={prompt.id}
+        {...commonProps}
+        initialPrompt={{ ...ids, action }}
+        toolName={prompt.name}
+        onAnswer={() => setIsDebouncing(true)}
+      />
+    );
+  }
   return prompt.kind === 'permission' ? (
     <PermissionSheet
       key={prompt.id}
-      {...shared}
+      {...commonProps}
       prompt={prompt}
-      onAnswer={answer => send({ type: 'answer_permission', ...ids, answer })}
+      onAnswer={answer =>
+        sendAnswer({ type: 'answer_permission', ...ids, answer })
+      }
     />
   ) : (
     <ConfirmationSheet
       key={prompt.id}
-      {...shared}
+      {...commonProps}
       prompt={prompt}
       onAnswer={confirmed =>
-        send({ type: 'answer_confirmation', ...ids, confirmed })
+        sendAnswer({ type: 'answer_confirmation', ...ids, confirmed })
       }
     />
   );

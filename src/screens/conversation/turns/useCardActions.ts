@@ -28,6 +28,8 @@ export function useCardActions(
     ({ kind, targetId, citationId }) => {
       if (kind === 'open_permissions') {
         navigation.navigate('Permissions');
+      } else if (kind === 'open_workspace') {
+        navigation.navigate('Workspace');
       } else if (kind === 'open_journal_entry') {
         navigation.navigate('JournalEntry', { entryId: targetId });
       } else if (kind === 'open_attachment' && targetId) {

@@ -2,12 +2,16 @@ import type { AppFrame } from '@binnacle/protocol';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import type { Caller } from '../http/api';
-import { answerConfirmation, answerPermission } from '../runs/answers';
+import {
+  answerConfirmation,
+  answerPermission,
+  receiveDeviceResult,
+} from '../runs/answers';
 import { stopRun } from '../runs/endRun';
 
 type Command = Exclude<AppFrame, { type: 'hello' | 'ping' }>;
 
-export function obeyFrame(
+export function handleCommand(
   context: Context,
   { userId, deviceId }: Caller,
   frame: Command,
@@ -18,6 +22,8 @@ export function obeyFrame(
         return answerPermission(scope, { ...frame, deviceId });
       case 'answer_confirmation':
         return answerConfirmation(scope, { ...frame, deviceId });
+      case 'device_result':
+        return receiveDeviceResult(scope, { ...frame, deviceId });
       case 'stop':
         return stopRun(scope, frame.runId);
     }

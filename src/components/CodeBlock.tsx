@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components';
-import { makeStyles, MONOSPACE } from '../../theme';
+import { makeStyles, MONOSPACE } from '../theme';
+import { Text } from './Text';
 
-export function HandlerCode({ code }: { code: string }): ReactElement {
+interface CodeBlockProps {
+  /** The accessible name. */
+  label: string;
+  text: string;
+}
+
+export function CodeBlock({ label, text }: CodeBlockProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="region" aria-label="Handler code" style={styles.frame}>
+    <View role="region" aria-label={label} style={styles.frame}>
       <Text selectable variant="caption" color="secondary" style={styles.code}>
-        {code}
+        {text}
       </Text>
     </View>
   );

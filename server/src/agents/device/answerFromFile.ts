@@ -1,0 +1,88 @@
+import { posix } from 'node:path';
+import type { FileParser } from '../../attachments/fileParser';
+import { citeSource } from '../../evidence/citation';
+import type { Source } from '../../evidence/source';
+import { summarise } from '../../evidence/summarise';
+import { cardOf } from '../../evidence/tiles/card';
+import { ANSWER_SLOT, joinPieces, type Piece } from '../../evidence/view';
+import { writeAnswer } from '../../evidence/writeAnswer';
+import type { Isolation } from '../../isolation/isolation';
+import { Problem } from '../../problem';
+import { createOmissionsNotice, formatOmissions } from '../files/fileCards';
+import { loadFileLabels } from '../files/labels';
+import type { StepContext, StepResult } from '../tool';
+import { collectContents } from './collectContents';
+import { renderTables } from './renderTables';
+
+export interface FileServices {
+  parseFile: FileParser;
+  isolation: Isolation;
+}
+
+interface FileRequest {
+  path: string;
+  bytes: Uint8Array;
+  /** What to find in the file, or "" for all of it. */
+  topic: string;
+}
+
+const MAX_VERBATIM_LENGTH = 1000;
+
+/** Shows a single short source line by line, and summarises anything longer. */
+async function renderText(
+  sources: Source[],
+  step: StepContext,
+): Promise<Piece[]> {
+  const [source] = sources;
+  const text = source?.parts.map(part => part.text).join('\n') ?? '';
+  if (!source || sources.length > 1 || text.length > MAX_VERBATIM_LENGTH) {
+    return [await summarise(sources, step)];
+  }
+  const findings = text
+    .split('\n')
+    .filter(Boolean)
+    .map(line => ({ text: line, citations: [citeSource(source)] }));
+  return cardOf(findings, {
+    ...ANSWER_SLOT,
+    title: source.title,
+    asList: findings.length > 1,
+  });
+}
+
+/** Parses a workspace file into cited findings and complete tables. */
+export async function answerFromFile(
+  { parseFile, isolation }: FileServices,
+  { path, bytes, topic }: FileRequest,
+  step: StepContext,
+): Promise<StepResult> {
+  const file = { fileName: posix.basename(path), bytes };
+  const parsed = await parseFile(step.task.userId, file, step.signal);
+  const formatLabel = await loadFileLabels(step.language, step.model);
+  const { sources, tables, omissions, truncations } = collectContents(
+    path,
+    parsed,
+    formatLabel,
+  );
+  if (sources.length === 0) {
+    const reasons = formatOmissions(omissions, formatLabel).join(' ');
+    throw new Problem('files_unreadable', reasons || formatLabel('noText'));
+  }
+
+  const pieces = await renderTables(isolation, tables, step);
+  const documents = sources.filter(source =>
+    tables.every(table => table.source !== source),
+  );
+  if (topic) {
+    pieces.unshift(await writeAnswer({ topic, sources }, step));
+  } else if (documents.length > 0) {
+    pieces.unshift(...(await renderText(documents, step)));
+  }
+  return joinPieces(
+    [
+      ...pieces,
+      ...createOmissionsNotice('notRead', omissions, formatLabel),
+      ...createOmissionsNotice('partlyRead', truncations, formatLabel),
+    ],
+    sources,
+  );
+}

@@ -1,0 +1,56 @@
+import type { Source } from '../../evidence/source';
+import type { FileResult } from '../../formats/fileContent';
+import type { FileLabels } from '../files/labels';
+import type { Omission } from '../files/loadSources';
+import type { SourceTable } from './renderTables';
+
+interface FileContents {
+  sources: Source[];
+  tables: SourceTable[];
+  omissions: Omission[];
+  truncations: Omission[];
+}
+
+/** Flattens the file at `path`, or each of its members if it is an archive. */
+export function collectContents(
+  path: string,
+  parsed: FileResult,
+  formatLabel: FileLabels,
+): FileContents {
+  const members = parsed.status === 'ready' ? parsed.members : undefined;
+  const files = members?.map(member => ({
+    ...member,
+    path: `${path}/${member.path}`,
+  })) ?? [{ ...parsed, path }];
+  const sources: Source[] = [];
+  const tables: SourceTable[] = [];
+  const omissions: Omission[] = [];
+  const truncations: Omission[] = [];
+
+  for (const file of files) {
+    const fileName = file.path;
+    if (file.status === 'failed') {
+      omissions.push({ fileName, reason: file.error.message });
+    } else if (file.status === 'unsupported') {
+      omissions.push({ fileName, reason: formatLabel('unsupported') });
+    } else if (file.parts.every(({ text }) => text === '')) {
+      omissions.push({ fileName, reason: formatLabel('noText') });
+    } else {
+      const { parts, truncated } = file;
+      const source = {
+        title: fileName,
+        source: 'Workspace',
+        publishedAt: null,
+        parts,
+      };
+      sources.push(source);
+      // The data agent derives the unpivoted form again from the original table.
+      const originals = file.tables.filter(table => !table.unpivotedFrom);
+      tables.push(...originals.map(table => ({ table, source })));
+      if (truncated) {
+        truncations.push({ fileName, reason: formatLabel('truncated') });
+      }
+    }
+  }
+  return { sources, tables, omissions, truncations };
+}
