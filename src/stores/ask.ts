@@ -44,8 +44,11 @@ export function createAsk(
     const messageId = isResend ? earlier.messageId : uuid();
     const conversationId =
       destination.conversationId ?? earlier?.conversationId ?? uuid();
-    drafts.change(key, {
-      attempt: { text, attachmentIds, messageId, conversationId },
+    await drafts.saveAttempt(key, {
+      text,
+      attachmentIds,
+      messageId,
+      conversationId,
     });
 
     const { timeZone, locale } = new Intl.DateTimeFormat().resolvedOptions();

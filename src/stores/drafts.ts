@@ -27,6 +27,8 @@ export interface Drafts {
   removeSent(key: string, sent: string, conversationId: string): void;
   addAttachment(key: string, id: string): void;
   removeAttachments(key: string, ids: string[]): void;
+  /** Resolves once `attempt` is stored, so that a resend after a restart reuses its ids. */
+  saveAttempt(key: string, attempt: Draft['attempt']): Promise<void>;
   settleAttempt(key: string): void;
   discard(key: string): void;
 }
@@ -35,14 +37,21 @@ export interface Drafts {
 export function createDrafts(cache: Cache): Drafts {
   const store = createStore<Record<string, Draft>>(() => ({}));
 
-  function change(key: string, changed: Partial<Draft>): void {
+  async function saveChange(
+    key: string,
+    changed: Partial<Draft>,
+  ): Promise<void> {
     const draft = { text: '', ...store.getState()[key], ...changed };
     store.setState({ [key]: draft });
     if (draft.text || draft.attempt || draft.attachmentIds?.length) {
-      void cache.write({ [PREFIX + key]: draft });
+      await cache.write({ [PREFIX + key]: draft });
     } else {
-      void cache.remove([PREFIX + key]);
+      await cache.remove([PREFIX + key]);
     }
+  }
+
+  function change(key: string, changed: Partial<Draft>): void {
+    void saveChange(key, changed);
   }
 
   function getAttachmentIds(key: string): string[] {
@@ -79,6 +88,7 @@ export function createDrafts(cache: Cache): Drafts {
     addAttachment: (key, id) =>
       change(key, { attachmentIds: [...getAttachmentIds(key), id] }),
     removeAttachments,
+    saveAttempt: (key, attempt) => saveChange(key, { attempt }),
     settleAttempt(key) {
       const { text = '', attempt } = store.getState()[key] ?? {};
       const unsent = text.trim() === attempt?.text ? '' : text;
