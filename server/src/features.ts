@@ -15,7 +15,7 @@ import { registerFormatHandlerRoutes } from './formatHandlers/routes';
 import type { Api } from './http/api';
 import { registerPublicRoutes } from './http/publicRoutes';
 import type { Chore } from './jobs/chores';
-import type { JobHandlers } from './jobs/queue';
+import type { JobHandlers } from './jobs/workerPool';
 import { registerJournalRoutes } from './journal/routes';
 import { registerMemoryRoutes } from './memory/routes';
 import { permissionRoutes } from './permissions/routes';

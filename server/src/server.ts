@@ -1,5 +1,6 @@
 import type { Context, ServerParts, Services } from './context';
-import { databaseOn, migrateDatabase, openPool } from './db/database';
+import { createDatabase, openPool } from './db/database';
+import { migrateDatabase } from './db/migrateDatabase';
 import { openBus } from './events/bus';
 import { chores, jobHandlers, routes } from './features';
 import type { Api } from './http/api';
@@ -16,12 +17,12 @@ export interface Server {
 /** Migrates and starts the background work. The caller listens, and `api.close()` stops all. */
 export async function buildServer(parts: ServerParts): Promise<Server> {
   const { settings, log } = parts;
+  await migrateDatabase(settings.DATABASE_URL, parts.migrationsFolder, log);
   const pool = openPool(settings.DATABASE_URL, log);
-  await migrateDatabase(pool, parts.migrationsFolder, log);
 
   const services: Services = {
     ...parts,
-    db: databaseOn(pool),
+    db: createDatabase(pool),
     bus: await openBus(settings.DATABASE_URL, log),
     model: createModelClient({
       url: settings.MODEL_URL,
@@ -43,7 +44,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   }
   await parts.serveApp?.(api);
 
-  const stopQueue = startQueue(context, pool, jobHandlers);
+  const stopQueue = startQueue(context, jobHandlers);
   const stopChores = startChores(chores(context), log);
   api.addHook('onClose', async () => {
     await Promise.all([stopQueue(), stopChores()]);

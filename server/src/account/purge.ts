@@ -3,7 +3,11 @@ import { appendAudit } from '../audit/appendAudit';
 import { PURGE_ACTION } from '../audit/verifyChain';
 import { providerRecords, signInCodes } from '../auth/provider/tables';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import {
+  createDatabase,
+  withMaintenancePool,
+  type Database,
+} from '../db/database';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
 import type { Chore } from '../jobs/chores';
 import { purgedIdentities, users } from './tables';
@@ -46,12 +50,18 @@ async function purgeAccount(
 }
 
 export async function purgeDueAccounts(context: Context): Promise<void> {
-  const dueUsers = await context.db
+  const { db, clock, settings, log } = context;
+  const dueUsers = await db
     .select({ id: users.id })
     .from(users)
-    .where(lte(users.purgeAt, context.clock.now()));
+    .where(lte(users.purgeAt, clock.now()));
   for (const { id } of dueUsers) {
-    await inUserTransaction(context, id, scope => purgeAccount(context, scope));
+    // A large account's cascade can exceed the main pool's statement timeout.
+    await withMaintenancePool(settings.DATABASE_URL, log, pool =>
+      inUserTransaction({ db: createDatabase(pool), clock }, id, scope =>
+        purgeAccount(context, scope),
+      ),
+    );
   }
 }
 

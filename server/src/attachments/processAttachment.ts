@@ -2,16 +2,13 @@ import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import { applyActiveHandlers } from '../formatHandlers/handlers';
 import type { FileResult } from '../formats/fileContent';
-import type { Job } from '../jobs/addJob';
-import { asProblem, Problem } from '../problem';
+import type { Job, JobHandler } from '../jobs/runJob';
 import { wakeRuns } from '../runs/wakeRuns';
 import { createAttachmentReader } from './attachmentReader';
 import { findAttachments } from './attachments';
 import { createFileParser } from './fileParser';
 import { saveResult, type ProcessingResult } from './saveResult';
 import type { AttachmentRecord } from './tables';
-
-const MAX_ATTEMPTS = 3;
 
 async function parseAttachment(
   { db, isolation }: Context,
@@ -24,37 +21,37 @@ async function parseAttachment(
   return parseFile(userId, { fileName, bytes }, signal);
 }
 
-/** The job that moves an attachment from `processing` to a final state and wakes the runs waiting for it. */
-export async function processAttachment(
+function commitResult(
   context: Context,
-  { userId, id, attempt, signal }: Job,
+  { userId, id }: Job,
+  result: ProcessingResult,
 ): Promise<void> {
-  const [attachment] = await findAttachments(context.db, userId, [id]);
-  if (attachment?.state !== 'processing') {
-    return;
-  }
-
-  function commitResult(result: ProcessingResult): Promise<void> {
-    return inUserTransaction(context, userId, async scope => {
-      await saveResult(scope, id, result);
-      // Covers archive members, and a handler activated during parsing.
-      await applyActiveHandlers(scope);
-      await wakeRuns(scope);
-    });
-  }
-
-  try {
-    await commitResult(await parseAttachment(context, attachment, signal));
-  } catch (error) {
-    // A Problem is caused by the file's content, so a retry would repeat it.
-    const isRetryable = !(error instanceof Problem) && attempt < MAX_ATTEMPTS;
-    if (signal.aborted || isRetryable) {
-      throw error;
-    }
-    await commitResult({
-      status: 'failed',
-      mimeType: attachment.mimeType,
-      error: asProblem(error, context.log),
-    });
-  }
+  return inUserTransaction(context, userId, async scope => {
+    await saveResult(scope, id, result);
+    // Covers archive members, and a handler activated during parsing.
+    await applyActiveHandlers(scope);
+    await wakeRuns(scope);
+  });
 }
+
+/** The job that moves an attachment from `processing` to a final state and wakes the runs waiting for it. */
+export const processAttachment: JobHandler = {
+  async run(context, job) {
+    const [attachment] = await findAttachments(context.db, job.userId, [
+      job.id,
+    ]);
+    if (attachment?.state === 'processing') {
+      const result = await parseAttachment(context, attachment, job.signal);
+      await commitResult(context, job, result);
+    }
+  },
+  async fail(context, job, error) {
+    const [attachment] = await findAttachments(context.db, job.userId, [
+      job.id,
+    ]);
+    if (attachment) {
+      const { mimeType } = attachment;
+      await commitResult(context, job, { status: 'failed', mimeType, error });
+    }
+  },
+};

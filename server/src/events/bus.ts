@@ -1,14 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerFrame } from '@binnacle/protocol';
 import { sql } from 'drizzle-orm';
-import pg from 'pg';
 import type { Database } from '../db/database';
 import type { Log } from '../log';
+import { startListener } from './listener';
 
 const CHANNEL = 'binnacle_frames';
 // NOTIFY takes under 8,000 bytes, and a dashboard can be far larger.
 const PART = /.{1,7800}/g;
-const RECONNECT_DELAY_MS = 500;
 
 export interface Subscriber {
   onFrame(frame: ServerFrame): void;
@@ -39,62 +37,50 @@ export async function publish(
 
 export async function openBus(databaseUrl: string, log: Log): Promise<Bus> {
   const subscribers = new Map<string, Set<Subscriber>>();
-  let client: pg.Client;
-  let closed = false;
+  let encodedFrames = '';
 
-  async function listen(): Promise<void> {
-    let encoded = '';
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
-    client.on('error', err => log.warn({ err }, 'The event link failed'));
-    client.on('notification', ({ payload = '' }) => {
-      const [userId = '', remaining, part] = payload.split(' ');
-      encoded += part;
-      if (remaining === '0') {
-        deliver(userId, encoded);
-        encoded = '';
-      }
-    });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-    client.once('end', relisten);
-  }
-
-  function deliver(userId: string, encoded: string): void {
-    const audience = subscribers.get(userId);
-    if (audience) {
-      const json = Buffer.from(encoded, 'base64').toString();
+  function deliverFrames(userId: string): void {
+    const userSubscribers = subscribers.get(userId);
+    if (userSubscribers) {
+      const json = Buffer.from(encodedFrames, 'base64').toString();
       for (const frame of JSON.parse(json) as ServerFrame[]) {
-        audience.forEach(subscriber => subscriber.onFrame(frame));
+        userSubscribers.forEach(subscriber => subscriber.onFrame(frame));
       }
     }
   }
 
-  async function relisten(): Promise<void> {
-    while (!closed) {
-      try {
-        await listen();
-        subscribers.forEach(audience => audience.forEach(one => one.onGap()));
-        return;
-      } catch {
-        await sleep(RECONNECT_DELAY_MS);
+  const stopListener = await startListener({
+    databaseUrl,
+    channel: CHANNEL,
+    log,
+    onNotification(payload) {
+      const [userId = '', remainingCount, part] = payload.split(' ');
+      encodedFrames += part;
+      if (remainingCount === '0') {
+        deliverFrames(userId);
+        encodedFrames = '';
       }
-    }
-  }
+    },
+    onDisconnect() {
+      encodedFrames = '';
+    },
+    onReconnect() {
+      for (const userSubscribers of subscribers.values()) {
+        userSubscribers.forEach(subscriber => subscriber.onGap());
+      }
+    },
+  });
 
-  await listen();
   return {
     subscribe(userId, subscriber) {
-      const audience = subscribers.get(userId) ?? new Set();
-      subscribers.set(userId, audience.add(subscriber));
+      const userSubscribers = subscribers.get(userId) ?? new Set();
+      subscribers.set(userId, userSubscribers.add(subscriber));
       return () => {
-        if (audience.delete(subscriber) && audience.size === 0) {
+        if (userSubscribers.delete(subscriber) && userSubscribers.size === 0) {
           subscribers.delete(userId);
         }
       };
     },
-    async close() {
-      closed = true;
-      await client.end();
-    },
+    close: stopListener,
   };
 }

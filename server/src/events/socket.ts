@@ -7,8 +7,9 @@ import {
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { authenticate } from '../auth/authenticate';
 import type { Context } from '../context';
+import { mapServerError } from '../db/outage';
 import type { Api, Caller } from '../http/api';
-import { asProblem, Problem } from '../problem';
+import { Problem } from '../problem';
 import { handleCommand } from './handleCommand';
 
 const MAX_FRAME_BYTES = 256 * 1024;
@@ -41,8 +42,8 @@ function serveSocket(socket: WebSocket, context: Context): void {
     }
   }
 
-  function refuse(error: unknown): void {
-    const { status, code, message } = asProblem(error, context.log);
+  function sendError(error: unknown): void {
+    const { status, code, message } = mapServerError(error, context.log);
     if (status === 401) {
       socket.close(SOCKET_UNAUTHORISED, code);
     } else {
@@ -94,7 +95,7 @@ function serveSocket(socket: WebSocket, context: Context): void {
     framesSinceCheck = 0;
     answeredPing = false;
     socket.ping();
-    authenticate(context, session.token).catch(refuse);
+    authenticate(context, session.token).catch(sendError);
   }, CHECK_EVERY_MS);
 
   socket.on('pong', () => {
@@ -106,7 +107,7 @@ function serveSocket(socket: WebSocket, context: Context): void {
     if (framesSinceCheck > MAX_FRAMES_PER_CHECK) {
       socket.close(POLICY_VIOLATION, 'Too many frames. Slow down.');
     } else if (socket.readyState === socket.OPEN) {
-      turn = turn.then(() => receive(data.toString())).catch(refuse);
+      turn = turn.then(() => receive(data.toString())).catch(sendError);
     }
   });
 }

@@ -1,8 +1,9 @@
 import type { ErrorReply } from '@binnacle/protocol';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { mapServerError } from '../db/outage';
 import type { Log } from '../log';
-import { asProblem, notFound, Problem } from '../problem';
+import { notFound, Problem } from '../problem';
 import type { Api } from './api';
 
 const MAX_REPORTED_ISSUES = 5;
@@ -33,7 +34,7 @@ export function mapRequestError(
     const code = statusCode === 413 ? 'too_large' : 'bad_request';
     return new Problem(code, message, statusCode);
   }
-  return asProblem(error, log);
+  return mapServerError(error, log);
 }
 
 /** Serialises every error as an ErrorReply with a user-facing message. */

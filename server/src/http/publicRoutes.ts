@@ -1,7 +1,6 @@
 import { noticeReplySchema } from '@binnacle/protocol';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { Problem } from '../problem';
 import type { Api } from './api';
 
 export function registerPublicRoutes(api: Api, { db, notice }: Context): void {
@@ -14,9 +13,7 @@ export function registerPublicRoutes(api: Api, { db, notice }: Context): void {
   }
 
   api.get('/health', { config }, async () => {
-    await db.execute(sql`select 1`).catch(() => {
-      throw new Problem('database_down', "The database isn't answering.", 503);
-    });
+    await db.execute(sql`select 1`);
     return { status: 'ok' };
   });
 

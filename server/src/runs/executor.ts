@@ -1,6 +1,7 @@
 import { EventEmitter, once, setMaxListeners } from 'node:events';
 import { isFinal, type ServerFrame } from '@binnacle/protocol';
 import type { Context } from '../context';
+import { isDatabaseOutage } from '../db/outage';
 import { hasRevokedMemory, mergeProvenance } from '../memory/provenance';
 import { asProblem } from '../problem';
 import { loadBriefing, type Briefing } from './briefing';
@@ -58,7 +59,7 @@ export class Executor {
         if (!work || this.ended.signal.aborted) {
           return;
         }
-        work.forEach(each => this.start(each));
+        work.forEach(each => this.startWork(each));
         if (!this.hasNews) {
           await once(this.bell, 'ring', { signal: this.shutdown });
         }
@@ -95,7 +96,7 @@ export class Executor {
     run.memory = mergeProvenance(run.memory, this.workshop.memoryProvenance);
   }
 
-  private async start(work: Work): Promise<void> {
+  private async startWork(work: Work): Promise<void> {
     this.busy.add(work.id);
     const performing = work.perform(this.workshop);
     await Promise.allSettled([performing]);
@@ -105,6 +106,10 @@ export class Executor {
         const finish = await performing;
         await finish(change);
       } catch (error) {
+        // An outage restarts the job, which repeats this work.
+        if (isDatabaseOutage(error)) {
+          throw error;
+        }
         await work.fail(change, asProblem(error, this.context.log).message);
       }
     });

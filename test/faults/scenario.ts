@@ -1,0 +1,113 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Run } from '@binnacle/protocol';
+import type { Cluster } from './cluster';
+import { createClusterClient } from './clusterClient';
+import {
+  assertChainIntact,
+  assertExactlyOnce,
+  assertMatchesBaseline,
+  assertNodesHealthy,
+} from './invariants';
+import {
+  askQuestion,
+  editJournalEntry,
+  QUESTIONS,
+  runScheduledTask,
+  uploadAttachment,
+  type WorkloadContext,
+} from './operations';
+import { createRandom } from './random';
+import { observeSocket, openPausedSocket } from './socketObserver';
+
+export const CONCURRENT_RUNS_PER_USER = 10;
+const RAMP_UP_MS = 1000;
+
+export interface Scenario {
+  userCount: number;
+  injectFaults(cluster: Cluster): Promise<unknown>;
+  /** By default, a run must end exactly as it does without faults. */
+  assertRun?: typeof assertMatchesBaseline;
+}
+
+type Operation = () => Promise<Run | void>;
+
+/** Returns the operations that one user keeps in flight. */
+function listOperations(context: WorkloadContext): Operation[] {
+  const pickQuestion = () => context.random.pickItem(Object.values(QUESTIONS));
+  return [
+    ...Array<Operation>(CONCURRENT_RUNS_PER_USER).fill(() =>
+      askQuestion(context.client, pickQuestion()),
+    ),
+    () => runScheduledTask(context, pickQuestion()),
+    () => editJournalEntry(context),
+    () => uploadAttachment(context),
+    () => observeSocket(context),
+  ];
+}
+
+async function recordBaselines(cluster: Cluster) {
+  const client = await createClusterClient(cluster, createRandom('baseline'));
+  const runs = await Promise.all(
+    Object.values(QUESTIONS).map(question => askQuestion(client, question)),
+  );
+  return new Map(runs.map(run => [run.question, run]));
+}
+
+/** Keeps a workload running during `injectFaults`, and returns the invariants that it violated. */
+export async function runScenario(
+  cluster: Cluster,
+  { userCount, injectFaults, assertRun = assertMatchesBaseline }: Scenario,
+) {
+  const random = createRandom('workload');
+  const baselines = await recordBaselines(cluster);
+  const clients = await Promise.all(
+    Array.from({ length: userCount }, () =>
+      createClusterClient(cluster, random),
+    ),
+  );
+  const pausedSocket = await openPausedSocket(
+    cluster.nodes[0].url,
+    clients[0]!.accessToken,
+  );
+  const runs: Run[] = [];
+  const violations: string[] = [];
+  let isInjecting = true;
+
+  async function recordViolations(checks: Promise<unknown>[]) {
+    await Promise.all(
+      checks.map(check => check.catch(error => violations.push(error.message))),
+    );
+  }
+
+  async function repeatOperation(operation: Operation) {
+    while (isInjecting) {
+      const run = await operation();
+      if (run) {
+        runs.push(run);
+        assertRun(run, baselines.get(run.question)!);
+      }
+    }
+  }
+
+  async function injectAfterRampUp() {
+    await sleep(RAMP_UP_MS);
+    await injectFaults(cluster).finally(() => {
+      isInjecting = false;
+    });
+  }
+
+  const operations = clients.flatMap(client =>
+    listOperations({ cluster, client, random }),
+  );
+  await recordViolations([
+    ...operations.map(repeatOperation),
+    injectAfterRampUp(),
+  ]);
+  await recordViolations([
+    assertExactlyOnce(cluster, clients, runs),
+    assertNodesHealthy(cluster),
+    ...clients.map(assertChainIntact),
+  ]);
+  pausedSocket.close();
+  return { runs, violations };
+}
