@@ -14,9 +14,7 @@ export type SentenceIdFinder = (substring: string) => number;
 
 /** A valid reply to the "answer" request, for tests to override fields of. */
 export const EMPTY_ANSWER = {
-  title: '',
-  claims: [],
-  more: [],
+  lines: [],
   disagree: [],
   figures: [],
   events: [],

@@ -89,13 +89,9 @@ function getFirstCardCitation(run: Run) {
 test('421 appears nowhere when the source says 412 m and the model says 421 m', async () => {
   scriptAnswer(findId => {
     const id = findId('412');
-    const card = {
-      title: 'A 421 m bridge',
-      claims: [{ ids: [id], text: 'It is 421 m long.' }],
-    };
+    const cardLines = ['# A 421 m bridge', `It is 421 m long.[${id}]`];
     return {
-      ...card,
-      more: [card],
+      lines: [...cardLines, ...cardLines],
       figures: [
         { id, label: 'Length', value: '421 m' },
         { id, label: 'Length of 421 m', value: '412 m' },
@@ -131,9 +127,9 @@ test('421 appears nowhere when the source says 412 m and the model says 421 m', 
 
 test('a claim that cites an invented sentence id appears nowhere', async () => {
   scriptAnswer(findId => ({
-    claims: [
-      { ids: [77], text: 'An invented source says so.' },
-      { ids: [findId('412'), 77], text: 'It is 412 m long. [77]' },
+    lines: [
+      'An invented source says so.[77]',
+      `It is 412 m long.[${findId('412')}][77]`,
     ],
   }));
   const payloadJson = await collectPayloadJson(QUESTION);
@@ -144,12 +140,9 @@ test('a claim that cites an invented sentence id appears nowhere', async () => {
 
 test('an invented URL appears nowhere', async () => {
   scriptAnswer(findId => ({
-    title: 'See invented.example',
-    claims: [
-      {
-        ids: [findId('412')],
-        text: 'It is [412 m](https://invented.example) long.',
-      },
+    lines: [
+      '# See invented.example',
+      `It is [412 m](https://invented.example) long.[${findId('412')}]`,
     ],
   }));
   expect(await collectPayloadJson(QUESTION)).not.toContain('invented');
@@ -174,8 +167,10 @@ test('a German answer from an English source passes the check', async () => {
     'Die Brücke ist 412 Meter lang und wurde am 3. Mai 1998 eröffnet.';
   scriptAnswer(
     findId => ({
-      title: 'Länge der Brücke',
-      claims: [{ ids: [findId('412'), findId('1998')], text }],
+      lines: [
+        '# Länge der Brücke',
+        `${text}[${findId('412')}][${findId('1998')}]`,
+      ],
     }),
     'de',
   );

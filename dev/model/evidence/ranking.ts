@@ -1,8 +1,5 @@
 import { sum } from 'simple-statistics';
-import type {
-  CardReply,
-  ClaimReply,
-} from '../../../server/src/evidence/replies';
+import type { ClaimReply } from '../../../server/src/evidence/replies';
 import { termsOf } from '../../../server/src/evidence/text/terms';
 import { groupBy, type EvidencePrompt, type Line } from './evidencePrompt';
 
@@ -94,11 +91,18 @@ export function createClaim({ id, text }: Line): ClaimReply {
   return { ids: [id], text };
 }
 
-/** Takes the top `claimCount` lines of one source, in source order, under its title. */
-export function createCard(rankedLines: Line[], claimCount: number): CardReply {
-  const lines = rankedLines.slice(0, claimCount);
-  return {
-    title: lines[0]?.title ?? '',
-    claims: lines.sort((a, b) => a.id - b.id).map(createClaim),
-  };
+/** Returns the top `count` lines, in source order. */
+export function selectTopLines(rankedLines: Line[], count: number): Line[] {
+  return rankedLines.slice(0, count).sort((a, b) => a.id - b.id);
+}
+
+/** Writes the top `claimCount` lines of one source under its title. */
+export function createCardLines(
+  rankedLines: Line[],
+  claimCount: number,
+): string[] {
+  const claims = selectTopLines(rankedLines, claimCount).map(
+    ({ id, text }) => `${text}[${id}]`,
+  );
+  return rankedLines[0] ? [`# ${rankedLines[0].title}`, ...claims] : [];
 }

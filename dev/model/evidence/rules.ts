@@ -1,4 +1,3 @@
-import type { CardReply } from '../../../server/src/evidence/replies';
 import type { Rule } from '../rule';
 import { parseEvidencePrompt, type EvidencePrompt } from './evidencePrompt';
 import { extractEvents } from './history';
@@ -6,8 +5,9 @@ import { extractFigures } from './measures';
 import {
   rankByImportance,
   rankByRelevance,
-  createCard,
+  createCardLines,
   createClaim,
+  selectTopLines,
 } from './ranking';
 import { selectVisuals } from './visuals';
 
@@ -16,12 +16,12 @@ function createRule(rule: (prompt: EvidencePrompt) => unknown): Rule {
 }
 
 /** Uses the top source's top lines, excluding those already in the table or chart. */
-function createDirectAnswer(prompt: EvidencePrompt): CardReply {
+function createDirectAnswer(prompt: EvidencePrompt): string[] {
   const { table, chart } = selectVisuals(prompt);
   const visualisedIds =
     table?.rows.flatMap(({ ids }) => ids) ?? chart?.points.map(({ id }) => id);
   const [topSourceLines = []] = rankByRelevance(prompt);
-  return createCard(
+  return createCardLines(
     topSourceLines.filter(
       ({ id }, rank) => rank === 0 || !visualisedIds?.includes(id),
     ),
@@ -32,16 +32,18 @@ function createDirectAnswer(prompt: EvidencePrompt): CardReply {
 /** They quote and rearrange the sentences that they are given, and write none of their own. */
 export const evidenceRules: Record<string, Rule> = {
   answer: createRule(prompt => ({
-    ...createDirectAnswer(prompt),
-    more: rankByRelevance(prompt)
-      .slice(1, 4)
-      .map(lines => createCard(lines, 2)),
+    lines: [
+      ...createDirectAnswer(prompt),
+      ...rankByRelevance(prompt)
+        .slice(1, 4)
+        .flatMap(lines => createCardLines(lines, 2)),
+    ],
     ...selectVisuals(prompt),
   })),
-  answer_direct: createRule(createDirectAnswer),
-  answer_detail: createRule(prompt =>
-    createCard(rankByRelevance(prompt)[0] ?? [], 3),
-  ),
+  answer_direct: createRule(prompt => ({ lines: createDirectAnswer(prompt) })),
+  answer_detail: createRule(prompt => ({
+    lines: createCardLines(rankByRelevance(prompt)[0] ?? [], 3),
+  })),
   answer_visuals: createRule(selectVisuals),
 
   summary_notes: createRule(prompt => {
@@ -53,7 +55,7 @@ export const evidenceRules: Record<string, Rule> = {
     };
   }),
   summary_overview: createRule(prompt => ({
-    claims: createCard(rankByImportance(prompt), 2).claims,
+    claims: selectTopLines(rankByImportance(prompt), 2).map(createClaim),
   })),
 
   lead: createRule(({ lines }) => ({

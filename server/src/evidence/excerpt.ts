@@ -72,9 +72,16 @@ export function* windowsOf(
   }
 }
 
+const ID_MARK = / ?\[\^?\d+(?:, ?\d+)*\]/g;
+
+/** Returns the numbers in marks such as [3] and [3, 7]. */
+export function extractIds(text: string): number[] {
+  return text.match(ID_MARK)?.join().match(/\d+/g)?.map(Number) ?? [];
+}
+
 /** A source's own footnote marks would pass for ids. */
 export function withoutIds(text: string): string {
-  return text.replace(/ ?\[\^?\d+(?:, ?\d+)*\]/g, '');
+  return text.replace(ID_MARK, '');
 }
 
 export function numbered(text: string, id: number): string {

@@ -12,11 +12,28 @@ export interface Passage {
   sentences: [Sentence, ...Sentence[]];
 }
 
+/** Space-separated keywords. */
+interface IndexFields {
+  text: string;
+  headings: string;
+}
+
 const MIN_LENGTH = 200;
 const MAX_LENGTH = 500;
 /** Each further passage of a source counts for less, so that others are heard. */
 const SAME_SOURCE_DISCOUNT = 0.9;
 const SNIPPET_DISCOUNT = 0.7;
+
+// Sources are ranked again as each page arrives, so both caches save repeated parsing.
+const sentenceCache = new WeakMap<Source, Sentence[]>();
+/** Keyed by a passage's first sentence. */
+const indexFieldCache = new WeakMap<Sentence, IndexFields>();
+
+function getSentences(source: Source, language: string): Sentence[] {
+  const sentences = sentenceCache.get(source) ?? sentencesOf(source, language);
+  sentenceCache.set(source, sentences);
+  return sentences;
+}
 
 export function textOf({ sentences }: Passage): string {
   return sentences.map(({ text }) => text).join(' ');
@@ -34,7 +51,9 @@ function takes(passage: Passage, sentence: Sentence): boolean {
 
 export function passagesOf(sources: Source[], language: string): Passage[] {
   const passages: Passage[] = [];
-  for (const sentence of sources.flatMap(each => sentencesOf(each, language))) {
+  for (const sentence of sources.flatMap(source =>
+    getSentences(source, language),
+  )) {
     const open = passages.at(-1);
     if (open && takes(open, sentence)) {
       open.sentences.push(sentence);
@@ -50,31 +69,36 @@ export function passagesOf(sources: Source[], language: string): Passage[] {
   return passages;
 }
 
-function searchable(text: string, language: string): string {
+function joinKeywords(text: string, language: string): string {
   return keywordsOf(text, language).join(' ');
 }
 
-function scoresFor(
+function getIndexFields(passage: Passage): IndexFields {
+  const [first] = passage.sentences;
+  const fields = indexFieldCache.get(first) ?? {
+    text: joinKeywords(textOf(passage), first.language),
+    headings: joinKeywords(first.headings?.join(' ') ?? '', first.language),
+  };
+  indexFieldCache.set(first, fields);
+  return fields;
+}
+
+function scorePassages(
   passages: Passage[],
   query: string,
   language: string,
 ): Map<number, number> {
-  const wanted = new Set(searchable(query, language).split(' '));
+  const queryTerms = new Set(joinKeywords(query, language).split(' '));
   const index = new MiniSearch({
     fields: ['text', 'headings'],
     tokenize: text => text.split(' '),
     // The index serves one query, so it needs no other terms.
-    processTerm: term => wanted.has(term) && term,
+    processTerm: term => queryTerms.has(term) && term,
   });
   for (const passage of passages) {
-    const [first] = passage.sentences;
-    index.add({
-      id: passage.position,
-      text: searchable(textOf(passage), first.language),
-      headings: searchable(first.headings?.join(' ') ?? '', first.language),
-    });
+    index.add({ id: passage.position, ...getIndexFields(passage) });
   }
-  const results = index.search([...wanted].join(' '), {
+  const results = index.search([...queryTerms].join(' '), {
     boost: { headings: 0.4 },
   });
   return new Map(results.map(({ id, score }) => [id, score]));
@@ -87,7 +111,7 @@ export function rankPassages(
   language: string,
 ): Passage[] {
   const distinct = distinctBy(passages, textOf);
-  const scores = scoresFor(distinct, query, language);
+  const scores = scorePassages(distinct, query, language);
   const taken = new Map<Source, number>();
   return distinct
     .map(passage => ({ passage, score: scores.get(passage.position) ?? 0 }))

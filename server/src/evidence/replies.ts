@@ -9,12 +9,6 @@ const ids = z.array(z.int()).max(MAX_CITED);
 export const claimReply = z.object({ ids, text: z.string() });
 export type ClaimReply = z.infer<typeof claimReply>;
 
-export const cardReply = z.object({
-  title: z.string(),
-  claims: z.array(claimReply).max(6),
-});
-export type CardReply = z.infer<typeof cardReply>;
-
 export const figureReply = z.object({
   id: z.int(),
   label: z.string(),

@@ -63,7 +63,8 @@ export function splitSentences(line: string, language: string): string[] {
 function splitLines(text: string): string[] {
   return text
     .toWellFormed()
-    .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
+    .replace(/(?![\n ])[\s\p{Cc}]/gu, ' ')
+    .replace(/ {2,}/g, ' ')
     .replace(/\n(?<=[^\n|]{40}[\p{L}\d,] ?\n) ?(?=\p{Ll})/gu, ' ')
     .split('\n')
     .map(line => line.trim().replace(/ {2,}/g, ' '))

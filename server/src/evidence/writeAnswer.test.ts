@@ -31,8 +31,7 @@ function createLongSource(createLine: (index: number) => string) {
 function replyWithLength(findId) {
   return {
     ...EMPTY_ANSWER,
-    title: 'A 412 m bridge',
-    claims: [{ ids: [findId('412')], text: 'It is 412 metres long. [2]' }],
+    lines: ['# A 412 m bridge', `It is 412 metres long [${findId('412')}].`],
   };
 }
 
@@ -66,7 +65,7 @@ it('escapes Markdown in source text', async () => {
   const text = 'The bridge has ![a view](x) and [^notes].';
   const { step } = await startStep(QUESTION, () => ({
     ...EMPTY_ANSWER,
-    claims: [{ ids: [1], text }],
+    lines: [`${text}[1]`],
   }));
   const sources = [createWebSource('a.example', 'Page', text)];
   const answer = await writeAnswer({ ...inquiry, sources }, step);
@@ -92,11 +91,11 @@ it('shows a claim while the reply is still streaming', async () => {
 it('shows only a notice when the reply has detail cards but no direct answer', async () => {
   const { step } = await startStep('Who painted the bridge?', findId => ({
     ...EMPTY_ANSWER,
-    more: [
-      {
-        title: 'Ferry',
-        claims: [{ ids: [findId('ferry')], text: 'The ferry runs all year.' }],
-      },
+    lines: [
+      '# Painter',
+      'The sources do not say.',
+      '# Ferry',
+      `The ferry runs all year.[${findId('ferry')}]`,
     ],
   }));
   expect(await writeAnswer(inquiry, step)).toMatchObject({

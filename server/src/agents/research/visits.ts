@@ -10,20 +10,30 @@ export interface Visit {
 
 /** What there is to cite so far. Results that led to the same page count once. */
 export function sourcesOf(visits: Visit[]): Source[] {
-  const sources = visits.flatMap(sourceOf);
+  const sources = visits.flatMap(listVisitSources);
   return sources.filter(
     (source, index) =>
       sources.findIndex(({ url }) => url === source.url) === index,
   );
 }
 
-function sourceOf({ result, page, failure }: Visit): Source[] {
+/** Keeps each page's Source identical between calls, because the evidence module caches by identity. */
+const sourcesByPage = new WeakMap<Source, Source>();
+
+function getPageSource(page: Source, result: SearchResult): Source {
+  const source = sourcesByPage.get(page) ?? {
+    ...page,
+    title: page.title === page.source ? result.title : page.title,
+    publishedAt: page.publishedAt ?? result.publishedAt,
+  };
+  sourcesByPage.set(page, source);
+  return source;
+}
+
+function listVisitSources({ result, page, failure }: Visit): Source[] {
   const { snippet, ...identity } = result;
   if (page) {
-    const title = page.title === page.source ? result.title : page.title;
-    return [
-      { ...page, title, publishedAt: page.publishedAt ?? result.publishedAt },
-    ];
+    return [getPageSource(page, result)];
   }
   if (!failure) {
     return [{ ...identity, parts: [] }];

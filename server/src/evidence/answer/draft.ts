@@ -1,13 +1,13 @@
 import type { Model } from '../../model/model';
 import { settleClaim, type Claim, type Grounds } from '../claims';
 import { pointedAt } from '../excerpt';
-import type { CardReply } from '../replies';
 import type { Sentence } from '../sentences';
 import { chartOf } from '../tiles/chart';
 import { buildMetric } from '../tiles/metrics';
 import { buildTable } from '../tiles/table';
 import { settleEvent, timelineOf } from '../tiles/timeline';
 import type { Piece } from '../view';
+import { parseCardLines } from './cardLines';
 import type { Part } from './parts';
 import { partialAnswer, type AnswerReply } from './prompts';
 
@@ -24,45 +24,42 @@ export interface Draft {
   visuals: Piece[];
 }
 
-/** Each reply is a little longer than the last, so what was checked before is remembered. */
-function createDrafter(grounds: Grounds): (reply: AnswerReply) => Draft {
-  function once<Reply, Result>(
-    settle: (reply: Reply, grounds: Grounds) => Result[],
+/** Each streamed reply extends the previous one, so the check of each value is memoised. */
+function createDraftBuilder(grounds: Grounds): (reply: AnswerReply) => Draft {
+  function memoizeCheck<Reply, Result>(
+    check: (reply: Reply, grounds: Grounds) => Result[],
   ): (reply: Reply | null | undefined) => Result[] {
-    const known = new Map<string, Result[]>();
+    const cache = new Map<string, Result[]>();
     return reply => {
       const key = JSON.stringify(reply);
-      const result = known.get(key) ?? (reply ? settle(reply, grounds) : []);
-      known.set(key, result);
+      const result = cache.get(key) ?? (reply ? check(reply, grounds) : []);
+      cache.set(key, result);
       return result;
     };
   }
-  const claim = once(settleClaim<Sentence>);
-  const metric = once(buildMetric);
-  const event = once(settleEvent);
-  const table = once(buildTable);
-  const chart = once(chartOf);
-  const card = ({
-    title = '',
-    claims = [],
-  }: Partial<CardReply>): DraftCard => ({
-    title,
-    claims: claims.flatMap(claim),
-  });
+  const getClaims = memoizeCheck(settleClaim<Sentence>);
+  const getMetrics = memoizeCheck(buildMetric);
+  const getEvents = memoizeCheck(settleEvent);
+  const getTables = memoizeCheck(buildTable);
+  const getCharts = memoizeCheck(chartOf);
   return ({
-    more = [],
+    lines = [],
     disagree = [],
     figures = [],
     events = [],
-    ...reply
+    chart,
+    table,
   }) => ({
-    cards: [reply, ...more].map(card),
+    cards: parseCardLines(lines).map(({ title, claims }) => ({
+      title,
+      claims: claims.flatMap(getClaims),
+    })),
     disputed: pointedAt(grounds.sentences, disagree),
     visuals: [
-      ...figures.flatMap(metric),
-      ...chart(reply.chart),
-      ...table(reply.table),
-      ...timelineOf(events.flatMap(event), grounds.say),
+      ...figures.flatMap(getMetrics),
+      ...getCharts(chart),
+      ...getTables(table),
+      ...timelineOf(events.flatMap(getEvents), grounds.say),
     ],
   });
 }
@@ -74,7 +71,7 @@ export async function writeDraft(
   model: Model,
   onDraft: (draft: Draft) => void,
 ): Promise<void> {
-  const draftOf = createDrafter({ ...grounds, sentences });
+  const buildDraft = createDraftBuilder({ ...grounds, sentences });
   let streamed: Record<string, unknown> = {};
   const reply = await model.ask({
     ...request,
@@ -87,9 +84,9 @@ export async function writeDraft(
       });
       if (grown.success) {
         streamed = grown.data;
-        onDraft(draftOf(grown.data));
+        onDraft(buildDraft(grown.data));
       }
     },
   });
-  onDraft(draftOf(reply));
+  onDraft(buildDraft(reply));
 }

@@ -1,3 +1,4 @@
+import { getZonedDate } from '@binnacle/protocol';
 import type { StepContext } from '../../agents/tool';
 import type { ModelRequest } from '../../model/model';
 import { excerptOf } from '../excerpt';
@@ -27,14 +28,12 @@ const MAX_REPLY_FRACTION = 0.3;
 /** The very best passages are left to the direct answer. */
 const DIRECT_PASSAGES = 2;
 
-function inputOf(
+function buildInput(
   topic: string,
   excerpt: string,
   { task, language }: StepContext,
 ): string {
-  const today = task.askedAt.toLocaleDateString('sv', {
-    timeZone: task.timezone,
-  });
+  const today = getZonedDate(task.askedAt, task.timezone);
   return `${excerpt}
 Today: ${today}
 ${questionLine(task)}
@@ -66,7 +65,7 @@ export function buildAnswerParts(
 
   function buildPart(prompt: AnswerPrompt, partPassages: Passage[]): Part {
     const { text, sentences } = excerptOf(partPassages);
-    const input = inputOf(topic, text, step);
+    const input = buildInput(topic, text, step);
     const maxTokens = Math.min(prompt.maxTokens, maxReplyTokens);
     return { request: { ...prompt, input, maxTokens }, sentences };
   }

@@ -1,12 +1,6 @@
 import * as z from 'zod';
 import type { ModelRequest } from '../../model/model';
-import {
-  cardReply,
-  chartReply,
-  eventReply,
-  figureReply,
-  tableReply,
-} from '../replies';
+import { chartReply, eventReply, figureReply, tableReply } from '../replies';
 import { CLAIM_RULES, EVENTS_RULE, FIGURES_RULE, SOURCE_RULES } from '../rules';
 
 const visualsReply = z.object({
@@ -17,9 +11,11 @@ const visualsReply = z.object({
   chart: chartReply.nullable(),
 });
 
+// Markdown lines with [id] marks cost about 15% fewer output tokens than an object for each claim.
+const cardReply = z.object({ lines: z.array(z.string()).max(7) });
+
 const answerReply = z.object({
-  ...cardReply.shape,
-  more: z.array(cardReply).max(3),
+  lines: z.array(z.string()).max(16),
   ...visualsReply.shape,
 });
 
@@ -29,8 +25,11 @@ export type AnswerReply = z.infer<typeof partialAnswer>;
 
 export type AnswerPrompt = Omit<ModelRequest<AnswerReply>, 'input'>;
 
-const ANSWER_RULE = `title: a headline of up to 7 words.
-claims: the direct answer first. If the sentences don't answer the question, give no claims. Else 1 to 3.`;
+const LINES_RULE =
+  'lines: a card is a headline of up to 7 words, then one line for each claim, ending in its ids: ["# Headline","A claim.[3]","Another claim.[5][8]"].';
+
+const ANSWER_RULE =
+  "The first card is the direct answer, in 1 to 3 claims. If the sentences don't answer the question, lines is [].";
 
 const VISUALS_RULES = `disagree: the ids of sentences in which different sources contradict each other.
 Of the next four, fill only what the question calls for. Leave the rest [] or null.
@@ -43,8 +42,9 @@ export const WHOLE_ANSWER: AnswerPrompt = {
   name: 'answer',
   instructions: `Answer the question as a brief dashboard. ${SOURCE_RULES}
 ${CLAIM_RULES}
+${LINES_RULE}
 ${ANSWER_RULE}
-more: up to 3 cards of 1 or 2 claims, each on another side of the question or another story.
+Then up to 3 more cards of 1 or 2 claims, each on another side of the question or another story.
 ${VISUALS_RULES}`,
   schema: answerReply,
   maxTokens: 1100,
@@ -52,8 +52,9 @@ ${VISUALS_RULES}`,
 
 export const DIRECT_ANSWER: AnswerPrompt = {
   name: 'answer_direct',
-  instructions: `Answer the question. ${SOURCE_RULES}
+  instructions: `Answer the question in one card. ${SOURCE_RULES}
 ${CLAIM_RULES}
+${LINES_RULE}
 ${ANSWER_RULE}`,
   schema: cardReply,
   maxTokens: 300,
@@ -63,8 +64,8 @@ export const FURTHER_CARD: AnswerPrompt = {
   name: 'answer_detail',
   instructions: `Someone else gives the direct answer to the question. Add one card of detail that the asker would want next: a cause, condition, exception or consequence. ${SOURCE_RULES}
 ${CLAIM_RULES}
-title: a headline of up to 7 words.
-claims: 1 to 3, or none if the sentences have nothing on the question.`,
+${LINES_RULE}
+Write 1 to 3 claims. If the sentences have nothing on the question, lines is [].`,
   schema: cardReply,
   maxTokens: 300,
 };

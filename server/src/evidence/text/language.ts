@@ -11,17 +11,28 @@ const MORE_ENGLISH = wordList(`
   unless unlike until upon via wasn't weren't when whereas whether whom whose why
   will within without won't yes yet versus vs`);
 
-/** By ISO 639-1 code; the library names its lists by ISO 639-3. */
-const STOP_WORDS = new Map(
-  Object.entries(stopword).flatMap(([code, words]) => {
-    if (code.length !== 3 || !Array.isArray(words)) {
-      return [];
-    }
-    const all = code === 'eng' ? [...words, ...MORE_ENGLISH] : words;
-    return [[new Intl.Locale(code).language, new Set(all.map(fold))] as const];
-  }),
-);
-STOP_WORDS.set('no', STOP_WORDS.get('nb') ?? new Set());
+/** ISO 639-1 codes. The earlier language wins a tie. */
+const LANGUAGES = new Set(['en']);
+const LANGUAGES_BY_STOP_WORD = new Map<string, string[]>();
+
+function addStopWords(language: string, words: string[]): void {
+  LANGUAGES.add(language);
+  for (const word of new Set(words.map(fold))) {
+    const languages = LANGUAGES_BY_STOP_WORD.get(word) ?? [];
+    LANGUAGES_BY_STOP_WORD.set(word, languages.concat(language));
+  }
+}
+
+// The library names its lists by ISO 639-3 code.
+for (const [code, words] of Object.entries(stopword)) {
+  if (code.length === 3 && Array.isArray(words)) {
+    addStopWords(
+      new Intl.Locale(code).language,
+      code === 'eng' ? [...words, ...MORE_ENGLISH] : words,
+    );
+  }
+}
+addStopWords('no', stopword.nob);
 
 const SCRIPTS = [
   ['ja', /[\p{sc=Hiragana}\p{sc=Katakana}]/u],
@@ -33,7 +44,17 @@ const SCRIPTS = [
 const SAMPLE_LENGTH = 1000;
 
 export function isStopWord(word: string, language: string): boolean {
-  return STOP_WORDS.get(language)?.has(word) ?? false;
+  return LANGUAGES_BY_STOP_WORD.get(word)?.includes(language) ?? false;
+}
+
+function countStopWords(words: string[]): Map<string, number> {
+  const countsByLanguage = new Map<string, number>();
+  for (const word of words) {
+    for (const language of LANGUAGES_BY_STOP_WORD.get(word) ?? []) {
+      countsByLanguage.set(language, (countsByLanguage.get(language) ?? 0) + 1);
+    }
+  }
+  return countsByLanguage;
 }
 
 /** Goes by script and small words, and keeps `expected` unless another clearly wins. */
@@ -48,13 +69,13 @@ export function guessLanguage(text: string, expected: string): string {
   if (byScript) {
     return byScript[0];
   }
-  const votes = (language: string): number =>
-    words.filter(word => isStopWord(word, language)).length;
-  let best = { language: expected, votes: Math.max(1, votes(expected) * 1.5) };
-  for (const language of ['en', ...STOP_WORDS.keys()]) {
-    const count = votes(language);
-    if (count > best.votes) {
-      best = { language, votes: count };
+  const votesByLanguage = countStopWords(words);
+  const expectedVotes = votesByLanguage.get(expected) ?? 0;
+  let best = { language: expected, votes: Math.max(1, expectedVotes * 1.5) };
+  for (const language of LANGUAGES) {
+    const votes = votesByLanguage.get(language) ?? 0;
+    if (votes > best.votes) {
+      best = { language, votes };
     }
   }
   return best.language;

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import { isStopWord } from './language';
 import { wordsOf } from './words';
@@ -5,8 +6,15 @@ import { wordsOf } from './words';
 /** Cutting a word short stands in for a stemmer where the language has none. */
 const STEM_LENGTH = 6;
 
+/** Sized in characters. A few thousand words make up most of any text. */
+const stemCache = new LRUCache<string, string>({
+  maxSize: 50_000,
+  sizeCalculation: (_stem, word) => word.length + 1,
+  memoMethod: word => stemmer(word).slice(0, STEM_LENGTH),
+});
+
 export function stemOf(word: string): string {
-  return stemmer(word).slice(0, STEM_LENGTH);
+  return stemCache.memo(word);
 }
 
 /** The stems of the words that carry meaning, in order. */

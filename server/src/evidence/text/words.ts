@@ -6,9 +6,10 @@ const UNSPACED =
 export const LETTER = `(?:(?![${UNSPACED}])[\\p{L}\\p{M}])`;
 
 const WORD = new RegExp(
-  `${LETTER}+(?:'${LETTER}+)*|((?:(?=[\\p{L}\\p{M}])[${UNSPACED}])+)`,
+  `${LETTER}+(?:'${LETTER}+)*|(?:(?=[\\p{L}\\p{M}])[${UNSPACED}])+`,
   'gu',
 );
+const UNSPACED_LETTER = new RegExp(`[${UNSPACED}]`, 'u');
 
 /** Removes the differences of case, accent, width and apostrophe. */
 export function fold(text: string): string {
@@ -30,9 +31,14 @@ function pairsOf(run: string): string[] {
 
 /** Folded words, without digits. An unspaced script gives overlapping pairs of letters. */
 export function wordsOf(text: string): string[] {
-  return [...fold(text).matchAll(WORD)].flatMap(([word, unspaced]) =>
-    unspaced ? pairsOf(word) : word.replace(/'s$|^[ld]'/, ''),
+  const folded = fold(text);
+  const words = (folded.match(WORD) ?? []).map(word =>
+    word.includes("'") ? word.replace(/'s$|^[ld]'/, '') : word,
   );
+  // flatMap is several times slower than map, and every word of every page passes through here.
+  return UNSPACED_LETTER.test(folded)
+    ? words.flatMap(word => (UNSPACED_LETTER.test(word) ? pairsOf(word) : word))
+    : words;
 }
 
 /** Folds a list of words that are separated by white space. */
