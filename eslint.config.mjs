@@ -18,14 +18,50 @@ function layer(files, forbiddenFolders) {
   };
 }
 
-const missingFromHermes = [
-  'DisplayNames',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-].map(property => ({ object: 'Intl', property, message: 'Hermes lacks it.' }));
+const message = 'Unavailable on Hermes or in React Native; see docs/phones.md.';
+const restrictProperties = (object, properties) =>
+  properties.map(property => ({ object, property, message }));
+
+const phoneRuntimeRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'TextDecoder',
+      'structuredClone',
+      'crypto',
+      'Buffer',
+      'Iterator',
+      'document',
+      'localStorage',
+    ].map(name => ({ name, message })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...restrictProperties('Intl', [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ]),
+    ...restrictProperties('AbortSignal', ['abort', 'any', 'timeout']),
+    ...[
+      'formatRange',
+      'formatToParts',
+      'groupBy',
+      'throwIfAborted',
+      'toSorted',
+    ].map(property => ({ property, message })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    // Intl.NumberFormat options that Hermes ignores on iOS.
+    { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message },
+  ],
+};
 
 export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', 'test-results']),
@@ -52,7 +88,8 @@ export default defineConfig(
   },
   {
     files: ['App.tsx', 'src/**', 'protocol/**'],
-    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+    ignores: [...tests, '**/*.web.{ts,tsx}'],
+    rules: phoneRuntimeRules,
   },
   {
     // Format handlers are scripts that define a global function.

@@ -7,4 +7,7 @@ import { createApp } from './App';
 import { name } from './app.json';
 import { phonePlatform } from './src/platform/phone';
 
-AppRegistry.registerComponent(name, () => createApp(phonePlatform));
+// Created once, so that a sign-in in progress survives Android recreating the activity.
+const App = createApp(phonePlatform);
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,8 +1,7 @@
-module.exports = {
+const baseConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test/app'],
-  testMatch: ['**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: [
     '<rootDir>/test/app/setup.ts',
     '<rootDir>/test/seedProperties.ts',
@@ -20,5 +19,22 @@ module.exports = {
   ],
   // Its package offers nothing to require().
   moduleNameMapper: { '^canonicalize$': '<rootDir>/node_modules/canonicalize' },
+};
+
+/** Resolves `.ios` or `.android` modules as Metro does, which also sets Platform.OS. */
+function createProject(platform, testMatch) {
+  return {
+    ...baseConfig,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch,
+  };
+}
+
+module.exports = {
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    createProject('android', ['**/navigation/routes.test.tsx']),
+  ],
   testTimeout: 60_000,
 };

@@ -28,11 +28,14 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 export function toLocalTime(epochMs: number, timeZone: string): number {
   const formatted = getFormatter(timeZone).format(epochMs);
   const [day, month, year, hour, minute] = formatted.split(/\D+/);
+  // On iOS the user's 12-hour setting overrides the locale and the hourCycle option.
+  const dayPeriod = /[ap]m/.exec(formatted.toLowerCase())?.[0];
+  const periodStartHour = dayPeriod === 'pm' ? 12 : 0;
   return Date.UTC(
     Number(year),
     Number(month) - 1,
     Number(day),
-    Number(hour),
+    dayPeriod ? periodStartHour + (Number(hour) % 12) : Number(hour),
     Number(minute),
   );
 }

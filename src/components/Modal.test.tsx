@@ -1,6 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { modalPresentation } from '../../test/app/ModalMock';
 import { Modal } from './Modal';
+import { PRESENTATION_TIMEOUT_MS } from './modalTransitions';
 import { Text } from './Text';
+
+jest.useFakeTimers();
 
 function NamedModal({ name, children }) {
   return (
@@ -30,4 +34,20 @@ test('a nested modal opens above its parent', () => {
     </NamedModal>,
   );
   expect(screen.getByText('Source')).toBeOnTheScreen();
+});
+
+test('an ignored presentation is retried', () => {
+  modalPresentation.isBlocked = true;
+  render(<NamedModal name="Prompt" />);
+  expect(screen.queryByText('Prompt')).toBeNull();
+  modalPresentation.isBlocked = false;
+  act(() => jest.advanceTimersByTime(PRESENTATION_TIMEOUT_MS));
+  expect(screen.getByText('Prompt')).toBeOnTheScreen();
+});
+
+test('a presented modal is not remounted', () => {
+  render(<NamedModal name="Prompt" />);
+  const content = screen.getByText('Prompt');
+  act(() => jest.advanceTimersByTime(PRESENTATION_TIMEOUT_MS));
+  expect(content).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { Modal as NativeModal } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { usePresentationRetry } from './modalTransitions';
 
 type ModalQueue = StoreApi<{ modalIds: string[] }>;
 
@@ -44,23 +45,26 @@ interface ModalProps {
  * A transparent, edge-to-edge modal. iOS drops a modal that is presented while
  * a sibling is open, so siblings queue. A modal nested in `children` opens at once.
  */
-export function Modal({
+export function Modal(props: ModalProps): ReactElement | null {
+  return useIsFirstInQueue() ? <PresentedModal {...props} /> : null;
+}
+
+function PresentedModal({
   label,
   onRequestClose,
   children,
-}: ModalProps): ReactElement | null {
+}: ModalProps): ReactElement {
   const [nestedQueue] = useState(createModalQueue);
-  const isFirstInQueue = useIsFirstInQueue();
-  if (!isFirstInQueue) {
-    return null;
-  }
+  const { attemptIndex, onShow } = usePresentationRetry();
   return (
     <NativeModal
+      key={attemptIndex}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      onShow={onShow}
       onRequestClose={onRequestClose}
     >
       <ModalQueueContext value={nestedQueue}>{children}</ModalQueueContext>

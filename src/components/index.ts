@@ -11,6 +11,7 @@ export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { Modal } from './Modal';
+export { waitForModalDismissal } from './modalTransitions';
 export { onKeys } from './onKeys';
 export { Row } from './Row';
 export { Screen } from './Screen';

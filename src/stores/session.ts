@@ -21,6 +21,7 @@ export interface SessionState {
   /** Fails with a message for the address field. */
   setServer(address: string): Promise<void>;
   signIn(): Promise<void>;
+  cancelSignIn(): void;
   signOut(): Promise<void>;
   /** The server has said that this session is over. */
   end(reason: SignOutReason): Promise<void>;
@@ -114,6 +115,7 @@ export function createSession({
       signInStep(async () =>
         signInBrowser.open(await beginSignIn(vault, url, kind)),
       ),
+    cancelSignIn: () => fail(SIGN_IN_CANCELLED),
     signOut: () => tokens.end('chosen'),
     end: tokens.end,
   }));

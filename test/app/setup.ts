@@ -1,3 +1,4 @@
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -13,5 +14,15 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
+jest.mock('react-native-edge-to-edge', () => ({ SystemBars: () => null }));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalMock'));
+
+// On Android, datetimepicker requires these native modules at import.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 setUpTests();

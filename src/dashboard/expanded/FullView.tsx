@@ -1,5 +1,6 @@
 import type { CardAction, ComponentContent } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
+import { waitForModalDismissal } from '../../components';
 import { EvidenceHost } from '../citations/EvidenceHost';
 import { contentTitle } from '../contentTitle';
 import { DashboardContext, useDashboard } from '../dashboardContext';
@@ -39,14 +40,16 @@ export function FullView({
   onClose,
 }: FullBodyProps & { onClose: () => void }): ReactElement {
   const dashboard = useDashboard();
-  // An action leads to another screen, which this view would cover.
-  function onAction(action: CardAction): void {
+  // An action navigates to another screen, which this modal would cover.
+  async function handleAction(action: CardAction): Promise<void> {
+    // The action can come from a nested sheet that is still closing.
+    await waitForModalDismissal();
     onClose();
     dashboard.onAction(action);
   }
   return (
     <FullScreen title={contentTitle(content) || 'Answer'} onClose={onClose}>
-      <DashboardContext value={{ ...dashboard, onAction }}>
+      <DashboardContext value={{ ...dashboard, onAction: handleAction }}>
         <EvidenceHost>
           <FullBody id={id} content={content} />
         </EvidenceHost>

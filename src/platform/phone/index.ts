@@ -8,7 +8,7 @@ import { createIosWorkspace } from './iosWorkspace';
 import { createPhoneNotifications } from './notifications';
 import { phoneSecrets } from './secrets';
 import { phoneSharing } from './sharing';
-import { phoneSignInBrowser } from './signInBrowser';
+import { createPhoneSignInBrowser } from './signInBrowser';
 import NativeFolderAccess from './specs/NativeFolderAccess';
 import { phoneStorage } from './storage';
 
@@ -33,7 +33,7 @@ export const phonePlatform: Platform = {
   files: phoneFiles,
   notifications: createPhoneNotifications(),
   secrets: phoneSecrets,
-  signInBrowser: phoneSignInBrowser,
+  signInBrowser: createPhoneSignInBrowser(),
   storage: phoneStorage,
   sharing: phoneSharing,
   workspace: getWorkspaceAccess(),

@@ -54,3 +54,12 @@ test('exclusive work takes turns, also after a failure', async () => {
   await expect(failing).rejects.toThrow('Failed');
   expect(await following).toBe('first');
 });
+
+test('a keychain error rejects, and is not reported as a missing secret', async () => {
+  const keychain = new Map();
+  const error = new Error('An error occured while retrieving value');
+  jest.spyOn(keychain, 'get').mockImplementation(() => {
+    throw error;
+  });
+  await expect(launch(keychain).get('session')).rejects.toBe(error);
+});

@@ -1,56 +1,93 @@
 import { AppState, Linking } from 'react-native';
-import { phoneSignInBrowser } from './signInBrowser';
+import { createPhoneSignInBrowser } from './signInBrowser';
 
-const CALLBACK = 'app.binnacle://sign-in?code=c&state=s';
+const AUTHORIZE_URL = 'https://id.example.org/authorize';
+const CALLBACK_URL = 'app.binnacle://sign-in?code=c&state=s';
 
-async function inBrowser() {
-  const returned = jest.fn();
-  phoneSignInBrowser.onReturn(returned);
-  await phoneSignInBrowser.open('https://id.example.org/authorize');
-  const onLink = jest.mocked(Linking.addEventListener).mock.lastCall![1];
-  const onState = jest.mocked(AppState.addEventListener).mock.lastCall![1];
-  onState('background');
-  return { returned, onLink, onState };
+jest.useFakeTimers();
+
+function createBrowser() {
+  const browser = createPhoneSignInBrowser();
+  const handleUrl = jest.mocked(Linking.addEventListener).mock.lastCall![1];
+  const emitAppState = jest.mocked(AppState.addEventListener).mock.lastCall![1];
+  return { browser, emitUrl: url => handleUrl({ url }), emitAppState };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+async function openBrowser() {
+  const context = createBrowser();
+  const listener = jest.fn();
+  context.browser.onReturn(listener);
+  await context.browser.open(AUTHORIZE_URL);
+  context.emitAppState('background');
+  return { ...context, listener };
+}
 
-test('reports the callback and no cancel, when the link precedes the foreground', async () => {
-  const { returned, onLink, onState } = await inBrowser();
-  expect(Linking.openURL).toHaveBeenCalledWith(
-    'https://id.example.org/authorize',
-  );
-  onLink({ url: CALLBACK });
-  onState('active');
-  jest.runAllTimers();
-  expect(returned.mock.calls).toEqual([[{ callbackUrl: CALLBACK }]]);
+test('opens the provider in the system browser', async () => {
+  await openBrowser();
+  expect(Linking.openURL).toHaveBeenLastCalledWith(AUTHORIZE_URL);
 });
 
-test('reports the callback and no cancel, when the link follows the foreground', async () => {
-  const { returned, onLink, onState } = await inBrowser();
-  onState('active');
+test('rejects when no browser is installed', async () => {
+  const error = new Error('No Activity found to handle Intent');
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(error);
+  await expect(openBrowser()).rejects.toBe(error);
+});
+
+test('reports only the callback when it precedes the foreground', async () => {
+  const { listener, emitUrl, emitAppState } = await openBrowser();
+  emitUrl(CALLBACK_URL);
+  emitAppState('active');
+  jest.runAllTimers();
+  expect(listener.mock.calls).toEqual([[{ callbackUrl: CALLBACK_URL }]]);
+});
+
+test('reports only the callback when it follows the foreground', async () => {
+  const { listener, emitUrl, emitAppState } = await openBrowser();
+  emitAppState('active');
   jest.advanceTimersByTime(300);
-  onLink({ url: CALLBACK });
+  emitUrl(CALLBACK_URL);
   jest.runAllTimers();
-  expect(returned.mock.calls).toEqual([[{ callbackUrl: CALLBACK }]]);
+  expect(listener.mock.calls).toEqual([[{ callbackUrl: CALLBACK_URL }]]);
 });
 
-test('reports one cancel when the user comes back without a callback', async () => {
-  const { returned, onLink, onState } = await inBrowser();
-  onLink({ url: 'app.binnacle://elsewhere' });
+test('reports one cancellation for a return without a callback', async () => {
+  const { listener, emitAppState } = await openBrowser();
   for (const state of ['active', 'background', 'active'] as const) {
-    onState(state);
+    emitAppState(state);
     jest.runAllTimers();
   }
-  expect(returned.mock.calls).toEqual([[{}]]);
+  expect(listener.mock.calls).toEqual([[{}]]);
+});
+
+test('ignores a URL that is not the callback', async () => {
+  const { listener, emitUrl } = await openBrowser();
+  emitUrl('app.binnacle://elsewhere');
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test.each([
-  [CALLBACK, { callbackUrl: CALLBACK }],
+  [CALLBACK_URL, { callbackUrl: CALLBACK_URL }],
   ['app.binnacle://elsewhere', undefined],
   [null, undefined],
-])('a launch by %s', async (url, expected) => {
+])('maps the initial URL %s to %j', async (url, expected) => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-  expect(await phoneSignInBrowser.launchReturn()).toEqual(expected);
+  expect(await createBrowser().browser.launchReturn()).toEqual(expected);
+});
+
+describe('when the callback is both an event and the initial URL', () => {
+  beforeEach(() => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(CALLBACK_URL);
+  });
+
+  test('launchReturn skips it after a listener received it', async () => {
+    const { browser, emitUrl } = await openBrowser();
+    emitUrl(CALLBACK_URL);
+    expect(await browser.launchReturn()).toBeUndefined();
+  });
+
+  test('launchReturn yields it if no listener was registered', async () => {
+    const { browser, emitUrl } = createBrowser();
+    emitUrl(CALLBACK_URL);
+    expect(await browser.launchReturn()).toEqual({ callbackUrl: CALLBACK_URL });
+  });
 });

@@ -1,5 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { IconButton, Row, Sheet } from '../../components';
+import {
+  IconButton,
+  Row,
+  Sheet,
+  waitForModalDismissal,
+} from '../../components';
 import { usePlatform } from '../../platform/platform';
 import type { FilePicker } from './useFileInput';
 
@@ -15,10 +20,11 @@ export function AttachButton({
   const { pickDocuments, pickPhotos } = usePlatform().files;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  // The menu closes afterwards: iOS cannot present a picker while a modal is being dismissed.
+  // The menu closes first, because a picker resolves while its own dismissal is in progress.
   async function openPicker(pickFiles: FilePicker): Promise<void> {
-    await onOpenPicker(pickFiles);
     setIsMenuOpen(false);
+    await waitForModalDismissal();
+    await onOpenPicker(pickFiles);
   }
 
   return (
@@ -30,7 +36,7 @@ export function AttachButton({
         label="Attach files"
         disabled={disabled}
         onPress={() =>
-          pickPhotos ? setIsMenuOpen(true) : openPicker(pickDocuments)
+          pickPhotos ? setIsMenuOpen(true) : onOpenPicker(pickDocuments)
         }
       />
       {pickPhotos && (

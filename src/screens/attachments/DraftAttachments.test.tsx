@@ -13,6 +13,7 @@ import {
 import { wholeRun } from '../../../test/app/runScripts';
 import { startScriptedServer } from '../../../test/app/scriptedServer';
 import { signedInPlatform } from '../../../test/app/testPlatform';
+import { MODAL_DISMISSAL_MS } from '../../components/modalTransitions';
 
 jest.useFakeTimers();
 
@@ -42,6 +43,7 @@ async function pickFiles(files = [createFile()]) {
   platform.files.pickDocuments.mockResolvedValueOnce(files);
   await press('Attach files');
   await press(/^Files/);
+  await settle(undefined, MODAL_DISMISSAL_MS);
 }
 
 const finishProcessing = () =>
@@ -94,6 +96,7 @@ test('the photo picker is limited to the free slots', async () => {
   await attachFile();
   await press('Attach files');
   await press(/^Photos/);
+  await settle(undefined, MODAL_DISMISSAL_MS);
   expect(platform.files.pickPhotos).toHaveBeenCalledWith(4);
 });
 

@@ -4,11 +4,14 @@ import { useStore } from 'zustand';
 import { Banner, Button } from '../../components';
 import { useServices } from '../../services';
 
-/** The one button, under whatever explains why it is needed again. */
+/** The sign-in button, below the last error or the reason that the session ended. */
 export function SignInButton(): ReactElement {
-  const { status, ended, signInError, signIn } = useStore(
-    useServices().session,
-  );
+  const { session, platform } = useServices();
+  const { status, ended, signInError, signIn, cancelSignIn } =
+    useStore(session);
+  // In split screen the app stays active, so no AppState event reports a closed browser.
+  const canCancel =
+    status === 'signing_in' && ['ios', 'android'].includes(platform.kind);
   return (
     <>
       {signInError !== undefined && (
@@ -25,6 +28,9 @@ export function SignInButton(): ReactElement {
         busy={status === 'signing_in'}
         onPress={signIn}
       />
+      {canCancel && (
+        <Button variant="secondary" label="Cancel" onPress={cancelSignIn} />
+      )}
     </>
   );
 }

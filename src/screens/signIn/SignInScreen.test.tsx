@@ -19,6 +19,7 @@ function show(device: ReturnType<typeof createDevice>) {
   const services = createServices({
     ...platform,
     storage: phoneStorage,
+    notifications: { clearNotifications: jest.fn() },
   } as unknown as Platform);
   render(
     <ServicesProvider services={services}>
@@ -62,4 +63,12 @@ test('an error and a cancel each show a message and Retry', async () => {
   expect(screen.getByText('Sign-in was cancelled.')).toBeOnTheScreen();
   await press('Retry');
   expect(open).toHaveBeenCalledTimes(2);
+});
+
+test('Cancel ends a sign-in whose browser never returns', async () => {
+  scriptServer();
+  show(createDevice());
+  await press(CONTINUE);
+  await press('Cancel');
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
 });
