@@ -78,6 +78,26 @@ it.each([
     'weather.lookup|Rome||local',
     'write',
   ],
+  ['Weather in London yesterday', 'weather.lookup|London|yesterday|local'],
+  [
+    'Weather in Sydney the day after tomorrow',
+    'weather.lookup|Sydney|day after tomorrow|local',
+  ],
+  [
+    'Will it snow in Oslo at 3pm tomorrow?',
+    'weather.lookup|Oslo|tomorrow|local',
+  ],
+  ['Weather in Rome in July', 'weather.lookup|Rome|july|local'],
+  [
+    'Weather in Rome in three weeks',
+    'weather.lookup|Rome|in three weeks|local',
+  ],
+  [
+    'Research bike sales and then forecast the next 3 years',
+    'research.web|bike sales|no',
+    'data.forecast||3 years|false|1',
+  ],
+  ['Summarise', 'ask'],
   ["What's the weather like?", 'ask'],
   ['Can you sort it out?', 'ask'],
   ['More on the second one', 'ask'],
@@ -110,6 +130,12 @@ it.each([
     'research.web|heat pumps|no',
   ],
   ['Will it rain tomorrow?', 'In Porto', 'weather.lookup|Porto|tomorrow|local'],
+  [
+    'Weather in Oslo tomorrow',
+    'in Fahrenheit',
+    'weather.lookup|Oslo|tomorrow|fahrenheit',
+  ],
+  ['Research grants', 'How do I apply?', 'research.web|grants apply|no'],
   ['News about bees', 'and wasps?', 'research.web|wasps|week'],
   [
     'News about bees',

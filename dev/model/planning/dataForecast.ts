@@ -55,11 +55,16 @@ export const dataForecastRule: ToolRule = {
     if (!asksForForecast(clause) || namesPlace) {
       return [];
     }
+    // As in "Research sales, then forecast the next 3 years".
+    const continuesRequest =
+      !message.startsWith(clause) || (!subject && Boolean(briefing.previous));
     const args = { subject, horizon: findHorizon(clause), typed: false };
     return [
       {
         args,
-        refersBack: !hasTable && /\b(it|that|them|those|this)\b/i.test(clause),
+        refersBack:
+          !hasTable &&
+          (continuesRequest || /\b(it|that|them|those|this)\b/i.test(clause)),
       },
     ];
   },

@@ -14,6 +14,9 @@ const QUESTION_WORDS = anyWord(
   'changed compare explain happened in many much with',
 );
 const PRONOUN = anyWord('it its they them their');
+const ELLIPTICAL_QUESTION =
+  /^(?:which (?:one )?is (?:the )?(?:most |more )?\w+|\w+ (?:do|can|should) I \w+|who (?:can )?\w+|how \w+|why|when|where)\W*$/i;
+const SUMMARY_WITHOUT_SOURCE = /^summari[sz]e\W*$/i;
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const REFERENCE = new RegExp(
   `\\b(?:(${ORDINALS.join('|')}|last) (?:one|point|story|item|result)|(?:about|on|research) (?:that|it|this)\\W*$|more\\W*$)`,
@@ -42,14 +45,14 @@ function buildQuery(text: string): string {
   return trimPunctuation(queryWords.join(' ').slice(0, MAX_QUERY_LENGTH));
 }
 
-/** A short question with a pronoun, such as "How tall is it?", continues the previous query. */
+/** A short question with a pronoun or without a noun, such as "How tall is it?", continues the previous query. */
 function resolveQuery(clause: string, { previous }: Briefing): string {
   const query = buildQuery(clause);
   const previousCall = previous?.calls.find(
     ({ tool }) => tool === 'research.web',
   );
   return previousCall &&
-    PRONOUN.test(clause) &&
+    (PRONOUN.test(clause) || ELLIPTICAL_QUESTION.test(clause)) &&
     clause.split(' ').length <= MAX_TOPIC_WORDS
     ? `${previousCall.queries} ${query}`.slice(0, MAX_QUERY_LENGTH)
     : query;
@@ -71,6 +74,9 @@ export const researchWebRule: ToolRule = {
   plan(clause, briefing) {
     if (BEYOND_RESEARCH.test(clause)) {
       return [];
+    }
+    if (SUMMARY_WITHOUT_SOURCE.test(clause)) {
+      return { ask: 'Which link or attached document should I summarise?' };
     }
     if (REFERENCE.test(clause)) {
       return [{ args: { queries: [clause], recent: 'no' }, refersBack: true }];

@@ -13,21 +13,26 @@ const NAMES_WEATHER = anyWord(
 const NAMES_CONDITION = anyWord(CONDITIONS);
 const NOT_A_PLACE = anyWord(
   `${CONDITIONS} weather forecast temperatures? umbrella need bring take compare better best
-  check get go current hourly daily outside here celsius fahrenheit in at over between`,
+  check get go current hourly daily outside here celsius fahrenheit in at over between
+  later noon \\d\\d?(:\\d\\d)?\\s?[ap]m \\d\\d?:\\d\\d`,
   'g',
 );
 
 const MONTH =
   '(january|february|march|april|may|june|july|august|september|october|november|december)';
 const MONTH_NAME = anyWord(MONTH);
-const DAY = `(today|tomorrow|((this|next)\\s)?(mon|tues|wednes|thurs|fri|satur|sun)day)`;
+const DAY = `(today|(day\\safter\\s)?tomorrow|yesterday|christmas(\\seve|\\sday)?(?!\\sisland)|((this|next|last)\\s)?(mon|tues|wednes|thurs|fri|satur|sun)day)`;
 const PART = '(morning|afternoon|evening|night)';
-const MOMENT = `(${DAY}(\\s${PART})?|this\\s${PART}|(right\\s)?now|tonight|((this|next)\\s)?week(end)?|((in|next)\\s)?\\d+[\\s-]days?|\\d{4}-\\d\\d-\\d\\d|\\d\\d?\\s${MONTH}|${MONTH}\\s\\d\\d?)`;
+const COUNT = '(\\d+|a|few|two|three|four|five|six|seven|ten)';
+const ORDINAL = '\\d\\d?(st|nd|rd|th)?';
+const YEAR = '(,?\\s\\d{4})?';
+const MOMENT = `(${DAY}(\\s${PART})?|this\\s${PART}|(right\\s)?now|tonight|((this|next|last)\\s)?(week(end)?|month|year)|((in|next)\\s)?${COUNT}[\\s-](day|week|month)s?|\\d{4}-\\d\\d-\\d\\d|${ORDINAL}\\s(of\\s)?${MONTH}${YEAR}|${MONTH}\\s${ORDINAL}${YEAR}|(?<=in\\s)${MONTH}${YEAR})`;
 const WHEN = anyWord(`${MOMENT}(\\sto\\s${MOMENT})?(['’]s)?`);
 
 /** "Lisbon or Porto", with nothing but a time beside it. */
 const CHOICE = /^\p{Lu}[\p{L} ,'-]* or \p{Lu}[\p{L} ,'-]*$/u;
 
+const UNITS_ONLY = /^(in )?(celsius|fahrenheit)(,? please)?\W*$/i;
 const LIKE_A_NAME = /^(\p{Lu}|\S+$)/u;
 
 function whenIn(text: string): string {
@@ -77,6 +82,11 @@ export const weatherLookupRule: ToolRule = {
   tool: TOOL,
 
   plan(clause, briefing) {
+    const earlier = briefing.previous?.calls.find(({ tool }) => tool === TOOL);
+    if (earlier && UNITS_ONLY.test(clause)) {
+      const { places, when } = earlier;
+      return [{ args: { places, when, units: unitsIn(clause) } }];
+    }
     if (!isAboutWeather(clause)) {
       return [];
     }
@@ -88,7 +98,6 @@ export const weatherLookupRule: ToolRule = {
         unitsIn(parseMemories(briefing).join(' ')) ??
         'local',
     };
-    const earlier = briefing.previous?.calls.find(({ tool }) => tool === TOOL);
     if (args.places.length > 0) {
       return [{ args }];
     }

@@ -22,6 +22,8 @@ const SHARED_MONTH = new RegExp(
   `\\b${ORDINAL} ?(?:to|and|[-–]) ?${ORDINAL} (?:of )?${MONTH}`,
 );
 
+const WEEKDAY_RANGE = new RegExp(`\\b${WEEKDAY}[-/]${WEEKDAY}\\b`);
+
 function days(first: Day, count: number = 1): DayRange {
   return [first, first.add({ days: count - 1 })];
 }
@@ -59,6 +61,11 @@ function dated(today: Day, day: string, month: string, year?: string): Day {
   return !year && date.until(today).days > 31 ? date.add({ years: 1 }) : date;
 }
 
+function findNextDate(today: Day, month: number, day: number): Day {
+  const date = today.with({ month, day });
+  return date.dayOfYear < today.dayOfYear ? date.add({ years: 1 }) : date;
+}
+
 function dayOfMonth(today: Day, day: number): Day {
   const month = today.add({ months: day < today.day ? 1 : 0 });
   return month.with({ day }, { overflow: 'reject' });
@@ -86,6 +93,10 @@ const RULES: Rule[] = [
     `(?:^|the )${ORDINAL}$`,
     (today, day) => days(dayOfMonth(today, Number(day))),
   ],
+  ['christmas eve', today => days(findNextDate(today, 12, 24))],
+  ['christmas', today => days(findNextDate(today, 12, 25))],
+  ["new year['’]?s eve", today => days(findNextDate(today, 12, 31))],
+  ['new years?', today => days(findNextDate(today, 1, 1))],
   ['(?:(next|last) )?weekend', weekend],
   [
     `${WEEKDAY} next week`,
@@ -145,7 +156,7 @@ const RULES: Rule[] = [
   ['fortnight', today => days(today, 14)],
   ['week', today => days(today, 7)],
   [
-    'today|tonight|morning|afternoon|evening|(?:over)?night',
+    'today|all day|tonight|morning|afternoon|evening|(?:over)?night',
     today => days(today),
   ],
 ];
@@ -171,6 +182,7 @@ function readOne(words: string, today: Day): DayRange | undefined {
  */
 export function readDayRange(words: string, today: Day): DayRange | undefined {
   const ends = words
+    .replace(WEEKDAY_RANGE, '$1 to $2')
     .replace(SHARED_MONTH, '$1 $3 to $2 $3')
     .replace(
       /^(?:(?:from )?now (?:to|and|until|till|through)|until|till|through) /,

@@ -4,6 +4,7 @@ import { findPlace } from './findPlace';
 import { wallClock } from './forecast';
 import { outlookFor, type Outlook } from './outlook';
 import { present, readPeriod, wholeDays, type Period } from './period';
+import { translateDateWords } from './translateDateWords';
 import type { Units } from './units';
 import type { Place, WeatherClient } from './weatherClient';
 
@@ -46,7 +47,7 @@ export async function lookUp(
   }
   // "Tomorrow" is the place's tomorrow, which may not be the user's.
   const now = wallClock(forecast.timezone)(task.askedAt);
-  const asked = readPeriod(request.when, now);
+  const asked = readPeriod(translateDateWords(request.when, language), now);
   const covered = wholeDays(firstDay.at, lastDay.at);
   const outlook = outlookFor(place, forecast, asked ?? present(now));
   return { ...request, found: { place, asked, covered, outlook } };

@@ -39,6 +39,9 @@ test.each([
   ['now until Sunday', '01-07', '01-10'],
   ['until Sunday', '01-07', '01-10'],
   ['monday to friday', '01-11', '01-15'],
+  ['Monday-Friday', '01-11', '01-15'],
+  ['at Christmas', '12-25', '12-25'],
+  ["New Year's Eve", '12-31', '12-31'],
 ])('on a Thursday, "%s" is %s to %s', (when, first, last) => {
   expect(readPeriod(when, THURSDAY)).toEqual(
     wholeDays(`2027-${first}`, `2027-${last}`),
@@ -48,6 +51,8 @@ test.each([
 test.each([
   ['', 'now', '07T19', '08T18'],
   ['right now', 'now', '07T19', '08T18'],
+  ['3pm', 'now', '07T19', '08T18'],
+  ['later', 'now', '07T19', '08T18'],
   ['hourly', 'now', '07T19', '08T18'],
   ['next 6 hours', 'now', '07T19', '08T18'],
   ['tonight', 'hours', '07T18', '08T05'],

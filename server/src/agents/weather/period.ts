@@ -16,7 +16,9 @@ const DAY_PARTS = [
   { word: 'night', start: 18, hours: 12 },
 ];
 
-const NOW = /^$|^(right )?now$|current|moment|\bhour(s|ly)?\b/;
+/** Expressions that the next 24 hours cover, a clock time without a day included. */
+const NOW =
+  /^$|^(right )?now$|current|moment|\b(hour(s|ly)?|later|soon|noon|midday|midnight)\b|\d ?[ap]m\b|\d:\d\d/;
 
 function lasting(
   kind: Period['kind'],

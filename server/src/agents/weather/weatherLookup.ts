@@ -26,7 +26,7 @@ export function createWeatherLookup(
       'Sends a place name to the weather server, to get its current weather and forecast.',
     activity: 'Checking the weather',
     usage:
-      'Weather for one place, or several compared ("Paris, Texas"). when: English words such as now, tomorrow, next weekend, 5 days, 12 March. units: local unless told.',
+      'Weather for one place, or several compared ("Paris, Texas"). If no place is known, ask. when: English words such as now, tomorrow, next weekend, 5 days, 12 March. units: local unless told.',
     arguments: argumentsSchema,
     derivesArguments: true,
 

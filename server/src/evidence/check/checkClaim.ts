@@ -5,6 +5,7 @@ import { stemOf } from '../text/terms';
 import { fold, wordsOf } from '../text/words';
 import { verifyNameOrder, verifyNumberAttribution } from './attribution';
 import { verifyCertainty } from './certainty';
+import { verifyComparison } from './comparison';
 import { verifyDates } from './dates';
 import {
   isTranslated,
@@ -60,6 +61,7 @@ function findFault(
     ['name', () => verifyNameOrder(claim, evidence)],
     ['negation', () => verifyNegation(claim, evidence)],
     ['negation', () => verifyDirection(claim, evidence)],
+    ['negation', () => verifyComparison(claim, evidence)],
     ['wording', () => /[\p{L}\p{N}]/u.test(claim.text)],
     ['wording', () => verifyWording(claim, evidence, allowedText)],
     ['wording', () => verifyCertainty(claim, evidence)],

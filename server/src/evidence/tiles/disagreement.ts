@@ -1,4 +1,6 @@
-import { figuresOf } from '../check/evidence';
+import { figuresOf, readEvidence } from '../check/evidence';
+import { parseClauses } from '../check/negation';
+import { verifyDirection } from '../check/opposites';
 import { findingOf, quoted } from '../claims';
 import type { Labels } from '../labels';
 import type { Sentence } from '../sentences';
@@ -7,8 +9,11 @@ import { extractNames, opensSentence } from '../text/names';
 import { shareFound, termsOf } from '../text/terms';
 import type { Piece } from '../view';
 import { cardOf } from './card';
+import { areAboutDifferentEntities } from './sourceEntities';
 
 const SAME_SUBJECT_SHARE = 0.6;
+/** Lower, because the model has already judged these sentences to share a subject. */
+const RELATED_SUBJECT_SHARE = 0.3;
 const MAX_QUOTES = 4;
 
 interface SentenceFeatures {
@@ -16,6 +21,7 @@ interface SentenceFeatures {
   valuesByUnit: Map<string, number[]>;
   terms: string[];
   names: string[];
+  hasDate: boolean;
   dateKey: string;
 }
 
@@ -38,6 +44,7 @@ function extractFeatures(sentence: Sentence): SentenceFeatures {
     names: extractNames(text, language)
       .filter((name, _, names) => !opensSentence(name) || names.length === 1)
       .map(({ word }) => word),
+    hasDate: yearsOf(figures).length + figures.dates.length > 0,
     dateKey: JSON.stringify([yearsOf(figures), figures.dates]),
   };
 }
@@ -62,6 +69,15 @@ function haveSameSubject(a: SentenceFeatures, b: SentenceFeatures): boolean {
   );
 }
 
+function haveDifferentValues(
+  a: SentenceFeatures,
+  b: SentenceFeatures,
+): boolean {
+  return [...a.valuesByUnit].some(([unit, values]) =>
+    b.valuesByUnit.get(unit)?.every(value => !values.includes(value)),
+  );
+}
+
 /** True if sentences from different sources give different values for the same subject, date and unit. */
 export function haveConflictingFigures(a: Sentence, b: Sentence): boolean {
   if (a.source === b.source || !/\d/.test(a.text) || !/\d/.test(b.text)) {
@@ -71,18 +87,50 @@ export function haveConflictingFigures(a: Sentence, b: Sentence): boolean {
   const featuresB = getFeatures(b);
   return (
     haveSameSubject(featuresA, featuresB) &&
-    [...featuresA.valuesByUnit].some(([unit, values]) =>
-      featuresB.valuesByUnit.get(unit)?.every(value => !values.includes(value)),
-    )
+    haveDifferentValues(featuresA, featuresB) &&
+    !areAboutDifferentEntities(a, b)
   );
 }
 
-/** Quotes the `conflicting` sentences verbatim. Returns no card for fewer than two sources. */
+function hasNegation(sentence: Sentence): boolean {
+  return parseClauses(sentence).some(({ denied }) => denied);
+}
+
+/** True if sentences from different sources share a subject, and differ in value, date, negation or direction. */
+function canContradict(a: Sentence, b: Sentence): boolean {
+  const featuresA = getFeatures(a);
+  const featuresB = getFeatures(b);
+  const termShare = Math.max(
+    shareFound(featuresA.terms, new Set(featuresB.terms)),
+    shareFound(featuresB.terms, new Set(featuresA.terms)),
+  );
+  const haveDifferentDates =
+    featuresA.hasDate &&
+    featuresB.hasDate &&
+    featuresA.dateKey !== featuresB.dateKey;
+  // Different values on different dates are a trend, not a contradiction.
+  const differInValueOrDate =
+    haveDifferentValues(featuresA, featuresB) !== haveDifferentDates;
+  return (
+    a.source !== b.source &&
+    termShare >= RELATED_SUBJECT_SHARE &&
+    (differInValueOrDate ||
+      hasNegation(a) !== hasNegation(b) ||
+      !verifyDirection(a, readEvidence([b]))) &&
+    !areAboutDifferentEntities(a, b)
+  );
+}
+
+/** Quotes those `candidates` that can contradict another, verbatim. Returns no card if none can. */
 export function buildDisagreementCard(
-  conflicting: Sentence[],
+  candidates: Sentence[],
   getLabel: Labels,
 ): Piece[] {
-  const sentences = [...new Set(conflicting)].slice(0, MAX_QUOTES);
+  const sentences = [...new Set(candidates)]
+    .filter(sentence =>
+      candidates.some(other => canContradict(sentence, other)),
+    )
+    .slice(0, MAX_QUOTES);
   if (new Set(sentences.map(({ source }) => source)).size < 2) {
     return [];
   }

@@ -1,9 +1,11 @@
+import { verifyLabelledValue } from '../check/attribution';
 import { figuresOf } from '../check/evidence';
 import { citeSentences, idsOf } from '../citation';
 import { settleLabel, type Grounds } from '../claims';
 import type { FigureReply } from '../replies';
 import type { Sentence } from '../sentences';
 import { isYear } from '../text/figures';
+import { stemOf, termsOf } from '../text/terms';
 import type { Piece } from '../view';
 import { amountIn, unitOf, type QuotedAmount } from './values';
 
@@ -47,6 +49,25 @@ function calculateDelta(
     : undefined;
 }
 
+/** True for the label "Floors" and the amount 412 m in "412 m tall, with 88 floors". */
+function isCountedByOtherQuantity(
+  label: string,
+  amount: QuotedAmount,
+  sentence: Sentence,
+): boolean {
+  const labelTerm = termsOf(
+    label.replace(/^number of /i, ''),
+    sentence.language,
+  ).join(' ');
+  const counts = figuresOf(sentence).quantities.filter(
+    quantity =>
+      !isYear(quantity) &&
+      quantity.after &&
+      stemOf(quantity.after) === labelTerm,
+  );
+  return counts.length > 0 && !counts.includes(amount.quantity);
+}
+
 /** Returns no metric if `reply` fails the check, or its value is only one bound of a range. */
 export function buildMetric(reply: FigureReply, grounds: Grounds): Piece[] {
   const sentence = grounds.sentences[reply.id - 1];
@@ -54,6 +75,8 @@ export function buildMetric(reply: FigureReply, grounds: Grounds): Piece[] {
   const label = amount && settleLabel(reply.label, [sentence], grounds);
   if (
     !label ||
+    !verifyLabelledValue(label, reply.value, [sentence], grounds.language) ||
+    isCountedByOtherQuantity(label, amount, sentence) ||
     (amount.quantity.isRangeBound && !CHANGE_PHRASE.test(sentence.text))
   ) {
     return [];

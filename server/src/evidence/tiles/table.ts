@@ -1,3 +1,4 @@
+import { verifyLabelledValue } from '../check/attribution';
 import { checkClaim } from '../check/checkClaim';
 import { citeSentences, idsOf } from '../citation';
 import { settleLabel, tidy, type Grounds } from '../claims';
@@ -38,7 +39,8 @@ function isCellSupported(
     .find(Boolean);
   return quotedBoolean && /^(?:yes|no)$/i.test(cell)
     ? cell.toLowerCase() === quotedBoolean.toLowerCase()
-    : !checkClaim(assertionOf(cell, header), quotes, language);
+    : !checkClaim(assertionOf(cell, header), quotes, language) &&
+        verifyLabelledValue(header, cell, quotes, language);
 }
 
 function verifyRows({ rows, columns }: TableReply, grounds: Grounds): Row[] {

@@ -1,19 +1,10 @@
 import { contentSchema } from '@binnacle/protocol';
 import { describe, expect, it } from 'vitest';
-import { createWebSource } from '../../../../test/evidenceStep';
-import { sentencesOf } from '../sentences';
+import { createGrounds } from '../../../../test/evidenceGrounds';
 import { chartOf } from './chart';
 import { buildMetric } from './metrics';
 import { buildTable } from './table';
 import { settleEvent, timelineOf } from './timeline';
-
-/** Creates one source for each of `texts`. */
-function createGrounds(...texts: string[]) {
-  const sentences = texts.flatMap((text, index) =>
-    sentencesOf(createWebSource(`site${index}.example`, 'Page', text), 'en'),
-  );
-  return { sentences, question: '', language: 'en', say: key => key };
-}
 
 function parsePayload(pieces): any {
   return pieces[0] && contentSchema.parse(pieces[0].tiles[0]).payload;

@@ -1,3 +1,4 @@
+import { verifyLabelledValue } from '../check/attribution';
 import { citeSentences, idsOf } from '../citation';
 import { quoted, settleLabel, type Grounds } from '../claims';
 import { distinctBy } from '../lists';
@@ -15,16 +16,20 @@ export interface DatedEvent {
 
 const MIN_EVENTS = 2;
 
-/** An event whose date isn't in its sentence is dropped; a failing label gives way to the sentence. */
+/** Drops an event whose date is not in its sentence. The sentence replaces a label that fails the check. */
 export function settleEvent(reply: EventReply, grounds: Grounds): DatedEvent[] {
   const sentence = grounds.sentences[reply.id - 1];
   const at = sentence && dateIn(sentence, reply.date, grounds.language);
   if (!at) {
     return [];
   }
-  const label =
-    settleLabel(reply.label, [sentence], grounds) ?? quoted(sentence).text;
-  return [{ at, label, sentence }];
+  const label = settleLabel(reply.label, [sentence], grounds);
+  const year = at.slice(0, 4);
+  const isValidLabel =
+    label && verifyLabelledValue(label, year, [sentence], grounds.language);
+  return [
+    { at, label: isValidLabel ? label : quoted(sentence).text, sentence },
+  ];
 }
 
 export function timelineOf(events: DatedEvent[], say: Labels): Piece[] {
