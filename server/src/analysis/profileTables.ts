@@ -1,7 +1,7 @@
 import { quotedIdentifier, type DuckDBConnection } from '@duckdb/node-api';
 import { anyOf, LETTER } from '../evidence/text/words';
 import type { TableColumn } from '../formats/fileContent';
-import { withLockedDatabase } from '../formats/table/duckdb';
+import { withCachedDatabase } from './cachedDatabase';
 import type { QueryTable } from './query';
 
 export interface ColumnProfile extends TableColumn {
@@ -75,7 +75,7 @@ export function profileTables({
   tables,
   question,
 }: ProfileRequest): Promise<ColumnProfile[][]> {
-  return withLockedDatabase(tables, async connection => {
+  return withCachedDatabase(tables, async connection => {
     const profiles: ColumnProfile[][] = [];
     for (const table of tables) {
       profiles.push(await profileTable(connection, table, question));

@@ -1,5 +1,5 @@
 import type { DuckDBConnection } from '@duckdb/node-api';
-import { withLockedDatabase } from '../formats/table/duckdb';
+import { withCachedDatabase } from './cachedDatabase';
 import { inferResultUnits } from './columnUnits';
 import type { QueryFailure, QueryResult, QueryScope } from './query';
 import { convertColumn } from './resultColumns';
@@ -65,7 +65,7 @@ export function runQueries({
 }: QueryScope & { queries: string[] }): Promise<
   (QueryResult | QueryFailure)[]
 > {
-  return withLockedDatabase(scope.tables, async connection => {
+  return withCachedDatabase(scope.tables, async connection => {
     const outcomes: (QueryResult | QueryFailure)[] = [];
     for (const sql of queries) {
       outcomes.push(

@@ -1,7 +1,7 @@
 import type { DuckDBConnection } from '@duckdb/node-api';
 import { sum } from 'simple-statistics';
 import type { Observation } from '../forecast/timeSeries';
-import { withLockedDatabase } from '../formats/table/duckdb';
+import { withCachedDatabase } from './cachedDatabase';
 import { inferResultUnits } from './columnUnits';
 import type { QueryFailure, QueryProvenance, QueryScope } from './query';
 import { withValidQuery, type ValidQuery } from './validateQuery';
@@ -81,7 +81,7 @@ async function readSeries(
 export function runSeriesQuery(
   request: SeriesRequest,
 ): Promise<SeriesResult | QueryFailure> {
-  return withLockedDatabase(request.tables, connection =>
+  return withCachedDatabase(request.tables, connection =>
     withValidQuery(connection, request.sql, request, query =>
       readSeries(connection, query, request.sequentialTables),
     ),

@@ -3,9 +3,10 @@ import {
   SIGN_OUT_MESSAGES,
   type SignOutReason,
 } from '@binnacle/protocol';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Context } from '../context';
+import { memoizeQuery } from '../db/preparedQuery';
 import type { Caller } from '../http/api';
 import { Problem } from '../problem';
 import { readClaims } from './signing';
@@ -14,6 +15,20 @@ import { sessions } from './tables';
 export function signedOut(reason: SignOutReason): Problem {
   return new Problem(reason, SIGN_OUT_MESSAGES[reason], 401);
 }
+
+const getSessionQuery = memoizeQuery(db =>
+  db
+    .select({
+      userId: sessions.userId,
+      deviceId: sessions.deviceId,
+      endReason: sessions.endReason,
+      deletionStatus: users.deletionStatus,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('select_session'),
+);
 
 /** Reads the session on every call, so that ending it takes effect at once on every process. */
 export async function authenticate(
@@ -25,16 +40,9 @@ export async function authenticate(
   if (!claims) {
     throw signedOut('expired');
   }
-  const [session] = await context.db
-    .select({
-      userId: sessions.userId,
-      deviceId: sessions.deviceId,
-      endReason: sessions.endReason,
-      deletionStatus: users.deletionStatus,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, claims.sid));
+  const [session] = await getSessionQuery(context.db).execute({
+    sessionId: claims.sid,
+  });
   if (!session || session.endReason) {
     throw signedOut(session?.endReason ?? 'expired');
   }

@@ -1,9 +1,10 @@
 import type { ServerFrame } from '@binnacle/protocol';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Clock } from '../clock';
 import { publish } from '../events/bus';
 import type { Database } from './database';
+import { memoizeQuery } from './preparedQuery';
 
 export interface UserTransaction {
   tx: Database;
@@ -12,6 +13,15 @@ export interface UserTransaction {
   /** Sent to all of the user's sockets when the transaction commits. */
   frames: ServerFrame[];
 }
+
+const getUserLockQuery = memoizeQuery(db =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_user'),
+);
 
 /**
  * Every write to a user's data takes that user's row lock first. Their writes
@@ -24,11 +34,7 @@ export function inUserTransaction<Result>(
   work: (scope: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async tx => {
-    await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    await getUserLockQuery(tx).execute({ userId });
     const scope: UserTransaction = { tx, userId, now: clock.now(), frames: [] };
     const result = await work(scope);
     if (scope.frames.length > 0) {

@@ -1,9 +1,7 @@
 import { setMaxListeners } from 'node:events';
-import type { Response } from 'undici';
 import { Problem } from '../problem';
-import { createGuardedAgent } from './guardedAgent';
 import { pageProblem, statusProblem } from './problems';
-import { readBody, request } from './request';
+import { requestPage, type PageResponse } from './request';
 import { createRobotsCheck } from './robots';
 
 type Format = 'html' | 'text' | 'pdf';
@@ -20,7 +18,7 @@ export interface Download {
 /** Rejects with a Problem. An abort counts as the site being too slow. */
 export type Downloader = (url: URL, signal: AbortSignal) => Promise<Download>;
 
-const DEADLINE_MS = 20_000;
+const DOWNLOAD_TIMEOUT_MS = 20_000;
 const MIB = 1024 * 1024;
 const MAX_BYTES = { html: 4 * MIB, text: MIB, pdf: 25 * MIB };
 
@@ -28,40 +26,35 @@ export function createDownloader(allow: readonly string[]): Downloader {
   const checkRobots = createRobotsCheck();
 
   return async (url, signal) => {
-    const visit = new AbortController();
-    setMaxListeners(0, visit.signal);
-    const agent = createGuardedAgent(allow, visit.signal);
-    function hangUp(): void {
-      agent.destroy(() => {});
-      visit.abort();
-    }
-    const deadline = setTimeout(hangUp, DEADLINE_MS);
-    signal.addEventListener('abort', hangUp);
+    const controller = new AbortController();
+    setMaxListeners(0, controller.signal);
+    const closeSockets = (): void => controller.abort();
+    const timeout = setTimeout(closeSockets, DOWNLOAD_TIMEOUT_MS);
+    signal.addEventListener('abort', closeSockets);
     try {
       signal.throwIfAborted();
-      const response = await request(url, agent, hop =>
-        checkRobots(hop, agent),
-      );
-      return await receive(response);
+      const scope = { allow, signal: controller.signal };
+      return await readResponse(await requestPage(url, scope, checkRobots));
     } catch (error) {
-      throw signal.aborted || visit.signal.aborted
-        ? pageProblem('page_slow')
-        : explain(error);
+      if (signal.aborted || controller.signal.aborted) {
+        throw pageProblem('page_slow');
+      }
+      throw error instanceof Problem ? error : pageProblem('page_unreachable');
     } finally {
-      clearTimeout(deadline);
-      signal.removeEventListener('abort', hangUp);
-      hangUp();
+      clearTimeout(timeout);
+      signal.removeEventListener('abort', closeSockets);
+      closeSockets();
     }
   };
 }
 
-async function receive(response: Response): Promise<Download> {
-  if (!response.ok) {
+async function readResponse(response: PageResponse): Promise<Download> {
+  if (response.status >= 300) {
     throw statusProblem(response.status);
   }
-  const type = response.headers.get('content-type') ?? 'text/html';
+  const type = response.contentType ?? 'text/html';
   const format = formatOf(type);
-  const body = await readBody(response, MAX_BYTES[format]);
+  const body = await response.readBody(MAX_BYTES[format]);
   if (format === 'pdf' && !body.bytes.subarray(0, 1024).includes('%PDF-')) {
     throw pageProblem('page_format');
   }
@@ -69,7 +62,9 @@ async function receive(response: Response): Promise<Download> {
     throw pageProblem('page_large');
   }
   const charset = /charset="?([\w-]+)/i.exec(type)?.[1];
-  return { url: new URL(response.url), format, charset, ...body };
+  const url = new URL(response.url);
+  url.hash = '';
+  return { url, format, charset, ...body };
 }
 
 function formatOf(type: string): Format {
@@ -84,12 +79,4 @@ function formatOf(type: string): Format {
     return 'pdf';
   }
   throw pageProblem('page_format');
-}
-
-function explain(error: unknown): Problem {
-  const causes = [error, error instanceof Error && error.cause];
-  return (
-    causes.find(cause => cause instanceof Problem) ??
-    pageProblem('page_unreachable')
-  );
 }

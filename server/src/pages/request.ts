@@ -1,60 +1,88 @@
-import { fetch, type Agent, type Response } from 'undici';
+import type { IncomingMessage } from 'node:http';
+import { pipeline, type Readable, type Transform } from 'node:stream';
+import { createBrotliDecompress, createUnzip } from 'node:zlib';
 import { webAddress } from './addressRules';
+import { sendGuardedRequest, type RequestScope } from './guardedRequest';
 import { pageProblem } from './problems';
 
-export const ROBOT_NAME = 'Binnacle';
-
-const HEADERS = {
-  'user-agent': `Mozilla/5.0 (compatible; ${ROBOT_NAME}/1.0)`,
-  accept: 'text/html,application/xhtml+xml,application/pdf;q=0.9,*/*;q=0.5',
-};
-const MAX_REDIRECTS = 5;
-const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
-
-/** Follows redirects, and lets `vet` refuse each address before it is fetched. */
-export async function request(
-  start: URL,
-  dispatcher: Agent,
-  vet?: (url: URL) => Promise<void>,
-): Promise<Response> {
-  let url = start;
-  for (let hops = 0; hops <= MAX_REDIRECTS; hops++) {
-    await vet?.(url);
-    const response = await fetch(url, {
-      dispatcher,
-      headers: HEADERS,
-      redirect: 'manual',
-    });
-    const location = response.headers.get('location');
-    if (!location || !REDIRECT_STATUSES.includes(response.status)) {
-      return response;
-    }
-    await response.body?.cancel();
-    const next = webAddress(location, url);
-    if (!next) {
-      throw pageProblem('page_address');
-    }
-    url = next;
-  }
-  throw pageProblem('page_redirects');
+export interface PageResponse {
+  /** The address after redirects. */
+  url: URL;
+  status: number;
+  contentType?: string;
+  /** `maxBytes` counts decompressed bytes. The socket is closed once it is exceeded. */
+  readBody(maxBytes: number): Promise<ResponseBody>;
 }
 
-/** Counts bytes after decompression, and hangs up once it has enough. */
-export async function readBody(
-  response: Response,
+interface ResponseBody {
+  bytes: Buffer;
+  truncated: boolean;
+}
+
+const MAX_REDIRECTS = 5;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+const DECOMPRESSORS = new Map<string | undefined, () => Transform>([
+  ['gzip', createUnzip],
+  ['deflate', createUnzip],
+  ['br', createBrotliDecompress],
+]);
+
+function decompressBody(message: IncomingMessage): Readable {
+  const encoding = message.headers['content-encoding']?.toLowerCase();
+  const decompressor = DECOMPRESSORS.get(encoding)?.();
+  // pipeline() also destroys the decompressor with any error, so the reader receives it.
+  return decompressor ? pipeline(message, decompressor, () => {}) : message;
+}
+
+async function readBody(
+  message: IncomingMessage,
   maxBytes: number,
-): Promise<{ bytes: Buffer; truncated: boolean }> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
+  signal: AbortSignal,
+): Promise<ResponseBody> {
+  const chunks: Buffer[] = [];
+  let byteCount = 0;
+  for await (const chunk of decompressBody(message)) {
     chunks.push(chunk);
-    size += chunk.length;
-    if (size > maxBytes) {
+    byteCount += chunk.length;
+    if (byteCount > maxBytes) {
       break;
     }
   }
+  // An abort looks like a normal end for a body that is delimited by connection close.
+  signal.throwIfAborted();
   return {
-    bytes: Buffer.concat(chunks, Math.min(size, maxBytes)),
-    truncated: size > maxBytes,
+    bytes: Buffer.concat(chunks, Math.min(byteCount, maxBytes)),
+    truncated: byteCount > maxBytes,
   };
+}
+
+/** Follows redirects. `checkUrl` may reject each address before it is requested. */
+export async function requestPage(
+  startUrl: URL,
+  scope: RequestScope,
+  checkUrl?: (url: URL, scope: RequestScope) => Promise<void>,
+): Promise<PageResponse> {
+  let url = startUrl;
+  for (let redirectCount = 0; redirectCount <= MAX_REDIRECTS; redirectCount++) {
+    await checkUrl?.(url, scope);
+    const message = await sendGuardedRequest(url, scope);
+    const { statusCode: status = 0, headers } = message;
+    if (!headers.location || !REDIRECT_STATUSES.includes(status)) {
+      return {
+        url,
+        status,
+        contentType: headers['content-type'],
+        readBody: maxBytes => readBody(message, maxBytes, scope.signal),
+      };
+    }
+    message.destroy();
+    // Node decodes headers as Latin-1, but servers send unescaped UTF-8 in Location.
+    const location = Buffer.from(headers.location, 'latin1').toString();
+    const nextUrl = webAddress(location, url);
+    if (!nextUrl) {
+      throw pageProblem('page_address');
+    }
+    url = nextUrl;
+  }
+  throw pageProblem('page_redirects');
 }

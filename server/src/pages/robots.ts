@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import robotsParser from 'robots-parser';
-import type { Agent } from 'undici';
+import { ROBOT_NAME, type RequestScope } from './guardedRequest';
 import { pageProblem, statusProblem } from './problems';
-import { readBody, request, ROBOT_NAME } from './request';
+import { requestPage } from './request';
 
 type Rules = ReturnType<typeof robotsParser>;
 
@@ -10,25 +10,31 @@ const MAX_BYTES = 500 * 1024;
 const CACHE = { max: 1000, maxSize: 4 * MAX_BYTES, ttl: 60 * 60_000 };
 
 /** Rejects for a page that its site's robots.txt forbids, following RFC 9309. */
-export function createRobotsCheck(): (url: URL, agent: Agent) => Promise<void> {
-  const known = new LRUCache<string, Rules>(CACHE);
+export function createRobotsCheck(): (
+  url: URL,
+  scope: RequestScope,
+) => Promise<void> {
+  const rulesByOrigin = new LRUCache<string, Rules>(CACHE);
 
-  async function fetchRules(origin: string, agent: Agent): Promise<Rules> {
+  async function fetchRules(
+    origin: string,
+    scope: RequestScope,
+  ): Promise<Rules> {
     const url = new URL('/robots.txt', origin);
-    const response = await request(url, agent);
+    const response = await requestPage(url, scope);
     if (response.status >= 500) {
       throw statusProblem(response.status);
     }
-    const { bytes } = await readBody(response, MAX_BYTES);
-    const text = response.ok ? bytes.toString() : '';
+    const { bytes } = await response.readBody(MAX_BYTES);
+    const text = response.status < 300 ? bytes.toString() : '';
     const rules = robotsParser(url.href, text);
-    known.set(origin, rules, { size: text.length + 1 });
+    rulesByOrigin.set(origin, rules, { size: text.length + 1 });
     return rules;
   }
 
-  return async (url, agent) => {
+  return async (url, scope) => {
     const rules =
-      known.get(url.origin) ?? (await fetchRules(url.origin, agent));
+      rulesByOrigin.get(url.origin) ?? (await fetchRules(url.origin, scope));
     if (!rules.isAllowed(url.href, ROBOT_NAME)) {
       throw pageProblem('page_robots');
     }

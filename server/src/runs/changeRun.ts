@@ -1,7 +1,8 @@
 import { nextRunState, type RunTrigger } from '@binnacle/protocol';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { memoizeQuery } from '../db/preparedQuery';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
 import { notFound } from '../problem';
 import { recordScheduledRunState } from '../schedules/hooks';
@@ -23,39 +24,64 @@ export type RunEdit<Result = void> = (
   change: RunChange,
 ) => Result | Promise<Result>;
 
+const getRunQuery = memoizeQuery(db =>
+  db
+    .select()
+    .from(runs)
+    .where(
+      and(
+        eq(runs.userId, sql.placeholder('userId')),
+        eq(runs.id, sql.placeholder('runId')),
+      ),
+    )
+    .prepare('select_run'),
+);
+
 export async function findRun(
   db: Database,
   { userId, runId }: RunKey,
 ): Promise<RunRecord> {
-  const [run] = await db
-    .select()
-    .from(runs)
-    .where(and(eq(runs.userId, userId), eq(runs.id, runId)));
+  const [run] = await getRunQuery(db).execute({ userId, runId });
   if (!run) {
     throw notFound('run');
   }
   return run;
 }
 
-/** Applies `edit`, saves the run, and emits an event for each change. */
+/** Snapshots `run`. The returned function lists the columns that were mutated since. */
+function trackChanges(run: RunRecord): () => Partial<RunRecord> {
+  const originalJson = new Map(
+    Object.entries(run).map(([column, value]) => [
+      column,
+      JSON.stringify(value),
+    ]),
+  );
+  return () =>
+    Object.fromEntries(
+      Object.entries(run).filter(
+        ([column, value]) => JSON.stringify(value) !== originalJson.get(column),
+      ),
+    );
+}
+
+/** Applies `edit`, saves the changed columns, and emits an event for each change. */
 export async function editRun<Result>(
   scope: UserTransaction,
   runId: string,
   edit: RunEdit<Result>,
 ): Promise<Result> {
   const run = await findRun(scope.tx, { userId: scope.userId, runId });
+  const getChangedColumns = trackChanges(run);
   const before = toRun(run);
   const result = await edit({ ...scope, run });
   const events = eventsBetween(before, toRun(run));
   scope.frames.push(...events);
-  await scope.tx
-    .update(runs)
-    .set({
-      ...run,
-      seq: run.seq + events.length,
-      promptExpiresAt: run.prompt && new Date(run.prompt.expiresAt),
-    })
-    .where(eq(runs.id, run.id));
+  run.seq += events.length;
+  run.promptExpiresAt = run.prompt && new Date(run.prompt.expiresAt);
+  const changedColumns = getChangedColumns();
+  if (Object.keys(changedColumns).length > 0) {
+    await scope.tx.update(runs).set(changedColumns).where(eq(runs.id, run.id));
+  }
   if (run.scheduledFor && run.state !== before.state) {
     await recordScheduledRunState(scope, run);
   }

@@ -14,6 +14,11 @@ export interface ParquetTable {
   parquet: Uint8Array;
 }
 
+export interface OpenDatabase {
+  connection: DuckDBConnection;
+  close(): void;
+}
+
 type ConnectionCallback<Result> = (
   connection: DuckDBConnection,
 ) => Promise<Result>;
@@ -31,14 +36,14 @@ const PARQUET_ROW_GROUP_SIZE = 32_768;
 const QUERY_TIMEOUT_MS = 10_000;
 
 /**
- * Runs `callback` on an in-memory database that holds only `tables` and has no
- * file or network access. DDL still runs, so callers must accept only SELECT.
+ * Opens an in-memory database that holds only `tables` and has no file or
+ * network access. DDL still runs, so callers must accept only SELECT.
  */
-export function withLockedDatabase<Result>(
+export async function openLockedDatabase(
   tables: ParquetTable[],
-  callback: ConnectionCallback<Result>,
-): Promise<Result> {
-  return withConnection(async connection => {
+): Promise<OpenDatabase> {
+  const { connection, close } = await openDatabase();
+  try {
     for (const { name, parquet } of tables) {
       await withTemporaryPath(async path => {
         await writeFile(path, parquet);
@@ -51,8 +56,19 @@ export function withLockedDatabase<Result>(
       SET enable_external_access = false;
       SET max_execution_time = ${QUERY_TIMEOUT_MS};
       SET lock_configuration = true`);
-    return callback(connection);
-  });
+    return { connection, close };
+  } catch (error) {
+    close();
+    throw error;
+  }
+}
+
+export async function withLockedDatabase<Result>(
+  tables: ParquetTable[],
+  callback: ConnectionCallback<Result>,
+): Promise<Result> {
+  const { connection, close } = await openLockedDatabase(tables);
+  return callback(connection).finally(close);
 }
 
 /** Returns the table `tableName`, which `populate` must create, as Parquet. */
@@ -71,17 +87,23 @@ export function exportParquet(
   });
 }
 
+async function openDatabase(): Promise<OpenDatabase> {
+  const instance = await DuckDBInstance.create(':memory:', INSTANCE_OPTIONS);
+  const connection = await instance.connect();
+  return {
+    connection,
+    close() {
+      connection.closeSync();
+      instance.closeSync();
+    },
+  };
+}
+
 async function withConnection<Result>(
   callback: ConnectionCallback<Result>,
 ): Promise<Result> {
-  const instance = await DuckDBInstance.create(':memory:', INSTANCE_OPTIONS);
-  const connection = await instance.connect();
-  try {
-    return await callback(connection);
-  } finally {
-    connection.closeSync();
-    instance.closeSync();
-  }
+  const { connection, close } = await openDatabase();
+  return callback(connection).finally(close);
 }
 
 /** DuckDB reads and writes Parquet only through the file system. */
