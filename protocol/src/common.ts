@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { toLocalTime } from './zonedTime';
 
 // Lower case, as PostgreSQL gives ids back, so that they compare equal as text.
 export const idSchema = z.uuid().toLowerCase();
@@ -28,7 +29,7 @@ export const timezoneSchema = z
   .string()
   .max(64)
   .refine(
-    timeZone => accepts(() => new Intl.DateTimeFormat('en', { timeZone })),
+    timeZone => accepts(() => toLocalTime(0, timeZone)),
     'Unknown time zone.',
   );
 

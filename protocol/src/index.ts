@@ -27,4 +27,4 @@ export * from './socket';
 export * from './sync';
 export * from './workspace';
 export * from './workspacePath';
-export { DAY_MS, getZonedDate } from './zonedTime';
+export { DAY_MS, getZonedDate, toLocalTime } from './zonedTime';

@@ -1,3 +1,4 @@
+import { toLocalTime } from '@binnacle/protocol';
 import type { Output, Task } from '../agents/tool';
 import { describeAttachments } from '../attachments/describeAttachments';
 import { describeMemories } from '../memory/recall';
@@ -11,6 +12,10 @@ const EARLIER_LINE_TOKENS = 160;
 const FINDINGS_TOKENS = 3000;
 /** For the headings and the blank lines between the parts. */
 const LAYOUT_TOKENS = 30;
+const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en', {
+  weekday: 'long',
+  timeZone: 'UTC',
+});
 
 interface Circumstances {
   task: Task;
@@ -27,15 +32,10 @@ function clip(text: string, limit: number): string {
 }
 
 function describeNow({ askedAt, timezone, locale }: Task): string {
-  const weekday = askedAt.toLocaleDateString('en', {
-    timeZone: timezone,
-    weekday: 'long',
-  });
-  // Swedish writes dates as ISO 8601 does.
-  const moment = askedAt
-    .toLocaleString('sv', { timeZone: timezone })
-    .slice(0, -3);
-  return `Now: ${weekday} ${moment}, ${timezone}, locale ${locale}`;
+  const localTime = new Date(toLocalTime(askedAt.getTime(), timezone));
+  const weekday = WEEKDAY_FORMAT.format(localTime);
+  const dateTime = localTime.toISOString().slice(0, 16).replace('T', ' ');
+  return `Now: ${weekday} ${dateTime}, ${timezone}, locale ${locale}`;
 }
 
 function describeTurn({ question, steps, ask }: EarlierTurn): string {
