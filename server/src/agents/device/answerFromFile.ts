@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 import type { FileParser } from '../../attachments/fileParser';
-import { citeSource } from '../../evidence/citation';
+import { citeSentences } from '../../evidence/citation';
 import type { Source } from '../../evidence/source';
 import { summarise } from '../../evidence/summarise';
 import { cardOf } from '../../evidence/tiles/card';
@@ -34,14 +34,22 @@ async function renderText(
   step: StepContext,
 ): Promise<Piece[]> {
   const [source] = sources;
-  const text = source?.parts.map(part => part.text).join('\n') ?? '';
-  if (!source || sources.length > 1 || text.length > MAX_VERBATIM_LENGTH) {
+  const textLength =
+    source?.parts.reduce((sum, { text }) => sum + text.length, 0) ?? 0;
+  if (!source || sources.length > 1 || textLength > MAX_VERBATIM_LENGTH) {
     return [await summarise(sources, step)];
   }
-  const findings = text
-    .split('\n')
-    .filter(Boolean)
-    .map(line => ({ text: line, citations: [citeSource(source)] }));
+  const findings = source.parts.flatMap(({ text, page }) =>
+    text
+      .split('\n')
+      .filter(Boolean)
+      .map((lineText, line) => ({
+        text: lineText,
+        citations: citeSentences([
+          { text: lineText, language: step.language, source, page, line },
+        ]),
+      })),
+  );
   return cardOf(findings, {
     ...ANSWER_SLOT,
     title: source.title,

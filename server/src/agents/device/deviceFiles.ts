@@ -6,24 +6,11 @@ import type {
   CompletedRequest,
   DeviceClient,
 } from '../../workspace/deviceClient';
-import type { StepContext, StepResult, Task, Tool } from '../tool';
+import type { StepContext, StepResult, Tool } from '../tool';
 import { answerFromFile, type FileServices } from './answerFromFile';
 import { getDeviceIntent, type DeviceArguments } from './deviceIntent';
 import { loadDeviceLabels } from './labels';
 import { renderListing } from './renderListing';
-
-const PATH_PATTERN = /(^|\s)(~|\.\.)?\/\S|\\|\S\.[a-z][a-z\d]{1,3}\b/i;
-const FOLDER_WORDS =
-  /workspace|folder|director|files?\b|ordner|datei|dossier|fichier|carpeta|archivo|cartella|arquivo|mappe|bestand|папк|файл|文件|フォルダ|ファイル|폴더|파일/i;
-
-/** Without a folder, the tool costs prompt tokens only when its refusal could explain something. */
-function mayNeedWorkspace({ workspace, question }: Task): boolean {
-  return (
-    Boolean(workspace?.folderUri) ||
-    PATH_PATTERN.test(question) ||
-    FOLDER_WORDS.test(question)
-  );
-}
 
 async function renderRequest(
   services: FileServices,
@@ -62,13 +49,12 @@ export function createDeviceFiles(
       'Lists, reads, writes, moves and deletes files in the folder you chose. You confirm every action.',
     activity: 'Working with files',
     usage:
-      'Workspace folder files. value: topic to read, text to write ("" saves results) or new path.',
+      'Workspace files. value: topic to read, text to write ("" saves results) or new path.',
     arguments: z.object({
       operation: z.enum(['list', 'read', 'write', 'move', 'delete']),
       path: z.string(),
       value: z.string(),
     }),
-    suits: mayNeedWorkspace,
     slots: () => [ANSWER_SLOT],
     intent: getDeviceIntent,
 
