@@ -89,8 +89,14 @@ export function createServices(platform: Platform): AppServices {
         clearLocalData(ended).catch(console.warn);
       }
     });
+    const removeNetworkListener = platform.addNetworkListener?.(() => {
+      if (session.getState().account) {
+        current.getState().connection.reconnect();
+      }
+    });
     void session.getState().start();
     return () => {
+      removeNetworkListener?.();
       unsubscribe();
       closeAccount?.();
     };

@@ -109,3 +109,11 @@ test.each([
     error: { code: errorCode, message: expect.any(String) },
   });
 });
+
+test('reconnect reports a lost network without waiting for a ping timeout', async () => {
+  const { network, connection, status } = await connect();
+  network.state = 'down';
+  connection.reconnect();
+  await pass(250);
+  expect(status()).toBe('offline');
+});

@@ -18,6 +18,8 @@ export interface Connection {
   store: StoreApi<{ status: ConnectionStatus }>;
   /** Connects without waiting for the backoff, or tests the link if it is up. */
   check(): void;
+  /** Replaces the link, which a network change can leave open but dead. */
+  reconnect(): void;
   /** While the link is down, the frame waits for the next one. */
   send(frame: AppFrame): void;
   close(): void;
@@ -108,6 +110,13 @@ export function createConnection(parts: ConnectionParts): Connection {
         void dial();
       } else if (phase === 'ready') {
         ping();
+      }
+    },
+    reconnect() {
+      if (phase === 'waiting') {
+        void dial();
+      } else if (link) {
+        retry();
       }
     },
     send(frame) {

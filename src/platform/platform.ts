@@ -22,6 +22,8 @@ export interface Platform {
   openLink(url: string): Promise<void>;
   /** Fetches the app afresh. In a browser, nothing less retries a script that failed to load. */
   reload?: () => void;
+  /** Calls `listener` when the device gains or loses its network. Returns a function that unsubscribes. */
+  addNetworkListener?: (listener: () => void) => () => void;
   updates?: AppUpdates;
   files: Files;
   notifications: Notifications;

@@ -141,6 +141,9 @@ export function createAccountData({
       refreshAll();
     } else if (frame.type === 'changed') {
       void sync.pull();
+    } else if (frame.type === 'pong') {
+      // An upload can fail while the socket survives, so that no `ready` follows.
+      void journal.flushQueue();
     } else if (frame.type === 'device_request') {
       void deviceActions.handleRequest(frame.promptId);
     } else if (frame.type === 'signed_out') {

@@ -114,3 +114,20 @@ test("no value outgrows Android's row, and what was left out is fetched again", 
   );
   expect(await openTab(storage).restore()).toBe(0);
 });
+
+test('a shard with items of another shape resets the cursor', async () => {
+  const { storage } = await saved([{ id: 'a', text: 42 }]);
+  expect(await openTab(storage).restore()).toBe(0);
+});
+
+test('a save after a restore keeps the other items of the shard', async () => {
+  const { storage } = await saved([{ id: 'ab', text: 'old' }]);
+  const secondTab = openTab(storage);
+  await secondTab.restore();
+  secondTab.apply({ changed: [{ id: 'ba', text: 'new' }], deleted: [] });
+  await secondTab.save(6);
+
+  const thirdTab = openTab(storage);
+  await thirdTab.restore();
+  expect(thirdTab.store.getState().items).toHaveLength(2);
+});

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { thoseThatFit, type Cache } from './cache';
 
-const SHARDS = 32;
+const SHARD_COUNT = 32;
 
 export interface CollectionState<Item> {
   items: Item[];
@@ -37,6 +37,16 @@ const indexSchema = z.object({
   shards: z.record(z.string(), z.int()),
 });
 
+/** Validates only the first item: one write stored them all, each validated on receipt. */
+function createShardSchema<Item>(
+  itemSchema: z.ZodType<Item>,
+): z.ZodType<{ cursor: number; items: Item[] }> {
+  const isItemList = (value: unknown): boolean =>
+    Array.isArray(value) &&
+    (value.length === 0 || itemSchema.safeParse(value[0]).success);
+  return z.object({ cursor: z.int(), items: z.custom<Item[]>(isItemList) });
+}
+
 /** The device's copy of one kind of synced data. */
 export function createCollection<Item>(
   cache: Cache,
@@ -48,19 +58,30 @@ export function createCollection<Item>(
     loaded: false,
   }));
   const indexKey = `${kind}/index`;
-  const shardSchema = z.object({ cursor: z.int(), items: z.array(schema) });
-  const unsaved = new Set<string>();
+  const shardSchema = createShardSchema(schema);
+  /** The store's items by shard key and id, so that a save visits only the changed shards. */
+  const shards = new Map<string, Map<string, Item>>();
+  const dirtyShardKeys = new Set<string>();
   let index: z.infer<typeof indexSchema> | undefined;
 
-  function shardOf(id: string): string {
+  function getShardKey(id: string): string {
     let sum = 0;
-    for (let at = 0; at < id.length; at++) {
-      sum += id.charCodeAt(at);
+    for (let offset = 0; offset < id.length; offset++) {
+      sum += id.charCodeAt(offset);
     }
-    return `${kind}/${sum % SHARDS}`;
+    return `${kind}/${sum % SHARD_COUNT}`;
   }
 
-  function show(items: Item[]): void {
+  /** Returns the shard that holds `id`, and marks it for the next save. */
+  function getWritableShard(id: string): Map<string, Item> {
+    const key = getShardKey(id);
+    const shard = shards.get(key) ?? new Map<string, Item>();
+    shards.set(key, shard);
+    dirtyShardKeys.add(key);
+    return shard;
+  }
+
+  function setItems(items: Item[]): void {
     store.setState({ items: items.sort(compare), loaded: true });
   }
 
@@ -72,49 +93,55 @@ export function createCollection<Item>(
         return 0;
       }
       let { cursor } = index;
-      const shards = await Promise.all(
-        Object.entries(index.shards).map(async ([key, writtenAt]) => {
+      const itemLists = await Promise.all(
+        Object.entries(index.shards).map(async ([key, expectedCursor]) => {
           const shard = await cache.read(key, shardSchema);
-          if (!shard || shard.cursor < writtenAt) {
+          if (!shard || shard.cursor < expectedCursor) {
             cursor = Math.min(cursor, shard?.cursor ?? 0);
-            unsaved.add(key);
+            dirtyShardKeys.add(key);
           }
-          return shard?.items ?? [];
+          const items = shard?.items ?? [];
+          shards.set(key, new Map(items.map(item => [idOf(item), item])));
+          return items;
         }),
       );
-      show(shards.flat());
+      setItems(itemLists.flat());
       return cursor;
     },
     apply({ changed, deleted }) {
+      deleted.forEach(id => getWritableShard(id).delete(id));
+      changed.forEach(item =>
+        getWritableShard(idOf(item)).set(idOf(item), item),
+      );
       const { items, loaded } = store.getState();
-      const touched = new Set([...changed.map(idOf), ...deleted]);
-      touched.forEach(id => unsaved.add(shardOf(id)));
-      if (touched.size > 0 || !loaded) {
-        show(items.filter(item => !touched.has(idOf(item))).concat(changed));
+      const staleIds = new Set([...changed.map(idOf), ...deleted]);
+      if (staleIds.size > 0 || !loaded) {
+        setItems(
+          items.filter(item => !staleIds.has(idOf(item))).concat(changed),
+        );
       }
     },
     clear() {
-      store.getState().items.forEach(item => unsaved.add(shardOf(idOf(item))));
-      show([]);
+      shards.forEach((_shard, key) => dirtyShardKeys.add(key));
+      shards.clear();
+      setItems([]);
     },
     async save(cursor) {
-      if (unsaved.size === 0 && cursor === index?.cursor) {
+      if (dirtyShardKeys.size === 0 && cursor === index?.cursor) {
         return;
       }
-      const shards = new Map([...unsaved].map(key => [key, [] as Item[]]));
-      for (const item of store.getState().items) {
-        shards.get(shardOf(idOf(item)))?.push(item);
+      const nextIndex = { cursor, shards: { ...index?.shards } };
+      const values: Record<string, unknown> = { [indexKey]: nextIndex };
+      for (const key of dirtyShardKeys) {
+        const allItems = [...(shards.get(key)?.values() ?? [])].sort(compare);
+        const items = thoseThatFit(allItems);
+        const isTruncated = items.length < allItems.length;
+        values[key] = { cursor: isTruncated ? 0 : cursor, items };
+        nextIndex.shards[key] = cursor;
       }
-      const next = { cursor, shards: { ...index?.shards } };
-      const values: Record<string, unknown> = { [indexKey]: next };
-      shards.forEach((all, key) => {
-        const items = thoseThatFit(all);
-        values[key] = { cursor: items.length < all.length ? 0 : cursor, items };
-        next.shards[key] = cursor;
-      });
       if (await cache.write(values)) {
-        index = next;
-        unsaved.clear();
+        index = nextIndex;
+        dirtyShardKeys.clear();
       }
     },
   };

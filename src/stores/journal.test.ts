@@ -146,6 +146,50 @@ test('a failed storage write keeps the previously stored edit', async () => {
   ]);
 });
 
+test('an upload that failed while the socket stayed open is retried', async () => {
+  const { server, app, saveBody } = await startApp();
+  server.network.state = 'down';
+  await saveBody('In a tunnel');
+  await waitForUpload();
+  server.network.state = 'up';
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(getEdits(app)).toEqual([]);
+});
+
+describe('with a second tab that edits offline', () => {
+  async function startTwoTabs() {
+    const { server, platform, app, saveBody } = await startApp();
+    const firstTab = await startServices(platform);
+    server.network.state = 'down';
+    await saveBody('From the second tab');
+    return { server, firstTab, secondTab: app, saveInSecondTab: saveBody };
+  }
+
+  test('the first tab counts the edit as unsent', async () => {
+    const { firstTab } = await startTwoTabs();
+    await firstTab.journal.flushQueue();
+    expect(countUnsentEntries(getEdits(firstTab))).toBe(1);
+  });
+
+  test('the first tab uploads the edit after the second has closed', async () => {
+    const { server, firstTab, secondTab } = await startTwoTabs();
+    secondTab.quit();
+    server.network.state = 'up';
+    await firstTab.journal.flushQueue();
+    expect(getUploads(server)).toMatchObject([{ body: 'From the second tab' }]);
+  });
+
+  test('the first tab drops a revision that the second has superseded', async () => {
+    const { firstTab, saveInSecondTab } = await startTwoTabs();
+    await firstTab.journal.flushQueue();
+    await saveInSecondTab('Rewritten');
+    await firstTab.journal.flushQueue();
+    expect(getEdits(firstTab)).toMatchObject([
+      { entry: { body: 'Rewritten' } },
+    ]);
+  });
+});
+
 describe('after the server is restored from an older backup', () => {
   async function restoreEmptyServer() {
     const { server, platform, app, saveBody } = await startApp();

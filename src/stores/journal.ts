@@ -117,7 +117,8 @@ export function createJournal({
     );
   }
 
-  async function uploadEdits(): Promise<void> {
+  /** Returns false if the server is unreachable or the session has ended. */
+  async function uploadEdits(): Promise<boolean> {
     for (const edit of getEdits()) {
       if (!canUpload(edit)) {
         continue;
@@ -128,18 +129,20 @@ export function createJournal({
         await acknowledgeEdit(edit);
       } catch (error) {
         if (!(error instanceof RefusalError) || error.status === 401) {
-          return;
+          return false;
         }
         await queue.updateEdit(edit, { error: error.message });
       }
     }
+    return true;
   }
 
   const flushQueue = coalesce(async () => {
-    if (!queue.store.getState().isRestored) {
-      await queue.restoreEdits();
+    await queue.restoreEdits();
+    const hasConnectionError = !(await uploadEdits());
+    if (hasConnectionError !== queue.store.getState().hasConnectionError) {
+      queue.store.setState({ hasConnectionError });
     }
-    await uploadEdits();
     // Removing an edit before sync returns its result would show the old text again.
     const acknowledged = getEdits().filter(edit => edit.isAcknowledged);
     if (acknowledged.length > 0 && !isClosed) {

@@ -1,4 +1,5 @@
 import { journalEntrySchema } from '@binnacle/protocol';
+import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { Cache } from './cache';
@@ -17,16 +18,22 @@ const queuedEditSchema = z.object({
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 
+/** `queueId` identifies the app instance, such as a browser tab, that stored the edit. */
+const storedEditSchema = queuedEditSchema.extend({ queueId: z.string() });
+
 export interface JournalQueueState {
   /** Oldest first. */
   edits: QueuedEdit[];
   isRestored: boolean;
   /** The last write to device storage failed, so `edits` may exist only in memory. */
   hasStorageError: boolean;
+  /** The last upload did not reach the server. */
+  hasConnectionError: boolean;
 }
 
 export interface JournalQueue {
   store: StoreApi<JournalQueueState>;
+  /** Loads the edits that other app instances, earlier or concurrent, have in storage now. */
   restoreEdits(): Promise<void>;
   addEdit(edit: QueuedEdit, superseded?: QueuedEdit): Promise<void>;
   /** Does nothing if `edit` has been superseded. */
@@ -39,14 +46,21 @@ function getKey({ entry }: QueuedEdit): string {
   return KEY_PREFIX + entry.revision;
 }
 
+function compareEdits(a: QueuedEdit, b: QueuedEdit): number {
+  return Date.parse(a.entry.updatedAt) - Date.parse(b.entry.updatedAt);
+}
+
 /** The journal edits that sync has not confirmed, mirrored to device storage. */
 export function createJournalQueue(cache: Cache): JournalQueue {
   const store = createStore<JournalQueueState>(() => ({
     edits: [],
     isRestored: false,
     hasStorageError: false,
+    hasConnectionError: false,
   }));
+  const queueId = uuid();
   const storedKeys = new Set<string>();
+  let restoredEdits: QueuedEdit[] = [];
 
   /** A superseded edit stays in storage until every queued edit is stored. */
   async function removeObsoleteKeys(): Promise<void> {
@@ -59,30 +73,51 @@ export function createJournalQueue(cache: Cache): JournalQueue {
   }
 
   async function persistEdit(edit: QueuedEdit): Promise<void> {
-    const isStored = await cache.write({ [getKey(edit)]: edit });
-    store.setState({ hasStorageError: !isStored });
+    const isStored = await cache.write({
+      [getKey(edit)]: { ...edit, queueId },
+    });
+    const hasStorageError = !isStored;
+    if (hasStorageError !== store.getState().hasStorageError) {
+      store.setState({ hasStorageError });
+    }
     if (isStored) {
       storedKeys.add(getKey(edit));
       await removeObsoleteKeys();
     }
   }
 
+  async function readOtherQueues(): Promise<QueuedEdit[]> {
+    const keys = await cache.keys(KEY_PREFIX);
+    const values = await Promise.all(
+      keys.map(key => cache.read(key, storedEditSchema)),
+    );
+    return values
+      .filter(edit => edit !== undefined)
+      .filter(edit => edit.queueId !== queueId);
+  }
+
+  async function restoreEdits(): Promise<void> {
+    const otherEdits = await readOtherQueues();
+    const { edits, isRestored } = store.getState();
+    if (isRestored && otherEdits.length + restoredEdits.length === 0) {
+      return;
+    }
+    // An edit restored earlier may since have been superseded by the tab that stored it.
+    const staleEdits = edits.filter(edit => restoredEdits.includes(edit));
+    const ownEdits = edits.filter(edit => !staleEdits.includes(edit));
+    const ownKeys = new Set(ownEdits.map(getKey));
+    restoredEdits = otherEdits.filter(edit => !ownKeys.has(getKey(edit)));
+    staleEdits.forEach(edit => storedKeys.delete(getKey(edit)));
+    restoredEdits.forEach(edit => storedKeys.add(getKey(edit)));
+    store.setState({
+      edits: [...restoredEdits, ...ownEdits].sort(compareEdits),
+      isRestored: true,
+    });
+  }
+
   return {
     store,
-    async restoreEdits() {
-      const keys = await cache.keys(KEY_PREFIX);
-      const values = await Promise.all(
-        keys.map(key => cache.read(key, queuedEditSchema)),
-      );
-      const restored = values
-        .filter(edit => edit !== undefined)
-        .sort((a, b) => a.entry.updatedAt.localeCompare(b.entry.updatedAt));
-      restored.forEach(edit => storedKeys.add(getKey(edit)));
-      store.setState(({ edits }) => ({
-        edits: [...restored, ...edits],
-        isRestored: true,
-      }));
-    },
+    restoreEdits,
     addEdit(edit, superseded) {
       store.setState(({ edits }) => ({
         edits: [...edits.filter(other => other !== superseded), edit],

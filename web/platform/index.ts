@@ -1,6 +1,7 @@
 import { openLink } from '../../src/platform/openLink';
 import type { Platform } from '../../src/platform/platform';
 import { webFiles } from './files';
+import { addNetworkListener } from './network';
 import { webNotifications } from './notifications';
 import { webSecrets } from './secrets';
 import { webSharing } from './sharing';
@@ -21,6 +22,7 @@ export const webPlatform: Platform = {
   },
   openLink,
   reload: () => location.reload(),
+  addNetworkListener,
   files: webFiles,
   notifications: webNotifications,
   secrets: webSecrets,

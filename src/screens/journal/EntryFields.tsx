@@ -1,15 +1,14 @@
 import {
-  entryDateSchema,
   MAX_ENTRY_BODY_LENGTH,
   MAX_TAG_COUNT,
   normalizeTags,
   type JournalContent,
 } from '@binnacle/protocol';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { TextField } from '../../components';
-import { DateTimeField } from '../../components/DateTimeField';
 import { makeStyles } from '../../theme';
+import { EntryDateField } from './EntryDateField';
 import { validateEntry } from './entryStatus';
 import { MoodPicker } from './MoodPicker';
 
@@ -37,19 +36,19 @@ export function EntryFields({
   const { height } = useWindowDimensions();
   // A fixed height makes the input scroll itself, which keeps the caret above the keyboard.
   const bodyHeight = Math.max(MIN_BODY_HEIGHT, height * BODY_HEIGHT_RATIO);
-  const [invalidDate, setInvalidDate] = useState<string>();
   const [typedTags, setTypedTags] = useState('');
   const savedTags = content.tags.join(', ');
   const isTypedTagsCurrent = parseTags(typedTags).join(', ') === savedTags;
   const errors = validateEntry(content);
 
-  function changeDate(date: string): void {
-    const isValid = entryDateSchema.safeParse(date).success;
-    setInvalidDate(isValid ? undefined : date);
-    if (isValid) {
-      onChange({ date });
-    }
-  }
+  const changeMood = useCallback(
+    (mood: number | null) => onChange({ mood }),
+    [onChange],
+  );
+  const changeDate = useCallback(
+    (date: string) => onChange({ date }),
+    [onChange],
+  );
 
   function changeTags(text: string): void {
     setTypedTags(text);
@@ -78,14 +77,8 @@ export function EntryFields({
         onChangeText={body => onChange({ body })}
         style={[styles.body, { height: bodyHeight }]}
       />
-      <MoodPicker value={content.mood} onChange={mood => onChange({ mood })} />
-      <DateTimeField
-        mode="date"
-        label="Date"
-        value={invalidDate ?? content.date}
-        error={invalidDate === undefined ? undefined : 'Enter a date.'}
-        onChange={changeDate}
-      />
+      <MoodPicker value={content.mood} onChange={changeMood} />
+      <EntryDateField value={content.date} onChange={changeDate} />
       <TextField
         label="Tags"
         hint={`Up to ${MAX_TAG_COUNT}, separated by commas.`}

@@ -1,6 +1,6 @@
 import type { JournalContent, JournalEntry } from '@binnacle/protocol';
 import { StackActions } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
 import {
@@ -35,7 +35,9 @@ export function JournalEntryScreen({
   const { journal } = useServices();
   const isOffline = useOffline();
   const { items: synced, loaded } = useStore(journal.syncedStore);
-  const { edits, isRestored, hasStorageError } = useStore(journal.queueStore);
+  const { edits, isRestored, hasStorageError, hasConnectionError } = useStore(
+    journal.queueStore,
+  );
   const [newEntryId] = useState(() => uuid());
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
@@ -45,12 +47,24 @@ export function JournalEntryScreen({
   const content = entry ?? createBlankContent();
   const edit = findLatestEdit(edits, entryId);
 
-  function saveFields(fields: Partial<JournalContent>): void {
-    void journal.saveEntry(entryId, { ...content, ...fields });
-    if (isNew) {
-      navigation.setParams({ entryId });
-    }
-  }
+  // Reads the stores, so that its identity is stable and memoised fields skip a keystroke.
+  const saveFields = useCallback(
+    (fields: Partial<JournalContent>) => {
+      const current = findEntry(
+        journal.syncedStore.getState().items,
+        journal.queueStore.getState().edits,
+        entryId,
+      );
+      void journal.saveEntry(entryId, {
+        ...(current ?? createBlankContent()),
+        ...fields,
+      });
+      if (isNew) {
+        navigation.setParams({ entryId });
+      }
+    },
+    [journal, navigation, entryId, isNew],
+  );
 
   function closeEditor(): void {
     navigation.dispatch(
@@ -90,7 +104,9 @@ export function JournalEntryScreen({
         entry && (
           <>
             {!hasStorageError && (
-              <SaveStatusLabel status={getSaveStatus(edit, isOffline)} />
+              <SaveStatusLabel
+                status={getSaveStatus(edit, isOffline || hasConnectionError)}
+              />
             )}
             <IconButton
               variant="floating"

@@ -35,7 +35,9 @@ export function JournalScreen(): ReactElement {
   const isOffline = useOffline();
   // Rebuilding a long list behind the editor would delay each keystroke.
   const { items: synced, loaded } = useStoreWhileFocused(journal.syncedStore);
-  const { edits } = useStoreWhileFocused(journal.queueStore);
+  const { edits, hasConnectionError } = useStoreWhileFocused(
+    journal.queueStore,
+  );
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const entries = useMemo(
@@ -90,7 +92,10 @@ export function JournalScreen(): ReactElement {
         renderItem={({ item, index }) => (
           <EntryRow
             entry={item}
-            status={getSaveStatus(findLatestEdit(edits, item.id), isOffline)}
+            status={getSaveStatus(
+              findLatestEdit(edits, item.id),
+              isOffline || hasConnectionError,
+            )}
             startsMonth={
               !matches[index - 1]?.date.startsWith(
                 item.date.slice(0, MONTH_LENGTH),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { onKeys, Text, Touchable } from '../../components';
 import { FormField } from '../../components/FormField';
@@ -11,7 +11,10 @@ interface MoodPickerProps {
 }
 
 /** Pressing the selected mood clears it. */
-export function MoodPicker({ value, onChange }: MoodPickerProps): ReactElement {
+export const MoodPicker = memo(function MoodPickerView({
+  value,
+  onChange,
+}: MoodPickerProps): ReactElement {
   const styles = useStyles();
   return (
     <FormField label="Mood">
@@ -41,7 +44,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps): ReactElement {
       </View>
     </FormField>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, fontScale, radius, size, space }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

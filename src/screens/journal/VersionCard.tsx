@@ -2,8 +2,9 @@ import type { JournalVersion } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Text } from '../../components';
-import { formatDateTime } from '../../format';
+import { formatDateTime, formatWallDate } from '../../format';
 import { makeStyles } from '../../theme';
+import { MOOD_LABELS } from './MoodFace';
 
 interface VersionCardProps {
   version: JournalVersion;
@@ -11,12 +12,22 @@ interface VersionCardProps {
   onDiscard: () => void;
 }
 
+function formatMetadata({ date, mood, tags }: JournalVersion): string {
+  const parts = [
+    formatWallDate(date),
+    mood && `Mood: ${MOOD_LABELS[mood - 1]}`,
+    tags.map(tag => `#${tag}`).join(' '),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function VersionCard({
-  version: { title, body, updatedAt },
+  version,
   onRestore,
   onDiscard,
 }: VersionCardProps): ReactElement {
   const styles = useStyles();
+  const { title, body, updatedAt } = version;
   return (
     <Card style={styles.card}>
       <Text variant="small" color="quiet">
@@ -25,6 +36,9 @@ export function VersionCard({
       {title !== '' && <Text weight="semibold">{title}</Text>}
       <Text selectable variant="callout" color="secondary">
         {body}
+      </Text>
+      <Text variant="small" color="quiet">
+        {formatMetadata(version)}
       </Text>
       <View style={styles.actions}>
         <Button compact label="Restore" onPress={onRestore} />
