@@ -12,7 +12,10 @@ import {
   vi,
 } from 'vitest';
 import { readBlob } from '../../server/src/attachments/blobs';
-import { attachmentChunks } from '../../server/src/attachments/tables';
+import {
+  attachmentChunks,
+  attachments,
+} from '../../server/src/attachments/tables';
 import { createUploadCleanup } from '../../server/src/attachments/uploadCleanup';
 import { Problem } from '../../server/src/problem';
 import { signIn, type ApiClient } from '../apiClient';
@@ -123,6 +126,73 @@ describe('upload', () => {
     expect((await client.request('POST', '/attachments', body)).status).toBe(
       400,
     );
+  });
+});
+
+describe('upload limits', () => {
+  function postNotes(sender = client) {
+    return sender.request(
+      'POST',
+      '/attachments',
+      createUploadForm('notes.txt', NOTES),
+    );
+  }
+
+  /** Requests without a file count towards the rate limit, and store nothing. */
+  async function postEmptyUploads(count: number) {
+    for (let index = 0; index < count; index++) {
+      await client.request('POST', '/attachments', {});
+    }
+  }
+
+  function insertUnsentUploads(count: number) {
+    const records = Array.from({ length: count }, () => ({
+      id: randomUUID(),
+      userId: client.userId,
+      fileName: 'notes.txt',
+      mimeType: 'text/plain',
+      sizeBytes: 0,
+      state: 'failed' as const,
+      createdAt: new Date(),
+    }));
+    return server.context.db.insert(attachments).values(records).returning();
+  }
+
+  test.each([
+    [299, 200],
+    [300, 429],
+  ])(
+    'after %i requests in a minute, an upload returns %i',
+    async (count, status) => {
+      await postEmptyUploads(count);
+      expect((await postNotes()).status).toBe(status);
+    },
+  );
+
+  test.each([
+    [99, 200],
+    [100, 429],
+  ])('with %i unsent files, an upload returns %i', async (count, status) => {
+    await insertUnsentUploads(count);
+    expect((await postNotes()).status).toBe(status);
+  });
+
+  test('an upload over the unsent limit stores no chunk', async () => {
+    await insertUnsentUploads(100);
+    await postNotes();
+    expect(await countChunks()).toBe(0);
+  });
+
+  test('a sent file does not count as unsent', async () => {
+    const [{ id }] = await insertUnsentUploads(100);
+    await postMessage([id]);
+    expect((await postNotes()).status).toBe(200);
+  });
+
+  test('do not affect another user', async () => {
+    await insertUnsentUploads(100);
+    await postEmptyUploads(300);
+    expect((await postNotes(await signIn(server))).status).toBe(200);
   });
 });
 

@@ -30,6 +30,10 @@ test.each([
   ['utf-16le', '\ufeff', 'Café'],
   ['utf-16be', '\ufeff', 'Café'],
   ['windows-1252', '', 'Crème brûlée €'],
+  ['windows-1250', '', 'Opłata za prąd'],
+  ['windows-1250', '', 'Výběr z účtu'],
+  ['windows-1251', '', 'Зарплата'],
+  ['windows-1254', '', 'Doğalgaz faturası'],
   ['shift_jis', '', '名古屋支店'],
 ])('decodes %s with BOM %j', async (encoding, bom, text) => {
   const bytes = iconv.encode(`${bom}Name,Count\n${text},5\n`, encoding);

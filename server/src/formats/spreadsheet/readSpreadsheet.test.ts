@@ -42,6 +42,15 @@ test.each([
   ]);
 });
 
+test('excludes a row that sums its own column, whatever its label', async () => {
+  const { rowCount } = await parseSheet([
+    ['Rope', 1],
+    ['Lamp', 2],
+    ['Outgoings', { t: 'n', v: 3, f: 'SUM(B2:B3)' }],
+  ]);
+  expect(rowCount).toBe(2);
+});
+
 test('applies the 1904 date system', async () => {
   const { rows } = await parseSheet(
     [['Rope', { t: 'n', v: 43844, z: 'yyyy-mm-dd' }]],

@@ -14,9 +14,9 @@ import { createDamagedProblem, createLockedProblem } from '../problems';
 import { oneLine } from '../reading';
 import { buildTables } from '../table/buildTables';
 import type { RawCell } from '../table/grid';
-import { Occurrences } from '../table/occurrences';
 import { parseCell } from '../table/parseCell';
 import { createCellConverter } from './convertCell';
+import { describeUncachedFormulas, findSumFormulaRows } from './formulas';
 
 /** A zip package, a compound file, a bare BIFF stream, or XML or HTML after an optional BOM. */
 const WORKBOOK_SIGNATURE = /^(?:PK|\xd0\xcf|\t|[\xef\xbb\xbf\xfe\xff\s]*<)/;
@@ -45,12 +45,15 @@ export async function readSpreadsheet({
       Array.from(row, convertCell),
     );
     fillMergedCells(rows, sheet['!merges'] ?? []);
-    const { parts, tables, truncated } = await buildTables(name, rows);
+    const { parts, tables, truncated } = await buildTables(name, {
+      at: rowIndex => rows[rowIndex],
+      sumFormulaIndexes: findSumFormulaRows(getCells(sheet)),
+    });
     const sheetNotes = [
       ...(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden
         ? ['This sheet is hidden in the workbook.']
         : []),
-      ...describeUncachedFormulas(sheet),
+      ...describeUncachedFormulas(getCells(sheet)),
     ];
     content.parts.push(
       ...parts
@@ -67,7 +70,7 @@ export async function readSpreadsheet({
   }
   // Cover sheets and notes go last, so that the first table holds data.
   content.tables.sort(
-    (left, right) => Number(isCoverSheet(left)) - Number(isCoverSheet(right)),
+    (left, right) => getCoverSheetScore(left) - getCoverSheetScore(right),
   );
   return content;
 }
@@ -116,23 +119,14 @@ function fillMergedCells(rows: RawCell[][], merges: Range[]): void {
   }
 }
 
-function describeUncachedFormulas(sheet: WorkSheet): string[] {
-  const formulas = new Occurrences();
-  getCells(sheet).forEach((row, rowIndex) =>
-    row.forEach(cell => {
-      if (cell.f && (cell.t === 'z' || cell.v === undefined)) {
-        formulas.add(rowIndex, oneLine(`=${cell.f}`));
-      }
-    }),
-  );
-  return formulas.createNotes(
-    'Formulas saved without a result count as empty until the file is saved again in a spreadsheet program',
-  );
-}
-
-function isCoverSheet({ rowCount, columns }: Table): boolean {
-  return (
+/** Zero for a table that doesn't resemble a cover sheet. */
+function getCoverSheetScore({ rowCount, columns }: Table): number {
+  const isNarrow = columns.length <= 2;
+  if (
     rowCount === 0 ||
-    (columns.length <= 2 && columns.every(column => column.type === 'text'))
-  );
+    (isNarrow && columns.every(({ type }) => type === 'text'))
+  ) {
+    return 2;
+  }
+  return Number(isNarrow && rowCount <= 2);
 }

@@ -120,6 +120,13 @@ describe('layout', () => {
     ]);
   });
 
+  test('prefixes month labels with the year above them', async () => {
+    const { names } = await parseTable(
+      ',2025,,2026\nItem,Nov,Dec,Jan\nRope,1,2,3',
+    );
+    expect(names).toEqual(['Item', '2025 Nov', '2025 Dec', '2026 Jan']);
+  });
+
   test('separates stacked tables', async () => {
     const { tables } = await parseFile(
       'budget.csv',
@@ -160,6 +167,11 @@ describe('columns', () => {
     ['Date', ['03/04/2024', '03/25/2024'], ['2024-03-04', '2024-03-25']],
     ['Date', ['03/04/2024', '25/04/2024'], ['2024-04-03', '2024-04-25']],
     ['Date', ['02/01/2024', '03/01/2024'], ['2024-02-01', '2024-03-01']],
+    ['Amount', ['€ 1.200,-', '€ 3,50'], [1200, 3.5]],
+    ['Amount', ['25.00 CR', '9.00 DR'], [25, -9]],
+    ['Amount', ['25.00', '9.00 CR'], [25, -9]],
+    ['Date', ['05.01.2024', '06.01.2024'], ['2024-01-05', '2024-01-06']],
+    ['Month', ['202401', '202402'], ['2024-01-01', '2024-02-01']],
     ['Date', ['45306', '20240116'], ['2024-01-15', '2024-01-16']],
     ['Sales to date', ['45306', '45307'], [45306, 45307]],
     ['When', ['Jan 24', 'Feb 24'], ['2024-01-01', '2024-02-01']],
@@ -179,6 +191,11 @@ describe('columns', () => {
 
   test('has no sum for mixed currencies', async () => {
     expect(await parseColumn('Price', ['$5', '€6'])).not.toHaveProperty('sum');
+  });
+
+  test('has no sum beside a column of several currencies', async () => {
+    const { columns } = await parseTable('Amount,Currency\n5,EUR\n600,JPY');
+    expect(columns[0]).not.toHaveProperty('sum');
   });
 
   test('stores empty cells at their own index in every batch', async () => {

@@ -2,6 +2,7 @@ import { Problem } from '../../problem';
 import type { ParsedContent, Table } from '../fileContent';
 import { joinLines } from '../text/joinLines';
 import { mapColumn, type ColumnMapping } from './columnMapping';
+import { applyCurrencyColumns } from './currencyColumn';
 import { formatCell, iterateRows, type Grid } from './grid';
 import { readHeader } from './header';
 import { iterateDataRows, scanTable, type TableScan } from './scanTable';
@@ -73,10 +74,10 @@ function countCells({ profile }: TableScan): number {
 
 /** Omits columns that have neither a label nor data. */
 function mapColumns(
-  { header, profile: { columns } }: TableScan,
+  { header, profile: { columns }, sectionHeadings }: TableScan,
   defaultNumberNotation: Notation,
 ): ColumnMapping[] {
-  return columns.flatMap((profile, index) => {
+  const mappings = columns.flatMap((profile, index) => {
     const label = header.labels[index];
     if (!label && profile.filledCount === 0) {
       return [];
@@ -87,6 +88,20 @@ function mapColumns(
       { columns, defaultNumberNotation },
     );
   });
+  return [
+    ...applyCurrencyColumns(mappings, columns),
+    ...(sectionHeadings.size > 0 ? [mapSectionColumn(columns.length)] : []),
+  ];
+}
+
+function mapSectionColumn(sourceIndex: number): ColumnMapping {
+  return {
+    column: { name: 'Section', type: 'text' },
+    sourceIndex,
+    convertCell: formatCell,
+    isSummable: false,
+    notes: ['“Section” was added, with the heading above each row.'],
+  };
 }
 
 function describeRange(

@@ -8,13 +8,13 @@ import { resolveValue, type TypedValue } from './typedValue';
 const DATE_LABEL =
   /(?:^|(?<!to)[ _-])(?:date|datum|fecha)$|^date[ _]of[ _]|^(?:day|week|month|period|日[付期])$/i;
 const MONTH_AND_NUMBER = /^(\p{L}+\.?) (\d\d)$/u;
-const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
+const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)?$/;
 // 1954 to 2064.
 const MIN_SERIAL = 20_000;
 const MAX_SERIAL = 60_000;
 const SAMPLE_ROWS = 100;
 
-/** Returns a parser for each column. Under a date label, 45306 and 20240115 are dates. */
+/** Returns a parser for each column. Under a date label, 45306, 202401 and 20240115 are dates. */
 export function selectCellParsers(grid: Grid, header: Header): CellParser[] {
   const sample = takeRows(grid, header.dataStartIndex, SAMPLE_ROWS);
   const columnCount = header.labels.findLastIndex(Boolean) + 1;
@@ -64,7 +64,7 @@ function parseDateCell(cell: Cell): TypedValue | undefined {
       assumption: 'serial_date',
     };
   }
-  const [, year, month, day] = COMPACT_DATE.exec(String(number)) ?? [];
+  const [, year, month, day = 1] = COMPACT_DATE.exec(String(number)) ?? [];
   const timestamp = createTimestamp(Number(year), Number(month), Number(day));
   return Number.isNaN(timestamp)
     ? value

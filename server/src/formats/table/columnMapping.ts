@@ -6,10 +6,10 @@ import {
   selectNotation,
   type NotationContext,
 } from './notation';
+import { isCurrency } from './numberAffixes';
 import { Occurrences } from './occurrences';
 import { parseCell } from './parseCell';
 import { TWO_DIGIT_YEAR_PIVOT } from './parseDate';
-import { isCurrency } from './parseNumber';
 import { resolveValue, type Assumption, type ValueKind } from './typedValue';
 
 /** How one output column is computed from a column of the grid. */
@@ -37,8 +37,12 @@ const MAX_CODE_RATIO = 0.05;
 
 const ASSUMPTION_NOTES: Record<Assumption, string> = {
   two_digit_year: `two-digit years were read as ${1900 + TWO_DIGIT_YEAR_PIVOT} to ${1999 + TWO_DIGIT_YEAR_PIVOT}`,
-  utc_offset: 'times with a time zone were converted to UTC',
+  utc_offset: 'times were read as written, without their time zones',
   serial_date: 'numbers were read as spreadsheet dates',
+  credit:
+    'amounts marked CR were read as credits, with the opposite sign to debits',
+  debit: 'amounts marked DR were read as negative',
+  triangle_sign: 'amounts marked ▲ or △ were read as negative',
 };
 
 /** Returns one mapping, or two if the cells have different units, which then get their own column. */
@@ -132,6 +136,7 @@ function mapTypedColumn(
     profile[otherKind].cells,
     profile.missing,
   ]);
+  const negatesCredits = profile.number.hasPositiveDebits;
   return {
     column: {
       name,
@@ -140,7 +145,13 @@ function mapTypedColumn(
     sourceIndex: index,
     convertCell(cell) {
       const value = profile.parseCell(cell);
-      return value?.kind === kind ? resolveValue(value, choice.notation) : null;
+      if (value?.kind !== kind) {
+        return null;
+      }
+      const resolved = resolveValue(value, choice.notation);
+      return negatesCredits && value.assumption === 'credit'
+        ? -resolved
+        : resolved;
     },
     isSummable: false,
     notes: [
@@ -148,7 +159,7 @@ function mapTypedColumn(
         `In “${name}”, cells that aren’t ${kind}s count as empty`,
       ),
       ...describeNotation(name, profile, kind, choice),
-      ...[...profile[kind].assumptions].map(
+      ...[...profile[kind].assumptionCounts.keys()].map(
         assumption => `In “${name}”, ${ASSUMPTION_NOTES[assumption]}.`,
       ),
     ],

@@ -1,4 +1,5 @@
 import { formatCell, type Cell } from './grid';
+import { parseMonthName } from './monthNames';
 import { Occurrences } from './occurrences';
 import { isMissingValue, type CellParser } from './parseCell';
 import { DAY_MS } from './parseDate';
@@ -24,7 +25,15 @@ export class ValueProfile {
   readonly sums: Record<Notation, number> = { primary: 0, alternate: 0 };
   /** Includes `''` if a non-zero value has no unit. */
   readonly units = new Set<string>();
-  readonly assumptions = new Set<Assumption>();
+  readonly assumptionCounts = new Map<Assumption, number>();
+  nonZeroCount = 0;
+  private hasNegativeValue = false;
+
+  /** True for a card statement, whose charges are positive and unmarked, unlike its credits. */
+  get hasPositiveDebits(): boolean {
+    const creditCount = this.assumptionCounts.get('credit') ?? 0;
+    return !this.hasNegativeValue && creditCount < this.nonZeroCount;
+  }
 
   add(value: TypedValue, cell: Cell, rowIndex: number): void {
     this.cells.add(rowIndex, cell);
@@ -38,11 +47,14 @@ export class ValueProfile {
     const resolved = resolveValue(value, 'primary');
     this.sums.primary += resolved;
     this.sums.alternate += resolveValue(value, 'alternate');
+    this.hasNegativeValue ||= resolved < 0;
+    this.nonZeroCount += Number(resolved !== 0);
     if (value.unit || resolved !== 0) {
       this.units.add(value.unit ?? '');
     }
     if (value.assumption) {
-      this.assumptions.add(value.assumption);
+      const count = this.assumptionCounts.get(value.assumption) ?? 0;
+      this.assumptionCounts.set(value.assumption, count + 1);
     }
   }
 }
@@ -59,6 +71,7 @@ export class ColumnProfile {
   hasIdentifier = false;
   hasAlphanumericCode = false;
   hasTimeOfDay = false;
+  private hasOnlyMonthNames = true;
   /** Every date, read month first, is the first day of a month. */
   isMonthlyIfMonthFirst = true;
 
@@ -71,6 +84,14 @@ export class ColumnProfile {
       return 'number';
     }
     return this.date.cells.count > half ? 'date' : undefined;
+  }
+
+  /** True for a column of dates or month names. */
+  get hasPeriods(): boolean {
+    const kind = this.majorityKind;
+    return kind
+      ? kind === 'date'
+      : this.hasOnlyMonthNames && this.text.count > 1;
   }
 
   add(cell: Cell, value: TypedValue | undefined, rowIndex: number): void {
@@ -92,6 +113,7 @@ export class ColumnProfile {
       this.text.add(rowIndex, text);
       this.spellings.add(text);
       this.maxTextLength = Math.max(this.maxTextLength, text.length);
+      this.hasOnlyMonthNames &&= parseMonthName(text) !== undefined;
       this.hasIdentifier ||= isIdentifier(text);
       this.hasAlphanumericCode ||= ALPHANUMERIC_CODE.test(text);
     }

@@ -14,6 +14,8 @@ export type Cell = string | number | Date | Quantity;
 /** An array of rows, or a source that parses them on demand. */
 export interface Grid {
   at(rowIndex: number): RawCell[] | undefined;
+  /** The rows in which a spreadsheet's formulas add up other rows. */
+  sumFormulaIndexes?: Set<number>;
 }
 
 export interface Row {

@@ -11,9 +11,10 @@ import {
   isDataRow,
   isMetadataRow,
 } from './headerDetection';
+import { parseMonthName } from './monthNames';
+import { isUnit } from './numberAffixes';
 import { Occurrences } from './occurrences';
-import { isLabel, parseCell } from './parseCell';
-import { isUnit } from './parseNumber';
+import { isLabel, isYear, parseCell } from './parseCell';
 
 export interface Header {
   /** Undefined if the table starts with data. */
@@ -129,7 +130,7 @@ function isUnitRow(row: Row, dataRow: Row | undefined): boolean {
   );
 }
 
-/** Group labels are used only if the labels below them are empty or repeated. */
+/** Group labels are used only if the labels below them are empty or repeated, or are months below their years. */
 function isGroupRow(row: Row, labelRow: Row): boolean {
   const labels = labelRow.cells.map(formatCell);
   const hasDuplicates =
@@ -137,10 +138,15 @@ function isGroupRow(row: Row, labelRow: Row): boolean {
   const fillsEmptyLabel = row.cells.some(
     (cell, columnIndex) => cell !== '' && !labels[columnIndex],
   );
+  const hasYearsAboveMonths = row.cells.every(
+    (cell, columnIndex) =>
+      cell === '' ||
+      (isYear(cell) && parseMonthName(labels[columnIndex] ?? '')),
+  );
   return (
     row.filledCount > 1 &&
     !isMetadataRow(row) &&
-    (hasDuplicates || fillsEmptyLabel)
+    (hasDuplicates || fillsEmptyLabel || hasYearsAboveMonths)
   );
 }
 

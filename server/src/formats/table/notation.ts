@@ -34,8 +34,11 @@ export function selectNotation(
     context.columns.filter(other => other.majorityKind === kind),
     kind,
   );
+  const { count, examples } = column.date.ambiguous;
+  // The locales that separate a date with periods put the day first.
+  const hasPeriodSeparator = /^\d+\./.test(examples[0]?.text ?? '');
   const dateNotation =
-    column.isMonthlyIfMonthFirst && column.date.ambiguous.count > 1
+    column.isMonthlyIfMonthFirst && count > 1 && !hasPeriodSeparator
       ? 'alternate'
       : 'primary';
   return (

@@ -40,7 +40,7 @@ const DATE_FORMATS = [
 const LEADING_WORD = /^\p{L}{3,}/u;
 const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY_PREFIX}`, 'i');
 const TIME_SUFFIX =
-  /(?:T|,? (?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-5]\d(?:\.\d+)?))? ?(?<meridiem>[ap]m)? ?(?:Z|UTC|GMT)?(?:(?<offsetSign>[-+])(?<offsetHour>\d\d):?(?<offsetMinute>\d\d)?)?$/i;
+  /(?:T|,? (?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-5]\d(?:\.\d+)?))? ?(?<meridiem>[ap]m)? ?(?:Z|UTC|GMT)?(?<offset>[-+]\d\d:?(?:\d\d)?)?$/i;
 
 type Fields = Partial<Record<string, string>>;
 
@@ -54,13 +54,14 @@ export function parseDate(text: string): TypedValue | undefined {
   if (!date || !time?.groups) {
     return date;
   }
-  const offsetMs = getUtcOffsetMs(time.groups);
-  const timeMs = getTimeOfDayMs(time.groups) - offsetMs;
+  // Conversion to UTC would move rows near midnight into another day or month.
+  const timeMs = getTimeOfDayMs(time.groups);
+  const hasOffset = /[1-9]/.test(time.groups.offset ?? '');
   return {
     kind: 'date',
     primary: date.primary + timeMs,
     alternate: date.alternate + timeMs,
-    assumption: offsetMs === 0 ? date.assumption : 'utc_offset',
+    assumption: hasOffset ? 'utc_offset' : date.assumption,
   };
 }
 
@@ -141,13 +142,4 @@ function getTimeOfDayMs({
     (hours * 60 + Number(minute)) * MINUTE_MS +
     Math.round(Number(second) * 1000)
   );
-}
-
-function getUtcOffsetMs({
-  offsetSign,
-  offsetHour = '0',
-  offsetMinute = '0',
-}: Fields): number {
-  const offsetMs = (Number(offsetHour) * 60 + Number(offsetMinute)) * MINUTE_MS;
-  return offsetSign === '-' ? -offsetMs : offsetMs;
 }

@@ -1,13 +1,8 @@
 import { findFirstColumn, formatCell } from './grid';
 import { isMetadataRow } from './headerDetection';
-import { isLabel } from './parseCell';
 import type { ParsedRow, TableProfile } from './tableProfile';
-import {
-  hasExactTotalLabel,
-  hasStatisticLabel,
-  hasTotalLabel,
-  TotalVerifier,
-} from './totalRows';
+import { TotalDetector } from './totalDetector';
+import { findTotalLabel } from './totalLabels';
 
 export type RowRole = 'data' | 'total' | 'note';
 
@@ -17,74 +12,23 @@ const MIN_SENTENCE_WORDS = 3;
 
 /** Distinguishes data from totals and notes, given the data rows already in `profile`. */
 export class RowClassifier {
-  private readonly verifier: TotalVerifier;
-  private lastTotalRowCount = -1;
+  readonly totals: TotalDetector;
 
   constructor(private readonly profile: TableProfile) {
-    this.verifier = new TotalVerifier(profile);
+    this.totals = new TotalDetector(profile);
   }
 
   /** A fast check that is true for nearly every data row, and never for a total or a note. */
   isPlainData(row: ParsedRow): boolean {
-    return (
-      !hasTotalLabel(row) &&
-      !hasStatisticLabel(row) &&
-      !this.isUnlabelled(row) &&
-      !this.hasSummaryShape(row) &&
-      !this.isNoteCandidate(row)
-    );
+    return !this.totals.isCandidate(row) && !this.isNoteCandidate(row);
   }
 
   /** `footer` is the run of rows after the last plain data row, if `row` belongs to it. */
   classifyRow(row: ParsedRow, footer?: ParsedRow[]): RowRole {
-    if (this.isTotal(row, footer !== undefined)) {
-      this.verifier.startGroup();
-      this.lastTotalRowCount = this.profile.rowCount;
+    if (this.totals.isTotal(row, footer !== undefined)) {
       return 'total';
     }
     return this.isNote(row, footer) ? 'note' : 'data';
-  }
-
-  /** Call after the last row, for a row with a total label that preceded all data. */
-  classifyLeadingTotal(row: ParsedRow): RowRole {
-    return this.verifier.matchesTotal(row) ? 'total' : 'data';
-  }
-
-  private get followsTotal(): boolean {
-    return this.lastTotalRowCount === this.profile.rowCount;
-  }
-
-  private isTotal(row: ParsedRow, isFooter: boolean): boolean {
-    const { profile, verifier } = this;
-    const isIrregular =
-      profile.lacksRequiredCell(row) || profile.hasMismatchedText(row);
-    const hasDate = row.values.some(value => value?.kind === 'date');
-    if (hasExactTotalLabel(row)) {
-      const isOnlyLabel =
-        row.filledCount - row.values.filter(Boolean).length === 1 && !hasDate;
-      return (
-        isIrregular ||
-        (isFooter && isOnlyLabel) ||
-        verifier.matchesTotal(row) ||
-        verifier.matchesSubtotal(row)
-      );
-    }
-    const matchesSum =
-      (profile.rowCount > 1 && verifier.matchesTotal(row)) ||
-      (verifier.groupRowCount > 1 && verifier.matchesSubtotal(row));
-    if (hasTotalLabel(row)) {
-      return isIrregular || (!hasDate && matchesSum);
-    }
-    if (hasStatisticLabel(row)) {
-      return (
-        isFooter &&
-        (isIrregular || this.followsTotal || verifier.matchesMean(row))
-      );
-    }
-    return (
-      (this.isUnlabelled(row) && matchesSum) ||
-      (isFooter && this.hasSummaryShape(row))
-    );
   }
 
   private isNote(row: ParsedRow, footer?: ParsedRow[]): boolean {
@@ -101,11 +45,11 @@ export class RowClassifier {
       return (
         row.filledCount === 1 &&
         hasTypedColumn &&
-        (row.followsBlankRow || hasNotePrefix(row))
+        (row.followsBlankRow || this.totals.followsTotal || hasNotePrefix(row))
       );
     }
     const isDetached =
-      this.followsTotal ||
+      this.totals.followsTotal ||
       footer.some(other => other.index <= row.index && other.followsBlankRow);
     if (!hasTypedColumn) {
       return (
@@ -128,19 +72,8 @@ export class RowClassifier {
         (row.filledCount === 1 || this.profile.startsIndented(row)) &&
         !row.followsBlankRow &&
         !hasNotePrefix(row) &&
-        !hasTotalLabel(row) &&
+        !findTotalLabel(row) &&
         this.profile.hasMismatchedText(row),
-    );
-  }
-
-  /** True for a row such as "Closing balance, , 500", whose label stands in a date column. */
-  private hasSummaryShape(row: ParsedRow): boolean {
-    return (
-      this.profile.columns[0]?.majorityKind === 'date' &&
-      !row.values[0] &&
-      isLabel(row.cells[0]) &&
-      this.profile.hasMatchingValue(row) &&
-      (row.followsBlankRow || this.profile.lacksRequiredCell(row))
     );
   }
 
@@ -155,14 +88,6 @@ export class RowClassifier {
     );
   }
 
-  private isUnlabelled(row: ParsedRow): boolean {
-    return (
-      row.cells.every(
-        (cell, index) => cell === '' || row.values[index]?.kind === 'number',
-      ) && this.profile.lacksRequiredCell(row)
-    );
-  }
-
   private isNoteCandidate(row: ParsedRow): boolean {
     const isSparse =
       row.filledCount <=
@@ -174,6 +99,15 @@ export class RowClassifier {
         hasNotePrefix(row))
     );
   }
+}
+
+/** Returns the text of a row that consists of one label, such as "Expenses". */
+export function getHeadingText(row: ParsedRow): string | undefined {
+  return row.filledCount === 1 &&
+    !row.values.some(Boolean) &&
+    !hasNotePrefix(row)
+    ? getText(row)
+    : undefined;
 }
 
 function getText(row: ParsedRow): string {

@@ -13,6 +13,11 @@ export class SpellingVariants {
     }
   }
 
+  /** Incomplete for a column with more than `MAX_DISTINCT_VALUES` values. */
+  listValues(): string[] {
+    return [...this.counts.keys()];
+  }
+
   /** Maps each variant to the most frequent spelling. */
   getReplacements(): Map<string, string> {
     const replacements = new Map<string, string>();

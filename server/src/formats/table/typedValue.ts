@@ -6,7 +6,13 @@ export type Notation = 'primary' | 'alternate';
 
 export type ValueKind = 'number' | 'date';
 
-export type Assumption = 'two_digit_year' | 'utc_offset' | 'serial_date';
+export type Assumption =
+  | 'two_digit_year'
+  | 'utc_offset'
+  | 'serial_date'
+  | 'credit'
+  | 'debit'
+  | 'triangle_sign';
 
 /** A cell's value in each notation, or NaN where that notation is invalid. Dates are epoch milliseconds. */
 export interface TypedValue extends Record<Notation, number> {

@@ -4,14 +4,18 @@ import { chardet } from 'jschardet';
 
 /**
  * The candidates for files without a byte order mark, with their WHATWG labels.
- * Adding another single-byte code page makes some Windows-1252 files misdetected.
+ * Windows-1253, Big5 and UTF-16BE are omitted, because the detector selects them for other files.
  */
 const ENCODING_LABELS: Record<string, string> = {
   ascii: 'utf-8',
   'utf-8': 'utf-8',
   'utf-16-le': 'utf-16le',
-  'utf-16-be': 'utf-16be',
+  cp1250: 'windows-1250',
+  cp1251: 'windows-1251',
   cp1252: 'windows-1252',
+  cp1254: 'windows-1254',
+  cp1255: 'windows-1255',
+  cp1256: 'windows-1256',
   cp932: 'shift_jis',
   cp949: 'euc-kr',
   gb18030: 'gb18030',

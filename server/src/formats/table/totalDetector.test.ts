@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { parseTable } from '../../../../test/formatFixtures';
+
+function parseLines(lines: string) {
+  return parseTable(lines.replaceAll('|', '\n'));
+}
+
+test.each([
+  ['"All regions"', 'North,100|South,250|East,75|All regions,425', 425],
+  ['quarters and YTD among months', 'Jan,1|Feb,2|Mar,4|Q1,7|Apr,8|YTD,15', 15],
+  ['a sum with an unknown label', 'A,90|B,30|C,15|D,8|E,7|Outgoings,150', 150],
+  [
+    'a summary below the total',
+    'Rent,900|Food,300|Total,1200||Income,2000|Left over,800',
+    1200,
+  ],
+])('excludes %s from the sum', async (_, body, expected) => {
+  const { columns } = await parseLines(`Item,Value|${body}`);
+  expect(columns[1].sum).toBe(expected);
+});
+
+test.each([
+  ['a person named Max', 'Name,Score|Ann,5|Bob,9|Max,7'],
+  ['the category Savings', 'Item,Cost|Rent,200|Food,100|Savings,300'],
+  ['a sum of two rows', 'Item,Cost|Rent,200|Food,100|Car,300'],
+  ['a repeat of the only non-zero value', 'Item,Cost|Bus,0|Rent,500|Car,500'],
+  [
+    'a payment to Total without a reference',
+    'Date,Payee,Ref,Amount|2026-01-02,Lidl,A1,10|2026-01-03,TOTAL,,60|2026-01-04,Total Wine,,45',
+  ],
+])('keeps %s', async (_, lines) => {
+  expect((await parseLines(lines)).rowCount).toBe(3);
+});
+
+test('keeps every row of small counts', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.nat(3), { minLength: 2 }), async counts => {
+      const lines = counts.map((count, index) => `Berth ${index},${count}`);
+      const table = await parseLines(['Name,Boats', ...lines].join('|'));
+      expect(table.rowCount).toBe(counts.length);
+    }),
+    { numRuns: 20 },
+  );
+});
+
+test('reports a counted row that may be a total', async () => {
+  const { notes } = await parseLines('Item,Cost|A,100|B,250|C,75|Wales,425');
+  expect(notes).toEqual([expect.stringContaining('“Wales, 425” (row 5)')]);
+});
+
+describe('sections', () => {
+  test.each([
+    ['blank rows', '||'],
+    ['no blank rows', '|'],
+  ])('a budget with %s has its headings as a column', async (_, separator) => {
+    const { rows } = await parseLines(
+      [
+        'Item,Plan,Actual|Income|Salary,30,31|Gift,2,0|Total income,32,31',
+        'Expenses|Rent,10,10|Food,4,5|Total expenses,14,15',
+        'Net,18,16',
+      ].join(separator),
+    );
+    expect(rows).toEqual([
+      ['Salary', 30, 31, 'Income'],
+      ['Gift', 2, 0, 'Income'],
+      ['Rent', 10, 10, 'Expenses'],
+      ['Food', 4, 5, 'Expenses'],
+    ]);
+  });
+
+  test('a first row without a number is not a heading', async () => {
+    const { rows } = await parseLines('Item,Cost|Bus,|Rent,5|Food,2||By Jo');
+    expect(rows).toEqual([
+      ['Bus', null],
+      ['Rent', 5],
+      ['Food', 2],
+    ]);
+  });
+});

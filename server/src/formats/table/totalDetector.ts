@@ -1,0 +1,137 @@
+import { parseMonthName } from './monthNames';
+import { isLabel } from './parseCell';
+import type { ParsedRow, TableProfile } from './tableProfile';
+import { findTotalLabel } from './totalLabels';
+import { TotalVerifier } from './totalVerifier';
+
+/** Confirmed additions that identify a total with any label. Inner rows are many, so they need more. */
+const MIN_FOOTER_ADDITIONS = 4;
+const MIN_INNER_ADDITIONS = 12;
+/** In any arithmetic progression that starts at its step, the third row is the sum of the first two. */
+const MIN_INNER_GROUP_ROWS = 3;
+
+/** Finds rows that are computed from the data rows already in `profile`. */
+export class TotalDetector {
+  private readonly verifier: TotalVerifier;
+  private lastTotalRowCount = -1;
+
+  constructor(private readonly profile: TableProfile) {
+    this.verifier = new TotalVerifier(profile);
+  }
+
+  /** True if no data row was added since the last total. */
+  get followsTotal(): boolean {
+    return this.lastTotalRowCount === this.profile.rowCount;
+  }
+
+  addTotal(row: ParsedRow): void {
+    this.verifier.addTotal(row);
+    this.lastTotalRowCount = this.profile.rowCount;
+  }
+
+  /** A fast check that is true for every total, and for few data rows. */
+  isCandidate(row: ParsedRow): boolean {
+    return (
+      findTotalLabel(row) !== undefined ||
+      this.hasLabelForPeriod(row) ||
+      this.isUnlabelled(row) ||
+      this.resemblesTotal(row)
+    );
+  }
+
+  resemblesTotal(row: ParsedRow): boolean {
+    return !hasDate(row) && this.verifier.countConfirmedAdditions(row) > 1;
+  }
+
+  matchesGrandTotal(row: ParsedRow): boolean {
+    return this.verifier.matchesTotal(row);
+  }
+
+  isTotal(row: ParsedRow, isFooter: boolean): boolean {
+    const { profile, verifier, followsTotal } = this;
+    // A dated row is a transaction, even with the payee "Total" and an empty cell.
+    const isUndated = !hasDate(row);
+    const isIrregular =
+      isUndated &&
+      (profile.lacksRequiredCell(row) || profile.hasMismatchedText(row));
+    const hasOneLabel =
+      isUndated && row.filledCount - row.values.filter(Boolean).length === 1;
+    switch (findTotalLabel(row)) {
+      case 'total':
+        return (
+          isIrregular ||
+          (isFooter && hasOneLabel) ||
+          verifier.matchesTotal(row) ||
+          verifier.matchesSubtotal(row)
+        );
+      case 'qualified_total':
+        return isIrregular || (isUndated && this.matchesSum(row, 1));
+      case 'mean':
+        return (
+          isFooter && (isIrregular || followsTotal || verifier.matchesMean(row))
+        );
+      case 'summary':
+        return (
+          hasOneLabel &&
+          (isFooter
+            ? isIrregular || followsTotal || this.matchesSum(row, 3)
+            : followsTotal && verifier.matchesDifference(row))
+        );
+      case undefined:
+        return (
+          (isFooter && this.hasSummaryShape(row)) ||
+          ((this.isUnlabelled(row) || this.hasLabelForPeriod(row)) &&
+            this.matchesSum(row, 2)) ||
+          this.isConfirmedSum(row, isFooter)
+        );
+    }
+  }
+
+  private matchesSum(row: ParsedRow, minRowCount: number): boolean {
+    const { profile, verifier } = this;
+    return (
+      (profile.rowCount >= minRowCount && verifier.matchesTotal(row)) ||
+      (verifier.groupRowCount >= minRowCount && verifier.matchesSubtotal(row))
+    );
+  }
+
+  private isConfirmedSum(row: ParsedRow, isFooter: boolean): boolean {
+    const additionCount = this.verifier.countConfirmedAdditions(row);
+    return isFooter
+      ? additionCount >= MIN_FOOTER_ADDITIONS
+      : additionCount >= MIN_INNER_ADDITIONS &&
+          this.verifier.groupRowCount >= MIN_INNER_GROUP_ROWS &&
+          row.values.filter(Boolean).length > 1;
+  }
+
+  /** True for a label such as "Q1" or "YTD" in a first column of dates or month names. */
+  private hasLabelForPeriod({ cells, values }: ParsedRow): boolean {
+    return (
+      !values[0] &&
+      this.profile.columns[0]?.hasPeriods === true &&
+      isLabel(cells[0]) &&
+      !parseMonthName(String(cells[0]))
+    );
+  }
+
+  /** True for a row such as "Closing balance, , 500", whose label stands in a date column. */
+  private hasSummaryShape(row: ParsedRow): boolean {
+    return (
+      this.hasLabelForPeriod(row) &&
+      this.profile.hasMatchingValue(row) &&
+      (row.followsBlankRow || this.profile.lacksRequiredCell(row))
+    );
+  }
+
+  private isUnlabelled(row: ParsedRow): boolean {
+    return (
+      row.cells.every(
+        (cell, index) => cell === '' || row.values[index]?.kind === 'number',
+      ) && this.profile.lacksRequiredCell(row)
+    );
+  }
+}
+
+function hasDate({ values }: ParsedRow): boolean {
+  return values.some(value => value?.kind === 'date');
+}
