@@ -30,13 +30,19 @@ export const auditEntrySchema = z.object({
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
+/** PostgreSQL cannot parse the ISO form of any other UTC year. */
+const rangeBoundSchema = instantSchema.refine(instant => {
+  const year = new Date(instant).getUTCFullYear();
+  return year >= 1 && year <= 9999;
+}, 'Use a year from 1 to 9999.');
+
 export const auditFilterSchema = z
   .object({
     agent: agentSchema,
     tool: textSchema(64),
     outcome: auditOutcomeSchema,
-    from: instantSchema,
-    to: instantSchema,
+    from: rangeBoundSchema,
+    to: rangeBoundSchema,
   })
   .partial();
 export type AuditFilter = z.infer<typeof auditFilterSchema>;

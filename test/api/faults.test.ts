@@ -24,7 +24,7 @@ test('runs end without an internal error when services stall, disconnect or send
     userCount: 2,
     assertRun: assertNoInternalError,
     async injectFaults() {
-      await degradeServices(cluster, 2000);
+      await degradeServices(cluster, 1);
       cluster.services.closeStalledResponses();
     },
   });

@@ -12,7 +12,7 @@ export type ClusterClient = Awaited<ReturnType<typeof createClusterClient>>;
 export async function waitUntil<Value>(
   description: string,
   getValue: () => Value | Promise<Value>,
-  intervalMs = 250,
+  intervalMs = 500,
 ) {
   const deadline = performance.now() + RECOVERY_TIMEOUT_MS;
   while (performance.now() < deadline) {

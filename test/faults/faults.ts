@@ -6,7 +6,7 @@ import { SERVICE_FAULTS } from './faultyServices';
 import { createRandom } from './random';
 
 const MAX_FAULT_INTERVAL_MS = 2000;
-const SERVICE_FAULT_RATE = 0.25;
+const SERVICE_FAULT_RATE = 0.75;
 
 const random = createRandom('faults');
 
@@ -51,16 +51,26 @@ export async function dropCommitReplies(
   }
 }
 
-/** Responses that stall stay open afterwards, until the server closes them. */
+/**
+ * Resolves once the model, search and pages have each had every fault `repeatCount`
+ * times. Stalled responses stay open until the server closes them.
+ */
 export async function degradeServices(
   { services }: Cluster,
-  durationMs: number,
+  repeatCount: number,
 ) {
-  services.setFaultSelector(() =>
+  const pendingFaults = new Map(
+    ['model', 'searxng', 'web'].map(service => [
+      service,
+      Array.from({ length: repeatCount }, () => SERVICE_FAULTS).flat(),
+    ]),
+  );
+  services.setFaultSelector(service =>
     random.nextFraction() < SERVICE_FAULT_RATE
-      ? random.pickItem(SERVICE_FAULTS)
+      ? pendingFaults.get(service)?.pop()
       : undefined,
   );
-  await sleep(durationMs);
-  services.setFaultSelector(undefined);
+  await waitUntil('all service faults', () =>
+    [...pendingFaults.values()].every(faults => faults.length === 0),
+  );
 }

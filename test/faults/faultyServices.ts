@@ -69,7 +69,7 @@ export async function startFaultyServices(costs: Costs = NO_DELAYS) {
 
   return {
     env: standInEnv((server.server.address() as AddressInfo).port),
-    setFaultSelector(selector: FaultSelector | undefined) {
+    setFaultSelector(selector: FaultSelector) {
       selectFault = selector;
     },
     countStalledResponses: () => faultyResponses.size,

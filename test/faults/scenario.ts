@@ -1,7 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Run } from '@binnacle/protocol';
 import type { Cluster } from './cluster';
-import { createClusterClient } from './clusterClient';
+import { createClusterClient, waitUntil } from './clusterClient';
 import {
   assertChainIntact,
   assertExactlyOnce,
@@ -19,8 +18,7 @@ import {
 import { createRandom } from './random';
 import { observeSocket, openPausedSocket } from './socketObserver';
 
-export const CONCURRENT_RUNS_PER_USER = 10;
-const RAMP_UP_MS = 1000;
+const CONCURRENT_RUNS_PER_USER = 10;
 
 export interface Scenario {
   userCount: number;
@@ -90,7 +88,9 @@ export async function runScenario(
   }
 
   async function injectAfterRampUp() {
-    await sleep(RAMP_UP_MS);
+    // By then, the runs in flight are spread over all stages.
+    const rampUpRunCount = (userCount * CONCURRENT_RUNS_PER_USER) / 2;
+    await waitUntil('the ramp-up', () => runs.length >= rampUpRunCount);
     await injectFaults(cluster).finally(() => {
       isInjecting = false;
     });
