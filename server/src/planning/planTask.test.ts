@@ -7,6 +7,7 @@ import {
   taskFor,
 } from '../../../test/planningFixtures';
 import { scriptedClient } from '../../../test/scriptedClient';
+import { PLAN_BUDGET_TOKENS } from '../evidence/answer/promptBudget';
 import { MAX_STEPS } from './plan';
 import { planTask } from './planTask';
 
@@ -170,16 +171,17 @@ describe('the prompt', () => {
 
   it("leaves out a tool that doesn't suit the task", async () => {
     const { body } = await promptFor(task, [
+      shippedTool('research.web'),
       { ...shippedTool('weather.lookup'), suits: () => false },
     ]);
     expect(JSON.stringify(body)).not.toContain('weather.lookup');
   });
 
-  it('takes at most 1,200 tokens of four characters, its schema included', async () => {
+  it('fits its share of the prompt budget, schema included', async () => {
     const { instructions, input, schema } = await promptFor();
     expect(
       (instructions + input + JSON.stringify(schema)).length / 4,
-    ).toBeLessThanOrEqual(1200);
+    ).toBeLessThanOrEqual(PLAN_BUDGET_TOKENS);
   });
 
   it('keeps the longest English message whole, and drops the oldest turns', async () => {

@@ -8,7 +8,7 @@ const DEFAULT_CONTEXT_TOKENS = 4096;
 /** Shared by a question's plan and answer. It grows in proportion to a larger window. */
 const QUESTION_BUDGET_TOKENS = 3900;
 /** Includes the catalogue of tools. */
-const PLAN_BUDGET_TOKENS = 1600;
+export const PLAN_BUDGET_TOKENS = 1600;
 
 /** Returns the top passages that fit both the context window and the rest of the prompt budget. */
 export function selectPassages(
