@@ -9,7 +9,7 @@ import {
   ToastHost,
 } from '../../src/components';
 import { Dashboard } from '../../src/dashboard/Dashboard';
-import { useColumnStyle } from '../../src/screens/conversation/useColumnStyle';
+import { useColumnStyle } from '../../src/hooks/useColumnStyle';
 import { makeStyles, ThemeProvider } from '../../src/theme';
 import { webPlatform } from '../../web/platform';
 import { samples } from './samples';
@@ -77,7 +77,7 @@ function Canvas({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  const columnStyle = useColumnStyle();
+  const columnStyle = useColumnStyle('dashboard');
   return (
     <ScrollView
       role="main"

@@ -6,7 +6,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../hooks/useLayout';
+import { useColumnStyle } from '../hooks/useColumnStyle';
 import { makeStyles } from '../theme';
 import { Header } from './Header';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
@@ -33,7 +33,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { screenMargin } = useLayout();
+  const columnStyle = useColumnStyle('prose');
   const insets = useSafeAreaInsets();
   const { leading, aboveTabBar, setTitle } = useContext(ScreenPlaceContext);
   useEffect(() => setTitle?.(title), [setTitle, title]);
@@ -51,10 +51,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.column,
-            { paddingHorizontal: screenMargin },
-          ]}
+          contentContainerStyle={[columnStyle, styles.content]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -67,14 +64,11 @@ export function Screen({
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   body: { flex: 1 },
-  column: {
+  content: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.prose,
     gap: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.xl,

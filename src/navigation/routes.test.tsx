@@ -21,7 +21,7 @@ const EXPECTED_TEXT = {
   JournalEntry: /separated by commas/,
   Attachment: /Amount/,
   Permissions: /Web research/,
-  Audit: /The assistant used Web research/,
+  Audit: /The assistant used “Web research”/,
   Devices: /Desktop app/,
   Workspace: /No folder chosen/,
   FormatHandlers: /GPX track/,

@@ -59,7 +59,7 @@ test('an entry opens to the text that left the server', async ({
 }) => {
   await account.answer('What is the weather in Oslo?');
   await openAuditLog(page);
-  await page.getByText('The assistant used Weather lookup').click();
+  await page.getByText('The assistant used “Weather lookup”').click();
   await expect(page.getByRole('dialog')).toContainText(
     /Sent from your server\s*Oslo/,
   );
@@ -75,7 +75,7 @@ for (const [filterName, option] of [
     await page.getByRole('button', { name: `${filterName}: All` }).click();
     await page.getByRole('radio', { name: option }).click();
     await expect(getEntryRows(page)).toHaveText([
-      /You set Web research to Denied/,
+      /You set “Web research” to Denied/,
     ]);
   });
 }

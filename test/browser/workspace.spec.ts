@@ -47,7 +47,7 @@ test('Acceptance check 4: Sensitive action', async ({ page }) => {
   await getButton(getSheet(page), 'Reject').click();
   await finishedAnswer(page);
   expect(await readWorkspaceFile(page, 'notes.txt')).toBe('Buy rope and paint');
-  await expectAuditEntry(page, 'You rejected an action by Workspace files');
+  await expectAuditEntry(page, 'You rejected an action by “Workspace files”');
 });
 
 test('Acceptance check 5: Outside the workspace', async ({ page }) => {
@@ -55,7 +55,7 @@ test('Acceptance check 5: Outside the workspace', async ({ page }) => {
   await expect(await finishedAnswer(page)).toContainText(
     'outside your workspace folder',
   );
-  await expectAuditEntry(page, 'Workspace files was refused');
+  await expectAuditEntry(page, '“Workspace files” was refused');
 });
 
 test('lists the folder', async ({ page }) => {

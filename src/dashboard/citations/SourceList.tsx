@@ -75,7 +75,10 @@ export function SourceList({
   const visibleSources = onExpand
     ? sources.slice(0, MAX_SOURCES_IN_TILE)
     : sources;
-  const maxColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
+  const maxColumnCount = Math.min(
+    Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)),
+    sources.length,
+  );
   const columnCount = onExpand ? clamp(maxColumnCount, 1, 3) : 1;
   const quotesInTile = sources.length <= MAX_QUOTED_SOURCES ? 1 : 0;
   const maxQuoteCount = onExpand ? quotesInTile : Infinity;

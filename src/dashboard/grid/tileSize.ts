@@ -1,7 +1,10 @@
-import { sectionOf, type TablePayload } from '@binnacle/protocol';
+import {
+  CITATION_MARK,
+  sectionOf,
+  type TablePayload,
+} from '@binnacle/protocol';
 import { countSources } from '../citations/sources';
-import { columnsOf } from '../table/columns';
-import { CELL_FONT_SIZE, measureColumns } from '../table/columnWidths';
+import { getTableShape } from '../table/useTable';
 import type { TileSize } from './packing';
 import type { Slot } from './slots';
 
@@ -9,14 +12,26 @@ const FULL_SPAN = 3;
 /** Two columns of three, or half a row beside another tile of this span. */
 const WIDE_SPAN = 1.5;
 const COLUMN_WIDTH = 300;
+const CHARACTERS_PER_LINE = 45;
 
 /** Above these sizes, a single-column tile is much taller than its neighbours. */
-const MAX_NARROW = { bodyLength: 700, eventCount: 4, sourceCount: 2 };
+const MAX_NARROW = { lineCount: 12, eventCount: 4, sourceCount: 2 };
+
+/** The number of lines that `markdown` takes in a single-column tile. */
+function estimateLineCount(markdown: string): number {
+  return markdown
+    .replace(CITATION_MARK, '[1]')
+    .split('\n')
+    .reduce(
+      (count, line) => count + Math.ceil(line.length / CHARACTERS_PER_LINE),
+      0,
+    );
+}
 
 function getTableSpan(table: TablePayload): number {
-  const { total } = measureColumns(columnsOf(table), CELL_FONT_SIZE);
+  const { minWidth } = getTableShape(table, 1);
   return (
-    [1, WIDE_SPAN, 2].find(span => total <= span * COLUMN_WIDTH) ?? FULL_SPAN
+    [1, WIDE_SPAN, 2].find(span => minWidth <= span * COLUMN_WIDTH) ?? FULL_SPAN
   );
 }
 
@@ -29,7 +44,7 @@ function getSpan({ type, order, content }: Slot): number {
     case 'table':
       return getTableSpan(content.payload);
     case 'card':
-      return content.payload.body.length > MAX_NARROW.bodyLength
+      return estimateLineCount(content.payload.body) > MAX_NARROW.lineCount
         ? WIDE_SPAN
         : 1;
     case 'timeline':

@@ -30,45 +30,39 @@ function getNumericKey(cell: Cell, type: CellType): number {
   return type === 'text' && typeof cell === 'string' ? NaN : Number(cell);
 }
 
-/** Maps each distinct trimmed cell to its row indexes. Blank cells share the key `null`. */
-function groupRowsByCell(cells: Cell[]): Map<Cell, number[]> {
-  const rowsByCell = new Map<Cell, number[]>();
-  cells.forEach((cell, rowIndex) => {
-    const key = typeof cell === 'string' ? cell.trim() || null : cell;
-    const rowIndexes = rowsByCell.get(key);
-    if (rowIndexes) {
-      rowIndexes.push(rowIndex);
-    } else {
-      rowsByCell.set(key, [rowIndex]);
-    }
-  });
-  return rowsByCell;
+function compareCodeUnits(a: string, b: string): number {
+  if (a === b) {
+    return 0;
+  }
+  return a < b ? -1 : 1;
 }
 
+/** Returns row indexes. Equal cells keep their original order in both directions. */
 function sortColumn(column: Column, direction: Sort['direction']): number[] {
-  const rowsByCell = groupRowsByCell(column.cells);
-  const numericCells: { cell: Cell; key: number }[] = [];
-  const textCells: Cell[] = [];
-  for (const cell of rowsByCell.keys()) {
-    if (cell === null) {
-      continue;
-    }
+  const numericRows: { rowIndex: number; key: number }[] = [];
+  const textRows: { rowIndex: number; key: string }[] = [];
+  const blankRows: { rowIndex: number }[] = [];
+  column.cells.forEach((rawCell, rowIndex) => {
+    const cell = typeof rawCell === 'string' ? rawCell.trim() : rawCell;
     const key = getNumericKey(cell, column.type);
-    if (Number.isNaN(key)) {
-      textCells.push(cell);
+    if (cell === null || cell === '') {
+      blankRows.push({ rowIndex });
+    } else if (Number.isNaN(key)) {
+      textRows.push({ rowIndex, key: String(cell) });
     } else {
-      numericCells.push({ cell, key });
+      numericRows.push({ rowIndex, key });
     }
-  }
-  numericCells.sort((a, b) => a.key - b.key);
+  });
+  const sign = direction === 'ascending' ? 1 : -1;
+  numericRows.sort((a, b) => sign * (a.key - b.key));
   // Collation is slow. Sorting by code unit first leaves it far fewer comparisons.
-  textCells.sort().sort((a, b) => collator.compare(String(a), String(b)));
-  if (direction === 'descending') {
-    numericCells.reverse();
-    textCells.reverse();
-  }
-  return [...numericCells.map(({ cell }) => cell), ...textCells, null].flatMap(
-    cell => rowsByCell.get(cell) ?? [],
+  textRows
+    .sort((a, b) => sign * compareCodeUnits(a.key, b.key))
+    .sort((a, b) =>
+      a.key === b.key ? 0 : sign * collator.compare(a.key, b.key),
+    );
+  return [...numericRows, ...textRows, ...blankRows].map(
+    ({ rowIndex }) => rowIndex,
   );
 }
 

@@ -17,13 +17,21 @@ export interface TableShape {
   sizes: ViewStyle[];
   /** Present when rows cite sources, in a last column of their own. */
   citing?: { rows: string[][]; size: ViewStyle };
+  /** Below this width, in dp, the table scrolls horizontally. */
+  minWidth: number;
   /** Every row is one line high. */
   uniform: boolean;
 }
 
-function getTableShape(table: TablePayload, fontScale: number): TableShape {
+export function getTableShape(
+  table: TablePayload,
+  fontScale: number,
+): TableShape {
   const columns = columnsOf(table);
-  const { sizes, wraps } = measureColumns(columns, CELL_FONT_SIZE * fontScale);
+  const { sizes, total, wraps } = measureColumns(
+    columns,
+    CELL_FONT_SIZE * fontScale,
+  );
   const rows = table.rowCitations ?? [];
   const size = {
     width: SOURCE_COLUMN_WIDTH * fontScale,
@@ -34,6 +42,7 @@ function getTableShape(table: TablePayload, fontScale: number): TableShape {
     columns,
     sizes: sizes.map(minSize => ({ ...minSize, flexGrow: minSize.width })),
     citing,
+    minWidth: total + (citing ? size.width + size.marginLeft : 0),
     uniform: !wraps && !citing,
   };
 }

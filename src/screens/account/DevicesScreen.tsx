@@ -18,7 +18,7 @@ export function DevicesScreen(): ReactElement {
   );
   return (
     <Screen title="Devices and sessions" scroll>
-      <Text variant="label" color="secondary">
+      <Text variant="label" color="quiet">
         These devices are signed in to your account. Signing one out cuts it off
         at once, and it removes what it had saved.
       </Text>

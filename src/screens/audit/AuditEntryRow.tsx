@@ -25,7 +25,8 @@ export const AuditEntryRow = memo(function ({
     useServices().permissions.store,
     ({ items }) => items.find(({ tool }) => tool === entry.tool)?.name,
   );
-  const sentence = describeEntry(entry, toolName ?? entry.tool ?? '');
+  // Quoted, because many tool names are verb phrases, such as "Read journal".
+  const sentence = describeEntry(entry, `“${toolName ?? entry.tool ?? ''}”`);
   const outcome = OUTCOMES[entry.outcome];
   return (
     <>

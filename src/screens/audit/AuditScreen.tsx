@@ -8,7 +8,7 @@ import {
   Screen,
   Spinner,
 } from '../../components';
-import { useLayout } from '../../hooks/useLayout';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { makeStyles } from '../../theme';
 import { AuditEntryRow } from './AuditEntryRow';
 import { AuditFilters } from './AuditFilters';
@@ -17,7 +17,7 @@ import { useAuditEntries, type AuditEntries } from './useAuditEntries';
 
 export function AuditScreen(): ReactElement {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const columnStyle = useColumnStyle('prose');
   const [filter, setFilter] = useState<AuditFilter>({});
   const auditEntries = useAuditEntries(filter);
   return (
@@ -38,7 +38,7 @@ export function AuditScreen(): ReactElement {
         renderItem={({ item }) => <AuditEntryRow entry={item} />}
         ItemSeparatorComponent={Separator}
         onEndReached={auditEntries.loadNextPage}
-        contentContainerStyle={[styles.column, wide && styles.wideColumn]}
+        contentContainerStyle={[columnStyle, styles.list]}
         ListHeaderComponent={
           <View style={styles.header}>
             <ChainVerification />
@@ -92,15 +92,8 @@ function ListFooter({
   ) : null;
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.prose,
-    paddingHorizontal: space.screen,
-    paddingBottom: space.xl,
-  },
-  wideColumn: { paddingHorizontal: space.xxl },
+const useStyles = makeStyles(({ colors, space }) => ({
+  list: { paddingBottom: space.xl },
   header: { gap: space.lg, paddingVertical: space.sm },
   separator: {
     height: 1,

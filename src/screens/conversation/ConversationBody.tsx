@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, Skeleton } from '../../components';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../services';
 import { useOffline } from '../../stores/hooks';
 import type { Thread } from '../../stores/thread';
 import { makeStyles } from '../../theme';
 import { Suggestions } from './Suggestions';
 import { TurnList } from './turns/TurnList';
-import { useColumnStyle } from './useColumnStyle';
 
 interface ConversationBodyProps {
   conversationId?: string;
@@ -67,7 +67,7 @@ function LoadingTurn(): ReactElement {
     <View
       role="progressbar"
       aria-label="Loading the conversation"
-      style={[useColumnStyle(), styles.loading]}
+      style={[useColumnStyle('dashboard'), styles.loading]}
     >
       <Skeleton width="55%" height={48} style={styles.question} />
       <Skeleton width={160} height={30} />

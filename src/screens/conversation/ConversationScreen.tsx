@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, IconButton, Screen } from '../../components';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import type { ScreenProps } from '../../navigation/routes';
 import { draftKey } from '../../stores/ask';
 import { useConversation } from '../../stores/hooks';
@@ -20,6 +21,7 @@ export function ConversationScreen({
 }: ScreenProps<'Conversation'>): ReactElement {
   const { conversationId, scope } = route.params ?? {};
   const styles = useStyles();
+  const columnStyle = useColumnStyle('prose');
   const [menuOpen, setMenuOpen] = useState(false);
   const conversation = useConversation(conversationId);
   const thread = useThread(conversationId, conversation?.updatedAt);
@@ -64,7 +66,7 @@ export function ConversationScreen({
           onStartAnother={startAnother}
         />
         {thread.status !== 'gone' && (
-          <View style={styles.foot}>
+          <View style={[columnStyle, styles.footer]}>
             <OfflineBanner />
             <PendingPrompt messages={thread.messages} />
             {asking.error !== undefined && (
@@ -91,13 +93,9 @@ export function ConversationScreen({
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-  foot: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.prose + 2 * space.screen,
+const useStyles = makeStyles(({ space }) => ({
+  footer: {
     gap: space.sm,
-    paddingHorizontal: space.screen,
     paddingTop: space.sm,
     paddingBottom: space.md,
   },

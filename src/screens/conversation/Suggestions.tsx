@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Banner, BrandMark, Icon, Text, Touchable } from '../../components';
 import { TextButton } from '../../dashboard/tile/TextButton';
 import type { ScreenProps } from '../../navigation/routes';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../services';
 import { makeStyles } from '../../theme';
 import { AskingContext } from './useAsking';
@@ -27,6 +28,7 @@ const JOURNAL_QUESTIONS = [
 /** What an empty conversation shows: questions to tap, and the server's notice. */
 export function Suggestions(): ReactElement {
   const styles = useStyles();
+  const columnStyle = useColumnStyle('prose');
   const { canAsk, ask } = useContext(AskingContext);
   const notice = useStore(
     useServices().notice.store,
@@ -41,7 +43,7 @@ export function Suggestions(): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.column}
+      contentContainerStyle={[columnStyle, styles.content]}
     >
       <View style={styles.greeting}>
         <BrandMark size={44} />
@@ -93,14 +95,10 @@ function ServerNotice({ notice }: { notice: Notice }): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  column: {
+  content: {
     flexGrow: 1,
-    alignSelf: 'center',
     justifyContent: 'center',
-    width: '100%',
-    maxWidth: size.prose + 2 * space.screen,
     gap: space.lg,
-    paddingHorizontal: space.screen,
     paddingVertical: space.sm,
   },
   greeting: { alignItems: 'center', gap: space.sm, paddingBottom: space.sm },

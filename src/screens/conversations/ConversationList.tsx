@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { EmptyState, SearchField, Text } from '../../components';
 import { KEYBOARD_DISMISS_MODE } from '../../components/keyboard';
 import { formatRecency } from '../../format';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../services';
 import { makeStyles, useTheme } from '../../theme';
@@ -31,7 +32,10 @@ export function ConversationList({
   onDeleted,
 }: ConversationListProps): ReactElement {
   const styles = useStyles();
-  const length = rowHeight(useTheme(), compact);
+  const theme = useTheme();
+  const headerColumnStyle = useColumnStyle('prose');
+  const listColumnStyle = useColumnStyle('prose', theme.space.screen);
+  const length = rowHeight(theme, compact);
   const now = useNow();
   const { items, loaded } = useStore(useServices().conversations.store);
   const [query, setQuery] = useState('');
@@ -54,7 +58,7 @@ export function ConversationList({
 
   return (
     <>
-      <View style={[styles.column, styles.top, compact && styles.compact]}>
+      <View style={[headerColumnStyle, styles.top, compact && styles.compact]}>
         {!compact && <OfflineBanner />}
         <SearchField
           label="Search conversations"
@@ -91,7 +95,7 @@ export function ConversationList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={[
-          styles.column,
+          listColumnStyle,
           styles.rows,
           compact && styles.compact,
         ]}
@@ -108,11 +112,9 @@ export function ConversationList({
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-  column: { alignSelf: 'center', width: '100%', maxWidth: size.prose },
+const useStyles = makeStyles(({ space }) => ({
   top: {
     gap: space.md,
-    paddingHorizontal: space.screen,
     paddingBottom: space.md,
   },
   rows: { flexGrow: 1, paddingBottom: space.md },

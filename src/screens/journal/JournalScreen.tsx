@@ -15,10 +15,11 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../services';
 import { useOffline } from '../../stores/hooks';
 import { applyQueuedEdits, findLatestEdit } from '../../stores/journalEntries';
-import { makeStyles } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { AwaitingSync } from '../AwaitingSync';
 import { OfflineBanner } from '../OfflineBanner';
 import { EntryRow } from './EntryRow';
@@ -30,6 +31,7 @@ const MONTH_LENGTH = 'YYYY-MM'.length;
 
 export function JournalScreen(): ReactElement {
   const styles = useStyles();
+  const columnStyle = useColumnStyle('prose', useTheme().space.screen);
   const navigation = useNavigation();
   const { journal } = useServices();
   const isOffline = useOffline();
@@ -129,18 +131,15 @@ export function JournalScreen(): ReactElement {
         ListEmptyComponent={renderEmptyState()}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[columnStyle, styles.list]}
       />
     </Screen>
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   list: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.prose,
     paddingBottom: space.md,
   },
   header: {

@@ -13,6 +13,7 @@ import {
   SwitchRow,
 } from '../../components';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useColumnStyle } from '../../hooks/useColumnStyle';
 import { useServices } from '../../services';
 import { useOffline, useUser } from '../../stores/hooks';
 import { makeStyles } from '../../theme';
@@ -23,6 +24,7 @@ import { MemoryRow } from './MemoryRow';
 
 export function MemoryScreen(): ReactElement {
   const styles = useStyles();
+  const columnStyle = useColumnStyle('prose');
   const { memories } = useServices();
   const { items, loaded } = useStore(memories.store);
   const isEnabled = useUser()?.memoryEnabled ?? false;
@@ -103,7 +105,7 @@ export function MemoryScreen(): ReactElement {
         ListEmptyComponent={
           loaded ? emptyState : <AwaitingSync what="memories" />
         }
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[columnStyle, styles.list]}
       />
       {editor && (
         <MemoryEditor {...editor} onClose={() => setEditor(undefined)} />
@@ -125,13 +127,9 @@ export function MemoryScreen(): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   list: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.prose,
-    paddingHorizontal: space.screen,
     paddingBottom: space.md,
   },
   header: { gap: space.md, paddingVertical: space.xs },

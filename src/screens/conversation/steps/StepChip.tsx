@@ -1,7 +1,6 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Spinner, Text, Touchable } from '../../../components';
-import { useLayout } from '../../../hooks/useLayout';
 import { makeStyles } from '../../../theme';
 import type { StepLook } from './stepLook';
 
@@ -11,17 +10,19 @@ interface StepChipProps {
   look: StepLook;
   /** The chips of an earlier answer appear without motion. */
   live: boolean;
+  /** Shows `look.shortLabel`. */
+  compact?: boolean;
   onPress?: () => void;
 }
 
 export function StepChip({
-  look: { label, brief = label, state, mark },
+  look: { label, shortLabel = label, state, mark },
   live,
+  compact,
   onPress,
 }: StepChipProps): ReactElement {
   const styles = useStyles();
   const [moves] = useState(live);
-  const { wide } = useLayout();
   const icon = mark ? <Icon {...mark} size={MARK} /> : <Spinner size={MARK} />;
   const pill = (
     <View style={styles.pill}>
@@ -39,7 +40,7 @@ export function StepChip({
         numberOfLines={1}
         style={styles.label}
       >
-        {wide ? label : brief}
+        {compact ? shortLabel : label}
       </Text>
     </View>
   );

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 import { makeStyles } from '../../../theme';
 import { StepChip } from './StepChip';
-import { FINISHING, PLANNING, stepLook, type StepLook } from './stepLook';
+import { FINISHING, getStepLook, PLANNING, type StepLook } from './stepLook';
 import { StepSheet } from './StepSheet';
 
 export function StepChips({
@@ -17,15 +17,16 @@ export function StepChips({
   const [openId, setOpenId] = useState<string>();
   const open = steps.find(({ id }) => id === openId);
   const live = !isFinal(state);
-  const lookOf = (step: AgentStep): StepLook =>
-    stepLook(step, step.tool === prompt?.tool);
+  const getLook = (step: AgentStep): StepLook =>
+    getStepLook(step, step.tool === prompt?.tool);
   const chips = (
     <View aria-live="polite" style={[styles.chips, wide && styles.wrapped]}>
       {steps.map(step => (
         <StepChip
           key={step.id}
-          look={lookOf(step)}
+          look={getLook(step)}
           live={live}
+          compact={!wide && steps.length > 1}
           onPress={() => setOpenId(step.id)}
         />
       ))}
@@ -53,7 +54,7 @@ export function StepChips({
       {open && (
         <StepSheet
           step={open}
-          state={lookOf(open).state}
+          state={getLook(open).state}
           onClose={() => setOpenId(undefined)}
         />
       )}

@@ -4,8 +4,8 @@ import type { ColorName } from '../../../theme';
 
 export interface StepLook {
   label: string;
-  /** Takes the label's place on a phone. */
-  brief?: string;
+  /** Replaces `label` when several chips share a narrow row. */
+  shortLabel?: string;
   /** The step's state in words. */
   state: string;
   /** Absent while it works, when a spinner stands there. */
@@ -15,37 +15,39 @@ export interface StepLook {
 export const PLANNING: StepLook = { label: 'Planning', state: 'Working' };
 export const FINISHING: StepLook = { label: 'Finishing', state: 'Working' };
 
-function joined(...parts: (string | undefined)[]): string {
+function joinLabels(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function stepLook(step: AgentStep, waiting: boolean): StepLook {
-  const { label: agent } = agents[step.agent];
+export function getStepLook(step: AgentStep, isWaiting: boolean): StepLook {
+  // "Data" and a row count do not distinguish a forecast from an analysis.
+  const isDataStep = step.agent === 'data';
+  const subject = isDataStep ? step.name : agents[step.agent].label;
   switch (step.status) {
     case 'pending':
-      return waiting
+      return isWaiting
         ? {
             label: step.activity,
             state: 'Waiting for you',
             mark: { name: 'lock-closed', color: 'quiet' },
           }
-        : { label: joined(step.activity, step.summary), state: 'Working' };
+        : { label: joinLabels(step.activity, step.summary), state: 'Working' };
     case 'done':
       return {
-        label: joined(agent, step.summary),
-        brief: step.summary,
+        label: joinLabels(subject, step.summary),
+        shortLabel: isDataStep ? subject : step.summary,
         state: 'Done',
         mark: { name: 'checkmark-circle', color: 'success' },
       };
     case 'denied':
       return {
-        label: joined(agent, 'Denied'),
+        label: joinLabels(subject, 'Denied'),
         state: 'Denied',
         mark: { name: 'ban', color: 'danger' },
       };
     case 'error':
       return {
-        label: joined(agent, 'Not finished'),
+        label: joinLabels(subject, 'Not finished'),
         state: 'Not finished',
         mark: { name: 'alert-circle', color: 'danger' },
       };

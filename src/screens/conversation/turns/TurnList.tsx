@@ -2,13 +2,13 @@ import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner, IconButton } from '../../../components';
 import { TileLimitContext } from '../../../dashboard/grid/tileLimit';
+import { useColumnStyle } from '../../../hooks/useColumnStyle';
 import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../services';
 import { useOffline } from '../../../stores/hooks';
 import type { Thread } from '../../../stores/thread';
 import { makeStyles } from '../../../theme';
 import { AskingContext } from '../useAsking';
-import { useColumnStyle } from '../useColumnStyle';
 import { MessageView } from './MessageView';
 import { turnsOf } from './turns';
 import { useTurnWindow } from './useTurnWindow';
@@ -26,7 +26,7 @@ export function TurnList({
   thread,
 }: TurnListProps): ReactElement {
   const styles = useStyles();
-  const column = useColumnStyle();
+  const column = useColumnStyle('dashboard');
   const { wide } = useLayout();
   const { threads } = useServices();
   const offline = useOffline();
