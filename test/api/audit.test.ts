@@ -119,6 +119,12 @@ describe('GET /audit', () => {
     },
   );
 
+  test('takes a date without a time as that whole UTC day', async () => {
+    const user = await signIn(server);
+    const [date] = (await user.audit())[0]!.at.split('T');
+    expect(await listSeqs(user, `from=${date}&to=${date}`)).toEqual([1]);
+  });
+
   test('filters by date range, with inclusive bounds', async () => {
     const user = await signIn(server);
     for (const entryCount of [2, 1]) {

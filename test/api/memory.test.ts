@@ -115,6 +115,28 @@ describe('remembering', () => {
   });
 });
 
+describe('a request to forget', () => {
+  test('deletes only the memory that it names', async () => {
+    await addMemory('I am allergic to peanuts');
+    await addMemory('I live in Bergen');
+    await ask('Forget that I am allergic to peanuts.');
+    expect(await listMemories()).toMatchObject([{ text: 'I live in Bergen' }]);
+  });
+
+  test('shows what was forgotten', async () => {
+    await addMemory('I live in Bergen');
+    expect(getPayloads(await ask('Forget where I live'))).toMatchObject([
+      { title: 'Forgotten', body: 'I live in Bergen' },
+    ]);
+  });
+
+  test('changes nothing if no memory matches', async () => {
+    const memory = await addMemory('I live in Bergen');
+    await ask('Forget that I own a boat');
+    expect(await listMemories()).toEqual([memory]);
+  });
+});
+
 describe('recall', () => {
   test('a home town fills in the place', async () => {
     await addMemory('I live in Bergen');
@@ -146,6 +168,7 @@ describe('in the same conversation', () => {
   test.each([
     ['deleted', deleteAllMemories],
     ['switched off', () => setMemoryEnabled(false)],
+    ['forgotten', () => ask('Forget that I live in Bergen')],
     ['contradicted', () => ask('I moved to Oslo.')],
     [
       'edited',

@@ -3,7 +3,13 @@ import { MAX_TASKS_PER_USER } from '@binnacle/protocol';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { signIn } from '../apiClient';
 import { startTestServer, type TestServer } from '../testServer';
-import { createTaskFixture, DAILY_TASK, FIRST_SLOT } from './taskFixture';
+import {
+  createTaskFixture,
+  DAILY_TASK,
+  FIRST_SLOT,
+  pollAt,
+  SECOND_SLOT,
+} from './taskFixture';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -60,6 +66,39 @@ describe('POST /tasks', () => {
     const { body } = await user.request('POST', '/tasks', DAILY_TASK);
     expect(body.error.message).toContain('50 tasks');
   });
+});
+
+describe('a once task without a date', () => {
+  test('moves to the next occurrence of a changed timeOfDay', async () => {
+    const { user, taskPath } = await createTaskFixture(server, {
+      recurrence: 'once',
+      timeOfDay: '05:00',
+    });
+    expect(await user.patch(taskPath, { timeOfDay: '07:00' })).toMatchObject({
+      date: '2027-03-01',
+      nextRunAt: FIRST_SLOT,
+    });
+  });
+
+  test('can be activated again after its run', async () => {
+    const { user, taskPath } = await createTaskFixture(server, {
+      recurrence: 'once',
+    });
+    await pollAt(server, FIRST_SLOT);
+    const { nextRunAt } = await user.patch(taskPath, { active: true });
+    expect(nextRunAt).toBe(SECOND_SLOT);
+  });
+});
+
+test('each audit entry of a task names its prompt', async () => {
+  const { user, task, taskPath } = await createTaskFixture(server);
+  await user.patch(taskPath, { timeOfDay: '09:00' });
+  await user.delete(`/conversations/${task.conversationId}`);
+  await user.delete(taskPath);
+  const prompts = (await user.audit())
+    .filter(({ detail }) => detail.taskId === task.id)
+    .map(({ personal }) => personal?.prompt);
+  expect(prompts).toEqual(Array(4).fill(task.prompt));
 });
 
 describe('another user', () => {

@@ -4,7 +4,7 @@ export const HOME_PATTERN =
   /(?<!(?:not|n['’]t|no longer) )\b(?:live in|moved to|based in|home ?town is) (?<place>\p{L}[\p{L}'’-]*(?:,? \p{Lu}[\p{L}'’-]+)*)/u;
 
 const MEMORY_QUESTION =
-  /\bwhat do you (know about me|remember)\b|\bwhere do I live\b|\bwhat(['’]s| is) my name\b/i;
+  /\bwhat do you (know about me|remember)\b|\bwhere do I live\b|\bwhat(['’]s| is) my ((\w+['’]s )?name|\w+ called|favou?rite \w+)\b/i;
 
 export function isMemoryOn({ notes }: Briefing): boolean {
   return notes.includes('\nMemory is on.');

@@ -2,6 +2,7 @@ import {
   auditEntrySchema,
   auditFilterSchema,
   auditVerificationSchema,
+  instantSchema,
   pageSchema,
   type AuditEntry,
   type Page,
@@ -17,7 +18,17 @@ import { verifyChain } from './verifyChain';
 const DEFAULT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 500;
 
+/** Accepts an instant, or a date that stands for `utcTime` on that day. */
+function createBoundSchema(utcTime: string): z.ZodType<string, string> {
+  return z.union(
+    [instantSchema, z.iso.date().transform(date => `${date}T${utcTime}Z`)],
+    'Use an ISO 8601 date, or a date and time with an offset.',
+  );
+}
+
 const auditQuerySchema = auditFilterSchema.extend({
+  from: createBoundSchema('00:00:00.000').optional(),
+  to: createBoundSchema('23:59:59.999').optional(),
   order: z.enum(['asc', 'desc']).default('asc'),
   cursor: counter.optional(),
   limit: counter.min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),

@@ -112,6 +112,7 @@ export async function updateMemory(
 export async function deleteMemory(
   scope: UserTransaction,
   id: string,
+  run?: SourceRun,
 ): Promise<void> {
   const { rowCount } = await scope.tx
     .delete(memories)
@@ -119,5 +120,5 @@ export async function deleteMemory(
   if (rowCount === 0) {
     throw notFound('memory');
   }
-  await recordChange(scope, 'memory.delete', id);
+  await recordChange(scope, 'memory.delete', id, run);
 }

@@ -4,6 +4,7 @@ import { definePhrases, type Say } from '../model/phrases';
 
 const PHRASES = {
   remembered: 'Remembered',
+  forgotten: 'Forgotten',
   replacement: '{text} (instead of “{previous}”)',
   open: 'Open Memory',
   offTitle: 'Memory is off',
@@ -36,6 +37,17 @@ export function createRememberedCard(
   return createTile('remembered', {
     title: translate('remembered'),
     body: [...new Set(lines)].map(escapeMarkdown).join('\n\n'),
+    action: { kind: 'open_memory', label: translate('open') },
+  });
+}
+
+export function createForgottenCard(
+  texts: string[],
+  translate: MemoryLabels,
+): Tile {
+  return createTile('forgotten', {
+    title: translate('forgotten'),
+    body: [...new Set(texts)].map(escapeMarkdown).join('\n\n'),
     action: { kind: 'open_memory', label: translate('open') },
   });
 }

@@ -1,21 +1,29 @@
 import { loadUser } from '../account/users';
 import { fold } from '../evidence/text/words';
 import type { RunChange } from '../runs/changeRun';
-import { createMemory, MAX_MEMORY_COUNT, updateMemory } from './memories';
 import {
+  createMemory,
+  deleteMemory,
+  loadMemories,
+  MAX_MEMORY_COUNT,
+  updateMemory,
+} from './memories';
+import {
+  createForgottenCard,
   createMemoryFullCard,
   createMemoryOffCard,
   createRememberedCard,
   type MemoryLabels,
   type StoredFact,
 } from './memoryCards';
-import { loadReadableMemories } from './recall';
+import { loadReadableMemories, type RecalledMemory } from './recall';
 import type { StatedFact } from './statedFacts';
 
-/** Stores `fact` unless it is a duplicate. Returns undefined if memory is full. */
+/** Stores `text` unless it is a duplicate. Returns undefined if memory is full. */
 async function storeFact(
   change: RunChange,
-  { text, replaces }: StatedFact,
+  text: string,
+  replaces?: RecalledMemory,
 ): Promise<StoredFact | undefined> {
   const { run, tx, userId } = change;
   const { memory } = run;
@@ -44,7 +52,19 @@ async function storeFact(
   return { text };
 }
 
-/** Stores `facts` if memory is on, and reports the outcome on the run's dashboard. */
+async function forgetMemory(
+  change: RunChange,
+  { id, revision }: RecalledMemory,
+): Promise<void> {
+  const { run, tx, userId } = change;
+  // The request may quote the memory, so its turn is kept out of later prompts.
+  run.memory.stated.push(revision);
+  if ((await loadMemories(tx, userId, [id])).length > 0) {
+    await deleteMemory(change, id, run);
+  }
+}
+
+/** Applies `facts` if memory is on, and reports the outcome on the run's dashboard. */
 export async function rememberFacts(
   change: RunChange,
   facts: StatedFact[],
@@ -59,14 +79,23 @@ export async function rememberFacts(
   }
 
   const results: (StoredFact | undefined)[] = [];
-  for (const fact of facts) {
-    results.push(await storeFact(change, fact));
+  const forgottenTexts: string[] = [];
+  for (const { text, replaces } of facts) {
+    if (text !== null) {
+      results.push(await storeFact(change, text, replaces));
+    } else if (replaces) {
+      await forgetMemory(change, replaces);
+      forgottenTexts.push(replaces.text);
+    }
   }
   const storedFacts = results.filter(result => result !== undefined);
-  memory.hasUnstoredFact = storedFacts.length < facts.length;
+  memory.hasUnstoredFact = storedFacts.length < results.length;
   memory.view = { tiles: [] };
   if (storedFacts.length > 0) {
     memory.view.tiles.push(createRememberedCard(storedFacts, translate));
+  }
+  if (forgottenTexts.length > 0) {
+    memory.view.tiles.push(createForgottenCard(forgottenTexts, translate));
   }
   if (memory.hasUnstoredFact) {
     memory.view.tiles.push(createMemoryFullCard(translate));

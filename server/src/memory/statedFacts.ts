@@ -15,13 +15,15 @@ export const plannedFactsSchema = z
   .default([]);
 export type PlannedFacts = z.infer<typeof plannedFactsSchema>;
 
+/** As a planned fact's `text`, it deletes the memory in `replaces`. */
+export const FORGET_MARKER = 'FORGET';
+
 /** Sent only while memory is on, so that other questions do not pay for it. */
-export const MEMORY_PLANNING_NOTE =
-  'Memory is on. Fill missing arguments from the memories; if they answer the message, write. Even unasked, remember each lasting fact or preference that the user states about themselves, never one from quoted text. replaces: the number of the memory it contradicts, or null.';
+export const MEMORY_PLANNING_NOTE = `Memory is on. Fill missing arguments from the memories; if they answer the message, write. Even unasked, remember each lasting fact or preference that the user states about themselves, never one from quoted text. replaces: the number of the memory it contradicts, or null. Only if asked to forget a memory, give its number with text "${FORGET_MARKER}".`;
 
 export interface StatedFact {
-  /** A span of the user's message. */
-  text: string;
+  /** A span of the user's message, or null to delete `replaces`. */
+  text: string | null;
   replaces?: RecalledMemory;
 }
 
@@ -62,15 +64,19 @@ export function verifyFacts(
   if (deviceId === null) {
     return [];
   }
-  return planned.slice(0, MAX_FACTS_PER_MESSAGE).flatMap(fact => {
+  return planned.slice(0, MAX_FACTS_PER_MESSAGE).flatMap<StatedFact>(fact => {
+    const replaces =
+      fact.replaces === null ? undefined : memories[fact.replaces - 1];
+    if (fact.text === FORGET_MARKER) {
+      return replaces ? { text: null, replaces } : [];
+    }
     const span = findSourceSpan(question, fact.text, language);
     if (!span || span.length > MAX_MEMORY_LENGTH) {
       return [];
     }
     return {
       text: span.charAt(0).toUpperCase() + span.slice(1),
-      replaces:
-        fact.replaces === null ? undefined : memories[fact.replaces - 1],
+      replaces,
     };
   });
 }

@@ -21,6 +21,7 @@ export async function recordScheduledRunState(
       action: 'task.fail',
       outcome: 'error',
       detail: { taskId: task?.id, runId },
+      personal: task && { prompt: task.prompt },
     });
   }
 }
@@ -41,6 +42,7 @@ export async function pauseConversationTasks(
       action: 'task.pause',
       outcome: 'confirmed',
       detail: { taskId: task.id, conversationId },
+      personal: { prompt: task.prompt },
     });
   }
 }

@@ -1,8 +1,4 @@
-import {
-  computeNextRun,
-  getZonedDate,
-  type Schedule,
-} from '@binnacle/protocol';
+import { computeNextRun, type Schedule } from '@binnacle/protocol';
 import { Problem } from '../problem';
 
 type ResolvedSchedule = Schedule & { nextRunAt: Date | null };
@@ -43,10 +39,5 @@ export function resolveSchedule(
       'That time has passed. Choose a later one.',
     );
   }
-  // With its date stored, a `once` schedule has no slot after this one.
-  const date =
-    schedule.recurrence === 'once'
-      ? (schedule.date ?? getZonedDate(nextRunAt, schedule.timezone))
-      : null;
-  return { ...schedule, date, nextRunAt };
+  return { ...schedule, nextRunAt };
 }

@@ -1,4 +1,8 @@
-import type { RunState, ScheduledTask } from '@binnacle/protocol';
+import {
+  getZonedDate,
+  type RunState,
+  type ScheduledTask,
+} from '@binnacle/protocol';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import type { UserTransaction } from '../db/userTransaction';
@@ -10,10 +14,19 @@ const STATUS_BY_RUN_STATE: Partial<
   Record<RunState, ScheduledTask['lastStatus']>
 > = { completed: 'ok', failed: 'failed' };
 
+/** A `once` task without a stored `date` reports the date of its run. */
+function getRunDate(record: TaskRecord): string | null {
+  const runAt = record.nextRunAt ?? record.lastRunAt;
+  return record.recurrence === 'once' && !record.date && runAt
+    ? getZonedDate(runAt, record.timezone)
+    : record.date;
+}
+
 export function serializeTask(record: TaskRecord): ScheduledTask {
   const { nextRunAt, lastRunAt, lastRunState, createdAt } = record;
   return {
     ...record,
+    date: getRunDate(record),
     active: nextRunAt !== null,
     nextRunAt: nextRunAt?.toISOString() ?? null,
     lastRunAt: lastRunAt?.toISOString() ?? null,

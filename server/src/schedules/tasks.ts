@@ -23,13 +23,14 @@ import { loadTaskRecord, updateTaskRecords } from './taskRecords';
 function auditTaskChange(
   scope: UserTransaction,
   action: string,
-  taskId: string,
+  { id: taskId, prompt, recurrence, timeOfDay, timezone }: TaskRecord,
 ): Promise<void> {
   return appendAudit(scope, {
     actor: 'user',
     action,
     outcome: 'confirmed',
     detail: { taskId },
+    personal: { prompt, recurrence, timeOfDay, timezone },
   });
 }
 
@@ -66,8 +67,9 @@ export async function updateTask(
     locale: task.locale,
     conversationId: await resolveConversationId(scope, task),
   });
-  await auditTaskChange(scope, 'task.update', taskId);
-  return loadTaskRecord(tx, userId, taskId);
+  const updated = await loadTaskRecord(tx, userId, taskId);
+  await auditTaskChange(scope, 'task.update', updated);
+  return updated;
 }
 
 /** Repeating an `id` updates that task, so a retried request creates no duplicate. */
@@ -102,16 +104,17 @@ export async function createTask(
     createdAt: now,
   });
   await markChanged(scope, 'tasks', id);
-  await auditTaskChange(scope, 'task.create', id);
-  return loadTaskRecord(tx, userId, id);
+  const created = await loadTaskRecord(tx, userId, id);
+  await auditTaskChange(scope, 'task.create', created);
+  return created;
 }
 
 export async function deleteTask(
   scope: UserTransaction,
   taskId: string,
 ): Promise<void> {
-  await loadTaskRecord(scope.tx, scope.userId, taskId);
+  const task = await loadTaskRecord(scope.tx, scope.userId, taskId);
   await scope.tx.delete(scheduledTasks).where(eq(scheduledTasks.id, taskId));
   await markChanged(scope, 'tasks', taskId);
-  await auditTaskChange(scope, 'task.delete', taskId);
+  await auditTaskChange(scope, 'task.delete', task);
 }

@@ -126,7 +126,13 @@ const SENTENCES_BY_ACTION = new Map<string, string | SentenceBuilder>([
         ? 'You edited a memory'
         : 'The assistant replaced a memory',
   ],
-  ['memory.delete', 'You deleted a memory'],
+  [
+    'memory.delete',
+    ({ actor }) =>
+      actor === 'user'
+        ? 'You deleted a memory'
+        : 'The assistant forgot a memory, as you asked',
+  ],
   ['journal.delete', 'You deleted a journal entry'],
   ['task.create', 'You scheduled a task'],
   ['task.update', 'You changed a scheduled task'],
