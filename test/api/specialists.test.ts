@@ -131,3 +131,36 @@ test('a client that reconnects in mid-run ends with each component once', async 
     new Set(components.map(({ id }) => id)),
   );
 });
+
+test('a save after research is confirmed once, by code', async () => {
+  await user.allow('journal.write');
+  const run = await user.answer(
+    'Research heat pump grants and save it to my journal',
+  );
+  expect(JSON.stringify(run.components).match(/Saved “/g)).toHaveLength(1);
+});
+
+async function summariseSecondSource() {
+  const research = await user.answer('What changed in heat pump grants?');
+  const summary = await user.answer('Summarise the second source', {
+    conversationId: research.conversationId,
+  });
+  return { research, summary };
+}
+
+test('a follow-up summarises a source of the previous answer', async () => {
+  const { research, summary } = await summariseSecondSource();
+  const [, expectedTitle] = new Set(
+    getCitations(research).map(({ title }) => title),
+  );
+  expect(getCitations(summary)[0].title).toBe(expectedTitle);
+});
+
+test('a derived URL that no earlier result cites is refused', async () => {
+  const url = `${server.standIns.webUrl}/coffee/prices-rise`;
+  server.scriptModel(({ name }) =>
+    name === 'arguments' ? { url } : undefined,
+  );
+  const { summary } = await summariseSecondSource();
+  expect(summary.steps).toMatchObject([{ status: 'denied' }]);
+});

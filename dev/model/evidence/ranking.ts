@@ -9,9 +9,15 @@ type LineScorer = (line: Line) => number;
 const BASE_SCORE = 1;
 /** A source is kept if its score is at least this fraction of the top score. */
 const MIN_RELATIVE_SCORE = 0.4;
-/** A sentence that starts like this depends on the previous sentence. */
+/** A sentence that starts or ends like this depends on the previous sentence. */
 const BACK_REFERENCE =
-  /^(?:It|Its|That|This|These|They|Their|He|She|Each|And|But|So|Both)\b/;
+  /^(?:It|Its|That|This|These|They|Their|He|She|Each|And|But|So|Both)\b| (?:do|does) not\.$/;
+
+/** Words of a question, and the words with which a page states that property. */
+const QUERY_EXPANSIONS: [pattern: RegExp, expansion: string][] = [
+  [/\b(?:expensive|cheap\w*|dear\w*|costs?|prices?)\b/i, 'price cost'],
+  [/\b(?:light(?:er|est)|heav(?:y|ier|iest)|weight)\b/i, 'weighs'],
+];
 
 function isSentence({ text }: Line): boolean {
   return /\p{STerm}\W?$/u.test(text) && !text.includes(' | ');
@@ -46,15 +52,24 @@ function createRelevanceScorer({
   const sharedTerms = termsOf(question, 'en').filter(term =>
     topicTerms.includes(term),
   );
-  const queryTerms = new Set(sharedTerms.length > 0 ? sharedTerms : topicTerms);
+  const expansionTerms = QUERY_EXPANSIONS.flatMap(([pattern, expansion]) =>
+    pattern.test(topic) ? termsOf(expansion, 'en') : [],
+  );
+  const queryTerms = new Set([
+    ...(sharedTerms.length > 0 ? sharedTerms : topicTerms),
+    ...expansionTerms,
+  ]);
   const weights = [...queryTerms].map(term => ({
     term,
     weight: Math.log(1 + lines.length / (1 + countLinesWithTerm(term, lines))),
   }));
   const scoreTerms = (terms: Set<string>): number =>
     sum(weights.map(({ term, weight }) => (terms.has(term) ? weight : 0)));
-  return ({ terms, titleTerms }) =>
-    BASE_SCORE + scoreTerms(terms) + scoreTerms(titleTerms);
+  const asksForCause = /^why\b/i.test(question);
+  return ({ text, terms, titleTerms }) =>
+    BASE_SCORE +
+    (scoreTerms(terms) + scoreTerms(titleTerms)) *
+      (asksForCause && text.includes(' because ') ? 2 : 1);
 }
 
 /** Returns the lines of each relevant source. Sources and lines are in descending score order. */

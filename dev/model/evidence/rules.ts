@@ -15,12 +15,15 @@ function createRule(rule: (prompt: EvidencePrompt) => unknown): Rule {
   return ({ input }) => rule(parseEvidencePrompt(input));
 }
 
-/** Uses the top source's top lines, excluding those already in the table or chart. */
+/** Uses the top source's top lines, excluding those already in the table or chart if others remain. */
 function createDirectAnswer(prompt: EvidencePrompt): string[] {
   const { table, chart } = selectVisuals(prompt);
   const visualisedIds =
     table?.rows.flatMap(({ ids }) => ids) ?? chart?.points.map(({ id }) => id);
   const [topSourceLines = []] = rankByRelevance(prompt);
+  if (topSourceLines.every(({ id }) => visualisedIds?.includes(id))) {
+    return createCardLines(topSourceLines, 3);
+  }
   return createCardLines(
     topSourceLines.filter(
       ({ id }, rank) => rank === 0 || !visualisedIds?.includes(id),

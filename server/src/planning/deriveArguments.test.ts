@@ -48,3 +48,26 @@ it("doesn't let the model guess when the earlier step found nothing", async () =
   ).rejects.toThrow('empty');
   expect(server.requests).toEqual([]);
 });
+
+it('shows the cited URLs to a tool that takes a URL', async () => {
+  const url = 'https://chess.example/final';
+  const { model } = await scriptedClient();
+  const citation = {
+    id: 'c1',
+    title: 'Final',
+    source: 'chess.example',
+    url: `${url}#:~:text=Turin`,
+    publishedAt: null,
+    quotes: [],
+  };
+  const derivedArguments = await deriveArguments({
+    tool: shippedTool('summarise.page'),
+    args: { url: 'first source' },
+    task: taskFor('Summarise the first source'),
+    inputs: [
+      { findings: [{ text: 'It is in Turin.', citations: [citation] }] },
+    ],
+    model,
+  });
+  expect(derivedArguments).toEqual({ url });
+});

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { taskFor } from '../../../test/planningFixtures';
+import { outputOf, taskFor } from '../../../test/planningFixtures';
 import { scriptedClient } from '../../../test/scriptedClient';
 import { writeReply } from './writeReply';
 
@@ -109,4 +109,22 @@ it("writes, and labels, in the question's language", async () => {
   const { tiles } = await writeReply({ ...asked, language: 'de', model });
   expect(tiles).toMatchObject([{ payload: { caption: 'Ungeprüft.' } }]);
   expect(server.requests[0].input).toContain('Write in German');
+});
+
+async function writeReplyAfterResearch(body: string) {
+  const { model } = await scriptedClient(() => ({ parts: [card(body)] }));
+  const inputs = [outputOf('The tower is 412 m tall.')];
+  return writeReply({ ...asked, inputs, preservesFigures: true, model });
+}
+
+it('removes a sentence that changes a researched figure', async () => {
+  const { tiles } = await writeReplyAfterResearch(
+    'It is 421 m tall. Go early.',
+  );
+  expect(tiles).toMatchObject([{ payload: { body: 'Go early.' } }]);
+});
+
+it('shows no card when every sentence changes a researched figure', async () => {
+  const { tiles } = await writeReplyAfterResearch('It is 421 m tall.');
+  expect(tiles).toEqual([]);
 });

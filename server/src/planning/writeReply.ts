@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Output, Task, View } from '../agents/tool';
+import { removeChangedFigures } from '../evidence/check/changedFigures';
 import { languageName } from '../model/language';
 import type { Model } from '../model/model';
 import { withBriefing } from './briefing';
@@ -10,6 +11,8 @@ interface ReplyOptions {
   language: string;
   /** This run's findings, or the previous answer. */
   inputs: Output[];
+  /** Set when `inputs` are on the same dashboard, so that no card contradicts their figures. */
+  preservesFigures?: boolean;
   model: Model;
 }
 
@@ -29,11 +32,12 @@ const replySchema = z.object({
   parts: z.array(partSchema).min(1).max(MAX_PARTS),
 });
 
-/** Answers what needs no tool. Nothing in it is checked, and every tile says so. */
+/** Writes the part of an answer that needs no tool. Every tile is marked as unchecked. */
 export async function writeReply({
   task,
   language,
   inputs,
+  preservesFigures = false,
   model,
 }: ReplyOptions): Promise<View & Output> {
   const form = { name: 'reply', instructions: GUIDE, schema: replySchema };
@@ -46,11 +50,38 @@ export async function writeReply({
     MAX_REPLY_TOKENS,
   );
   const note = `Write in ${languageName(language)}, unless the message asks for another language.`;
-  const [{ parts }, say] = await Promise.all([
+  const [{ parts }, getLabel] = await Promise.all([
     model.ask(
       withBriefing({ ...form, maxTokens }, { task, model, inputs, note }),
     ),
     replyPhrasesIn(language, model),
   ]);
-  return presentParts(parts, say);
+  if (!preservesFigures) {
+    return presentParts(parts, getLabel);
+  }
+  const sourceText = [
+    task.question,
+    ...inputs
+      .flatMap(({ findings }) => findings)
+      .flatMap(({ text, citations }) => [
+        text,
+        ...citations.flatMap(({ quotes }) => quotes),
+      ]),
+  ].join('\n');
+  const filterText = (text: string): string =>
+    removeChangedFigures(text, sourceText, language);
+  const filteredParts = parts
+    .map(part =>
+      part.type === 'card'
+        ? {
+            ...part,
+            title: filterText(part.title),
+            body: filterText(part.body),
+          }
+        : part,
+    )
+    .filter(part => part.type !== 'card' || part.body !== '');
+  return filteredParts.length > 0
+    ? presentParts(filteredParts, getLabel)
+    : { tiles: [], findings: [] };
 }

@@ -81,15 +81,14 @@ export async function admitSteps(
       continue;
     }
     const { tool, inputs, intent, verdict } = decision;
-    if (verdict.kind === 'deny') {
+    const hasDraftArguments =
+      tool.derivesArguments && inputs.length > 0 && !step.derivedArgs;
+    // `intent.refusal` applies to final arguments: derived ones pass through the gate again.
+    if (verdict.kind === 'deny' && (verdict.deniedTool || !hasDraftArguments)) {
       const { reason, deniedTool } = verdict;
       const action = deniedTool ? OPEN_PERMISSIONS : intent.refusalAction;
       await denyStep(change, step, reason, action);
-    } else if (
-      tool.derivesArguments &&
-      inputs.length > 0 &&
-      !step.derivedArgs
-    ) {
+    } else if (hasDraftArguments) {
       work.push(deriveStep(decision));
     } else if (verdict.kind === 'allow') {
       await auditStep(change, step, 'allowed', { outgoing: intent.outgoing });

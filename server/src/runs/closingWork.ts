@@ -38,7 +38,7 @@ function questionBack(title: string, ask: string): Contribution {
   };
 }
 
-async function compose(
+async function composeClosing(
   run: RunRecord,
   outline: PlanOutline,
   { context, task, model, previousAnswer }: Workshop,
@@ -46,27 +46,36 @@ async function compose(
   const { language } = run;
   const steps = getPlannedSteps(run);
   const permissions = await listPermissions(context, run.userId);
-  const readable = (all: TracedOutput[]): TracedOutput[] =>
+  const filterReadable = (all: TracedOutput[]): TracedOutput[] =>
     all.filter(({ origins }) => mayRead(permissions, origins));
-  const outputs = readable(outputsOf(run));
-  const inputs = steps.length > 0 ? outputs : readable(previousAnswer);
+  const outputs = filterReadable(outputsOf(run));
+  const leadOutputs = filterReadable(
+    outputsOf({ ...run, steps: run.steps.filter(step => !step.hasSideEffect) }),
+  );
+  const inputs = steps.length > 0 ? outputs : filterReadable(previousAnswer);
 
   // The model's recollection never stands in for a tool that was denied or failed.
-  const isWhole = steps.every(({ output }) => output?.findings.length);
-  const wantsReply = outline.write || steps.length === 0;
+  const hasAllFindings = steps.every(({ output }) => output?.findings.length);
+  const needsReply = outline.write || steps.length === 0;
   const [lead, reply] = await Promise.all([
-    expectsLead(run) && outputs.length > 0
-      ? writeLead({ task, language, outputs, model })
+    expectsLead(run) && leadOutputs.length > 0
+      ? writeLead({ task, language, outputs: leadOutputs, model })
       : undefined,
-    wantsReply && isWhole
-      ? writeReply({ task, language, inputs, model })
+    needsReply && hasAllFindings
+      ? writeReply({
+          task,
+          language,
+          inputs,
+          preservesFigures: steps.length > 0,
+          model,
+        })
       : undefined,
   ]);
 
-  const written = reply?.tiles ?? (wantsReply ? [NOTHING_WRITTEN] : []);
+  const replyTiles = reply?.tiles ?? (needsReply ? [NOTHING_WRITTEN] : []);
   return {
     view: {
-      tiles: [...(lead?.tiles ?? []), ...written],
+      tiles: [...(lead?.tiles ?? []), ...replyTiles],
       citations: [lead, reply].flatMap(view => view?.citations ?? []),
     },
     output: reply && {
@@ -90,7 +99,7 @@ export function createClosingWork(
     async perform(workshop) {
       const closing = outline.ask
         ? questionBack(outline.title, outline.ask)
-        : await compose(run, outline, workshop);
+        : await composeClosing(run, outline, workshop);
       return change => {
         change.run.closing = closing;
       };

@@ -24,7 +24,8 @@ const SOURCES_SLOT: Slot = {
 /** Several specialists have contributed, or still may. */
 export function expectsLead({ steps }: RunRecord): boolean {
   const contributors = steps.filter(
-    ({ status, output }) => status === 'pending' || output?.findings.length,
+    ({ status, output, hasSideEffect }) =>
+      status === 'pending' || (!hasSideEffect && output?.findings.length),
   );
   return contributors.length > 1;
 }

@@ -60,6 +60,7 @@ export async function finishStep(
   const { tiles, citations, summary, details, commit, ...output } = result;
   await commitSideEffect(change, commit);
   step.status = 'done';
+  step.hasSideEffect = commit !== undefined;
   step.endedAt = change.now.toISOString();
   step.summary = summary ?? step.summary;
   step.details = details ?? step.details;

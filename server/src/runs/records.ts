@@ -29,6 +29,8 @@ export interface StepRecord extends AgentStep, PlannedStep, Contribution {
   /** The action of the tool's last StepSuspension. */
   requestedAction?: SensitiveAction;
   confirmed?: boolean;
+  /** Its findings confirm a side effect, so the model may not reword them in the lead card. */
+  hasSideEffect?: boolean;
 }
 
 /** Setup steps run before planning, and are numbered above the planner's range. */

@@ -11,21 +11,23 @@ interface Figure {
   notes: (string | null)[];
 }
 
-function temperature(outlook: Outlook, words: Wording): Figure {
-  const { name, period, current, overall } = outlook;
+function buildTemperatureFigure(outlook: Outlook, words: Wording): Figure {
+  const { name, place, period, current, overall } = outlook;
   const isNow = period.kind === 'now';
   const { high, code } = isNow ? current : overall;
   const conditions = conditionsOf(code, words.say);
+  const region = [place.admin1, place.country].filter(Boolean).join(', ');
   return {
     label: joined([words.say(isNow ? 'now' : 'high'), name]),
     quantity: 'temperature',
     value: high,
     notes: isNow
-      ? [conditions]
+      ? [conditions, region]
       : [
           words.dates(period),
           conditions,
           words.measure(words.say('low'), 'temperature', overall.low),
+          region,
         ],
   };
 }
@@ -52,8 +54,11 @@ function wind({ name, period, overall }: Outlook, words: Wording): Figure {
 }
 
 /** One place gets three metrics. Compared places get two each, or one where they are many. */
-function figuresPerPlace(places: number): (typeof temperature)[] {
-  return [temperature, precipitation, wind].slice(0, Math.max(1, 4 - places));
+function figuresPerPlace(places: number): (typeof buildTemperatureFigure)[] {
+  return [buildTemperatureFigure, precipitation, wind].slice(
+    0,
+    Math.max(1, 4 - places),
+  );
 }
 
 export function metricKeys(places: number): string[] {

@@ -86,6 +86,12 @@ test('a day’s figures are the weather server’s, with the place and the credi
   expect(findings[0].text).toContain(`high ${metrics[0].value} °C`);
 });
 
+test('the first metric names the region and country', async () => {
+  const { metrics } = await lookUp(['Paris, Texas'], 'now');
+
+  expect(metrics[0].caption).toContain('Texas, United States');
+});
+
 test('every tile and finding of sample weather says so', async () => {
   const { tiles, findings } = await lookUp(['Little Snoring'], 'now');
 
