@@ -9,7 +9,7 @@ export interface ColumnProfile extends TableColumn {
   /** Null for text columns and for columns without values. */
   minimum: string | null;
   maximum: string | null;
-  /** An estimate, for text columns only. */
+  /** For text columns only. */
   distinctCount: number;
   /** The most frequent values of a text column. */
   frequentValues: string[];
@@ -22,17 +22,40 @@ interface ProfileRequest {
   question: string;
 }
 
+type ColumnStatistics = Partial<Omit<ColumnProfile, keyof TableColumn>>;
+
 const MAX_VALUES = 12;
 
-function buildStatistics({ name, type }: TableColumn): string {
+function buildRangeStatistics({ name, type }: TableColumn): string {
   const column = quotedIdentifier(name);
-  const statistics =
+  const range =
     type === 'text'
-      ? `distinctCount: approx_count_distinct(${column}),
-         frequentValues: approx_top_k(${column}, ${MAX_VALUES}),
-         mentionedValues: list(DISTINCT ${column}) FILTER (contains(lower($question), lower(${column})))`
-      : `minimum: min(${column})::VARCHAR, maximum: max(${column})::VARCHAR`;
-  return `to_json({nullCount: count(*) - count(${column}), ${statistics}})`;
+      ? ''
+      : `, minimum: min(${column})::VARCHAR, maximum: max(${column})::VARCHAR`;
+  return `to_json({nullCount: count(*) - count(${column})${range}})`;
+}
+
+/** Groups first, so that the string work is done once for each distinct value. */
+async function queryTextStatistics(
+  connection: DuckDBConnection,
+  tableName: string,
+  columnName: string,
+  question: string,
+): Promise<ColumnStatistics> {
+  const reader = await connection.runAndReadAll(
+    `SELECT to_json({
+       distinctCount: count(*),
+       frequentValues: arg_min(value, (-row_count, first_row), ${MAX_VALUES}),
+       mentionedValues: list(value) FILTER (contains(lower($question), lower(value)))
+     })
+     FROM (
+       SELECT ${quotedIdentifier(columnName)}, count(*), min(rowid)
+       FROM ${quotedIdentifier(tableName)} GROUP BY 1
+     ) counts(value, row_count, first_row)
+     WHERE value IS NOT NULL`,
+    { question },
+  );
+  return JSON.parse(String(reader.value(0, 0)));
 }
 
 async function profileTable(
@@ -40,10 +63,8 @@ async function profileTable(
   table: QueryTable,
   question: string,
 ): Promise<ColumnProfile[]> {
-  const hasText = table.columns.some(({ type }) => type === 'text');
-  const reader = await connection.runAndReadAll(
-    `SELECT ${table.columns.map(buildStatistics).join(', ')} FROM ${quotedIdentifier(table.name)}`,
-    hasText ? { question } : undefined,
+  const ranges = await connection.runAndReadAll(
+    `SELECT ${table.columns.map(buildRangeStatistics).join(', ')} FROM ${quotedIdentifier(table.name)}`,
   );
   const isWholeWord = (value: string): boolean =>
     new RegExp(
@@ -51,11 +72,19 @@ async function profileTable(
       'iu',
     ).test(question);
 
-  return table.columns.map((column, index) => {
-    const statistics: Partial<ColumnProfile> = JSON.parse(
-      String(reader.value(index, 0)),
-    );
-    return {
+  const profiles: ColumnProfile[] = [];
+  for (const [index, column] of table.columns.entries()) {
+    const statistics: ColumnStatistics = {
+      ...JSON.parse(String(ranges.value(index, 0))),
+      ...(column.type === 'text' &&
+        (await queryTextStatistics(
+          connection,
+          table.name,
+          column.name,
+          question,
+        ))),
+    };
+    profiles.push({
       ...column,
       nullCount: statistics.nullCount ?? 0,
       minimum: statistics.minimum?.replace(/\.0$/, '') ?? null,
@@ -66,8 +95,9 @@ async function profileTable(
         .filter(isWholeWord)
         .sort()
         .slice(0, MAX_VALUES),
-    };
-  });
+    });
+  }
+  return profiles;
 }
 
 /** Computes, over all rows, the column statistics that a query's author needs. */
