@@ -1,7 +1,7 @@
 import {
   applyRunEvent,
   computeAuditHash,
-  FIRST_PREV_HASH,
+  GENESIS_CHECKPOINT,
   isFinal,
   type AuditEntry,
 } from '@binnacle/protocol';
@@ -105,7 +105,9 @@ test('no tool ever acts without permission or without its audit entry', async ()
     expect(unaudited).toEqual([]);
     expect(unpermittedUses(entries)).toEqual([]);
     entries.forEach((entry, index) => {
-      expect(entry.prevHash).toBe(entries[index - 1]?.hash ?? FIRST_PREV_HASH);
+      expect(entry.prevHash).toBe(
+        entries[index - 1]?.hash ?? GENESIS_CHECKPOINT.hash,
+      );
       expect(entry.hash).toBe(computeAuditHash(entry, computeSha256Hex));
     });
     // The events alone rebuild exactly what the server stored.

@@ -24,6 +24,7 @@ export interface Claim<Cited extends Quote = Sentence> {
 
 /** Claims that share this much of their wording say the same. */
 const REPEAT_SHARE = 0.8;
+const LEADING_PRONOUN = /^(?:Its?|They|Their|He|His|She|Her) /;
 
 export function tidy(text: string): string {
   return withoutIds(text).replace(/\*\*/g, '').replace(/\s+/g, ' ').trim();
@@ -45,7 +46,16 @@ export function settleClaim<Cited extends Quote>(
   return sentences
     .sort((a, b) => closeness(b) - closeness(a))
     .slice(0, 1)
-    .map(quoted);
+    .map(quoteWithSubject);
+}
+
+/** Prefixes the source's title if `sentence` starts with a pronoun, which would refer to the previous claim. */
+function quoteWithSubject<Cited extends Quote>(sentence: Cited): Claim<Cited> {
+  const claim = quoted(sentence);
+  const title = sentence.headings?.[0];
+  return title && LEADING_PRONOUN.test(claim.text)
+    ? { ...claim, text: `${title}: “${claim.text}”` }
+    : claim;
 }
 
 export function quoted<Cited extends Quote>(sentence: Cited): Claim<Cited> {

@@ -128,3 +128,10 @@ it('shows no card when every sentence changes a researched figure', async () => 
   const { tiles } = await writeReplyAfterResearch('It is 421 m tall.');
   expect(tiles).toEqual([]);
 });
+
+it('removes a sentence with an invented URL after research', async () => {
+  const { tiles } = await writeReplyAfterResearch(
+    'Go early. See https://tower.example/info.',
+  );
+  expect(tiles).toMatchObject([{ payload: { body: 'Go early.' } }]);
+});

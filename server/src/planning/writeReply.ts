@@ -16,6 +16,7 @@ interface ReplyOptions {
   model: Model;
 }
 
+const URL_PATTERN = /(?:https?:\/\/|www\.)\S*\w/g;
 const MAX_PARTS = 3;
 const MIN_REPLY_TOKENS = 400;
 const MAX_REPLY_TOKENS = 2000;
@@ -31,6 +32,18 @@ Findings are earlier results or your previous answer. Use them when the message 
 const replySchema = z.object({
   parts: z.array(partSchema).min(1).max(MAX_PARTS),
 });
+
+/** Removes each sentence of `text` with a URL that `sourceText` lacks. */
+function removeUnknownUrls(text: string, sourceText: string): string {
+  return text
+    .split(/(?<=[.!?] |\n)/)
+    .filter(sentence =>
+      (sentence.match(URL_PATTERN) ?? []).every(url =>
+        sourceText.includes(url),
+      ),
+    )
+    .join('');
+}
 
 /** Writes the part of an answer that needs no tool. Every tile is marked as unchecked. */
 export async function writeReply({
@@ -69,7 +82,11 @@ export async function writeReply({
       ]),
   ].join('\n');
   const filterText = (text: string): string =>
-    removeChangedFigures(text, sourceText, language);
+    removeChangedFigures(
+      removeUnknownUrls(text, sourceText),
+      sourceText,
+      language,
+    );
   const filteredParts = parts
     .map(part =>
       part.type === 'card'
