@@ -2,25 +2,34 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 export type ScreenLoader = () => Promise<(props: never) => ReactNode>;
 
-/** Loads a screen on first use. React.lazy would leave it blank for 300 ms, however soon it came. */
-export function lazyScreen(load: ScreenLoader): ComponentType {
-  let loaded: ComponentType | undefined;
+export type LazyScreen = ComponentType & {
+  /** Loads the screen, so that its first render is synchronous. */
+  preload(): Promise<ComponentType>;
+};
 
-  return function LazyScreen(props: object): ReactNode {
-    const [Screen, setScreen] = useState(() => loaded);
-    const [failure, setFailure] = useState<unknown>();
+/** Loads a screen on first use. React.lazy would throttle its first render by 300 ms. */
+export function createLazyScreen(loadScreen: ScreenLoader): LazyScreen {
+  let loadedScreen: ComponentType | undefined;
+
+  async function preload(): Promise<ComponentType> {
+    loadedScreen = (await loadScreen()) as ComponentType;
+    return loadedScreen;
+  }
+
+  function LazyComponent(props: object): ReactNode {
+    const [Screen, setScreen] = useState(() => loadedScreen);
+    const [error, setError] = useState<unknown>();
     useEffect(() => {
       if (!Screen) {
-        load().then(screen => {
-          loaded = screen as ComponentType;
-          setScreen(() => loaded);
-        }, setFailure);
+        preload().then(screen => setScreen(() => screen), setError);
       }
     }, [Screen]);
 
-    if (failure) {
-      throw failure;
+    if (error) {
+      throw error;
     }
     return Screen && <Screen {...props} />;
-  };
+  }
+
+  return Object.assign(LazyComponent, { preload });
 }

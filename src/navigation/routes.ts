@@ -1,9 +1,12 @@
 import type { ConversationScope } from '@binnacle/protocol';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 import type { IconName } from '../components';
-import { lazyScreen, type ScreenLoader } from './lazyScreen';
+import {
+  createLazyScreen,
+  type LazyScreen,
+  type ScreenLoader,
+} from './lazyScreen';
 
 /** The sections of the tab bar and the sidebar, in order. */
 const tabTable = {
@@ -155,7 +158,7 @@ declare global {
 interface Page {
   /** Its address, under /app/. */
   path: string;
-  component: ComponentType;
+  component: LazyScreen;
   /** Lists the page in Settings. */
   settingsRow?: { title: string; subtitle: string; icon: IconName };
 }
@@ -170,7 +173,7 @@ function page(
   load: ScreenLoader,
   settingsRow?: Page['settingsRow'],
 ): Page {
-  return { path, component: lazyScreen(load), settingsRow };
+  return { path, component: createLazyScreen(load), settingsRow };
 }
 
 function tab(
@@ -190,6 +193,8 @@ function listOf<Name extends string, Entry>(
 
 export const tabs = listOf(tabTable);
 export const pages = listOf(pageTable);
+export const preloadConversationScreen =
+  pageTable.Conversation.component.preload;
 
 export function tabOf(screenName: string | undefined): TabName {
   const screen = [...tabs, ...pages].find(({ name }) => name === screenName);

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { preloadConversationScreen } from './routes';
 
 /** Lets the first screen render before the preload starts. */
 const PRELOAD_DELAY_MS = 300;
@@ -7,8 +8,8 @@ const PRELOAD_DELAY_MS = 300;
 export function usePreloadConversation(): void {
   useEffect(() => {
     const timer = setTimeout(() => {
-      // `lazyScreen` reports a load failure when the screen opens.
-      import('../screens/conversation/ConversationScreen').catch(() => {});
+      // The screen retries a failed load when it opens, and reports the error then.
+      preloadConversationScreen().catch(() => {});
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -46,6 +46,8 @@ export interface Slot {
   type: ComponentType;
   /** An `answer` moves down to the detail when a lead card heads the dashboard. */
   section: Section;
+  /** The tile only restates the step's first findings, so a lead card replaces it. */
+  isHeadline?: boolean;
 }
 
 export type Tile = Slot & Exclude<ComponentContent, { type: 'citations' }>;

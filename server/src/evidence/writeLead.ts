@@ -34,6 +34,8 @@ ${CLAIM_RULES}`,
 
 const FINDINGS_PER_OUTPUT = 5;
 const MAX_CLAIMS = 5;
+/** In characters. A longer lead is rendered as a list, which is easier to scan. */
+const MAX_PARAGRAPH_LENGTH = 240;
 
 function fitting(findings: QuotedFinding[], tokens: number): QuotedFinding[] {
   let used = 0;
@@ -96,11 +98,13 @@ export async function writeLead({
       text: claim.text,
       citations: claim.sentences.flatMap(({ citations }) => citations),
     }));
+  const textLength = findings.map(({ text }) => text).join(' ').length;
   const card = cardOf(findings, {
     key: 'lead',
     section: 'answer',
     tone: 'lead',
     title: say('lead'),
+    asList: findings.length > 1 && textLength > MAX_PARAGRAPH_LENGTH,
   });
   const { tiles, citations } = joinPieces(card, []);
   return { tiles, citations };

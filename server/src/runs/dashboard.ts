@@ -8,6 +8,7 @@ import {
 import { v5 as uuidFromName } from 'uuid';
 import type { Slot, View } from '../agents/tool';
 import { MAX_STEPS } from '../planning/plan';
+import { getPlannedSteps } from './records';
 import type { RunRecord } from './tables';
 
 const TILES_PER_STEP = 100;
@@ -15,11 +16,9 @@ const CLOSING = 0;
 const MEMORY_STEP_NUMBER = MAX_STEPS + 1;
 const EMPTY_VIEW: View = { tiles: [] };
 const LEAD_SLOT: Slot = { key: 'lead', type: 'card', section: 'answer' };
-const SOURCES_SLOT: Slot = {
-  key: 'sources',
-  type: 'citations',
-  section: 'sources',
-};
+/** With this many steps, their first metrics fill a row, and the others follow the charts and tables. */
+const METRICS_PER_ROW = 3;
+const SECONDARY_METRIC_OFFSET = (MEMORY_STEP_NUMBER + 1) * TILES_PER_STEP;
 
 /** Several specialists have contributed, or still may. */
 export function expectsLead({ steps }: RunRecord): boolean {
@@ -30,25 +29,50 @@ export function expectsLead({ steps }: RunRecord): boolean {
   return contributors.length > 1;
 }
 
-/** Ids come from names, so a step that is shown again replaces its own tiles. */
-function place(
+function getSourcesPlaceholder(run: RunRecord): Placeholder {
+  const id = uuidFromName('sources', run.id);
+  return { id, type: 'citations', order: orderIn('sources', 0) };
+}
+
+/** Returns the order of `slot`, which is one of `stepSlots`. */
+function getSlotOrder(
   run: RunRecord,
   stepNumber: number,
-  { key, type, section }: Slot,
-  index: number,
-): Placeholder {
-  if (type === 'citations') {
-    const id = uuidFromName('sources', run.id);
-    return { id, type, order: orderIn('sources', 0) };
+  slot: Slot,
+  stepSlots: Slot[],
+): number {
+  const position = stepNumber * TILES_PER_STEP + stepSlots.indexOf(slot);
+  if (slot.section === 'answer' && stepNumber !== CLOSING && expectsLead(run)) {
+    return orderIn('detail', position);
   }
-  const yields =
-    section === 'answer' && stepNumber !== CLOSING && expectsLead(run);
-  const position = stepNumber * TILES_PER_STEP + index;
+  const isSecondaryMetric =
+    slot.section === 'numbers' &&
+    slot !== stepSlots.find(({ section }) => section === 'numbers') &&
+    getPlannedSteps(run).length >= METRICS_PER_ROW;
+  return isSecondaryMetric
+    ? orderIn('data', SECONDARY_METRIC_OFFSET + position)
+    : orderIn(slot.section, position);
+}
+
+/** The id derives from `stepNumber` and `slot.key`, so a step that renders again replaces its own tiles. */
+function createPlaceholder(
+  run: RunRecord,
+  stepNumber: number,
+  slot: Slot,
+  stepSlots: Slot[],
+): Placeholder {
+  if (slot.type === 'citations') {
+    return getSourcesPlaceholder(run);
+  }
   return {
-    id: uuidFromName(`${stepNumber}/${key}`, run.id),
-    type,
-    order: orderIn(yields ? 'detail' : section, position),
+    id: uuidFromName(`${stepNumber}/${slot.key}`, run.id),
+    type: slot.type,
+    order: getSlotOrder(run, stepNumber, slot, stepSlots),
   };
+}
+
+function isSlotVisible(run: RunRecord, { isHeadline }: Slot): boolean {
+  return !(isHeadline && expectsLead(run));
 }
 
 /** The steps' views as one dashboard, with one list of sources. */
@@ -60,11 +84,13 @@ export function buildComponents(run: RunRecord): DashboardComponent[] {
     { number: MEMORY_STEP_NUMBER, view: memory.view ?? EMPTY_VIEW },
   ];
   const components: DashboardComponent[] = parts.flatMap(({ number, view }) =>
-    view.tiles.map((tile, index) => ({
-      ...place(run, number, tile, index),
-      messageId,
-      payload: tile.payload,
-    })),
+    view.tiles
+      .filter(tile => isSlotVisible(run, tile))
+      .map(tile => ({
+        ...createPlaceholder(run, number, tile, view.tiles),
+        messageId,
+        payload: tile.payload,
+      })),
   );
 
   const citations = new Map<string, Citation>(
@@ -74,8 +100,7 @@ export function buildComponents(run: RunRecord): DashboardComponent[] {
   );
   if (citations.size > 0) {
     const payload = [...citations.values()];
-    const sources = place(run, CLOSING, SOURCES_SLOT, 0);
-    components.push({ ...sources, messageId, payload });
+    components.push({ ...getSourcesPlaceholder(run), messageId, payload });
   }
   return components.sort((a, b) => a.order - b.order);
 }
@@ -87,10 +112,12 @@ export function placeholdersOf(run: RunRecord): Placeholder[] {
   const reserved = run.steps
     .filter(({ status }) => status === 'pending')
     .flatMap(({ number, slots }) =>
-      slots.map((slot, index) => place(run, number, slot, index)),
+      slots
+        .filter(slot => isSlotVisible(run, slot))
+        .map(slot => createPlaceholder(run, number, slot, slots)),
     );
   if (expectsLead(run) || run.steps.length === 0) {
-    reserved.push(place(run, CLOSING, LEAD_SLOT, 0));
+    reserved.push(createPlaceholder(run, CLOSING, LEAD_SLOT, [LEAD_SLOT]));
   }
   return [...new Map(reserved.map(each => [each.id, each])).values()];
 }

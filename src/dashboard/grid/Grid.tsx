@@ -21,7 +21,9 @@ export function Grid({ slots }: { slots: Slot[] }): ReactElement {
   const tileLimit = useContext(TileLimitContext);
   const { width, measured } = useSize();
   const columnCount = getColumnCount(Math.round(width) + 2 * screenMargin);
-  const fractions = packRows(slots.map(getTileSize), columnCount).flat();
+  // Sizing a tile reads its whole table, which a single column does not need.
+  const fractions =
+    columnCount > 1 ? packRows(slots.map(getTileSize), columnCount).flat() : [];
   const live = slots.some(({ filled }) => !filled);
   return (
     <View testID="dashboard" {...measured}>

@@ -6,7 +6,10 @@ import type { Outlook } from './outlook';
 import { wholeDays } from './period';
 import { joined, type Wording } from './wording';
 
-function describe(reading: Reading, { say, measure, chance }: Wording): string {
+export function describeForecast(
+  reading: Reading,
+  { say, measure, chance }: Wording,
+): string {
   const likelihood = chance(reading.chance);
   const precipitation = measure(
     say('precipitation'),
@@ -27,27 +30,35 @@ function describe(reading: Reading, { say, measure, chance }: Wording): string {
   );
 }
 
-function headlines(
+export function describeCurrent(
+  current: Reading,
+  { say: getLabel, measure }: Wording,
+): string {
+  return joined(
+    [
+      conditionsOf(current.code, getLabel),
+      measure(getLabel('now'), 'temperature', current.high),
+      measure(getLabel('wind'), 'wind', current.wind),
+    ],
+    ', ',
+  );
+}
+
+function summariseOutlook(
   { place, period, current, overall }: Outlook,
-  words: Wording,
+  wording: Wording,
 ): string[] {
-  const { say, measure } = words;
-  const present = [
-    conditionsOf(current.code, say),
-    measure(say('now'), 'temperature', current.high),
-    measure(say('wind'), 'wind', current.wind),
-  ];
-  const ahead = `${fullName(place)}, ${words.dates(period)}: ${describe(overall, words)}.`;
+  const forecast = `${fullName(place)}, ${wording.dates(period)}: ${describeForecast(overall, wording)}.`;
   return period.kind === 'now'
-    ? [`${fullName(place)}: ${joined(present, ', ')}.`, ahead]
-    : [ahead];
+    ? [`${fullName(place)}: ${describeCurrent(current, wording)}.`, forecast]
+    : [forecast];
 }
 
 function eachDay({ name, days }: Outlook, words: Wording): string[] {
   return days.length > 1
     ? days.map(
         day =>
-          `${name}, ${words.dates(wholeDays(day.at, day.at))}: ${describe(day, words)}.`,
+          `${name}, ${words.dates(wholeDays(day.at, day.at))}: ${describeForecast(day, words)}.`,
       )
     : [];
 }
@@ -58,7 +69,7 @@ export function weatherFindings(
   words: Wording,
 ): Finding[] {
   const running = words.midSentence();
-  return [headlines, eachDay]
+  return [summariseOutlook, eachDay]
     .flatMap(sentences =>
       outlooks.flatMap(outlook => sentences(outlook, running)),
     )

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Slot, Tool } from '../tool';
 import { COMPARISON_SLOT } from './comparePlaces';
+import { HEADLINE_SLOT } from './headline';
 import { labelsIn } from './labels';
 import { lookUp } from './lookUp';
 import { metricKeys } from './metrics';
@@ -31,7 +32,7 @@ export function createWeatherLookup(
     derivesArguments: true,
 
     slots: ({ places }) => [
-      ...(places.length > 1 ? [COMPARISON_SLOT] : []),
+      places.length > 1 ? COMPARISON_SLOT : HEADLINE_SLOT,
       ...metricKeys(places.length).map((key): Slot => ({
         key,
         type: 'metric',

@@ -4,6 +4,7 @@ import { temperatureChart } from './chart';
 import { comparePlaces, COMPARISON_SLOT } from './comparePlaces';
 import { weatherFindings } from './findings';
 import { fullName } from './findPlace';
+import { buildHeadlineTile } from './headline';
 import type { Lookup } from './lookUp';
 import { metricTiles } from './metrics';
 import { findGaps, noticeTile } from './notices';
@@ -54,8 +55,12 @@ function buildForecastResult(
     caption: joined([...periods]),
     asList: true,
   });
+  const answerTiles =
+    outlooks.length === 1
+      ? outlooks.map(outlook => buildHeadlineTile(outlook, wording))
+      : (comparisonCard?.tiles ?? []);
   const tiles: Tile[] = [
-    ...(comparisonCard?.tiles ?? []),
+    ...answerTiles,
     ...metricTiles(outlooks, wording),
     { key: 'chart', type: 'chart', section: 'data', payload: chart },
     { key: 'table', type: 'table', section: 'data', payload: table },
