@@ -70,7 +70,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   content: {
     flexGrow: 1,
     gap: space.lg,
-    paddingTop: space.sm,
+    paddingTop: space.xs,
     paddingBottom: space.xl,
   },
 }));

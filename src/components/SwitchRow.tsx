@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Switch } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../theme';
 import { lightColors } from '../theme/colors';
 import { Row } from './Row';
@@ -30,6 +30,7 @@ export function SwitchRow({
           aria-label={label}
           value={value}
           disabled={disabled}
+          style={disabled && styles.disabled}
           onValueChange={onChange}
           trackColor={{ false: colors.quiet, true: colors.link }}
           ios_backgroundColor={colors.quiet}
@@ -41,3 +42,8 @@ export function SwitchRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Only iOS dims a disabled switch that has custom colours.
+  disabled: { opacity: Platform.OS === 'ios' ? undefined : 0.45 },
+});

@@ -94,7 +94,7 @@ function ListFooter({
 
 const useStyles = makeStyles(({ colors, space }) => ({
   list: { paddingBottom: space.xl },
-  header: { gap: space.lg, paddingVertical: space.sm },
+  header: { gap: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   separator: {
     height: 1,
     marginHorizontal: space.card,

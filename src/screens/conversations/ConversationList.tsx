@@ -115,6 +115,7 @@ export function ConversationList({
 const useStyles = makeStyles(({ space }) => ({
   top: {
     gap: space.md,
+    paddingTop: space.xs,
     paddingBottom: space.md,
   },
   rows: { flexGrow: 1, paddingBottom: space.md },
