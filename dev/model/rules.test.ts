@@ -31,6 +31,7 @@ async function planned(...messages: string[]) {
 
 it.each([
   ['What changed in heat pump grants?', 'research.web|heat pump grants|no'],
+  ['Delete "Shopping list.txt"', 'device.files|delete|Shopping list.txt|'],
   ['What’s in the news?', 'research.web|news|week'],
   ['Any recent news about bees and wasps?', 'research.web|bees and wasps|week'],
   [

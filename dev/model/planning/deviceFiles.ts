@@ -37,8 +37,19 @@ function findOperation(clause: string): DeviceOperation | undefined {
 }
 
 /** Distinguishes "write it to notes.md" from a request to draft something. */
-export function isFileWrite(clause: string): boolean {
+function isFileWrite(clause: string): boolean {
   return findOperation(clause) === 'write' && /\.(md|txt|csv)\b/i.test(clause);
+}
+
+/** True for `Read "Shopping list.txt"`, whose file name would pass for a request to draft a list. */
+export function isFileCommand(clause: string): boolean {
+  return (
+    isFileWrite(clause) ||
+    (/^(please |can you )?(read|open|delete|remove|move|rename)\b/i.test(
+      clause,
+    ) &&
+      findPaths(clause).some(path => /\.\w+$/.test(path)))
+  );
 }
 
 function planOperation(clause: string): Use[] | { ask: string } {

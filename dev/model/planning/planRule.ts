@@ -5,7 +5,7 @@ import { isSmallTalk, wantsWriting } from '../replyRule';
 import type { Rule } from '../rule';
 import { anyWord, capitalise, keywords, trimPunctuation } from '../words';
 import { clausesIn } from './clauses';
-import { isFileWrite } from './deviceFiles';
+import { isFileCommand } from './deviceFiles';
 import { planDictation, resolveSummarySubject } from './journalWrite';
 import type { ToolRule } from './toolRule';
 import { toolRules } from './toolRules';
@@ -85,7 +85,7 @@ function planRequests(briefing: Briefing, rules: ToolRule[]): Outline {
     each => !isSmallTalk(each),
   )) {
     if (
-      (wantsWriting(clause) && !isFileWrite(clause)) ||
+      (wantsWriting(clause) && !isFileCommand(clause)) ||
       isMemoryQuestion(clause)
     ) {
       outline.write = true;

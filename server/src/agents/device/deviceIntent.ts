@@ -18,8 +18,19 @@ export type DeviceArguments = {
 
 type Target = Pick<DeviceAction, 'deviceId' | 'folderUri' | 'folderPath'>;
 
+/** A browser's `folderPath` is only a name. Users repeat it, because the sheet shows it. */
+function stripFolderName(folderPath: string, path: string): string {
+  const prefix = `${folderPath}/`;
+  return !posix.isAbsolute(folderPath) && `${path}/`.startsWith(prefix)
+    ? path.slice(prefix.length)
+    : path;
+}
+
 function resolvePath({ folderPath }: Target, path: string): string {
-  const check = checkWorkspacePath(folderPath, path);
+  const check = checkWorkspacePath(
+    folderPath,
+    stripFolderName(folderPath, path),
+  );
   if (!check.allowed) {
     throw new Problem('outside_workspace', check.reason);
   }
