@@ -209,6 +209,7 @@ CREATE TABLE "runs" (
 	"state" text DEFAULT 'queued' NOT NULL,
 	"seq" integer DEFAULT 0 NOT NULL,
 	"epoch" integer DEFAULT 0 NOT NULL,
+	"job_id" bigint DEFAULT 0 NOT NULL,
 	"parked" boolean DEFAULT false NOT NULL,
 	"language" text DEFAULT 'en' NOT NULL,
 	"outline" json,

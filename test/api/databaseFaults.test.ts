@@ -133,6 +133,24 @@ test('a superseded executor does not leave its run without a job', async () => {
   expect(await run.waitForFinalState()).toBe('completed');
 });
 
+test('an older job does not take a run from a newer one', async () => {
+  const [olderJob] = await server.database.query(
+    "select id from graphile_worker.add_job('advanceRun', run_at => 'infinity')",
+  );
+  const run = await startRun('hold newer');
+  await expect.poll(run.countToolCalls).toBe(1);
+  await server.database.query(
+    `update graphile_worker._private_jobs set run_at = now(),
+      payload = (select payload from graphile_worker._private_jobs where id > $1)
+    where id = $1`,
+    [olderJob.id],
+  );
+  await expect.poll(listJobs).toHaveLength(1);
+  probes.release('hold newer');
+  await run.waitForFinalState();
+  expect(run.countToolCalls()).toBe(1);
+});
+
 test('a run fails once its job exceeds MAX_DELIVERIES', async () => {
   const run = await startRun('hold exhausted');
   await expect.poll(run.countToolCalls).toBe(1);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Cluster } from './cluster';
+import { waitUntil } from './clusterClient';
 import { STATEMENT_PATTERNS } from './databaseProxy';
 import { SERVICE_FAULTS } from './faultyServices';
 import { createRandom } from './random';

@@ -16,7 +16,7 @@ function ignoreDeletedRun(error: unknown): undefined {
 
 /**
  * Fences off earlier executors and applies `edit`. Returns undefined instead if
- * the run is final or deleted, or if `job` has since been delivered again.
+ * the run is final or deleted, or if `job` has since been replaced or delivered again.
  */
 function claimRun<Result>(
   context: Context,
@@ -25,8 +25,11 @@ function claimRun<Result>(
 ): Promise<Result | undefined> {
   return changeRun(context, { userId, runId }, async change => {
     const { run, tx } = change;
+    const jobId = Number(delivery.id);
     if (
       isFinal(run.state) ||
+      // An older job may be about to be deleted, which would leave the run without one.
+      jobId < run.jobId ||
       (await getDeliveryStatus(tx, delivery)) !== 'current'
     ) {
       return undefined;
@@ -35,6 +38,7 @@ function claimRun<Result>(
       moveRun(run, 'start');
     }
     run.epoch += 1;
+    run.jobId = jobId;
     run.parked = false;
     return edit(change);
   }).catch(ignoreDeletedRun);

@@ -1,6 +1,7 @@
 import type { Prompt, RunState } from '@binnacle/protocol';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   index,
   integer,
@@ -41,6 +42,8 @@ export const runs = pgTable(
     seq: integer().notNull().default(0),
     /** Raised at each pickup, so that an earlier executor's late writes are refused. */
     epoch: integer().notNull().default(0),
+    /** The last job that claimed the run. Job ids increase. */
+    jobId: bigint({ mode: 'number' }).notNull().default(0),
     /** Waiting for the user, with no job and no executor. */
     parked: boolean().notNull().default(false),
     language: text().notNull().default('en'),
