@@ -140,6 +140,14 @@ describe('bodies', () => {
     expect((await site.read()).parts).toEqual([{ text: SENTENCE }]);
   });
 
+  test('a gzip body without its trailer is read', async () => {
+    const body = gzipSync(PAGE).subarray(0, -8);
+    const site = await allowedSite({
+      '/': content('text/html', body, { 'content-encoding': 'gzip' }),
+    });
+    expect((await site.read()).parts).toEqual([{ text: SENTENCE }]);
+  });
+
   test('only the start of a huge page is read, counted after unpacking', async () => {
     const packed = gzipSync(
       `${PAGE}<!--${' '.repeat(9e6)}--><p>The very end.</p>`,

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import { pipeline, type Readable, type Transform } from 'node:stream';
-import { createBrotliDecompress, createUnzip } from 'node:zlib';
+import { constants, createBrotliDecompress, createUnzip } from 'node:zlib';
 import { webAddress } from './addressRules';
 import { sendGuardedRequest, type RequestScope } from './guardedRequest';
 import { pageProblem } from './problems';
@@ -21,10 +21,13 @@ interface ResponseBody {
 
 const MAX_REDIRECTS = 5;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+// As in browsers, a compressed body may be empty or lack its trailer.
+const ZLIB_OPTIONS = { finishFlush: constants.Z_SYNC_FLUSH };
+const BROTLI_OPTIONS = { finishFlush: constants.BROTLI_OPERATION_FLUSH };
 const DECOMPRESSORS = new Map<string | undefined, () => Transform>([
-  ['gzip', createUnzip],
-  ['deflate', createUnzip],
-  ['br', createBrotliDecompress],
+  ['gzip', () => createUnzip(ZLIB_OPTIONS)],
+  ['deflate', () => createUnzip(ZLIB_OPTIONS)],
+  ['br', () => createBrotliDecompress(BROTLI_OPTIONS)],
 ]);
 
 function decompressBody(message: IncomingMessage): Readable {
