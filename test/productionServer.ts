@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { freePort } from './freePort';
+import { reservePort } from './reservePort';
 import { createScratchDatabase } from './scratchDatabase';
 import { startSmtpInbox } from './smtpInbox';
 
@@ -44,7 +44,7 @@ export async function startProductionServer(
   const database = await createScratchDatabase();
   const inbox = await startSmtpInbox();
   const env = {
-    PORT: String(await freePort()),
+    PORT: String(await reservePort()),
     SECRET_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: inbox.url,
     MAIL_FROM: 'binnacle@example.org',

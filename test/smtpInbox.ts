@@ -1,19 +1,25 @@
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback, which keeps the last mail to each address. */
+const PASSWORD = 'p@ss';
+
+/** Starts an SMTP server on loopback that requires a login and queues the mail it receives. */
 export async function startSmtpInbox() {
-  const mails = new Map<string, string>();
-  const arrivals = new EventEmitter();
+  const mails: { to: string[]; source: string }[] = [];
   const smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, done) =>
+      done(password === PASSWORD ? null : new Error('Invalid password'), {
+        user: username,
+      }),
     async onData(stream, { envelope }, done) {
-      const [{ address }] = envelope.rcptTo;
-      mails.set(address, await text(stream));
-      arrivals.emit(address);
+      mails.push({
+        to: envelope.rcptTo.map(({ address }) => address),
+        source: await text(stream),
+      });
+      smtp.emit('mail');
       done();
     },
   });
@@ -21,15 +27,14 @@ export async function startSmtpInbox() {
   await once(listener, 'listening');
 
   return {
-    url: `smtp://127.0.0.1:${listener.address().port}`,
-    /** Waits for a mail to the address, and takes its sign-in code. */
-    async takeCode(email: string) {
-      if (!mails.has(email)) {
-        await once(arrivals, email);
+    url: `smtp://binnacle:${encodeURIComponent(PASSWORD)}@127.0.0.1:${listener.address().port}`,
+    /** Dequeues the oldest mail, waiting if there is none. */
+    async takeMail() {
+      while (mails.length === 0) {
+        await once(smtp, 'mail');
       }
-      const [, code] = /code is (\d+)/.exec(mails.get(email)!)!;
-      mails.delete(email);
-      return code!;
+      const mail = mails.shift()!;
+      return { ...mail, code: mail.source.match(/code is (\d+)/)![1]! };
     },
     close: () => new Promise<void>(resolve => smtp.close(resolve)),
   };

@@ -8,7 +8,7 @@ import type { ServerParts } from '../server/src/context';
 import { createLog } from '../server/src/log';
 import { buildServer } from '../server/src/server';
 import { readSettings } from '../server/src/settings';
-import { freePort } from './freePort';
+import { reservePort } from './reservePort';
 import { createMovableClock } from './movableClock';
 import { createScratchDatabase, type ScratchDatabase } from './scratchDatabase';
 import {
@@ -47,7 +47,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     {
       ...standIns.env,
       DATABASE_URL: database.url,
-      PORT: String(await freePort()),
+      PORT: String(await reservePort()),
       SECRET_KEY: 'a key for tests, which guards nothing',
       MODEL_URL: model.url,
       ...env,

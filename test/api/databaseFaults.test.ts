@@ -91,6 +91,8 @@ test('a step whose query hits an outage is repeated', async () => {
     proxy.withOutage(() => server.context.db.execute(sql`select 1`)),
   );
   const run = await startRun('query');
+  // GET /runs returns 503 during the outage, which ends before the second call.
+  await expect.poll(run.countToolCalls).toBeGreaterThan(1);
   expect(await run.waitForFinalState()).toBe('completed');
 });
 

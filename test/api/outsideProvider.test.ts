@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { freePort } from '../freePort';
+import { reservePort } from '../reservePort';
 import { startOutsideProvider, type ProviderHabits } from '../outsideProvider';
 import { beginFlow, postJson } from '../signInFlow';
 import { startTestServer } from '../testServer';
@@ -15,7 +15,7 @@ async function serverWith(
   habits: Partial<ProviderHabits>,
   mistype = (issuer: string) => issuer,
 ) {
-  const PORT = String(await freePort());
+  const PORT = String(await reservePort());
   const provider = await startOutsideProvider(
     `http://localhost:${PORT}/auth/callback`,
     { ...usual, ...habits },

@@ -7,7 +7,7 @@ import {
   test,
 } from 'vitest';
 import { signIn } from '../apiClient';
-import { freePort } from '../freePort';
+import { reservePort } from '../reservePort';
 import { json, openLocalSite, status, type Route } from '../localSite';
 import { startTestServer, type TestServer } from '../testServer';
 
@@ -105,7 +105,7 @@ describe('with failing services', () => {
 });
 
 test('a model server that refuses connections is unavailable', async () => {
-  const MODEL_URL = `http://127.0.0.1:${await freePort()}/v1`;
+  const MODEL_URL = `http://127.0.0.1:${await reservePort()}/v1`;
   const server = await startTestServer({ env: { MODEL_URL } });
   onTestFinished(server.close);
 

@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createSmtpDelivery } from '../../server/src/auth/smtpDelivery';
 import { signIn } from '../apiClient';
 import { beginFlow, postJson, type SignInFlow } from '../signInFlow';
-import { startSmtpServer } from '../smtpServer';
+import { startSmtpInbox } from '../smtpInbox';
 import {
   startTestServer,
   type TestServer,
@@ -10,7 +10,7 @@ import {
 } from '../testServer';
 
 const from = 'Binnacle <binnacle@example.org>';
-const smtp = await startSmtpServer();
+const smtp = await startSmtpInbox();
 const codeDelivery = createSmtpDelivery({ url: smtp.url, from });
 
 let server: TestServer;
@@ -31,7 +31,7 @@ async function anotherProcess(options: TestServerOptions) {
 
 async function toCallback(flow: SignInFlow) {
   await flow.askForCode('reader@example.org');
-  await flow.enterCode((await smtp.nextMail()).code);
+  await flow.enterCode((await smtp.takeMail()).code);
   return flow;
 }
 
@@ -41,7 +41,7 @@ test('a phone signs in with PKCE, state, nonce and a code that came by SMTP', as
     expect.arrayContaining(['code_challenge', 'state', 'nonce']),
   );
   await flow.askForCode('Phone@Example.org');
-  const mail = await smtp.nextMail();
+  const mail = await smtp.takeMail();
   expect(mail.to).toEqual(['phone@example.org']);
   expect(mail.source).toContain(`From: ${from}`);
 

@@ -1,18 +1,13 @@
-import { fileURLToPath } from 'node:url';
 import type { Locator } from '@playwright/test';
-import { answerPrompt, finishedAnswer, send } from './asking';
+import { getSamplePath } from '../sampleFiles';
 import {
-  attachFiles,
-  createFilePayload,
+  answerPrompt,
+  finishedAnswer,
   openNewConversation,
-} from './attaching';
+  send,
+} from './asking';
+import { attachFiles, createFilePayload } from './attaching';
 import { expect, test } from './fixtures';
-
-function getSamplePath(fileName: string) {
-  return fileURLToPath(
-    new URL(`../../dev/samples/files/${fileName}`, import.meta.url),
-  );
-}
 
 function getTile(answer: Locator, title: string) {
   return answer.getByRole('group', { name: title, exact: true });

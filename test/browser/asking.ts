@@ -1,15 +1,19 @@
 import { expect, type Page } from '@playwright/test';
+import { getComposer } from './conversationPage';
+import { getButton } from './locators';
 
 export async function send(page: Page, question: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(question);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getComposer(page).fill(question);
+  await getButton(page, 'Send').click();
+}
+
+export async function openNewConversation(page: Page) {
+  await getButton(page, 'New conversation').first().click();
+  await getButton(page, 'Attach files').waitFor();
 }
 
 export async function askInNewConversation(page: Page, question: string) {
-  await page
-    .getByRole('button', { name: 'New conversation', exact: true })
-    .first()
-    .click();
+  await openNewConversation(page);
   await send(page, question);
 }
 

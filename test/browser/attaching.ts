@@ -1,13 +1,5 @@
 import type { FileChooser, Page } from '@playwright/test';
 
-export async function openNewConversation(page: Page) {
-  await page
-    .getByRole('button', { name: 'New conversation', exact: true })
-    .first()
-    .click();
-  await page.getByRole('button', { name: 'Attach files' }).waitFor();
-}
-
 export async function attachFiles(
   page: Page,
   files: Parameters<FileChooser['setFiles']>[0],

@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
 import { MOORING_AGREEMENT } from '../../dev/samples/mooringAgreement';
 import { renderPdf } from '../../dev/sampleWeb/renderPdf';
-import { finishedAnswer, send } from './asking';
-import {
-  attachFiles,
-  createFilePayload,
-  getFileChip,
-  openNewConversation,
-} from './attaching';
+import { finishedAnswer, openNewConversation, send } from './asking';
+import { attachFiles, createFilePayload, getFileChip } from './attaching';
 import { expect, test } from './fixtures';
 
 test.beforeEach(async ({ page, account }) => {

@@ -1,10 +1,7 @@
-import { join } from 'node:path';
-import { serveBuiltApp } from '../../server/src/webApp/builtApp';
 import { createProbeTools, planOf } from '../probeTools';
-import { startTestServer } from '../testServer';
 import { expectAccessible } from './accessibility';
+import { startAppServer } from './appServer';
 import { askInNewConversation, finishedAnswer } from './asking';
-import { BUILD_FOLDER } from './buildFolder';
 import { expect, test } from './fixtures';
 import { getButton } from './locators';
 
@@ -25,8 +22,7 @@ function getSearchQueries(userId: string) {
 
 test.use({
   async server({}, provide) {
-    const server = await startTestServer({
-      serveApp: serveBuiltApp(join(BUILD_FOLDER, 'web')),
+    const server = await startAppServer({
       createTools: probes.createTools,
       script: ({ name }) => modelReplies[name],
     });

@@ -1,15 +1,15 @@
-import { join } from 'node:path';
 import {
   test as base,
   expect,
   type BrowserContext,
   type Page,
+  type TestInfo,
 } from '@playwright/test';
-import { serveBuiltApp } from '../../server/src/webApp/builtApp';
 import { signIn as signInToApi, type ApiClient } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
-import { BUILD_FOLDER } from './buildFolder';
-import { signIn } from './signIn';
+import type { TestServer } from '../testServer';
+import { startAppServer } from './appServer';
+import { freshAddress, signIn } from './signIn';
+import { openWithStoredSession } from './storedSession';
 
 export { expect };
 
@@ -20,6 +20,8 @@ interface WorkerFixtures {
 interface Fixtures {
   /** The real server, in this process. Its clock and model are put back after each test. */
   server: TestServer;
+  /** Signs `page` in as a new device of `email`. */
+  signInDevice(page: Page, email: string): Promise<unknown>;
   /** Signs `page` in to a fresh account, and gives that account's API as another device. */
   account: ApiClient;
   /** Signs in to the same account in a second browser. */
@@ -28,12 +30,17 @@ interface Fixtures {
   watch(context: BrowserContext): void;
 }
 
+let clientCount = 0;
+
+/** Acceptance checks run with the provider's pages and the service worker. Other tests skip both by default. */
+function isAcceptanceCheck({ title }: TestInfo) {
+  return title.startsWith('Acceptance check');
+}
+
 export const test = base.extend<Fixtures, WorkerFixtures>({
   sharedServer: [
     async ({}, provide) => {
-      const server = await startTestServer({
-        serveApp: serveBuiltApp(join(BUILD_FOLDER, 'web')),
-      });
+      const server = await startAppServer();
       await provide(server);
       await server.close();
     },
@@ -47,6 +54,15 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   },
 
   baseURL: ({ server }, provide) => provide(server.url),
+
+  serviceWorkers: ({}, provide, testInfo) =>
+    provide(isAcceptanceCheck(testInfo) ? 'allow' : 'block'),
+
+  // Public routes are rate limited per client address, so each test has its own.
+  async extraHTTPHeaders({}, provide) {
+    clientCount += 1;
+    await provide({ 'x-forwarded-for': `192.0.2.${clientCount % 256}` });
+  },
 
   async watch({}, provide) {
     const faults: string[] = [];
@@ -78,18 +94,28 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     await provide(context);
   },
 
-  async account({ page, server }, provide) {
-    await provide(await signInToApi(server, await signIn(page)));
+  async signInDevice({ server }, provide, testInfo) {
+    await provide((page, email) =>
+      isAcceptanceCheck(testInfo)
+        ? signIn(page, email)
+        : openWithStoredSession(page, server, email),
+    );
   },
 
-  async openDevice({ browser, account, watch }, provide) {
+  async account({ page, server, signInDevice }, provide) {
+    const email = freshAddress();
+    await signInDevice(page, email);
+    await provide(await signInToApi(server, email));
+  },
+
+  async openDevice({ browser, account, watch, signInDevice }, provide) {
     const contexts: BrowserContext[] = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       watch(context);
       const page = await context.newPage();
-      await signIn(page, account.email);
+      await signInDevice(page, account.email);
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getSamplePath } from '../sampleFiles';
-import { answerPrompt, finishedAnswer } from './asking';
-import { attachFiles, getFileChip, openNewConversation } from './attaching';
+import { answerPrompt, finishedAnswer, openNewConversation } from './asking';
+import { attachFiles, getFileChip } from './attaching';
 import { expect, test } from './fixtures';
 
 const FILE_NAME = 'safety-briefing.srt';

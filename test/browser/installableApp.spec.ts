@@ -9,6 +9,8 @@ import { signIn } from './signIn';
 const QUESTION = 'What is the weather in Oslo today?';
 const TABS = ['Journal', 'Memory', 'Tasks', 'Settings'];
 
+test.use({ serviceWorkers: 'allow' });
+
 async function visitEveryTab(page: Page) {
   for (const name of TABS) {
     await getButton(page, name).click();

@@ -11,6 +11,8 @@ import {
 import { expect, test } from './fixtures';
 import { waitForServiceWorker } from './serviceWorker';
 
+test.use({ serviceWorkers: 'allow' });
+
 const getBodyField = (page: Page) =>
   page.getByRole('textbox', { name: 'Entry' });
 

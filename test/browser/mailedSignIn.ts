@@ -11,7 +11,8 @@ export async function signInByMail(
   await page.goto(url);
   await continueButton(page).click();
   await askForCode(page, email);
-  await enterCode(page, await inbox.takeCode(email));
+  const { code } = await inbox.takeMail();
+  await enterCode(page, code);
   await page
     .getByRole('heading', { name: 'Conversations', exact: true })
     .waitFor();

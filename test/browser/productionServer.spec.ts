@@ -1,5 +1,5 @@
 import { signIn as signInToApi } from '../apiClient';
-import { freePort } from '../freePort';
+import { reservePort } from '../reservePort';
 import { startOutsideProvider } from '../outsideProvider';
 import {
   spawnServer,
@@ -24,6 +24,8 @@ const test = base.extend<{ production: ProductionServer }>({
     await production.close();
   },
 });
+
+test.use({ serviceWorkers: 'allow' });
 
 test('the production build answers a question after sign-in over SMTP', async ({
   page,
@@ -94,7 +96,7 @@ test('the production build signs in through an external OIDC provider', async ({
   page,
   server,
 }) => {
-  const PORT = String(await freePort());
+  const PORT = String(await reservePort());
   const provider = await startOutsideProvider(
     `http://localhost:${PORT}/auth/callback`,
     {

@@ -1,4 +1,4 @@
-import { freePort } from '../freePort';
+import { reservePort } from '../reservePort';
 import { spawnServer } from '../productionServer';
 import { createScratchDatabase } from '../scratchDatabase';
 import type { TestServer } from '../testServer';
@@ -13,7 +13,7 @@ async function spawnWithSettings(
   return spawnServer(BUILD_FOLDER, {
     ...server.standIns.env,
     DATABASE_URL: server.settings.DATABASE_URL,
-    PORT: String(await freePort()),
+    PORT: String(await reservePort()),
     SECRET_KEY: server.settings.SECRET_KEY,
     OIDC_ISSUER: server.standIns.url,
     OIDC_CLIENT_ID: 'binnacle',
@@ -38,7 +38,7 @@ test('an unreachable database is reported with the start command', async ({
 }) => {
   const DATABASE_URL = buildDatabaseUrl(server, {
     hostname: 'localhost',
-    port: String(await freePort()),
+    port: String(await reservePort()),
   });
 
   await expect(spawnWithSettings(server, { DATABASE_URL })).rejects.toThrow(

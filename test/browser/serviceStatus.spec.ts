@@ -1,6 +1,5 @@
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { signIn } from './signIn';
 
 function failWithUnknownModel() {
   throw new Error('model "missing" not found');
@@ -8,9 +7,8 @@ function failWithUnknownModel() {
 
 test('Services, opened from Settings, lists each running service as answering', async ({
   page,
+  account: _account,
 }) => {
-  await signIn(page);
-
   await page.goto('/app/settings');
   await page.getByRole('button', { name: /^Services/ }).click();
 
@@ -20,9 +18,8 @@ test('Services, opened from Settings, lists each running service as answering', 
 });
 
 test.describe('with a failing model server', () => {
-  test.beforeEach(async ({ page, server }) => {
+  test.beforeEach(async ({ page, server, account: _account }) => {
     server.scriptModel(failWithUnknownModel);
-    await signIn(page);
     await page.goto('/app/settings/services');
     await expect(page.getByRole('alert')).toContainText('Check MODEL_NAME');
   });

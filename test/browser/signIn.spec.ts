@@ -16,6 +16,8 @@ import {
 
 const HOUR_MS = 3_600_000;
 
+test.use({ serviceWorkers: 'allow' });
+
 function getRetryButton(page: Page) {
   return page.getByRole('button', { name: 'Retry' });
 }

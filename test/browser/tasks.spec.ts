@@ -16,7 +16,11 @@ const DAILY_TASK = {
 };
 const TWO_MINUTES_MS = 120_000;
 
-test.use({ permissions: ['notifications'], timezoneId: TIMEZONE });
+test.use({
+  permissions: ['notifications'],
+  serviceWorkers: 'allow',
+  timezoneId: TIMEZONE,
+});
 
 const getPromptField = (page: Page) =>
   page.getByRole('textbox', { name: 'What should the assistant do?' });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Costs } from '../../bench/harness/costs';
 import { bundleServer } from '../../server/bundle';
-import { freePort } from '../freePort';
+import { reservePort } from '../reservePort';
 import { spawnServer } from '../productionServer';
 import { createScratchDatabase } from '../scratchDatabase';
 import { startSmtpInbox } from '../smtpInbox';
@@ -26,7 +26,7 @@ async function startNode(
   buildDirectory: string,
   sharedEnv: Record<string, string>,
 ) {
-  const env = { ...sharedEnv, PORT: String(await freePort()) };
+  const env = { ...sharedEnv, PORT: String(await reservePort()) };
   let server = await spawnServer(buildDirectory, env);
   return {
     url: `http://localhost:${env.PORT}`,
