@@ -133,6 +133,25 @@ test('an overview adds up amounts and no other numbers', async () => {
   ]);
 });
 
+test('an overview totals the columns of a bank statement', async () => {
+  const csv = 'Payee,Paid out,Paid in\nRent,500,\nTesco,20,\nSalary,,900';
+  const run = await askAbout({ 'bank.csv': csv }, 'What’s in this file?');
+  expect(getPayloads(run, 'metric').map(({ value }) => value)).toEqual([
+    3, 520, 900,
+  ]);
+});
+
+test('an overview does not add income to expenses', async () => {
+  const csv =
+    'Item,Amount\nIncome\nSalary,900\nGift,50\n\nExpenses\nRent,500\nFood,20';
+  const run = await askAbout({ 'budget.csv': csv }, 'What’s in this file?');
+  expect(getPayloads(run, 'metric')).toMatchObject([{ label: 'Rows' }]);
+  expect(getPayloads(run, 'chart')[0].series[0].points).toEqual([
+    { x: 'Income', y: 950 },
+    { x: 'Expenses', y: 520 },
+  ]);
+});
+
 test('an overview names the gaps in the data', async () => {
   const [{ body }] = getPayloads(
     await askAbout(SALES, 'What’s in this file?'),

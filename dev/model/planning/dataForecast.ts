@@ -11,7 +11,7 @@ const WEATHER_WORDS = anyWord(
 );
 const UNIT = '(?:hour|day|week|month|quarter|year|period|value)s?';
 const HORIZON = new RegExp(
-  `\\b(?:(?:next|coming) ((?:[\\w-]+ )?${UNIT})|(\\d+[ -]${UNIT})(?: ahead)?|(?:to|until|through|for|by|in) (?:the )?((?:end of )?(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|q\\d)\\w* )?20\\d\\d|(?:end|rest) of (?:the|this) year))\\b`,
+  `\\b(?:(?:next|coming) ((?:[\\w-]+ )?${UNIT})|((?:\\d+|two|three|four|five|six|ten|twelve)[ -](?:more )?${UNIT})(?: ahead)?|(?:to|until|through|for|by|in) (?:the )?((?:end of )?(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|q\\d)\\w* )?20\\d\\d|(?:end|rest) of (?:the|this) year))\\b`,
   'i',
 );
 const UNTIL_MONTH =

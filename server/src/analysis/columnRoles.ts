@@ -16,7 +16,7 @@ export const YEAR_HEADER =
 const IDENTIFIER_HEADER =
   /(?<!\p{L})(id|no|nr|code|zip|postcode|phone|sku)\.?$|\p{L}[ _]number$|^#$/iu;
 const MONEY_HEADER =
-  /amount|revenue|sales|cost|spen[dt]|income|expense|profit|betrag|umsatz|kosten|montant|importe/i;
+  /amount|revenue|sales|cost|spen[dt]|income|expense|profit|(paid|money)[ _](in|out)|^(debit|credit)s?( *[([]|$)|withdrawal|deposit|ausgabe|einnahme|betrag|umsatz|kosten|montant|importe/i;
 const QUANTITY_HEADER =
   /total|quantity|qty|units|\bcount\b|orders|visit|hours|usage|wh\b|menge|anzahl|cantidad/i;
 const NON_ADDITIVE_HEADER =

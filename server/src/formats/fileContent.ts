@@ -11,6 +11,8 @@ export interface TableColumn {
   sum?: number;
   /** The sign or code written in the cells: `€`, `USD`, `%`. "12%" is stored as 12. */
   unit?: string;
+  /** For a text column that holds each row's section heading, or its currency or other unit. */
+  role?: 'section' | 'unit';
 }
 
 export interface TableSummary {

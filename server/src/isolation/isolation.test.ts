@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { sourceProgram } from '../../../dev/sourceIsolation';
 import { Problem } from '../problem';
@@ -42,6 +43,15 @@ test('one warm child carries bytes, problems and bugs, and holds no credentials'
     TypeError,
   );
   expect(await isolation.run('pid', null, quick)).toBe(pid);
+});
+
+test('a task that arrives during a warm-up starts no second child', async () => {
+  const onSpawn = vi.fn();
+  subscribe('child_process', onSpawn);
+  isolation.warm('pid', 'quick');
+  await isolation.run('pid', null, quick);
+  unsubscribe('child_process', onSpawn);
+  expect(onSpawn).toHaveBeenCalledOnce();
 });
 
 test.each([

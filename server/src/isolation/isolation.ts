@@ -47,17 +47,25 @@ export function createIsolation<
     quick: new Pool(program, LANES.quick),
     long: new Pool(program, LANES.long),
   };
+  const warmups: Partial<Record<Lane, Promise<unknown>>> = {};
   return {
-    run: (name, input, { deadlineMs, signal, lane = 'long' }) =>
-      pools[lane].use(
+    async run(
+      name,
+      input,
+      { deadlineMs, signal, lane = 'long' },
+    ): Promise<never> {
+      // A second child would be ready later than the one that is starting, and double the memory.
+      await warmups[lane];
+      return pools[lane].use(
         child =>
           child.perform({ type: 'run', name, input }, deadlineMs, signal),
         signal,
-      ) as Promise<never>,
+      ) as Promise<never>;
+    },
 
     warm(name, lane) {
       if (!pools[lane].inUse) {
-        pools[lane]
+        warmups[lane] = pools[lane]
           .use(child => child.perform({ type: 'load', name }, WARM_DEADLINE_MS))
           // The run that follows meets the same failure, and reports it.
           .catch(() => undefined);

@@ -18,6 +18,11 @@ export interface Program {
 const MIB = 2 ** 20;
 /** Starting and loading have their own allowance, so a cold child isn't blamed on its input. */
 const LOAD_DEADLINE_MS = 60_000;
+/** By default, V8 lets garbage grow to several times the live heap. */
+const HEAP_GROWTH_FLAGS = [
+  '--max-semi-space-size=4',
+  '--heap-growing-percent=30',
+];
 /** V8 aborts when its heap is full. */
 const MEMORY_SIGNALS: unknown[] = [OVER_MEMORY_SIGNAL, 'SIGABRT', 'SIGTRAP'];
 
@@ -44,7 +49,7 @@ export class TaskProcess {
     // With a heap limit under the cap, garbage is collected before it counts.
     const heapLimit = `--max-old-space-size=${Math.floor(memoryMiB * 0.75)}`;
     this.child = fork(entry, [String(memoryMiB * MIB)], {
-      execArgv: [...execArgv, heapLimit],
+      execArgv: [...execArgv, ...HEAP_GROWTH_FLAGS, heapLimit],
       // Nothing is inherited: the server's environment holds its credentials.
       env: { TZ: 'UTC' },
       // Parsers print scraps of what they read, which must stay out of the logs.

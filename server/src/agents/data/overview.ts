@@ -87,6 +87,8 @@ export function buildOverviewQueries(
 ): TitledQuery[] {
   const { getLabel } = formatter;
   const from = `FROM ${quoteIdentifier(table.name)}`;
+  // Sections, such as income and expenses, have no meaningful common total.
+  const section = table.columns.find(({ role }) => role === 'section');
   // A column without `sum` mixes units, such as two currencies.
   const measures = listMeasures(table.columns).filter(
     ({ sum }) => sum !== undefined,
@@ -98,9 +100,15 @@ export function buildOverviewQueries(
     expression: string,
     order: string,
   ): TitledQuery {
+    const isSplit = section && section.name !== group;
+    const selections = [
+      `${expression} AS ${quoteIdentifier(group)}`,
+      aggregate.selection,
+      ...(isSplit ? [quoteIdentifier(section.name)] : []),
+    ];
     return {
       title: getLabel('groupedBy', { measure: aggregate.title, group }),
-      sql: `SELECT ${expression} AS ${quoteIdentifier(group)}, ${aggregate.selection} ${from} GROUP BY 1 ORDER BY ${order}`,
+      sql: `SELECT ${selections.join(', ')} ${from} GROUP BY ${isSplit ? '1, 3' : '1'} ORDER BY ${order}`,
     };
   }
 
@@ -121,7 +129,7 @@ export function buildOverviewQueries(
     );
   }
 
-  const totals = [undefined, ...measures.slice(0, MAX_TOTALS)]
+  const totals = [undefined, ...measures.slice(0, section ? 0 : MAX_TOTALS)]
     .map(column => buildAggregate(column, measures.length, formatter))
     .map(({ title, selection }) => ({
       title,
@@ -132,7 +140,10 @@ export function buildOverviewQueries(
     .filter(
       ({ type, minimum, maximum }) => type === 'text' || minimum !== maximum,
     );
-  const categories = listCategories(table).slice(0, MAX_GROUPINGS);
+  const categories = [
+    ...(section ? [section] : []),
+    ...listCategories(table).filter(column => column !== section),
+  ].slice(0, MAX_GROUPINGS);
   const nameColumns = table.columns.filter(
     column => column.distinctCount > 1 && !containsMonthNames(column),
   );

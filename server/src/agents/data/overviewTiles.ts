@@ -91,7 +91,10 @@ export function describeTable(
     .map(({ name, nullCount }) => `${name} (${formatNumber(nullCount)})`);
   const missingMonths = listMissingMonths(results, formatter);
   const otherNames = dataset.tables
-    .filter(other => other !== table)
+    .filter(
+      other =>
+        other !== table && other.summary.name !== table.summary.unpivotedFrom,
+    )
     .map(getDisplayName);
   return [
     getLabel('tableSize', {

@@ -70,8 +70,12 @@ function describeHeading(table: DatasetTable): string {
   const duplicate = unpivotedFrom
     ? `, the values of ${JSON.stringify(unpivotedFrom)} as one row per period`
     : '';
+  const unitColumn = table.columns.find(({ role }) => role === 'unit');
+  const grouping = unitColumn
+    ? `, amounts of different ${quoteIdentifier(unitColumn.name)} must not be added`
+    : '';
   const origin = table.fileName ? '' : ', an earlier result';
-  return `Table ${quoteIdentifier(table.name)} (${JSON.stringify(getDisplayName(table))}, ${rowCount} rows${origin}${duplicate})`;
+  return `Table ${quoteIdentifier(table.name)} (${JSON.stringify(getDisplayName(table))}, ${rowCount} rows${origin}${duplicate}${grouping})`;
 }
 
 /** Spends `tokenBudget` on the columns that the question names, a date column, other names, and then their values. */

@@ -135,6 +135,21 @@ describe('layout', () => {
     expect(tables.map(table => table.columns[1].sum)).toEqual([72, 105]);
   });
 
+  test('separates tables that stand side by side', async () => {
+    const { tables } = await parseFile(
+      'budget.csv',
+      'Source,Amount,,Item,Amount\nJob,100,,Rent,50\nGift,5,,Food,20\nTotal,105,,Bus,2',
+    );
+    expect(tables.map(table => table.columns[1].sum)).toEqual([72, 105]);
+  });
+
+  test('keeps a table with a spacer column whole', async () => {
+    const { names } = await parseTable(
+      'Item,Cost,,Cost\nRent,50,,51\nFood,20,,',
+    );
+    expect(names).toEqual(['Item', 'Cost', 'Cost 2']);
+  });
+
   test('unpivots month columns without the row total', async () => {
     const { tables } = await parseFile(
       'sales.csv',

@@ -6,15 +6,18 @@ import { applyCurrencyColumns } from './currencyColumn';
 import { formatCell, iterateRows, type Grid } from './grid';
 import { readHeader } from './header';
 import { iterateDataRows, scanTable, type TableScan } from './scanTable';
+import { splitGrid } from './splitGrid';
 import type { Notation } from './typedValue';
 import { unpivotTable } from './unpivot';
 import { writeTable } from './writeTable';
 
 const MAX_TABLES_PER_GRID = 100;
+/** Each split of side-by-side tables scans their rows again. */
+const MAX_SPLIT_DEPTH = 3;
 
 /**
  * Converts raw rows, header included, to typed tables and their searchable text.
- * Of several stacked tables, the largest comes first and is called `name`.
+ * Of several tables, the largest comes first and is called `name`.
  */
 export async function buildTables(
   name: string,
@@ -33,15 +36,11 @@ export async function buildTables(
       ...scan.header.notes,
       ...scan.notes,
     ];
-    const table = await writeTable(
-      tableName,
-      mappings,
-      iterateDataRows(grid, scan),
-    );
+    const table = await writeTable(tableName, mappings, iterateDataRows(scan));
     const unpivoted = await unpivotTable(
       tableName,
       mappings,
-      iterateDataRows(grid, scan),
+      iterateDataRows(scan),
     );
     for (const output of unpivoted ? [table, unpivoted] : [table]) {
       tables.push({ ...output, notes: [...layoutNotes, ...output.notes] });
@@ -50,11 +49,11 @@ export async function buildTables(
   return { ...joinLines(iterateLines(grid)), tables };
 }
 
-function scanTables(grid: Grid): TableScan[] {
+function scanTables(grid: Grid, depth = 0): TableScan[] {
   const scans: TableScan[] = [];
   let header = readHeader(grid, 0);
   while (header) {
-    if (scans.length === MAX_TABLES_PER_GRID) {
+    if (scans.length >= MAX_TABLES_PER_GRID) {
       throw new Problem(
         'too_large',
         `A sheet holds more than ${MAX_TABLES_PER_GRID} separate tables.`,
@@ -62,7 +61,10 @@ function scanTables(grid: Grid): TableScan[] {
       );
     }
     const scan = scanTable(grid, header);
-    scans.push(scan);
+    const sides = depth < MAX_SPLIT_DEPTH ? splitGrid(scan) : undefined;
+    scans.push(
+      ...(sides?.flatMap(side => scanTables(side, depth + 1)) ?? [scan]),
+    );
     header = readHeader(grid, scan.endIndex);
   }
   return scans;
@@ -96,7 +98,7 @@ function mapColumns(
 
 function mapSectionColumn(sourceIndex: number): ColumnMapping {
   return {
-    column: { name: 'Section', type: 'text' },
+    column: { name: 'Section', type: 'text', role: 'section' },
     sourceIndex,
     convertCell: formatCell,
     isSummable: false,

@@ -178,7 +178,7 @@ function mapUnitColumn(
 ): ColumnMapping {
   const unitList = units.map(unit => unit || 'no unit').join(', ');
   return {
-    column: { name: `${name} unit`, type: 'text' },
+    column: { name: `${name} unit`, type: 'text', role: 'unit' },
     sourceIndex: index,
     convertCell: cell => parseCell(cell)?.unit || null,
     isSummable: false,

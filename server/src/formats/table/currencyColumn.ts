@@ -8,12 +8,14 @@ export function applyCurrencyColumns(
   profiles: ColumnProfile[],
 ): ColumnMapping[] {
   const result = [...mappings];
-  mappings.forEach(({ column, sourceIndex }, index) => {
+  mappings.forEach((mapping, index) => {
+    const { column, sourceIndex } = mapping;
     const values = profiles[sourceIndex]?.spellings.listValues() ?? [];
     const amount = [mappings[index - 1], mappings[index + 1]].find(
       isAmountWithoutCurrency,
     );
     if (amount && values.length > 1 && values.every(isCurrency)) {
+      result[index] = { ...mapping, column: { ...column, role: 'unit' } };
       result[mappings.indexOf(amount)] = {
         ...amount,
         isSummable: false,

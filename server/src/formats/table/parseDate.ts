@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import { parseMonthName } from './monthNames';
 import type { TypedValue } from './typedValue';
 
@@ -42,6 +43,9 @@ const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY_PREFIX}`, 'i');
 const TIME_SUFFIX =
   /(?:T|,? (?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-5]\d(?:\.\d+)?))? ?(?<meridiem>[ap]m)? ?(?:Z|UTC|GMT)?(?<offset>[-+]\d\d:?(?:\d\d)?)?$/i;
 
+/** Timestamps are mostly distinct, but their dates repeat. */
+const parseCachedDate = memoize(parseCalendarDate);
+
 type Fields = Partial<Record<string, string>>;
 
 /** Parses `text` day first (`primary`) and month first (`alternate`). A month or quarter is its first day. */
@@ -50,7 +54,7 @@ export function parseDate(text: string): TypedValue | undefined {
     return undefined;
   }
   const time = text.includes(':') ? TIME_SUFFIX.exec(text) : null;
-  const date = parseCalendarDate(text.slice(0, time?.index));
+  const date = parseCachedDate(text.slice(0, time?.index));
   if (!date || !time?.groups) {
     return date;
   }

@@ -7,6 +7,8 @@ const PLAIN_DECIMAL = /^-?\d+\.(?:\d\d?|\d{4,})$/;
 /** Leading zeros, more digits than a double holds, or an international phone number. */
 const IDENTIFIER = /^(?:0\d+|\d{16,}|\+\d{10,})$/;
 
+/** A fast rejection of words, dates and times. No currency prefix has four letters. */
+const NON_NUMBER = /^\p{L}{4}|\d[-/:]\d/u;
 const AFFIXED_DIGITS =
   /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?(?:[eE][-+]?\d+)?)(\D*)$/u;
 // Groups of two digits are Indian notation: 12,34,567.
@@ -34,6 +36,9 @@ export function parsePlainNumber(text: string): TypedValue | undefined {
 
 /** Parses `text` with a decimal point (`primary`) and with a decimal comma (`alternate`). */
 export function parseNumber(text: string): TypedValue | undefined {
+  if (NON_NUMBER.test(text)) {
+    return undefined;
+  }
   const [, prefix = '', digits, suffix = ''] = AFFIXED_DIGITS.exec(text) ?? [];
   if (!digits || isIdentifier(text)) {
     return undefined;

@@ -19,8 +19,12 @@ export class RowClassifier {
   }
 
   /** A fast check that is true for nearly every data row, and never for a total or a note. */
-  isPlainData(row: ParsedRow): boolean {
-    return !this.totals.isCandidate(row) && !this.isNoteCandidate(row);
+  isPlainData(row: ParsedRow, lastPendingRow?: ParsedRow): boolean {
+    return (
+      !this.totals.isCandidate(row) &&
+      !this.totals.isDifferenceCandidate(row, lastPendingRow) &&
+      !this.isNoteCandidate(row)
+    );
   }
 
   /** `footer` is the run of rows after the last plain data row, if `row` belongs to it. */
@@ -45,7 +49,9 @@ export class RowClassifier {
       return (
         row.filledCount === 1 &&
         hasTypedColumn &&
-        (row.followsBlankRow || this.totals.followsTotal || hasNotePrefix(row))
+        (row.followsBlankRow ||
+          this.totals.isDirectlyBelowTotal(row) ||
+          hasNotePrefix(row))
       );
     }
     const isDetached =

@@ -6,6 +6,7 @@ import { TableProfile } from './tableProfile';
 import { TableScanner, type RowLayout } from './tableScanner';
 
 export interface TableScan extends RowLayout {
+  grid: Grid;
   header: Header;
   profile: TableProfile;
   /** The grid index after the table's last row. */
@@ -33,14 +34,18 @@ export function scanTable(grid: Grid, header: Header): TableScan {
     }
     endIndex = row.index + 1;
   }
-  return { header, profile, endIndex, ...scanner.finishScan() };
+  return { grid, header, profile, endIndex, ...scanner.finishScan() };
 }
 
 /** In a table with sections, each row gets its section's heading as an extra last cell. */
-export function* iterateDataRows(
-  grid: Grid,
-  { header, profile, endIndex, excludedIndexes, sectionHeadings }: TableScan,
-): Generator<Row> {
+export function* iterateDataRows({
+  grid,
+  header,
+  profile,
+  endIndex,
+  excludedIndexes,
+  sectionHeadings,
+}: TableScan): Generator<Row> {
   let heading: string | undefined;
   for (const row of iterateRows(grid, header.dataStartIndex, endIndex)) {
     if (excludedIndexes.has(row.index)) {

@@ -52,7 +52,7 @@ export class TableScanner {
     if (this.sumFormulaIndexes.has(row.index)) {
       this.flushPendingRows();
       this.applyRole(row, 'total');
-    } else if (this.classifier.isPlainData(row)) {
+    } else if (this.classifier.isPlainData(row, this.pendingRows.at(-1))) {
       this.flushPendingRows();
       this.addDataRow(row);
     } else if (this.profile.rowCount === 0) {

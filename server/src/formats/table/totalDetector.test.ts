@@ -8,6 +8,16 @@ function parseLines(lines: string) {
 
 test.each([
   ['"All regions"', 'North,100|South,250|East,75|All regions,425', 425],
+  [
+    'an outdated "Total spending"',
+    'Rent,900|Food,300|Total spending,1150',
+    1200,
+  ],
+  [
+    'the difference of two totals',
+    'Job,9|Total in,9|Rent,5|Total out,5|Spare,4',
+    14,
+  ],
   ['quarters and YTD among months', 'Jan,1|Feb,2|Mar,4|Q1,7|Apr,8|YTD,15', 15],
   ['a sum with an unknown label', 'A,90|B,30|C,15|D,8|E,7|Outgoings,150', 150],
   [
@@ -23,6 +33,10 @@ test.each([
 test.each([
   ['a person named Max', 'Name,Score|Ann,5|Bob,9|Max,7'],
   ['the category Savings', 'Item,Cost|Rent,200|Food,100|Savings,300'],
+  [
+    'Savings without a due date',
+    'Item,Due,Cost|Rent,1st,9|Food,5th,4|Savings,,2',
+  ],
   ['a sum of two rows', 'Item,Cost|Rent,200|Food,100|Car,300'],
   ['a repeat of the only non-zero value', 'Item,Cost|Bus,0|Rent,500|Car,500'],
   [
@@ -66,6 +80,16 @@ describe('sections', () => {
       ['Gift', 2, 0, 'Income'],
       ['Rent', 10, 10, 'Expenses'],
       ['Food', 4, 5, 'Expenses'],
+    ]);
+  });
+
+  test('an empty item below a heading stays in that section', async () => {
+    const { rows } = await parseLines(
+      'Item,Cost|Income|Job,9|Total income,9||Expenses|Gym,|Rent,5',
+    );
+    expect(rows.slice(1)).toEqual([
+      ['Gym', null, 'Expenses'],
+      ['Rent', 5, 'Expenses'],
     ]);
   });
 

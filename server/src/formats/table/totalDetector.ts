@@ -14,6 +14,7 @@ const MIN_INNER_GROUP_ROWS = 3;
 export class TotalDetector {
   private readonly verifier: TotalVerifier;
   private lastTotalRowCount = -1;
+  private lastTotalIndex = NaN;
 
   constructor(private readonly profile: TableProfile) {
     this.verifier = new TotalVerifier(profile);
@@ -27,20 +28,37 @@ export class TotalDetector {
   addTotal(row: ParsedRow): void {
     this.verifier.addTotal(row);
     this.lastTotalRowCount = this.profile.rowCount;
+    this.lastTotalIndex = row.index;
+  }
+
+  isDirectlyBelowTotal(row: ParsedRow): boolean {
+    return row.index === this.lastTotalIndex + 1;
   }
 
   /** A fast check that is true for every total, and for few data rows. */
   isCandidate(row: ParsedRow): boolean {
     return (
       findTotalLabel(row) !== undefined ||
-      this.hasLabelForPeriod(row) ||
-      this.isUnlabelled(row) ||
-      this.resemblesTotal(row)
+      (!hasDate(row) &&
+        (this.hasLabelForPeriod(row) ||
+          this.isUnlabelled(row) ||
+          this.resemblesTotal(row)))
+    );
+  }
+
+  /** True if `row` may be the difference between the last total and `previousRow`, which is not yet classified. */
+  isDifferenceCandidate(
+    row: ParsedRow,
+    previousRow: ParsedRow | undefined,
+  ): boolean {
+    return (
+      previousRow !== undefined &&
+      this.verifier.matchesDifference(row, [previousRow])
     );
   }
 
   resemblesTotal(row: ParsedRow): boolean {
-    return !hasDate(row) && this.verifier.countConfirmedAdditions(row) > 1;
+    return this.verifier.countConfirmedAdditions(row) > 1;
   }
 
   matchesGrandTotal(row: ParsedRow): boolean {
@@ -65,7 +83,14 @@ export class TotalDetector {
           verifier.matchesSubtotal(row)
         );
       case 'qualified_total':
-        return isIrregular || (isUndated && this.matchesSum(row, 1));
+        return (
+          isIrregular ||
+          (isUndated && this.matchesSum(row, 1)) ||
+          (isFooter &&
+            hasOneLabel &&
+            verifier.groupRowCount > 1 &&
+            verifier.approximatesSubtotal(row))
+        );
       case 'mean':
         return (
           isFooter && (isIrregular || followsTotal || verifier.matchesMean(row))
@@ -77,9 +102,19 @@ export class TotalDetector {
             ? isIrregular || followsTotal || this.matchesSum(row, 3)
             : followsTotal && verifier.matchesDifference(row))
         );
+      case 'category':
+        return (
+          hasOneLabel &&
+          isFooter &&
+          (followsTotal || this.isConfirmedSum(row, isFooter))
+        );
       case undefined:
         return (
           (isFooter && this.hasSummaryShape(row)) ||
+          (isFooter &&
+            hasOneLabel &&
+            followsTotal &&
+            verifier.matchesDifference(row)) ||
           ((this.isUnlabelled(row) || this.hasLabelForPeriod(row)) &&
             this.matchesSum(row, 2)) ||
           this.isConfirmedSum(row, isFooter)

@@ -9,19 +9,20 @@ const LABEL_PATTERNS = [
   // Matches "Total North" and "North total", and so names such as "Total Wine".
   {
     kind: 'qualified_total',
-    source: `^(?:${TOTAL_WORDS})[ :.]| (?:sub)?total:?$`,
+    source: `^(?:${TOTAL_WORDS})[ :.(]| (?:sub)?total:?$`,
   },
   {
     kind: 'mean',
     source:
       '^(?:average|avg|mean|durchschnitt|mittelwert|moyenne|promedio|平均) ?[:.]?$',
   },
-  // These are also ordinary values, such as the name Max or the category Income.
+  // These are also ordinary values, such as the name Max.
   {
     kind: 'summary',
     source:
-      '^(?:median|count|min(?:imum)?|max(?:imum)?|(?:all|overall|net|gross)(?: [a-z/()]+){0,3}|combined|balance|difference|left ?over|remaining|savings|surplus|profit|income|expenses|budget|saldo|differenz|überschuss|solde) ?[:.]?$',
+      '^(?:median|count|min(?:imum)?|max(?:imum)?|(?:all|overall|net|gross)(?: [a-z/()]+){0,3}|combined|balance|difference|left ?over|remaining|surplus|profit|saldo|differenz|überschuss|solde) ?[:.]?$',
   },
+  { kind: 'category', source: '^(?:savings|income|expenses|budget):?$' },
 ] as const;
 
 export type TotalLabelKind = (typeof LABEL_PATTERNS)[number]['kind'];

@@ -11,6 +11,7 @@ type Aggregate = (columnIndex: number, notation: Notation) => number;
 const NOTATIONS: Notation[] = ['primary', 'alternate'];
 /** Totals are often computed before their terms are rounded. */
 const ROUNDING_TOLERANCE = 0.0005;
+const OUTDATED_TOLERANCE = 0.1;
 const FLOATING_POINT_TOLERANCE = 1e-9;
 /** Smaller integers often equal a sum by coincidence. */
 const MIN_DISTINCTIVE_INTEGER = 100;
@@ -45,6 +46,15 @@ export class TotalVerifier {
     return matchesAggregate(row, this.createSumSince(this.groupStartSums));
   }
 
+  /** True for a subtotal that was typed before some of its rows changed. */
+  approximatesSubtotal(row: ParsedRow): boolean {
+    return matchesAggregate(
+      row,
+      this.createSumSince(this.groupStartSums),
+      OUTDATED_TOLERANCE,
+    );
+  }
+
   matchesMean(row: ParsedRow): boolean {
     const getSum = this.createSumSince([]);
     return matchesAggregate(
@@ -54,8 +64,11 @@ export class TotalVerifier {
   }
 
   /** True for a row such as "Net", below "Total income" and "Total expenses". */
-  matchesDifference(row: ParsedRow): boolean {
-    const [minuend, subtrahend] = this.lastTwoTotals;
+  matchesDifference(row: ParsedRow, assumedTotals: ParsedRow[] = []): boolean {
+    const [minuend, subtrahend] = [
+      ...this.lastTwoTotals,
+      ...assumedTotals,
+    ].slice(-2);
     return matchesAggregate(
       row,
       (index, notation) =>
@@ -131,10 +144,14 @@ function matchesCell(
 }
 
 /** Half of the non-zero numbers must match, because a total row may also hold rates or averages. */
-function matchesAggregate(row: ParsedRow, getExpected: Aggregate): boolean {
+function matchesAggregate(
+  row: ParsedRow,
+  getExpected: Aggregate,
+  relativeTolerance = ROUNDING_TOLERANCE,
+): boolean {
   const results = row.values.flatMap((_, index) =>
     getNumber(row, index, 'primary')
-      ? matchesCell(row, index, getExpected, ROUNDING_TOLERANCE)
+      ? matchesCell(row, index, getExpected, relativeTolerance)
       : [],
   );
   return (
