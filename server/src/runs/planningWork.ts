@@ -9,6 +9,11 @@ import type { PlannedStep } from '../planning/plan';
 import { planTask } from '../planning/planTask';
 import type { RunChange } from './changeRun';
 import { failRun } from './endRun';
+import {
+  findMissingSteps,
+  isPrefixOfPlan,
+  type NumberedStep,
+} from './reconcilePlan';
 import { getPlannedSteps } from './records';
 import type { Work } from './work';
 
@@ -47,21 +52,30 @@ export function addStep(
 export const planning: Work = {
   id: 'planning',
   async perform({ context: { tools }, task, model, save }) {
+    const plan: NumberedStep[] = [];
     const { language, facts, ...outline } = await planTask({
       task,
       tools: [...tools.values()],
       model,
-      onStep: (number, planned, stepLanguage) =>
+      onStep(number, planned, stepLanguage) {
+        plan.push({ ...planned, number });
         save(change => {
           change.run.language = stepLanguage;
-          addStep(change, number, planned, tools.get(planned.tool) as Tool);
-        }),
+          // A plan that diverges from the saved steps is reconciled once it is complete.
+          if (isPrefixOfPlan(getPlannedSteps(change.run), plan)) {
+            addStep(change, number, planned, tools.get(planned.tool) as Tool);
+          }
+        });
+      },
     });
     const memoryLabels =
       facts.length > 0 ? await loadMemoryLabels(language, model) : undefined;
     return async change => {
       const { run } = change;
       run.language = language;
+      for (const step of findMissingSteps(getPlannedSteps(run), plan)) {
+        addStep(change, step.number, step, tools.get(step.tool) as Tool);
+      }
       // With steps to take, the request wasn't too vague after all.
       run.outline =
         getPlannedSteps(run).length > 0
