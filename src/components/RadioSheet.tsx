@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Icon } from './Icon';
+import { Radio } from './Radio';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export interface RadioOption<Value> {
   value: Value;
@@ -32,10 +32,9 @@ export function RadioSheet<Value>({
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
         {options.map(option => (
-          <Touchable
+          <Radio
             key={option.label}
-            role="radio"
-            aria-checked={option.value === value}
+            checked={option.value === value}
             style={styles.option}
             onPress={() => {
               onChange(option.value);
@@ -44,7 +43,7 @@ export function RadioSheet<Value>({
           >
             <Text style={styles.label}>{option.label}</Text>
             {option.value === value && <Icon name="checkmark" color="link" />}
-          </Touchable>
+          </Radio>
         ))}
       </View>
     </Sheet>

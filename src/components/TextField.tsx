@@ -1,7 +1,7 @@
 import { useEffect, useId, useRef, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
-import { Text } from './Text';
+import { FormField } from './FormField';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -19,49 +19,39 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  const noteId = useId();
+  const descriptionId = useId();
   const input = useRef<TextInput>(null);
   useEffect(() => {
     if (autoFocus) {
-      // Waits for a sheet to note where the focus must go back to.
+      // Deferred, so that a modal first records the element to refocus when it closes.
       const frame = requestAnimationFrame(() => input.current?.focus());
       return () => cancelAnimationFrame(frame);
     }
   }, [autoFocus]);
 
   const invalid = error !== undefined;
-  const note = error ?? hint;
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="small" weight="semibold" color="secondary">
-        {label}
-      </Text>
+    <FormField
+      label={label}
+      hint={hint}
+      error={error}
+      descriptionId={descriptionId}
+    >
       <TextInput
         ref={input}
         aria-label={label}
         aria-invalid={invalid}
-        aria-describedby={note && noteId}
+        aria-describedby={(error ?? hint) && descriptionId}
         placeholderTextColor={colors.quiet}
         keyboardAppearance={scheme}
         {...rest}
         style={[styles.input, invalid && styles.invalid, style]}
       />
-      {note !== undefined && (
-        <Text
-          id={noteId}
-          role={invalid ? 'alert' : undefined}
-          variant="small"
-          color={invalid ? 'danger' : 'quiet'}
-        >
-          {note}
-        </Text>
-      )}
-    </View>
+    </FormField>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space, type }) => ({
-  field: { gap: 6 },
   input: {
     minHeight: 48,
     paddingHorizontal: space.card,

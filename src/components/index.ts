@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Confirmation } from './Confirmation';
 export { EmptyState } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
 export { Group } from './Group';
 export { Header } from './Header';
 export { Icon, type IconName } from './Icon';

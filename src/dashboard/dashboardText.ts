@@ -16,7 +16,7 @@ import { contentTitle } from './contentTitle';
 import { slotsOf } from './grid/slots';
 import { deltaText, metricFigure } from './metric/metricWords';
 import { columnsOf, rowTexts } from './table/columns';
-import { chronological } from './timeline/chronological';
+import { sortEvents } from './timeline/sortEvents';
 
 type Cite = (ids?: string[]) => string;
 
@@ -50,7 +50,7 @@ function bodyLines(
     case 'table':
       return tableLines(payload, cite);
     case 'timeline':
-      return chronological(payload.items).map(
+      return sortEvents(payload.items).map(
         ({ at, label, citations }) =>
           `${formatWallDate(at)}: ${label}${cite(citations)}`,
       );

@@ -9,8 +9,8 @@ import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useServices } from '../services';
 import { usePreferences } from '../stores/preferences';
 import { ThemeProvider } from '../theme';
-import { ErrorBoundary } from './ErrorBoundary';
 import { Navigator } from './Navigator';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 /** Applies the chosen look, and shows Sign-in or the signed-in app. */
 export function Root(): ReactElement | null {
@@ -32,9 +32,9 @@ export function Root(): ReactElement | null {
       scheme={appearance === 'system' ? systemScheme : appearance}
       textScale={platform.textScale()}
     >
-      <ErrorBoundary key={userId}>
+      <ScreenErrorBoundary key={userId}>
         {userId ? <SignedInApp /> : <SignInScreen />}
-      </ErrorBoundary>
+      </ScreenErrorBoundary>
       <ToastHost />
       <SystemBars style="auto" />
     </ThemeProvider>

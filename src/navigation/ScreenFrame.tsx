@@ -6,9 +6,9 @@ import {
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScreenPlaceContext } from '../components/screenPlace';
 import { useLayout } from '../hooks/useLayout';
-import { ErrorBoundary } from './ErrorBoundary';
 import { BackButton, SidebarSwitch } from './headerButtons';
 import { tabOf } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 /** Contains a screen's faults, and tells it where it stands. */
 export function ScreenFrame({
@@ -34,7 +34,7 @@ export function ScreenFrame({
 
   return (
     <ScreenPlaceContext value={place}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
     </ScreenPlaceContext>
   );
 }

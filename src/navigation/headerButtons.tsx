@@ -1,27 +1,10 @@
-import {
-  StackActions,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconButton } from '../components';
 import { usePreferences } from '../stores/preferences';
-import { tabOf } from './routes';
+import { useGoBack } from './useGoBack';
 
 export function BackButton(): ReactElement {
-  const navigation = useNavigation();
-  const { name } = useRoute();
-
-  function goBack(): void {
-    if (navigation.canGoBack()) {
-      navigation.goBack();
-    } else {
-      // A page that was opened by its address has nothing beneath it.
-      navigation.dispatch(
-        StackActions.replace('Tabs', { screen: tabOf(name) }),
-      );
-    }
-  }
+  const goBack = useGoBack();
 
   return (
     <IconButton

@@ -1,5 +1,5 @@
 /** React Native's FormData streams the file at `uri`; a browser's takes a Blob. */
-export type FileBody = Blob | { uri: string; name: string; type: string };
+type FileBody = Blob | { uri: string; name: string; type: string };
 
 export interface PickedFile {
   name: string;

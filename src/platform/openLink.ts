@@ -1,7 +1,11 @@
 import { Linking } from 'react-native';
 
+export function isWebAddress(url: string | undefined): url is string {
+  return /^https?:\/\/[^\s/]/i.test(url ?? '');
+}
+
 export async function openLink(url: string): Promise<void> {
-  if (/^https?:\/\//i.test(url)) {
+  if (isWebAddress(url)) {
     await Linking.openURL(url);
   }
 }

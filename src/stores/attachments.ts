@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { sendAuthorized, type HttpClient } from '../api/http';
 import { messageOf } from '../api/httpErrors';
 import { parseResponse } from '../api/httpRequest';
+import { createSerialQueue } from '../api/serialQueue';
 import type { Files, PickedFile } from '../platform/files';
 import type { Collection } from './collection';
 import type { Drafts } from './drafts';
@@ -47,7 +48,7 @@ export function createAttachments({
 }: AttachmentDependencies): Attachments {
   const uploads = createStore<Upload[]>(() => []);
   // Sequential uploads keep the files in the order in which they were picked.
-  let uploadQueue = Promise.resolve();
+  const enqueueUpload = createSerialQueue();
 
   function updateUpload({ id }: Upload, fields: Partial<Upload>): void {
     uploads.setState(
@@ -99,7 +100,7 @@ export function createAttachments({
       const controller = new AbortController();
       const upload = { id: uuid(), draftKey, file, progress: 0, controller };
       uploads.setState(all => [...all, upload], true);
-      uploadQueue = uploadQueue.then(() => runUpload(upload));
+      void enqueueUpload(() => runUpload(upload));
     },
     retryUpload: runUpload,
     cancelUpload(upload) {

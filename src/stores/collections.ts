@@ -11,6 +11,7 @@ import {
   type SyncItem,
   type SyncKind,
 } from '@binnacle/protocol';
+import { compareCodeUnits } from '../text/compareCodeUnits';
 import type { Cache } from './cache';
 import {
   createCollection,
@@ -25,10 +26,11 @@ function idOf({ id }: { id: string }): string {
   return id;
 }
 
-function pinnedThenNewest(a: Conversation, b: Conversation): number {
+/** Pinned first, then newest first. */
+function compareConversations(a: Conversation, b: Conversation): number {
   return (
     Number(b.pinned) - Number(a.pinned) ||
-    Number(b.updatedAt > a.updatedAt) - Number(b.updatedAt < a.updatedAt)
+    compareCodeUnits(b.updatedAt, a.updatedAt)
   );
 }
 
@@ -38,24 +40,24 @@ const RULES: { [Kind in SyncKind]: CollectionRules<SyncItem<Kind>> } = {
   conversations: {
     schema: conversationSchema,
     idOf,
-    compare: pinnedThenNewest,
+    compare: compareConversations,
   },
   formatHandlers: {
     schema: formatHandlerSchema,
     idOf,
-    compare: (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    compare: (a, b) => compareCodeUnits(b.createdAt, a.createdAt),
   },
   journal: { schema: journalEntrySchema, idOf, compare: compareEntries },
   memories: {
     schema: memorySchema,
     idOf,
-    compare: (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+    compare: (a, b) => compareCodeUnits(b.updatedAt, a.updatedAt),
   },
   permissions: { schema: toolPermissionSchema, idOf: ({ tool }) => tool },
   tasks: {
     schema: scheduledTaskSchema,
     idOf,
-    compare: (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    compare: (a, b) => compareCodeUnits(b.createdAt, a.createdAt),
   },
 };
 

@@ -1,6 +1,7 @@
 import type { AppFrame, DeviceResult } from '@binnacle/protocol';
 import type { HttpClient } from '../api/http';
 import { ExplainedError } from '../api/httpErrors';
+import { createSerialQueue } from '../api/serialQueue';
 import {
   ActionDeniedError,
   PermissionRequiredError,
@@ -58,16 +59,8 @@ export function createDeviceActions({
   cache,
   workspace,
   sendFrame,
-  runWithLock = task => task(),
+  runWithLock = createSerialQueue(),
 }: Dependencies): DeviceActions {
-  let queue = Promise.resolve();
-
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const completion = queue.then(() => runWithLock(task));
-    queue = completion.catch(() => undefined);
-    return completion;
-  }
-
   function sendAnswer(
     { runId, promptId }: ActionPrompt,
     confirmed: boolean,
@@ -118,7 +111,7 @@ export function createDeviceActions({
     },
 
     confirmAction: (prompt, mayReplace) =>
-      enqueueTask(async () => {
+      runWithLock(async () => {
         await pruneConfirmedActions(cache);
         const existing = await readConfirmedAction(cache, prompt.promptId);
         const record = { ...prompt, mayReplace, confirmedAtMs: Date.now() };
@@ -129,14 +122,14 @@ export function createDeviceActions({
       }),
 
     rejectAction: prompt =>
-      enqueueTask(async () => {
+      runWithLock(async () => {
         // Withdraws an earlier confirmation whose frame was lost.
         await removeConfirmedAction(cache, prompt.promptId);
         sendAnswer(prompt, false);
       }),
 
     handleRequest: promptId =>
-      enqueueTask(async () => {
+      runWithLock(async () => {
         const record = await readConfirmedAction(cache, promptId);
         if (record) {
           sendResult(record, record.result ?? (await executeOnce(record)));

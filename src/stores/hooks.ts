@@ -11,6 +11,12 @@ export function useOffline(): boolean {
   return useStore(connection.store, ({ status }) => status === 'offline');
 }
 
+/** Both this and `useOffline` are false while the socket is connecting. */
+export function useOnline(): boolean {
+  const { connection } = useServices();
+  return useStore(connection.store, ({ status }) => status === 'online');
+}
+
 export function useConversation(id?: string): Conversation | undefined {
   return useStore(useServices().conversations.store, ({ items }) =>
     items.find(conversation => conversation.id === id),

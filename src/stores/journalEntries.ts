@@ -1,15 +1,14 @@
 import type { JournalEntry, SyncPage } from '@binnacle/protocol';
+import { compareCodeUnits } from '../text/compareCodeUnits';
 import type { QueuedEdit } from './journalQueue';
 
-/** Newest first. ISO 8601 strings sort as their dates do. */
+/** Newest first. */
 export function compareEntries(a: JournalEntry, b: JournalEntry): number {
-  if (a.date !== b.date) {
-    return a.date < b.date ? 1 : -1;
-  }
-  if (a.updatedAt !== b.updatedAt) {
-    return a.updatedAt < b.updatedAt ? 1 : -1;
-  }
-  return a.id < b.id ? -1 : 1;
+  return (
+    compareCodeUnits(b.date, a.date) ||
+    compareCodeUnits(b.updatedAt, a.updatedAt) ||
+    compareCodeUnits(a.id, b.id)
+  );
 }
 
 export function findLatestEdit(

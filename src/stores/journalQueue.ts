@@ -21,7 +21,7 @@ export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 /** `queueId` identifies the app instance, such as a browser tab, that stored the edit. */
 const storedEditSchema = queuedEditSchema.extend({ queueId: z.string() });
 
-export interface JournalQueueState {
+interface JournalQueueState {
   /** Oldest first. */
   edits: QueuedEdit[];
   isRestored: boolean;

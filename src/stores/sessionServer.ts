@@ -5,13 +5,15 @@ import { sendRequest } from '../api/httpRequest';
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 const CHECK_TIMEOUT_MS = 10_000;
 
-function originOf(typed: string): string {
-  const address = typed.includes('://') ? typed : `https://${typed}`;
+function parseOrigin(input: string): string {
+  const address = input.includes('://') ? input : `https://${input}`;
   if (!z.url({ protocol: /^https?$/ }).safeParse(address).success) {
     throw new ExplainedError('Enter an address such as binnacle.example.org.');
   }
   const { protocol, hostname, origin } = new URL(address);
-  if (protocol === 'http:' && !LOOPBACK.includes(hostname)) {
+  // App Transport Security exempts local hosts, so iOS would allow them in a release build.
+  const allowsHttp = __DEV__ && LOOPBACK.includes(hostname);
+  if (protocol === 'http:' && !allowsHttp) {
     throw new ExplainedError(
       'Use an https address, so that your data travels encrypted.',
     );
@@ -19,9 +21,9 @@ function originOf(typed: string): string {
   return origin;
 }
 
-/** The origin of the server at an address as someone typed or pasted it. */
-export async function findServer(typed: string): Promise<string> {
-  const origin = originOf(typed.trim());
+/** Returns the origin of the address in `input`, once its /health route has responded. */
+export async function findServer(input: string): Promise<string> {
+  const origin = parseOrigin(input.trim());
   try {
     await sendRequest(
       `${origin}/health`,

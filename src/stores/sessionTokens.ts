@@ -12,7 +12,7 @@ import { sendRequest } from '../api/httpRequest';
 import type { Access, EndReason, SavedSession, Vault } from './sessionVault';
 
 /** Stores the tokens. Every write takes the vault's lock, so two tabs never redeem the same refresh token. */
-export interface TokenManager {
+interface TokenManager {
   accessToken: Credentials['accessToken'];
   /** Takes up the stored session, which another tab may have changed. */
   restore(): Promise<void>;

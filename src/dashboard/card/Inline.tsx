@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-renderer';
 import { onKeys } from '../../components';
+import { isWebAddress } from '../../platform/openLink';
 import { usePlatform } from '../../platform/platform';
 import { makeStyles, MONOSPACE, weights } from '../../theme';
 import { CitationMarks } from '../citations/CitationMarks';
 import { idsInMarks } from '../citations/marks';
-import { isWebAddress } from '../citations/sources';
 
 interface LinkProps {
   url: string;

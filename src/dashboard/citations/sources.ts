@@ -54,10 +54,6 @@ export function countSources(citations: Citation[]): number {
   return new Set(citations.map(sourceKey)).size;
 }
 
-export function isWebAddress(url: string | undefined): url is string {
-  return /^https?:\/\/[^\s/]/i.test(url ?? '');
-}
-
 export function quotesOf({ citations }: Source): string[] {
   return [...new Set(citations.flatMap(({ quotes }) => quotes))];
 }

@@ -1,6 +1,7 @@
+import { isWebAddress } from '../../platform/openLink';
 import { usePlatform } from '../../platform/platform';
 import { useDashboard } from '../dashboardContext';
-import { isWebAddress, type Source } from './sources';
+import type { Source } from './sources';
 
 interface Opener {
   label: string;

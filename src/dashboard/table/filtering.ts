@@ -1,16 +1,9 @@
 import type { Cell } from '@binnacle/protocol';
+import { normalizeText, splitWords } from '../../text/search';
 import { cellText, type Column } from './columns';
 
 /** Only a query word with one of these characters can match a number. */
 const NUMERIC_CHARACTER = /[\p{Nd}-]/u;
-
-/** Lowercases `text` and removes its diacritics. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Formatting is slow, so each distinct cell is formatted once, on demand. */
 function createColumnMatcher(
@@ -40,7 +33,7 @@ export function createRowFilter(
 ): (rowIndexes: number[], query: string) => number[] {
   const matchers = columns.map(createColumnMatcher);
   return (rowIndexes, query) => {
-    const words = normalizeText(query).split(/\s+/).filter(Boolean);
+    const words = splitWords(normalizeText(query));
     return rowIndexes.filter(rowIndex =>
       words.every(word =>
         matchers.some(matchesWord => matchesWord(rowIndex, word)),

@@ -1,5 +1,6 @@
 import type { Cell, CellType } from '@binnacle/protocol';
 import { wallTime } from '../../format';
+import { compareCodeUnits } from '../../text/compareCodeUnits';
 import type { Column } from './columns';
 
 export interface Sort {
@@ -28,13 +29,6 @@ function getNumericKey(cell: Cell, type: CellType): number {
     return wallTime(String(cell));
   }
   return type === 'text' && typeof cell === 'string' ? NaN : Number(cell);
-}
-
-function compareCodeUnits(a: string, b: string): number {
-  if (a === b) {
-    return 0;
-  }
-  return a < b ? -1 : 1;
 }
 
 /** Returns row indexes. Equal cells keep their original order in both directions. */

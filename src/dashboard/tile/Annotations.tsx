@@ -1,7 +1,7 @@
 import type { ComponentContent, Detail } from '@binnacle/protocol';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Sheet, Text } from '../../components';
+import { Sheet } from '../../components';
+import { DetailList } from '../../components/DetailList';
 import { CitationMarks } from '../citations/CitationMarks';
 import { unmarkedCitations } from '../citations/marks';
 import { useDashboard } from '../dashboardContext';
@@ -16,14 +16,7 @@ function Method({ details }: { details: Detail[] }): ReactElement {
     <>
       <TextButton label={METHOD} onPress={() => setOpen(true)} />
       <Sheet visible={open} title={METHOD} onClose={() => setOpen(false)}>
-        {details.map(({ label, value }, index) => (
-          <View key={index}>
-            <Note>{label}</Note>
-            <Text selectable variant="callout">
-              {value}
-            </Text>
-          </View>
-        ))}
+        <DetailList details={details} />
       </Sheet>
     </>
   );

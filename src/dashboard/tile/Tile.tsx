@@ -1,12 +1,11 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { Card, Icon, Text } from '../../components';
+import { Card, ErrorBoundary, Icon, Text } from '../../components';
 import { glide } from '../../components/motion';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { makeStyles } from '../../theme';
 import { contentTitle } from '../contentTitle';
 import type { Slot } from '../grid/slots';
-import { Boundary } from './Boundary';
 import { TileContent } from './TileContent';
 import { TileSkeleton } from './TileSkeleton';
 
@@ -34,7 +33,7 @@ function Unreadable(): ReactElement {
 function TileCard({ slot, live }: TileProps): ReactElement {
   const { id, filled, content } = slot;
   const styles = useStyles();
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
   const [fade] = useState(() => (live ? new Animated.Value(0) : undefined));
   useEffect(() => {
     if (filled && fade) {
@@ -51,14 +50,16 @@ function TileCard({ slot, live }: TileProps): ReactElement {
       style={[styles.fill, tone && tone !== 'lead' && styles[tone]]}
     >
       {filled ? (
-        <Animated.View style={[styles.fill, !still && { opacity: fade }]}>
-          <Boundary fallback={<Unreadable />}>
+        <Animated.View
+          style={[styles.fill, !reducedMotion && { opacity: fade }]}
+        >
+          <ErrorBoundary renderFallback={() => <Unreadable />}>
             {content ? (
               <TileContent id={id} content={content} />
             ) : (
               <Unreadable />
             )}
-          </Boundary>
+          </ErrorBoundary>
         </Animated.View>
       ) : (
         <TileSkeleton slot={slot} />

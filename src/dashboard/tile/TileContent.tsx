@@ -1,12 +1,17 @@
 import type { ComponentContent } from '@binnacle/protocol';
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, IconButton, showToast, Text } from '../../components';
+import {
+  ErrorBoundary,
+  Icon,
+  IconButton,
+  showToast,
+  Text,
+} from '../../components';
 import { makeStyles } from '../../theme';
 import { contentTitle } from '../contentTitle';
 import { Annotations } from './Annotations';
 import { Body } from './Body';
-import { Boundary } from './Boundary';
 
 const FullView = lazy(async () => ({
   default: (await import('../expanded/FullView')).FullView,
@@ -23,7 +28,7 @@ export function TileContent({ id, content }: TileContentProps): ReactElement {
   const title = contentTitle(content);
   const expand = (): void => setExpanded(true);
   const close = (): void => setExpanded(false);
-  const giveUp = (): void => {
+  const handleError = (): void => {
     close();
     showToast('The full view couldn’t be opened. Reopen the app.', 'danger');
   };
@@ -52,11 +57,11 @@ export function TileContent({ id, content }: TileContentProps): ReactElement {
       <Body id={id} content={content} onExpand={expand} />
       <Annotations content={content} />
       {expanded && (
-        <Boundary onError={giveUp}>
+        <ErrorBoundary onError={handleError}>
           <Suspense>
             <FullView id={id} content={content} onClose={close} />
           </Suspense>
-        </Boundary>
+        </ErrorBoundary>
       )}
     </>
   );

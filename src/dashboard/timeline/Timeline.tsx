@@ -6,7 +6,7 @@ import { useTheme } from '../../theme';
 import { Note } from '../tile/Note';
 import { TextButton } from '../tile/TextButton';
 import { useSize } from '../useSize';
-import { chronological } from './chronological';
+import { sortEvents } from './sortEvents';
 import { TimelineEvent } from './TimelineEvent';
 
 const MAX_EVENTS_IN_TILE = 6;
@@ -27,7 +27,7 @@ export function Timeline({ items, onExpand }: TimelineProps): ReactElement {
   }
   const isInTile = onExpand !== undefined;
   const horizontal = isInTile && width >= HORIZONTAL_MIN_WIDTH * fontScale;
-  const visibleItems = chronological(items).slice(
+  const visibleItems = sortEvents(items).slice(
     0,
     isInTile ? MAX_EVENTS_IN_TILE : undefined,
   );

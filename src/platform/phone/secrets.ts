@@ -1,9 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import EncryptedStorage from 'react-native-encrypted-storage';
+import { createSerialQueue } from '../../api/serialQueue';
 import type { Secrets } from '../secrets';
 
 let prepared: Promise<void> | undefined;
-let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** The iOS keychain outlives an uninstall, and would sign the next installation in. */
 async function clearEarlierInstallation(): Promise<void> {
@@ -37,9 +37,5 @@ export const phoneSecrets: Secrets = {
       await EncryptedStorage.removeItem(name);
     }
   },
-  exclusively(work) {
-    const turn = lastTurn.then(work, work);
-    lastTurn = turn;
-    return turn;
-  },
+  exclusively: createSerialQueue(),
 };

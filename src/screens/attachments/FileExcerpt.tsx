@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, Text } from '../../components';
+import { splitAtPhrases } from '../../text/search';
 import { makeStyles } from '../../theme';
-import { splitAtQuotes } from './splitAtQuotes';
 import type { PageExcerpt } from './useAttachmentContent';
 
 export function FileExcerpt({
@@ -25,7 +25,7 @@ export function FileExcerpt({
           variant="callout"
           color="secondary"
         >
-          {splitAtQuotes(paragraph, quotes).map((segment, index) =>
+          {splitAtPhrases(paragraph, quotes).map((segment, index) =>
             index % 2 === 0 ? (
               segment
             ) : (

@@ -13,7 +13,8 @@ import { Composer } from './composer/Composer';
 import { ConversationBody } from './ConversationBody';
 import { PendingPrompt } from './prompts/PendingPrompt';
 import { AskingContext, useAsking } from './useAsking';
-import { useMarkRead, useThread } from './useThread';
+import { useMarkRead } from './useMarkRead';
+import { useThread } from './useThread';
 
 export function ConversationScreen({
   navigation,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '../../components';
-import { splitAtMatches } from './matching';
+import { splitAtPhrases, splitWords } from '../../text/search';
 
 /** Words from a message, with those that were searched for in bold. */
 export function Excerpt({
@@ -10,14 +10,17 @@ export function Excerpt({
   text: string;
   query: string;
 }): ReactElement {
+  const segments = splitAtPhrases(text, splitWords(query), {
+    ignoreCase: true,
+  });
   return (
     <Text variant="small" color="secondary" numberOfLines={3}>
-      {splitAtMatches(text, query).map((piece, place) =>
-        place % 2 === 0 ? (
-          piece
+      {segments.map((segment, index) =>
+        index % 2 === 0 ? (
+          segment
         ) : (
-          <Text key={place} variant="small" weight="bold">
-            {piece}
+          <Text key={index} variant="small" weight="bold">
+            {segment}
           </Text>
         ),
       )}

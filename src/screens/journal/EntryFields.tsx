@@ -1,4 +1,5 @@
 import {
+  journalContentSchema,
   MAX_ENTRY_BODY_LENGTH,
   MAX_TAG_COUNT,
   normalizeTags,
@@ -8,8 +9,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { TextField } from '../../components';
 import { makeStyles } from '../../theme';
+import { getFieldErrors } from '../fieldErrors';
 import { EntryDateField } from './EntryDateField';
-import { validateEntry } from './entryStatus';
 import { MoodPicker } from './MoodPicker';
 
 /** Well above the valid length, so an oversized paste shows an error instead of being cut. */
@@ -39,7 +40,7 @@ export function EntryFields({
   const [typedTags, setTypedTags] = useState('');
   const savedTags = content.tags.join(', ');
   const isTypedTagsCurrent = parseTags(typedTags).join(', ') === savedTags;
-  const errors = validateEntry(content);
+  const errors = getFieldErrors(journalContentSchema.safeParse(content).error);
 
   const changeMood = useCallback(
     (mood: number | null) => onChange({ mood }),

@@ -1,5 +1,4 @@
 import type { JournalContent, JournalEntry } from '@binnacle/protocol';
-import { StackActions } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import { formatIsoDate } from '../../format';
 import type { ScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/useGoBack';
 import { useServices } from '../../services';
 import { useOffline } from '../../stores/hooks';
 import { findEntry, findLatestEdit } from '../../stores/journalEntries';
@@ -34,6 +34,7 @@ export function JournalEntryScreen({
 }: ScreenProps<'JournalEntry'>): ReactElement {
   const { journal } = useServices();
   const isOffline = useOffline();
+  const closeEditor = useGoBack();
   const { items: synced, loaded } = useStore(journal.syncedStore);
   const { edits, isRestored, hasStorageError, hasConnectionError } = useStore(
     journal.queueStore,
@@ -65,14 +66,6 @@ export function JournalEntryScreen({
     },
     [journal, navigation, entryId, isNew],
   );
-
-  function closeEditor(): void {
-    navigation.dispatch(
-      navigation.canGoBack()
-        ? StackActions.pop()
-        : StackActions.replace('Tabs', { screen: 'Journal' }),
-    );
-  }
 
   function deleteEntry(deleted: JournalEntry): Promise<void> {
     closeEditor();

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { onKeys, Text, Touchable } from '../../components';
+import { Text } from '../../components';
 import { FormField } from '../../components/FormField';
+import { Radio } from '../../components/Radio';
 import { makeStyles } from '../../theme';
 import { MOOD_LABELS, MoodFace } from './MoodFace';
 
@@ -25,20 +26,18 @@ export const MoodPicker = memo(function MoodPickerView({
           const color = isSelected ? 'onAction' : 'quiet';
           const toggleMood = (): void => onChange(isSelected ? null : mood);
           return (
-            <Touchable
+            <Radio
               key={label}
-              role="radio"
               aria-label={`${label}, ${mood} of 5`}
-              aria-checked={isSelected}
+              checked={isSelected}
               onPress={toggleMood}
-              {...onKeys({ ' ': toggleMood })}
               style={[styles.option, isSelected && styles.selected]}
             >
               <MoodFace mood={mood} size={26} color={color} />
               <Text variant="caption" weight="medium" color={color}>
                 {label}
               </Text>
-            </Touchable>
+            </Radio>
           );
         })}
       </View>

@@ -1,16 +1,7 @@
-import { journalContentSchema, type JournalContent } from '@binnacle/protocol';
+import { journalContentSchema } from '@binnacle/protocol';
 import type { IconName } from '../../components';
 import type { QueuedEdit } from '../../stores/journalQueue';
 import type { ColorName } from '../../theme';
-
-type FieldErrors = Partial<Record<keyof JournalContent, string>>;
-
-export function validateEntry(content: JournalContent): FieldErrors {
-  const issues = journalContentSchema.safeParse(content).error?.issues ?? [];
-  return Object.fromEntries(
-    issues.map(({ path, message }) => [path[0], message]),
-  );
-}
 
 export type SaveStatus = 'saved' | 'saving' | 'local' | 'failed';
 

@@ -12,7 +12,7 @@ import { FormField } from '../../../components/FormField';
 import { PickerButton } from '../../../components/PickerButton';
 import { useServices } from '../../../services';
 import { useConversation } from '../../../stores/hooks';
-import { mergeMatches } from '../../conversations/matching';
+import { filterByTitle } from '../../conversations/matching';
 
 const LABEL = 'Post results in';
 const NEW_CONVERSATION_LABEL = 'A new conversation';
@@ -65,7 +65,7 @@ function ConversationOptions({
 }: ConversationFieldProps): ReactElement {
   const [query, setQuery] = useState('');
   const { items } = useStore(useServices().conversations.store);
-  const matches = mergeMatches(query, items, []);
+  const matches = filterByTitle(items, query);
   const options = [
     { id: null, title: NEW_CONVERSATION_LABEL },
     ...matches.slice(0, MAX_OPTION_COUNT),

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { onKeys, Text, Touchable } from '../../../components';
+import { Text } from '../../../components';
 import { FormField } from '../../../components/FormField';
+import { Radio } from '../../../components/Radio';
 import { makeStyles } from '../../../theme';
 
 export interface DayOption {
@@ -30,15 +31,12 @@ export function DayGrid({
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map(option => {
           const selected = option.value === value;
-          const selectOption = (): void => onChange(option.value);
           return (
-            <Touchable
+            <Radio
               key={option.value}
-              role="radio"
               aria-label={option.accessibleName}
-              aria-checked={selected}
-              onPress={selectOption}
-              {...onKeys({ ' ': selectOption })}
+              checked={selected}
+              onPress={() => onChange(option.value)}
               style={styles.cell}
             >
               <View style={[styles.content, selected && styles.selected]}>
@@ -52,7 +50,7 @@ export function DayGrid({
                   {option.label}
                 </Text>
               </View>
-            </Touchable>
+            </Radio>
           );
         })}
       </View>

@@ -1,8 +1,8 @@
-import { StackActions } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState, Screen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useGoBack } from '../../../navigation/useGoBack';
 import { useServices } from '../../../services';
 import { AwaitingSync } from '../../AwaitingSync';
 import { OfflineBanner } from '../../OfflineBanner';
@@ -26,7 +26,7 @@ export function TaskEditorScreen(props: EditorProps): ReactElement {
   );
 }
 
-function TaskEditor({ navigation, route }: EditorProps): ReactElement {
+function TaskEditor({ route }: EditorProps): ReactElement {
   const { taskId, conversationId, messageId } = route.params ?? {};
   const { tasks, threads } = useServices();
 
@@ -44,13 +44,7 @@ function TaskEditor({ navigation, route }: EditorProps): ReactElement {
   // Read once, so that a sync cannot overwrite unsaved input.
   const [initialValues] = useState(readInitialValues);
 
-  const closeEditor = useCallback(() => {
-    if (navigation.canGoBack()) {
-      navigation.goBack();
-    } else {
-      navigation.dispatch(StackActions.replace('Tabs', { screen: 'Tasks' }));
-    }
-  }, [navigation]);
+  const closeEditor = useGoBack();
 
   return initialValues ? (
     <TaskForm

@@ -7,6 +7,7 @@ import {
   type Recurrence,
   type ScheduledTask,
 } from '@binnacle/protocol';
+import { getFieldErrors } from '../../fieldErrors';
 import { getDeviceTimezone } from '../scheduleText';
 
 /** Holds a value for every recurrence's field, so switching recurrence loses none. */
@@ -58,9 +59,7 @@ export function validateForm(
   now: Date,
 ): { errors: TaskFormErrors; nextRunAt: Date | null } {
   const { error } = newTaskSchema.safeParse(toTaskInput(values));
-  const errors: TaskFormErrors = Object.fromEntries(
-    error?.issues.map(({ path, message }) => [path[0], message]) ?? [],
-  );
+  const errors: TaskFormErrors = getFieldErrors(error);
   if (!values.active || errors.date || errors.timeOfDay || errors.timezone) {
     return { errors, nextRunAt: null };
   }
