@@ -140,7 +140,7 @@ test.concurrent.for(['SIGKILL', 'SIGSTOP'] as const)(
       await first.decide('journal.read', 'denied');
       expect(await first.settled(run)).toEqual(finished);
     }
-    expect(bodiesOf(finished).slice(1)).toEqual([
+    expect(bodiesOf(finished)).toEqual([
       'found finished',
       'found hold unfinished',
     ]);
