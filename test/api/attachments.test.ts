@@ -224,8 +224,8 @@ describe('processing', () => {
 
   test('delivers the final state through sync', async () => {
     const { id } = await uploadNotes();
-    const { attachments } = await client.get('/sync?since=0');
-    expect(attachments.changed).toMatchObject([{ id, state: 'ready' }]);
+    const changes = await client.get('/sync?since=0');
+    expect(changes.attachments.changed).toMatchObject([{ id, state: 'ready' }]);
   });
 
   test("stores the parser's error message", async () => {

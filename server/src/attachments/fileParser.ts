@@ -2,14 +2,15 @@ import type { Database } from '../db/database';
 import { problemOf } from '../evidence/problemOf';
 import { findActiveHandler } from '../formatHandlers/handlers';
 import { runHandler } from '../formatHandlers/runHandler';
-import type { FileInput, FileResult } from '../formats/fileContent';
+import type { FileResult } from '../formats/fileContent';
+import { loadBytes, type FileSource } from '../formats/fileSource';
 import type { Isolation } from '../isolation/isolation';
 import { Problem } from '../problem';
 
 /** Parses `file` with a built-in reader, or else with an active format handler of `userId`. */
 export type FileParser = (
   userId: string,
-  file: FileInput,
+  file: FileSource,
   signal: AbortSignal,
 ) => Promise<FileResult>;
 
@@ -31,12 +32,9 @@ export function createFileParser(
       return result;
     }
     const { code, mimeType, formatName } = handler;
+    const bytes = await loadBytes(file);
     try {
-      const content = await runHandler(
-        isolation,
-        { code, bytes: file.bytes },
-        signal,
-      );
+      const content = await runHandler(isolation, { code, bytes }, signal);
       return { ...content, status: 'ready', mimeType };
     } catch (error) {
       throw new Problem(

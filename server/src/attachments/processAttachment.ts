@@ -1,24 +1,31 @@
+import { writeFile } from 'node:fs/promises';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import { applyActiveHandlers } from '../formatHandlers/handlers';
 import type { FileResult } from '../formats/fileContent';
+import { withTemporaryPath } from '../formats/temporaryPath';
 import type { Job, JobHandler } from '../jobs/runJob';
 import { wakeRuns } from '../runs/wakeRuns';
-import { createAttachmentReader } from './attachmentReader';
 import { findAttachments } from './attachments';
+import { readChunks } from './blobs';
 import { createFileParser } from './fileParser';
 import { saveResult, type ProcessingResult } from './saveResult';
 import type { AttachmentRecord } from './tables';
 
-async function parseAttachment(
+function parseAttachment(
   { db, isolation }: Context,
   attachment: AttachmentRecord,
   signal: AbortSignal,
 ): Promise<FileResult> {
-  const { userId, fileName } = attachment;
-  const bytes = await createAttachmentReader(db).loadOriginal(attachment);
+  const { id: attachmentId, userId, fileName } = attachment;
   const parseFile = createFileParser(db, isolation);
-  return parseFile(userId, { fileName, bytes }, signal);
+  return withTemporaryPath(async path => {
+    await writeFile(
+      path,
+      readChunks(db, { userId, attachmentId, blobName: 'original' }),
+    );
+    return parseFile(userId, { fileName, path }, signal);
+  });
 }
 
 function commitResult(

@@ -1,3 +1,5 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
 import { describeOversizeFile, MAX_ATTACHMENT_BYTES } from '@binnacle/protocol';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -7,7 +9,9 @@ import { Problem } from '../problem';
 export interface Upload {
   fileName: string;
   mimeType: string;
-  bytes: Buffer;
+  sizeBytes: number;
+  /** The temporary file that holds the content. */
+  path: string;
 }
 
 const MAX_NAME_LENGTH = 255;
@@ -25,7 +29,22 @@ function rejectMalformedUpload(): never {
   );
 }
 
-export async function receiveUpload(request: FastifyRequest): Promise<Upload> {
+/** Reports a read error as the client's, whereas a write error is the server's. */
+async function* readPart(
+  content: AsyncIterable<Buffer>,
+): AsyncGenerator<Buffer> {
+  try {
+    yield* content;
+  } catch {
+    rejectMalformedUpload();
+  }
+}
+
+/** Streams the file to `path`, so that a slow upload holds neither memory nor a database connection. */
+export async function receiveUpload(
+  request: FastifyRequest,
+  path: string,
+): Promise<Upload> {
   const part = await request
     .file({
       limits: { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10 },
@@ -38,9 +57,15 @@ export async function receiveUpload(request: FastifyRequest): Promise<Upload> {
   // React Native percent-encodes a part's filename, so the app sends the name as a field.
   const nameField = nameFieldSchema.safeParse(part.fields.fileName).data;
   const fileName = normalizeFileName(nameField?.value ?? part.filename ?? '');
-  const bytes = await part.toBuffer().catch(rejectMalformedUpload);
+  const output = createWriteStream(path);
+  await pipeline(readPart(part.file), output);
   if (part.file.truncated) {
     throw new Problem('too_large', describeOversizeFile(fileName), 413);
   }
-  return { fileName, mimeType: oneLine(part.mimetype), bytes };
+  return {
+    fileName,
+    mimeType: oneLine(part.mimetype),
+    sizeBytes: output.bytesWritten,
+    path,
+  };
 }

@@ -12,6 +12,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
 import type { SourcePart } from '../evidence/source';
+import { withTemporaryPath } from '../formats/temporaryPath';
 import type { Api } from '../http/api';
 import { counter, idParams } from '../http/schemas';
 import { createUserRateLimit } from '../http/userRateLimit';
@@ -100,12 +101,14 @@ export async function registerAttachmentRoutes(
         response: { 200: attachmentSchema },
       },
     },
-    async request => {
+    request => {
       context.isolation.warm('readFile', 'long');
-      const upload = await receiveUpload(request);
-      return toAttachment(
-        await storeUpload(context, request.caller.userId, upload),
-      );
+      return withTemporaryPath(async path => {
+        const upload = await receiveUpload(request, path);
+        return toAttachment(
+          await storeUpload(context, request.caller.userId, upload),
+        );
+      });
     },
   );
 

@@ -7,7 +7,7 @@ import { addJob } from '../jobs/addJob';
 import { Problem } from '../problem';
 import { markChanged } from '../sync/markChanged';
 import { isUnsent, loadAttachment } from './attachments';
-import { writeBlob } from './blobs';
+import { writeBlobFromFile } from './blobs';
 import type { Upload } from './receiveUpload';
 import { attachments, type AttachmentRecord } from './tables';
 
@@ -16,7 +16,7 @@ const MAX_UNSENT_UPLOADS = 100;
 async function registerUpload(
   scope: UserTransaction,
   attachmentId: string,
-  { fileName, bytes }: Upload,
+  { fileName, sizeBytes }: Upload,
 ): Promise<void> {
   const unsentCount = await scope.tx.$count(
     attachments,
@@ -33,7 +33,7 @@ async function registerUpload(
     actor: 'user',
     action: 'attachment.upload',
     outcome: 'confirmed',
-    detail: { attachmentId, sizeBytes: bytes.length },
+    detail: { attachmentId, sizeBytes },
     personal: { fileName },
   });
   await markChanged(scope, 'attachments', attachmentId);
@@ -46,7 +46,7 @@ export function storeUpload(
   userId: string,
   upload: Upload,
 ): Promise<AttachmentRecord> {
-  const { fileName, mimeType, bytes } = upload;
+  const { fileName, mimeType, sizeBytes, path } = upload;
   const attachmentId = randomUUID();
   return db.transaction(async tx => {
     await tx.insert(attachments).values({
@@ -54,11 +54,15 @@ export function storeUpload(
       userId,
       fileName,
       mimeType,
-      sizeBytes: bytes.length,
+      sizeBytes,
       state: 'processing',
       createdAt: clock.now(),
     });
-    await writeBlob(tx, { userId, attachmentId, blobName: 'original' }, bytes);
+    await writeBlobFromFile(
+      tx,
+      { userId, attachmentId, blobName: 'original' },
+      path,
+    );
     await inUserTransaction({ db: tx, clock }, userId, scope =>
       registerUpload(scope, attachmentId, upload),
     );
