@@ -1,3 +1,4 @@
+import { DAY_MS } from '@binnacle/protocol';
 import { readBriefing, type Briefing } from './briefing';
 import { listMemories } from './memory/recall';
 import type { Rule } from './rule';
@@ -11,7 +12,6 @@ const NOTE =
   /\bto (?<name>.{1,40}?) (?:saying|to say|that)(?: that)? (?<words>[^]+)/i;
 const DATED =
   /\d{4}-\d\d-\d\d|\b(today|tomorrow|(mon|tues|wednes|thurs|fri|satur|sun)day)\b/i;
-const DAY_MS = 86_400_000;
 
 const NEEDS_A_MODEL = {
   type: 'card',

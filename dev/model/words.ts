@@ -1,3 +1,9 @@
+export const MONTHS =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+export const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+
 /** Matches any of the space-separated patterns as a whole word. */
 export function anyWord(patterns: string, flags: string = ''): RegExp {
   const choices = patterns.trim().split(/\s+/).join('|');

@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import { setTimeout as delay } from 'node:timers/promises';
 import { renderHtml } from './renderHtml';
 import { renderPdf } from './renderPdf';
 import { ABOUT_PAGE, TOPICS } from './topics';
@@ -7,17 +6,12 @@ import { ABOUT_PAGE, TOPICS } from './topics';
 export interface SampleWebOptions {
   /** Where the sample web is served. */
   webUrl: string;
-  /** A fixed cost for each request, for benchmarks. */
-  delayMs?: number;
 }
 
 export async function sampleWeb(
   api: FastifyInstance,
-  { webUrl, delayMs }: SampleWebOptions,
+  { webUrl }: SampleWebOptions,
 ): Promise<void> {
-  if (delayMs) {
-    api.addHook('onRequest', () => delay(delayMs));
-  }
   api.get('/', (_request, reply) =>
     reply.redirect(`${webUrl}/${ABOUT_PAGE.path}`),
   );

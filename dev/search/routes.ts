@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import { setTimeout as delay } from 'node:timers/promises';
 import * as z from 'zod';
 import { daysAgo } from '../sampleWeb/calendar';
 import type { SampleWebOptions } from '../sampleWeb/routes';
@@ -17,7 +16,7 @@ const searchSchema = z.object({
 /** SearXNG's JSON interface, over the sample web. */
 export async function searchStandIn(
   api: FastifyInstance,
-  { webUrl, delayMs }: SampleWebOptions,
+  { webUrl }: SampleWebOptions,
 ): Promise<void> {
   api.get('/search', async (request, reply) => {
     const { data: search } = searchSchema.safeParse(request.query);
@@ -26,9 +25,6 @@ export async function searchStandIn(
     }
     if (search.format !== 'json') {
       return reply.code(403).type('text/html').send('<h1>Forbidden</h1>');
-    }
-    if (delayMs) {
-      await delay(delayMs);
     }
     const oldest = search.time_range ? DAYS_IN[search.time_range] : Infinity;
     const pages = searchSampleWeb(search.q).filter(

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@binnacle/protocol';
 import { drift } from './noise';
 
 /** One hour's weather in metric units, under Open-Meteo's names. */
@@ -9,7 +10,6 @@ export interface Hour {
   weather_code: number;
 }
 
-const DAY_MS = 86_400_000;
 const RAIN_CLOUD = 0.72;
 
 function wave(turns: number): number {

@@ -34,7 +34,7 @@ function tableLines(table: TablePayload, cite: Cite): string[] {
   ];
 }
 
-function bodyLines(
+function formatBodyLines(
   { type, payload }: Exclude<ComponentContent, { type: 'citations' }>,
   cite: Cite,
 ): string[] {
@@ -73,7 +73,7 @@ export function dashboardText(
       ? []
       : [
           contentTitle(content) + cite(unmarkedCitations(content)),
-          ...bodyLines(content, cite),
+          ...formatBodyLines(content, cite),
           content.payload.caption,
         ],
   );

@@ -156,22 +156,22 @@ export function createAccountData({
     }
   }
 
-  function wake(): void {
+  function reconnectAndRefresh(): void {
     connection.check();
     refreshAll();
   }
 
-  function wakeInForeground(): void {
+  function refreshIfForeground(): void {
     if (AppState.currentState === 'active') {
-      wake();
+      reconnectAndRefresh();
     }
   }
 
   function keepCurrent(): () => void {
     void drafts.restore();
-    wake();
-    const timer = setInterval(wakeInForeground, SYNC_EVERY_MS);
-    const foreground = AppState.addEventListener('change', wakeInForeground);
+    reconnectAndRefresh();
+    const timer = setInterval(refreshIfForeground, SYNC_EVERY_MS);
+    const foreground = AppState.addEventListener('change', refreshIfForeground);
     return () => {
       clearInterval(timer);
       foreground.remove();

@@ -1,4 +1,5 @@
 import { termsOf } from '../../../server/src/evidence/text/terms';
+import { lineAfter } from '../briefing';
 
 /** One numbered sentence of a prompt. */
 export interface Line {
@@ -45,7 +46,7 @@ export function parseEvidencePrompt(input: string): EvidencePrompt {
       },
     );
   });
-  const question = /^Question: (.*)/m.exec(input)?.[1] ?? '';
+  const question = lineAfter('Question', input) ?? '';
   const topic = /^Cover only.*?: (.*)/m.exec(input)?.[1] ?? question;
   return { lines, question, topic };
 }

@@ -1,11 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
-import { anyWord, keywords } from '../words';
+import { anyWord, keywords, MONTHS } from '../words';
 import type { ToolRule } from './toolRule';
 
-const MONTHS =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
 const PERIOD = new RegExp(
   `\\b(?:(?<day>today|yesterday)|(?<which>this|last|past) (?:(?<count>\\d{1,3}) )?(?<unit>day|week|month|year)s?|in (?<month>${MONTHS.join('|')}))\\b`,
   'i',

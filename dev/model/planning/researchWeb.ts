@@ -1,5 +1,5 @@
 import type { Briefing } from '../briefing';
-import { anyWord, keywords, trimPunctuation } from '../words';
+import { anyWord, keywords, ORDINALS, trimPunctuation } from '../words';
 import type { ToolRule } from './toolRule';
 
 const ASKS = anyWord(
@@ -17,7 +17,6 @@ const PRONOUN = anyWord('it its they them their');
 const ELLIPTICAL_QUESTION =
   /^(?:which (?:one )?is (?:the )?(?:most |more )?\w+|\w+ (?:do|can|should) I \w+|who (?:can )?\w+|how \w+|why|when|where)\W*$/i;
 const SUMMARY_WITHOUT_SOURCE = /^summari[sz]e\W*$/i;
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const REFERENCE = new RegExp(
   `\\b(?:(${ORDINALS.join('|')}|last) (?:one|point|story|item|result)|(?:about|on|research) (?:that|it|this)\\W*$|more\\W*$)`,
   'i',

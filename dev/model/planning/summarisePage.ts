@@ -1,7 +1,7 @@
+import { ORDINALS } from '../words';
 import type { ToolRule } from './toolRule';
 
 const LINK = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?)]/g;
-const ORDINALS = ['first', 'second', 'third', 'fourth'];
 const SOURCE_REFERENCE = new RegExp(
   `(?<=\\bsummari[sz]e the )(?:${ORDINALS.join('|')}) (?:source|link|article)`,
   'i',

@@ -1,5 +1,5 @@
 import { findHomeTown, parseMemories } from '../memory/recall';
-import { anyWord, keywords, trimPunctuation } from '../words';
+import { anyWord, keywords, MONTHS, trimPunctuation } from '../words';
 import type { ToolRule } from './toolRule';
 
 const TOOL = 'weather.lookup';
@@ -18,8 +18,7 @@ const NOT_A_PLACE = anyWord(
   'g',
 );
 
-const MONTH =
-  '(january|february|march|april|may|june|july|august|september|october|november|december)';
+const MONTH = `(${MONTHS.join('|')})`;
 const MONTH_NAME = anyWord(MONTH);
 const DAY = `(today|(day\\safter\\s)?tomorrow|yesterday|christmas(\\seve|\\sday)?(?!\\sisland)|((this|next|last)\\s)?(mon|tues|wednes|thurs|fri|satur|sun)day)`;
 const PART = '(morning|afternoon|evening|night)';

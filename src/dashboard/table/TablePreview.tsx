@@ -9,7 +9,7 @@ import { TableRow } from './TableRow';
 import { useTable } from './useTable';
 
 /** Enough for a week. */
-const MOST_IN_TILE = 7;
+const MAX_ROWS_IN_TILE = 7;
 
 interface TablePreviewProps {
   id: string;
@@ -28,12 +28,12 @@ export function TablePreview({
     <>
       <HorizontalScroller role="table" aria-label={table.title}>
         <TableHeader id={id} shape={shape} />
-        {rows.slice(0, MOST_IN_TILE).map((row, position) => (
+        {rows.slice(0, MAX_ROWS_IN_TILE).map((row, position) => (
           <TableRow key={position} shape={shape} row={row} />
         ))}
       </HorizontalScroller>
       {rows.length === 0 && <Note>No rows</Note>}
-      {rows.length > MOST_IN_TILE && (
+      {rows.length > MAX_ROWS_IN_TILE && (
         <TextButton
           label={`Show all ${formatCount(rows.length, 'row')}`}
           onPress={onExpand}

@@ -26,7 +26,7 @@ interface Asking extends LastSend {
   ask(text: string, attachmentIds?: string[]): Promise<string | undefined>;
   /** Sends a run's question again, with the same files. */
   repeatRun(run: Pick<Run, 'id' | 'question'>): void;
-  /** Present while a run is working. */
+  /** Defined while a run is active. */
   stop?: () => void;
 }
 
@@ -54,28 +54,28 @@ export function useAsking(
     };
   }, [key]);
 
-  const working = thread.messages.flatMap(({ run }) =>
+  const activeRunIds = thread.messages.flatMap(({ run }) =>
     run && !isFinal(run.state) ? [run.id] : [],
   );
 
-  function record(send: LastSend): void {
+  function setLastSend(send: LastSend): void {
     setSends(others => ({ ...others, [key]: send }));
   }
 
   const { sending } = sends[key] ?? {};
-  const arrived = useStore(services.drafts.store, drafts =>
+  const isAttemptDelivered = useStore(services.drafts.store, drafts =>
     thread.messages.some(({ id }) => id === drafts[key]?.attempt?.messageId),
   );
   // A send whose reply was lost turns out to have reached the server.
-  const onArrival = useEffectEvent(() => {
+  const onAttemptDelivered = useEffectEvent(() => {
     services.drafts.settleAttempt(key);
-    record({ answerId: thread.messages.at(-1)?.id });
+    setLastSend({ answerId: thread.messages.at(-1)?.id });
   });
   useEffect(() => {
-    if (arrived && !sending) {
-      onArrival();
+    if (isAttemptDelivered && !sending) {
+      onAttemptDelivered();
     }
-  }, [arrived, sending]);
+  }, [isAttemptDelivered, sending]);
 
   const hasPendingUpload = useStore(services.attachments.uploads, uploads =>
     uploads.some(upload => upload.draftKey === key),
@@ -85,17 +85,17 @@ export function useAsking(
     text: string,
     attachmentIds = services.drafts.store.getState()[key]?.attachmentIds,
   ): Promise<string | undefined> {
-    record({ sending: true });
+    setLastSend({ sending: true });
     try {
       const answer = await services.ask(destination, text, attachmentIds);
-      record({ answerId: answer.id });
+      setLastSend({ answerId: answer.id });
       // The user may have moved to another conversation meanwhile.
       if (!destination.conversationId && shownKey.current === key) {
         onCreated(answer.conversationId);
       }
       return answer.conversationId;
     } catch (error) {
-      record({ error: messageOf(error) });
+      setLastSend({ error: messageOf(error) });
       services.connection.check();
     }
   }
@@ -108,14 +108,17 @@ export function useAsking(
   };
 
   function stop(): void {
-    working.forEach(runId => services.connection.send({ type: 'stop', runId }));
+    activeRunIds.forEach(runId =>
+      services.connection.send({ type: 'stop', runId }),
+    );
   }
 
   return {
     ...sends[key],
-    canAsk: !offline && !sending && !hasPendingUpload && working.length === 0,
+    canAsk:
+      !offline && !sending && !hasPendingUpload && activeRunIds.length === 0,
     ask,
     repeatRun,
-    stop: working.length > 0 ? stop : undefined,
+    stop: activeRunIds.length > 0 ? stop : undefined,
   };
 }

@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { mergeMatches } from './matching';
 
 const known = [

@@ -133,7 +133,7 @@ export function Composer({
   );
 }
 
-const TALLEST_INPUT = 188;
+const MAX_INPUT_HEIGHT = 188;
 const PILL_PADDING = 5;
 
 const useStyles = makeStyles(({ colors, shadow, size, space, type }) => ({
@@ -152,7 +152,7 @@ const useStyles = makeStyles(({ colors, shadow, size, space, type }) => ({
     ...type.body,
     flex: 1,
     minHeight: size.touch,
-    maxHeight: TALLEST_INPUT,
+    maxHeight: MAX_INPUT_HEIGHT,
     paddingLeft: space.xs,
     paddingRight: space.sm,
     paddingTop: 10,

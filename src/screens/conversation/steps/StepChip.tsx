@@ -2,36 +2,40 @@ import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Spinner, Text, Touchable } from '../../../components';
 import { makeStyles } from '../../../theme';
-import type { StepLook } from './stepLook';
+import type { StepDisplay } from './stepDisplay';
 
 const Pop = lazy(async () => ({ default: (await import('./Pop')).Pop }));
 
 interface StepChipProps {
-  look: StepLook;
+  display: StepDisplay;
   /** The chips of an earlier answer appear without motion. */
   live: boolean;
-  /** Shows `look.shortLabel`. */
+  /** Shows `display.shortLabel`. */
   compact?: boolean;
   onPress?: () => void;
 }
 
 export function StepChip({
-  look: { label, shortLabel = label, state, mark },
+  display: { label, shortLabel = label, state, icon },
   live,
   compact,
   onPress,
 }: StepChipProps): ReactElement {
   const styles = useStyles();
-  const [moves] = useState(live);
-  const icon = mark ? <Icon {...mark} size={MARK} /> : <Spinner size={MARK} />;
+  const [isAnimated] = useState(live);
+  const indicator = icon ? (
+    <Icon {...icon} size={ICON_SIZE} />
+  ) : (
+    <Spinner size={ICON_SIZE} />
+  );
   const pill = (
     <View style={styles.pill}>
-      {moves ? (
-        <Suspense fallback={icon}>
-          <Pop key={state}>{icon}</Pop>
+      {isAnimated ? (
+        <Suspense fallback={indicator}>
+          <Pop key={state}>{indicator}</Pop>
         </Suspense>
       ) : (
-        icon
+        indicator
       )}
       <Text
         variant="small"
@@ -57,7 +61,7 @@ export function StepChip({
   );
 }
 
-const MARK = 15;
+const ICON_SIZE = 15;
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   target: {

@@ -4,7 +4,12 @@ import { ScrollView, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 import { makeStyles } from '../../../theme';
 import { StepChip } from './StepChip';
-import { FINISHING, getStepLook, PLANNING, type StepLook } from './stepLook';
+import {
+  FINISHING,
+  getStepDisplay,
+  PLANNING,
+  type StepDisplay,
+} from './stepDisplay';
 import { StepSheet } from './StepSheet';
 
 export function StepChips({
@@ -17,21 +22,21 @@ export function StepChips({
   const [openId, setOpenId] = useState<string>();
   const open = steps.find(({ id }) => id === openId);
   const live = !isFinal(state);
-  const getLook = (step: AgentStep): StepLook =>
-    getStepLook(step, step.tool === prompt?.tool);
+  const getDisplay = (step: AgentStep): StepDisplay =>
+    getStepDisplay(step, step.tool === prompt?.tool);
   const chips = (
     <View aria-live="polite" style={[styles.chips, wide && styles.wrapped]}>
       {steps.map(step => (
         <StepChip
           key={step.id}
-          look={getLook(step)}
+          display={getDisplay(step)}
           live={live}
           compact={!wide && steps.length > 1}
           onPress={() => setOpenId(step.id)}
         />
       ))}
       {live && steps.every(({ status }) => status !== 'pending') && (
-        <StepChip live look={steps.length > 0 ? FINISHING : PLANNING} />
+        <StepChip live display={steps.length > 0 ? FINISHING : PLANNING} />
       )}
     </View>
   );
@@ -54,7 +59,7 @@ export function StepChips({
       {open && (
         <StepSheet
           step={open}
-          state={getLook(open).state}
+          state={getDisplay(open).state}
           onClose={() => setOpenId(undefined)}
         />
       )}

@@ -13,7 +13,7 @@ import { useCardActions } from './useCardActions';
 export function Answer({ message }: { message: Message }): ReactElement {
   const { run, components } = message;
   const styles = useStyles();
-  const picture = useRef<View>(null);
+  const captureRef = useRef<View>(null);
   const onAction = useCardActions(run);
   const placeholders = run?.placeholders ?? [];
   return (
@@ -34,7 +34,7 @@ export function Answer({ message }: { message: Message }): ReactElement {
         <StepChips state={run.state} steps={run.steps} prompt={run.prompt} />
       )}
       {components.length + placeholders.length > 0 && (
-        <View ref={picture} collapsable={false} style={styles.picture}>
+        <View ref={captureRef} collapsable={false} style={styles.capture}>
           <Dashboard
             components={components}
             placeholders={placeholders}
@@ -55,7 +55,7 @@ export function Answer({ message }: { message: Message }): ReactElement {
           runId={run.id}
           question={run.question}
           components={components}
-          picture={picture}
+          captureRef={captureRef}
           repeatable={run.state !== 'failed'}
         >
           {run.state === 'completed' && !run.scheduledFor && (
@@ -72,5 +72,5 @@ const GAP = 6;
 const useStyles = makeStyles(({ colors }) => ({
   answer: { gap: GAP },
   // The padding frames the shared image and takes no room on the screen.
-  picture: { margin: -GAP, padding: GAP, backgroundColor: colors.canvas },
+  capture: { margin: -GAP, padding: GAP, backgroundColor: colors.canvas },
 }));

@@ -18,7 +18,9 @@ const CONFIRMATIONS: Partial<Record<ShareOutcome, string>> = {
   downloaded: 'Image saved',
 };
 
-async function report(sharing: Promise<ShareOutcome>): Promise<void> {
+async function reportShareOutcome(
+  sharing: Promise<ShareOutcome>,
+): Promise<void> {
   try {
     const confirmation = CONFIRMATIONS[await sharing];
     if (confirmation) {
@@ -34,7 +36,7 @@ interface AnswerActionsProps {
   question: string;
   components: DashboardComponent[];
   /** The view to share as an image. */
-  picture: RefObject<View | null>;
+  captureRef: RefObject<View | null>;
   repeatable: boolean;
   /** Additional buttons. */
   children?: ReactNode;
@@ -44,7 +46,7 @@ export function AnswerActions({
   runId,
   question,
   components,
-  picture,
+  captureRef,
   repeatable,
   children,
 }: AnswerActionsProps): ReactElement {
@@ -52,7 +54,7 @@ export function AnswerActions({
   const { sharing } = usePlatform();
   const { canAsk, repeatRun } = useContext(AskingContext);
 
-  async function copy(): Promise<ShareOutcome> {
+  async function copyAnswer(): Promise<ShareOutcome> {
     await sharing.copyText(dashboardText(components));
     return 'copied';
   }
@@ -64,19 +66,23 @@ export function AnswerActions({
           <IconButton
             icon="copy-outline"
             label="Copy"
-            onPress={() => report(copy())}
+            onPress={() => reportShareOutcome(copyAnswer())}
           />
           <IconButton
             icon="share-outline"
             label="Share as text"
-            onPress={() => report(sharing.shareText(dashboardText(components)))}
+            onPress={() =>
+              reportShareOutcome(sharing.shareText(dashboardText(components)))
+            }
           />
           <IconButton
             icon="image-outline"
             label="Share as image"
             onPress={() =>
-              picture.current &&
-              report(sharing.shareImage(picture.current, question))
+              captureRef.current &&
+              reportShareOutcome(
+                sharing.shareImage(captureRef.current, question),
+              )
             }
           />
         </>

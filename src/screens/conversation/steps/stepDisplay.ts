@@ -2,24 +2,27 @@ import type { AgentStep } from '@binnacle/protocol';
 import { agents, type IconName } from '../../../components';
 import type { ColorName } from '../../../theme';
 
-export interface StepLook {
+export interface StepDisplay {
   label: string;
   /** Replaces `label` when several chips share a narrow row. */
   shortLabel?: string;
   /** The step's state in words. */
   state: string;
-  /** Absent while it works, when a spinner stands there. */
-  mark?: { name: IconName; color: ColorName };
+  /** Undefined while the step runs, when a spinner replaces it. */
+  icon?: { name: IconName; color: ColorName };
 }
 
-export const PLANNING: StepLook = { label: 'Planning', state: 'Working' };
-export const FINISHING: StepLook = { label: 'Finishing', state: 'Working' };
+export const PLANNING: StepDisplay = { label: 'Planning', state: 'Working' };
+export const FINISHING: StepDisplay = { label: 'Finishing', state: 'Working' };
 
 function joinLabels(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function getStepLook(step: AgentStep, isWaiting: boolean): StepLook {
+export function getStepDisplay(
+  step: AgentStep,
+  isWaiting: boolean,
+): StepDisplay {
   // "Data" and a row count do not distinguish a forecast from an analysis.
   const isDataStep = step.agent === 'data';
   const subject = isDataStep ? step.name : agents[step.agent].label;
@@ -29,7 +32,7 @@ export function getStepLook(step: AgentStep, isWaiting: boolean): StepLook {
         ? {
             label: step.activity,
             state: 'Waiting for you',
-            mark: { name: 'lock-closed', color: 'quiet' },
+            icon: { name: 'lock-closed', color: 'quiet' },
           }
         : { label: joinLabels(step.activity, step.summary), state: 'Working' };
     case 'done':
@@ -37,19 +40,19 @@ export function getStepLook(step: AgentStep, isWaiting: boolean): StepLook {
         label: joinLabels(subject, step.summary),
         shortLabel: isDataStep ? subject : step.summary,
         state: 'Done',
-        mark: { name: 'checkmark-circle', color: 'success' },
+        icon: { name: 'checkmark-circle', color: 'success' },
       };
     case 'denied':
       return {
         label: joinLabels(subject, 'Denied'),
         state: 'Denied',
-        mark: { name: 'ban', color: 'danger' },
+        icon: { name: 'ban', color: 'danger' },
       };
     case 'error':
       return {
         label: joinLabels(subject, 'Not finished'),
         state: 'Not finished',
-        mark: { name: 'alert-circle', color: 'danger' },
+        icon: { name: 'alert-circle', color: 'danger' },
       };
   }
 }
