@@ -34,7 +34,6 @@ export const signInPageSchema = z.object({
   url: z.url({ protocol: /^https?$/ }),
   state: z.string(),
 });
-export type SignInPage = z.infer<typeof signInPageSchema>;
 
 export const tokenRequestSchema = z.object({
   code: z.string().min(1).max(4096),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, textSchema } from './common';
 
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 
 const scopeSchema = z.enum(['general', 'journal']);
 export type ConversationScope = z.infer<typeof scopeSchema>;

@@ -25,6 +25,12 @@ export * from './sections';
 export * from './serviceStatus';
 export * from './socket';
 export * from './sync';
+export * from './truncateText';
 export * from './workspace';
 export * from './workspacePath';
-export { DAY_MS, getZonedDate, toLocalTime } from './zonedTime';
+export {
+  DAY_MS,
+  getZonedDate,
+  getZonedDateTime,
+  toLocalTime,
+} from './zonedTime';

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, textSchema } from './common';
+import { truncateText } from './truncateText';
 
 export const MAX_ENTRY_TITLE_LENGTH = 120;
 export const MAX_ENTRY_BODY_LENGTH = 20_000;
 export const MAX_TAG_COUNT = 10;
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 export const MAX_BASE_REVISION_COUNT = 20;
 
 export const moodSchema = z.int().min(1).max(5);
@@ -82,8 +83,5 @@ export function getEntryHeading({
   body,
 }: Pick<JournalContent, 'title' | 'body'>): string {
   const [firstLine = ''] = (title.trim() || body.trim()).split('\n', 1);
-  const characters = [...firstLine];
-  return characters.length > MAX_ENTRY_TITLE_LENGTH
-    ? `${characters.slice(0, MAX_ENTRY_TITLE_LENGTH - 1).join('')}…`
-    : firstLine;
+  return truncateText(firstLine, MAX_ENTRY_TITLE_LENGTH);
 }

@@ -22,7 +22,7 @@ export const permissionPromptSchema = z.object({
 });
 export type PermissionPrompt = z.infer<typeof permissionPromptSchema>;
 
-export const privateOriginSchema = z.enum(['files', 'journal', 'workspace']);
+const privateOriginSchema = z.enum(['files', 'journal', 'workspace']);
 export type PrivateOrigin = z.infer<typeof privateOriginSchema>;
 
 /** What needs a yes each time, even from a tool that is Allowed. */

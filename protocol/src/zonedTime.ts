@@ -55,8 +55,13 @@ export function fromLocalTime(localTime: number, timeZone: string): number {
   return exactMatch ?? beforeTransition;
 }
 
+/** Returns the date and time of `instant` in `timeZone` as YYYY-MM-DDTHH:mm. */
+export function getZonedDateTime(instant: Date, timeZone: string): string {
+  const localTime = toLocalTime(instant.getTime(), timeZone);
+  return new Date(localTime).toISOString().slice(0, 16);
+}
+
 /** Returns the date of `instant` in `timeZone` as YYYY-MM-DD. */
 export function getZonedDate(instant: Date, timeZone: string): string {
-  const localTime = toLocalTime(instant.getTime(), timeZone);
-  return new Date(localTime).toISOString().slice(0, 10);
+  return getZonedDateTime(instant, timeZone).slice(0, 10);
 }

@@ -6,7 +6,7 @@ import { registerAttachmentRoutes } from './attachments/routes';
 import { createUploadCleanup } from './attachments/uploadCleanup';
 import { registerAuditRoutes } from './audit/routes';
 import { authChores } from './auth/chores';
-import { authRoutes } from './auth/routes';
+import { registerAuthRoutes } from './auth/routes';
 import type { Context } from './context';
 import { registerMessageRoutes } from './conversations/messageRoutes';
 import { conversationRoutes } from './conversations/routes';
@@ -34,7 +34,7 @@ type Routes = (api: Api, context: Context) => void | Promise<void>;
 export const routes: Routes[] = [
   socketRoute,
   registerPublicRoutes,
-  authRoutes,
+  registerAuthRoutes,
   registerAccountRoutes,
   registerDeviceRoutes,
   registerAttachmentRoutes,

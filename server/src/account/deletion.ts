@@ -1,8 +1,7 @@
-import { PURGE_DELAY_DAYS, type User } from '@binnacle/protocol';
+import { DAY_MS, PURGE_DELAY_DAYS, type User } from '@binnacle/protocol';
 import { and, eq } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
-import { findChainHead } from '../audit/queries';
-import { PURGE_ACTION } from '../audit/verifyChain';
+import { isAccountPurged } from '../audit/verifyChain';
 import { endSessions } from '../auth/sessions';
 import type { Database } from '../db/database';
 import type { UserTransaction } from '../db/userTransaction';
@@ -10,7 +9,7 @@ import { stopRuns } from '../runs/endRun';
 import { users } from './tables';
 import { loadUser, updateUser } from './users';
 
-const PURGE_DELAY_MS = PURGE_DELAY_DAYS * 24 * 60 * 60 * 1000;
+const PURGE_DELAY_MS = PURGE_DELAY_DAYS * DAY_MS;
 
 export async function requestDeletion(
   scope: UserTransaction,
@@ -49,8 +48,5 @@ export async function isAccountDeleted(
     users,
     and(eq(users.id, userId), eq(users.deletionStatus, 'requested')),
   );
-  return (
-    pendingCount > 0 ||
-    (await findChainHead(db, userId))?.action === PURGE_ACTION
-  );
+  return pendingCount > 0 || isAccountPurged(db, userId);
 }

@@ -11,11 +11,10 @@ import { journalWrite } from './journal/journalWrite';
 import { createFilesExtend } from './files/filesExtend';
 import { createFilesRead } from './files/filesRead';
 import { createResearchWeb } from './research/researchWeb';
-import { createSearchClient } from './research/searchClient';
+import { createServiceClients } from './serviceClients';
 import { createSummariseDocument } from './summarise/summariseDocument';
 import { createSummarisePage } from './summarise/summarisePage';
 import type { Tool } from './tool';
-import { createWeatherClient } from './weather/weatherClient';
 import { createWeatherLookup } from './weather/weatherLookup';
 
 /** Each agent is handed its own client, and never the settings or another's credential. */
@@ -27,15 +26,7 @@ export function createTools({
 }: Services): Tool[] {
   const attachments = createAttachmentReader(db);
   const pages = createPageReader({ allow: settings.FETCH_ALLOW, isolation });
-  const search = createSearchClient({
-    url: settings.SEARCH_URL,
-    apiKey: settings.SEARCH_API_KEY,
-  });
-  const weather = createWeatherClient({
-    forecastUrl: settings.WEATHER_URL,
-    geocoderUrl: settings.GEOCODER_URL,
-    apiKey: settings.WEATHER_API_KEY,
-  });
+  const { search, weather } = createServiceClients(settings);
   return [
     createResearchWeb(search, pages),
     createSummarisePage(pages),

@@ -1,6 +1,7 @@
 import { UNITS } from '../evidence/text/units';
 import { fold } from '../evidence/text/words';
 import type { TableColumn } from '../formats/fileContent';
+import { isCurrency as isCellCurrency } from '../formats/table/numberAffixes';
 import {
   getArguments,
   getChildEntries,
@@ -35,8 +36,24 @@ export function getColumnUnit({
   return unit ?? splitHeaderUnit(name).unit;
 }
 
+/** Appends `unit` to `name`, unless `name` already states it. */
+export function formatColumnHeader({
+  name,
+  unit,
+}: Pick<TableColumn, 'name' | 'unit'>): string {
+  if (!unit || splitHeaderUnit(name).unit) {
+    return name;
+  }
+  // A unit with letters must be a whole word: "Weight" does not state "g".
+  const statesUnit = /\p{L}/u.test(unit)
+    ? ` ${name.replace(/[_,()[\]]/g, ' ')} `.includes(` ${unit} `)
+    : name.includes(unit);
+  return statesUnit ? name : `${name} (${unit})`;
+}
+
+/** Also accepts the free-form units of a header row, such as "NGN" and "€k". */
 export function isCurrency(unit: string = ''): boolean {
-  return /\p{Sc}|^[A-Z]{3}$|^kr$/u.test(unit);
+  return isCellCurrency(unit) || /\p{Sc}|^[A-Z]{3}$/u.test(unit);
 }
 
 function getCommonUnit(units: (string | undefined)[]): string | undefined {

@@ -1,10 +1,9 @@
 import type { Cell, CellType } from '@binnacle/protocol';
 import type { JS } from '@duckdb/node-api';
+import { roundToPrecision, SUM_DIGITS } from '../rounding';
 import { isIdentifierColumn, isYearColumn } from './columnRoles';
 
 const MAX_TEXT_LENGTH = 300;
-/** Removes the rounding error that accumulates in sums of doubles. */
-const SIGNIFICANT_DIGITS = 13;
 
 function convertCell(value: JS, dateLength: number): Cell {
   if (value === null || typeof value === 'boolean') {
@@ -15,17 +14,14 @@ function convertCell(value: JS, dateLength: number): Cell {
   }
   if (typeof value === 'number' || typeof value === 'bigint') {
     const number = Number(value);
-    if (!Number.isFinite(number)) {
-      return null;
-    }
-    return Number.isInteger(number)
-      ? number
-      : Number(number.toPrecision(SIGNIFICANT_DIGITS));
+    return Number.isFinite(number)
+      ? roundToPrecision(number, SUM_DIGITS)
+      : null;
   }
   const text =
     typeof value === 'string' ? value : Object.values(value).join(', ');
   return text.length > MAX_TEXT_LENGTH
-    ? `${text.slice(0, MAX_TEXT_LENGTH)}…`
+    ? `${text.slice(0, MAX_TEXT_LENGTH).toWellFormed()}…`
     : text;
 }
 

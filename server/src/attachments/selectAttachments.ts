@@ -21,7 +21,7 @@ function expandArchives(
 }
 
 /** Keeps the files of the newest message among `files`. */
-export function keepLatestMessage(files: TaskAttachment[]): TaskAttachment[] {
+function keepLatestMessage(files: TaskAttachment[]): TaskAttachment[] {
   const latest = Math.max(...files.map(file => file.messagePosition));
   return files.filter(({ messagePosition }) => messagePosition === latest);
 }

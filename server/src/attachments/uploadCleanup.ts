@@ -1,3 +1,4 @@
+import { DAY_MS } from '@binnacle/protocol';
 import { and, lt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
@@ -5,7 +6,7 @@ import type { Chore } from '../jobs/chores';
 import { deleteUnsentAttachments, isUnsent } from './attachments';
 import { attachments } from './tables';
 
-const UNSENT_TTL_MS = 24 * 3_600_000;
+const UNSENT_TTL_MS = DAY_MS;
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 
 /** Deletes uploads that no message has carried within UNSENT_TTL_MS. */

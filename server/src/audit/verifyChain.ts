@@ -13,6 +13,14 @@ const BATCH_SIZE = 1000;
 /** The last entry of a purged account. It accounts for the missing personal records. */
 export const PURGE_ACTION = 'account.purge';
 
+export async function isAccountPurged(
+  db: Database,
+  userId: string,
+): Promise<boolean> {
+  const head = await findChainHead(db, userId);
+  return head?.action === PURGE_ACTION;
+}
+
 function isPersonalRecordValid(
   { detail, personal }: AuditRecord,
   isPurged: boolean,
@@ -28,7 +36,7 @@ export async function verifyChain(
   db: Database,
   userId: string,
 ): Promise<AuditVerification> {
-  const isPurged = (await findChainHead(db, userId))?.action === PURGE_ACTION;
+  const isPurged = await isAccountPurged(db, userId);
   let previous = GENESIS_CHECKPOINT;
   for (;;) {
     const batch = await listAuditRecords(db, userId, {

@@ -9,7 +9,10 @@ import { refreshSession } from './refreshSession';
 import { endSessions, findSession } from './sessions';
 import { signInRoutes } from './signInRoutes';
 
-export async function authRoutes(api: Api, context: Context): Promise<void> {
+export async function registerAuthRoutes(
+  api: Api,
+  context: Context,
+): Promise<void> {
   const provider =
     ownersProvider(context.settings) ??
     (await serveBuiltInProvider(api, context));

@@ -4,13 +4,12 @@ import {
   conversationSchema,
   newConversationSchema,
   pageSchema,
-  textSchema,
 } from '@binnacle/protocol';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import type { Api } from '../http/api';
-import { counter, idParams } from '../http/schemas';
+import { idParams, searchQuery } from '../http/schemas';
 import { stopRuns } from '../runs/endRun';
 import {
   createConversation,
@@ -19,11 +18,6 @@ import {
   loadConversation,
 } from './conversations';
 import { searchConversations } from './search';
-
-const searchQuery = z.object({
-  q: textSchema(200).default(''),
-  cursor: counter.default(0),
-});
 
 export function conversationRoutes(api: Api, context: Context): void {
   const { db } = context;

@@ -1,7 +1,7 @@
 import type { StepContext, View } from '../agents/tool';
 import { findingOf } from './claims';
 import { withoutIds } from './excerpt';
-import { passagesOf, rankPassages, type Passage } from './passages';
+import { buildPassages, rankPassages, type Passage } from './passages';
 import { isProse } from './sentences';
 import type { Source } from './source';
 import { cardOf } from './tiles/card';
@@ -20,7 +20,7 @@ export function rankFor(
   { task, language }: StepContext,
 ): Passage[] {
   return rankPassages(
-    passagesOf(sources, language),
+    buildPassages(sources, language),
     `${topic} ${task.question}`,
     language,
   );

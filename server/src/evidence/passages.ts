@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
 import { distinctBy } from './lists';
-import { sentencesOf, type Sentence } from './sentences';
+import { extractSentences, type Sentence } from './sentences';
 import type { Source } from './source';
 import { keywordsOf } from './text/terms';
 
@@ -30,12 +30,13 @@ const sentenceCache = new WeakMap<Source, Sentence[]>();
 const indexFieldCache = new WeakMap<Sentence, IndexFields>();
 
 function getSentences(source: Source, language: string): Sentence[] {
-  const sentences = sentenceCache.get(source) ?? sentencesOf(source, language);
+  const sentences =
+    sentenceCache.get(source) ?? extractSentences(source, language);
   sentenceCache.set(source, sentences);
   return sentences;
 }
 
-export function textOf({ sentences }: Passage): string {
+function textOf({ sentences }: Passage): string {
   return sentences.map(({ text }) => text).join(' ');
 }
 
@@ -49,7 +50,7 @@ function takes(passage: Passage, sentence: Sentence): boolean {
   );
 }
 
-export function passagesOf(sources: Source[], language: string): Passage[] {
+export function buildPassages(sources: Source[], language: string): Passage[] {
   const passages: Passage[] = [];
   for (const sentence of sources.flatMap(source =>
     getSentences(source, language),

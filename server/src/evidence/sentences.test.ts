@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createWebSource } from '../../../test/evidenceStep';
 import { citeSentences } from './citation';
-import { sentencesOf } from './sentences';
+import { extractSentences } from './sentences';
 
 const parseSentences = (text, defaultLanguage = 'en') =>
-  sentencesOf(createWebSource('a.example', 'Page', text), defaultLanguage);
+  extractSentences(createWebSource('a.example', 'Page', text), defaultLanguage);
 
 it.each([
   [
@@ -66,7 +66,7 @@ it('builds a URL fragment from the page number and a text range', () => {
 
 function getCitationId(text, host = 'a.example') {
   return citeSentences(
-    sentencesOf(createWebSource(host, 'Page', text), 'en'),
+    extractSentences(createWebSource(host, 'Page', text), 'en'),
   )[0].id;
 }
 

@@ -44,7 +44,7 @@ function continues(start: string, next: string, language: string): boolean {
 }
 
 /** Text that runs on without a full stop is cut into quotable lengths. */
-export function splitSentences(line: string, language: string): string[] {
+function splitSentences(line: string, language: string): string[] {
   const sentences: string[] = [];
   for (const piece of line.split(BREAK)) {
     const last = sentences.at(-1) ?? '';
@@ -86,7 +86,7 @@ function isHeading(lines: string[], index: number): boolean {
 }
 
 /** `expected` is the language to assume when the text doesn't show another. */
-export function sentencesOf(source: Source, expected: string): Sentence[] {
+export function extractSentences(source: Source, expected: string): Sentence[] {
   const parts = source.parts.map(part => ({
     page: part.page,
     lines: splitLines(part.text),

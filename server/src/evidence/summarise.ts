@@ -3,7 +3,7 @@ import { Problem } from '../problem';
 import { passageCard } from './bestPassage';
 import { findingOf } from './claims';
 import { labelsIn } from './labels';
-import { passagesOf } from './passages';
+import { buildPassages } from './passages';
 import type { Source } from './source';
 import { keyFacts } from './summary/keyFacts';
 import { takeNotes, windowsFor } from './summary/notes';
@@ -21,7 +21,7 @@ export async function summarise(
   step: StepContext,
 ): Promise<View & Output> {
   const { language, model } = step;
-  const passages = passagesOf(sources, language);
+  const passages = buildPassages(sources, language);
   const opening = passageCard(passages);
   step.show(joinPieces(opening, sources));
 

@@ -1,11 +1,11 @@
 import type { Output, StepContext, View } from '../agents/tool';
-import { compose } from './answer/compose';
+import { composeDrafts } from './answer/compose';
 import { writeDraft, type Draft } from './answer/draft';
 import { buildAnswerParts } from './answer/parts';
 import { passageCard, rankFor, type Inquiry } from './bestPassage';
 import { labelsIn, type Labels } from './labels';
 import { problemOf } from './problemOf';
-import { noticeOf } from './tiles/card';
+import { createNoticePiece } from './tiles/card';
 import { ANSWER_SLOT, joinPieces, type Piece } from './view';
 
 function answers({ tiles }: Piece): boolean {
@@ -18,7 +18,7 @@ function orUnanswered(pieces: Piece[], say: Labels): Piece[] {
   return hasData || pieces.some(answers)
     ? pieces
     : [
-        noticeOf([say('unanswered')], {
+        createNoticePiece([say('unanswered')], {
           ...ANSWER_SLOT,
           title: say('unansweredTitle'),
         }),
@@ -53,7 +53,7 @@ export async function writeAnswer(
   function showSoon(): void {
     pending ??= setImmediate(() => {
       pending = undefined;
-      const pieces = compose(drafts, grounds);
+      const pieces = composeDrafts(drafts, grounds);
       const shown = pieces.some(answers) ? pieces : [...passage, ...pieces];
       step.show(joinPieces(shown, inquiry.sources));
     });
@@ -69,7 +69,7 @@ export async function writeAnswer(
   );
   clearImmediate(pending);
 
-  const pieces = compose(drafts, grounds);
+  const pieces = composeDrafts(drafts, grounds);
   const [problem] = outcomes.flatMap(outcome =>
     outcome.status === 'rejected' ? problemOf(outcome.reason) : [],
   );
@@ -79,7 +79,7 @@ export async function writeAnswer(
   if (!pieces.some(answers)) {
     throw problem;
   }
-  const notice = noticeOf([problem.message], {
+  const notice = createNoticePiece([problem.message], {
     key: 'unfinished',
     section: 'notices',
     title: say('unfinished'),

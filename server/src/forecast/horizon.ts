@@ -27,7 +27,7 @@ export interface ResolvedHorizon {
   adjustment?: 'capped' | 'unreachable';
 }
 
-export const MAX_HORIZON = 366;
+const MAX_HORIZON = 366;
 
 const DEFAULT_HORIZONS = {
   hour: 24,

@@ -110,7 +110,7 @@ function isYearlySeries(points: Point[]): boolean {
 function separateCompactList(message: string): string {
   const [word = '', ...otherWords] = message
     .split(/\s+/)
-    .filter(each => /\d,-?\d/.test(each));
+    .filter(candidate => /\d,-?\d/.test(candidate));
   return otherWords.length === 0 && /\d,-?[\d.]+,-?\d/.test(word)
     ? message.replaceAll(',', ', ')
     : message;

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@binnacle/protocol';
+
 export type PeriodUnit = 'hour' | 'day' | 'week' | 'month' | 'quarter' | 'year';
 
 /**
@@ -10,8 +12,7 @@ export interface Spacing {
   origin: number;
 }
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+const HOUR_MS = DAY_MS / 24;
 const FIRST_MONDAY_INDEX = 4;
 
 /** The month's duration is the average. */

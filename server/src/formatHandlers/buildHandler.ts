@@ -1,4 +1,4 @@
-import type { HandlerPreview } from '@binnacle/protocol';
+import { truncateText, type HandlerPreview } from '@binnacle/protocol';
 import type { StepContext } from '../agents/tool';
 import { joinParts } from '../attachments/excerpt';
 import { problemOf } from '../evidence/problemOf';
@@ -13,10 +13,8 @@ const SAMPLE_TIMEOUT_MS = 10_000;
 const PREVIEW_LENGTH = 1500;
 
 function createPreview({ parts, tables }: ParsedContent): HandlerPreview {
-  const text = joinParts(parts);
   return {
-    text:
-      text.length > PREVIEW_LENGTH ? `${text.slice(0, PREVIEW_LENGTH)}…` : text,
+    text: truncateText(joinParts(parts), PREVIEW_LENGTH),
     tables: tables.map(({ name, rowCount, columns }) => ({
       name,
       rowCount,

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import type { ParsedContent } from '../formats/fileContent';
-import { oneLine } from '../formats/reading';
+import { normalizeLines, oneLine } from '../formats/reading';
 import { buildTables } from '../formats/table/buildTables';
 import { decodeText } from '../formats/text/decodeText';
+import { truncateParts } from '../formats/text/truncateParts';
 import {
   createHandlerProblem,
   evaluateHandler,
@@ -69,19 +70,14 @@ export async function executeHandler(
   const tableTexts = converted.flatMap(({ parts }) =>
     parts.map(part => part.text),
   );
-  const text = [output.text ?? '', ...tableTexts]
-    .flatMap(block => block.split('\n'))
-    .map(oneLine)
-    .filter(Boolean)
-    .join('\n');
+  const text = normalizeLines([output.text ?? '', ...tableTexts].join('\n'));
   if (text === '') {
     throw createHandlerProblem('It found no text and no rows in the file.');
   }
-  return {
-    parts: [{ text: text.slice(0, MAX_TEXT_LENGTH) }],
-    truncated:
-      text.length > MAX_TEXT_LENGTH ||
-      converted.some(({ truncated }) => truncated),
+  const content = {
+    parts: [{ text }],
+    truncated: converted.some(({ truncated }) => truncated),
     tables: converted.flatMap(({ tables }) => tables),
   };
+  return truncateParts(content, MAX_TEXT_LENGTH);
 }

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { and, eq, inArray, max, type SQL } from 'drizzle-orm';
 import { reprocessAttachments } from '../attachments/attachments';
 import { attachments } from '../attachments/tables';
 import { appendAudit, type AuditedAction } from '../audit/appendAudit';
+import { computeSha256Hex } from '../audit/sha256';
 import type { Database } from '../db/database';
 import type { UserTransaction } from '../db/userTransaction';
 import { notFound, Problem } from '../problem';
@@ -30,7 +30,7 @@ async function recordChange(
   { id, version, code, formatName }: HandlerRecord,
   entry: Pick<AuditedAction, 'actor' | 'action' | 'outcome'>,
 ): Promise<void> {
-  const codeHash = createHash('sha256').update(code).digest('hex');
+  const codeHash = computeSha256Hex(code);
   await appendAudit(scope, {
     ...entry,
     agent: 'files',

@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { problemOf } from '../evidence/problemOf';
 import { Problem } from '../problem';
 import {
   isArchive,
@@ -72,14 +73,7 @@ async function parseFile(
       'The file is empty: it has no readable text.',
     );
   }
-  const { parts, truncated } = truncateParts(content.parts);
-  return {
-    status: 'ready',
-    mimeType,
-    ...content,
-    parts,
-    truncated: content.truncated || truncated,
-  };
+  return { status: 'ready', mimeType, ...truncateParts(content) };
 }
 
 async function readArchive(
@@ -118,14 +112,12 @@ async function readMember(
       ? { ...identity, ...result, bytes }
       : { ...identity, ...result };
   } catch (error) {
-    if (!(error instanceof Problem)) {
-      throw error;
-    }
+    const { code, message } = problemOf(error);
     return {
       ...identity,
       status: 'failed',
       mimeType,
-      error: { code: error.code, message: error.message },
+      error: { code, message },
     };
   }
 }

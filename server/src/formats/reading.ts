@@ -20,6 +20,11 @@ export function oneLine(text: string): string {
     .trim();
 }
 
+/** Applies `oneLine` to each line of `text`, and removes empty lines. */
+export function normalizeLines(text: string): string {
+  return text.split('\n').map(oneLine).filter(Boolean).join('\n');
+}
+
 /** Set on the line, a power or a footnote's mark would change the number before it. */
 export function raised(text: string): string {
   return text.replace(/\d/g, digit => '⁰¹²³⁴⁵⁶⁷⁸⁹'.charAt(Number(digit)));

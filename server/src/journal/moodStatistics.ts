@@ -1,4 +1,4 @@
-import type { JournalEntry } from '@binnacle/protocol';
+import { DAY_MS, type JournalEntry } from '@binnacle/protocol';
 import {
   and,
   asc,
@@ -14,7 +14,7 @@ import type { Database } from '../db/database';
 import { matchFilter, selectEntries, type EntryFilter } from './search';
 import { journalEntries } from './tables';
 
-const MAX_DAILY_RANGE_MS = 120 * 24 * 60 * 60 * 1000;
+const MAX_DAILY_RANGE_MS = 120 * DAY_MS;
 
 export interface MoodStatistics {
   entryCount: number;

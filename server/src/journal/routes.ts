@@ -5,23 +5,19 @@ import {
   journalVersionSchema,
   journalWriteSchema,
   pageSchema,
-  textSchema,
 } from '@binnacle/protocol';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import type { Api } from '../http/api';
-import { counter, idParams } from '../http/schemas';
+import { counter, idParams, searchQuery } from '../http/schemas';
 import { loadEntry } from './entries';
 import { searchEntries } from './search';
 import { discardVersion, listVersions, restoreVersion } from './versions';
 import { deleteEntry, writeEntry } from './writeEntry';
 
 const listSchema = {
-  querystring: z.object({
-    q: textSchema(200).default(''),
-    cursor: counter.default(0),
-  }),
+  querystring: searchQuery,
   response: { 200: pageSchema(journalEntrySchema) },
 };
 

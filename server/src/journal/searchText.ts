@@ -1,13 +1,13 @@
 import type { JournalContent } from '@binnacle/protocol';
 import { isStopWord } from '../evidence/text/language';
-import { stemOf } from '../evidence/text/terms';
-import { wordsOf } from '../evidence/text/words';
+import { stemWord } from '../evidence/text/terms';
+import { extractWords } from '../evidence/text/words';
 
 const MAX_KEYWORD_COUNT = 12;
 
 /** The distinct words and numbers of `text`, without case or accents. */
 export function tokenizeText(text: string): string[] {
-  return [...new Set([...wordsOf(text), ...(text.match(/\d+/g) ?? [])])];
+  return [...new Set([...extractWords(text), ...(text.match(/\d+/g) ?? [])])];
 }
 
 /** Each token follows a space, so `LIKE '% prefix%'` matches the start of a word. */
@@ -17,7 +17,7 @@ export function buildSearchText({ title, body, tags }: JournalContent): string {
 
 /** The part of `word` that its inflections share: "happy" stems to "happi", giving "happ". */
 function getStemPrefix(word: string): string {
-  let prefix = stemOf(word).replace(/(?<=.{3})e$/, '');
+  let prefix = stemWord(word).replace(/(?<=.{3})e$/, '');
   while (!word.startsWith(prefix)) {
     prefix = prefix.slice(0, -1);
   }

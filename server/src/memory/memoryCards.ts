@@ -1,4 +1,5 @@
-import { escapeMarkdown, type CardPayload } from '@binnacle/protocol';
+import { escapeMarkdown } from '@binnacle/protocol';
+import { createNoticeTile } from '../agents/noticeTile';
 import type { Tile } from '../agents/tool';
 import { definePhrases, type Say } from '../model/phrases';
 
@@ -23,49 +24,54 @@ export interface StoredFact {
   previous?: string;
 }
 
-function createTile(key: string, payload: CardPayload): Tile {
-  return { key, type: 'card', section: 'notices', payload };
+function createChangeCard(
+  key: 'remembered' | 'forgotten',
+  lines: string[],
+  getLabel: MemoryLabels,
+): Tile {
+  return {
+    key,
+    type: 'card',
+    section: 'notices',
+    payload: {
+      title: getLabel(key),
+      body: [...new Set(lines)].map(escapeMarkdown).join('\n\n'),
+      action: { kind: 'open_memory', label: getLabel('open') },
+    },
+  };
 }
 
 export function createRememberedCard(
   facts: StoredFact[],
-  translate: MemoryLabels,
+  getLabel: MemoryLabels,
 ): Tile {
   const lines = facts.map(({ text, previous }) =>
-    previous ? translate('replacement', { text, previous }) : text,
+    previous ? getLabel('replacement', { text, previous }) : text,
   );
-  return createTile('remembered', {
-    title: translate('remembered'),
-    body: [...new Set(lines)].map(escapeMarkdown).join('\n\n'),
-    action: { kind: 'open_memory', label: translate('open') },
-  });
+  return createChangeCard('remembered', lines, getLabel);
 }
 
 export function createForgottenCard(
   texts: string[],
-  translate: MemoryLabels,
+  getLabel: MemoryLabels,
 ): Tile {
-  return createTile('forgotten', {
-    title: translate('forgotten'),
-    body: [...new Set(texts)].map(escapeMarkdown).join('\n\n'),
-    action: { kind: 'open_memory', label: translate('open') },
+  return createChangeCard('forgotten', texts, getLabel);
+}
+
+export function createMemoryOffCard(getLabel: MemoryLabels): Tile {
+  return createNoticeTile({
+    key: 'memory-off',
+    title: getLabel('offTitle'),
+    text: getLabel('off'),
+    action: { kind: 'enable_memory', label: getLabel('enable') },
   });
 }
 
-export function createMemoryOffCard(translate: MemoryLabels): Tile {
-  return createTile('memory-off', {
-    title: translate('offTitle'),
-    body: escapeMarkdown(translate('off')),
-    tone: 'notice',
-    action: { kind: 'enable_memory', label: translate('enable') },
-  });
-}
-
-export function createMemoryFullCard(translate: MemoryLabels): Tile {
-  return createTile('memory-full', {
-    title: translate('fullTitle'),
-    body: escapeMarkdown(translate('full')),
-    tone: 'notice',
-    action: { kind: 'open_memory', label: translate('open') },
+export function createMemoryFullCard(getLabel: MemoryLabels): Tile {
+  return createNoticeTile({
+    key: 'memory-full',
+    title: getLabel('fullTitle'),
+    text: getLabel('full'),
+    action: { kind: 'open_memory', label: getLabel('open') },
   });
 }

@@ -68,13 +68,13 @@ async function forgetMemory(
 export async function rememberFacts(
   change: RunChange,
   facts: StatedFact[],
-  translate: MemoryLabels,
+  getLabel: MemoryLabels,
 ): Promise<void> {
   const { memory } = change.run;
   const { memoryEnabled } = await loadUser(change.tx, change.userId);
   if (!memoryEnabled) {
     memory.hasUnstoredFact = true;
-    memory.view = { tiles: [createMemoryOffCard(translate)] };
+    memory.view = { tiles: [createMemoryOffCard(getLabel)] };
     return;
   }
 
@@ -92,12 +92,12 @@ export async function rememberFacts(
   memory.hasUnstoredFact = storedFacts.length < results.length;
   memory.view = { tiles: [] };
   if (storedFacts.length > 0) {
-    memory.view.tiles.push(createRememberedCard(storedFacts, translate));
+    memory.view.tiles.push(createRememberedCard(storedFacts, getLabel));
   }
   if (forgottenTexts.length > 0) {
-    memory.view.tiles.push(createForgottenCard(forgottenTexts, translate));
+    memory.view.tiles.push(createForgottenCard(forgottenTexts, getLabel));
   }
   if (memory.hasUnstoredFact) {
-    memory.view.tiles.push(createMemoryFullCard(translate));
+    memory.view.tiles.push(createMemoryFullCard(getLabel));
   }
 }

@@ -13,3 +13,8 @@ export function languageCode(tag: string): string | undefined {
 export function languageName(language: string): string {
   return names.of(languageCode(language) ?? 'en') ?? 'English';
 }
+
+/** Returns the user's `locale` if it is a variant of `language`, and otherwise `language`. */
+export function selectLocale(language: string, locale: string): string {
+  return new Intl.Locale(locale).language === language ? locale : language;
+}

@@ -1,3 +1,5 @@
+import { removeSentences } from '../evidence/text/removeSentences';
+
 const DONE = 'saved|stored|deleted|erased';
 const THING =
   'it|that|this|everything|entry|entries|notes?|files?|list|summary|memory|reminder';
@@ -27,15 +29,11 @@ const CLAIMS = [
   /已.{0,12}(保存|删除|刪除|儲存)|(保存|削除)(しました|されました)|(저장|삭제)(했|되었)/,
 ];
 
-const SENTENCE_END = /(?<=[.!?] |[。！？\n])/;
-
 /** Only code may say that something was saved or deleted, once it has been. */
 export function withoutFalseClaims(text: string): string {
-  return text
-    .split(SENTENCE_END)
-    .filter(sentence => !CLAIMS.some(claim => claim.test(sentence)))
-    .join('')
-    .trim();
+  return removeSentences(text, sentence =>
+    CLAIMS.some(claim => claim.test(sentence)),
+  );
 }
 
 const CODE = /((?<![`\\])(?:```[^`]+```|`[^`\n]+`)(?!`))/;

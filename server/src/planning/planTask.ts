@@ -1,3 +1,4 @@
+import { truncateText } from '@binnacle/protocol';
 import type { Task, Tool } from '../agents/tool';
 import {
   MEMORY_PLANNING_NOTE,
@@ -28,11 +29,8 @@ interface PlanResult extends PlanOutline {
 const PLAN_TOKENS = 600;
 const JOURNAL_NOTE = "This conversation is about the user's journal.";
 
-function asTitle(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
-  return characters.length > MAX_TITLE_LENGTH
-    ? `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`
-    : characters.join('');
+function formatTitle(text: string): string {
+  return truncateText(text.replace(/\s+/g, ' ').trim(), MAX_TITLE_LENGTH);
 }
 
 /** Falls back to a written reply if the plan has no steps, facts or question. */
@@ -42,7 +40,7 @@ function buildOutline(
   { hasSteps, hasFacts }: { hasSteps: boolean; hasFacts: boolean },
 ): PlanOutline {
   const title =
-    asTitle(withoutFalseClaims(reply.title)) || asTitle(task.question);
+    formatTitle(withoutFalseClaims(reply.title)) || formatTitle(task.question);
   if (hasSteps) {
     return { title, write: reply.write };
   }

@@ -5,7 +5,7 @@ import { listPermissions } from '../permissions/permissions';
 import type { RunChange } from './changeRun';
 import { abandonStep, auditStep, denyStep } from './endStep';
 import { inputsFor } from './inputs';
-import { keepPrompt } from './prompts';
+import { updateOpenPrompt } from './prompts';
 import { originsOf, type StepRecord, type TracedOutput } from './records';
 import { deriveStep, performStep } from './stepWork';
 import type { Work, Workshop } from './work';
@@ -25,7 +25,7 @@ const OPEN_PERMISSIONS: CardAction = {
 };
 
 /** Undefined while the step waits for an input, or once it can never have one. */
-function ruleOn(
+function evaluateStep(
   change: RunChange,
   { context, task, previousAnswer }: Workshop,
   permissions: Permissions,
@@ -76,7 +76,7 @@ export async function admitSteps(
   const awaitingUser: Ruling[] = [];
 
   for (const step of idleSteps) {
-    const decision = ruleOn(change, runContext, permissions, step);
+    const decision = evaluateStep(change, runContext, permissions, step);
     if (!decision) {
       continue;
     }
@@ -97,6 +97,6 @@ export async function admitSteps(
       awaitingUser.push(decision);
     }
   }
-  keepPrompt(change, awaitingUser);
+  updateOpenPrompt(change, awaitingUser);
   return work;
 }

@@ -43,7 +43,7 @@ function openPrompt(
 }
 
 /** Keeps one prompt open for as long as some step needs an answer. */
-export function keepPrompt(change: RunChange, asking: Ruling[]): void {
+export function updateOpenPrompt(change: RunChange, asking: Ruling[]): void {
   const { run } = change;
   const { prompt } = run;
   const stillNeeded = asking.some(

@@ -1,9 +1,8 @@
 import type { ServiceName } from '@binnacle/protocol';
 import * as z from 'zod';
-import { createSearchClient } from '../agents/research/searchClient';
 import { enginesBlocked } from '../agents/research/searchProblems';
+import { createServiceClients } from '../agents/serviceClients';
 import { unitsFor } from '../agents/weather/units';
-import { createWeatherClient } from '../agents/weather/weatherClient';
 import type { Services } from '../context';
 import { Problem } from '../problem';
 
@@ -31,10 +30,7 @@ const checkModel: HealthCheck = async ({ model }, userId, signal) => {
 };
 
 const checkSearch: HealthCheck = async ({ settings }, userId, signal) => {
-  const client = createSearchClient({
-    url: settings.SEARCH_URL,
-    apiKey: settings.SEARCH_API_KEY,
-  });
+  const client = createServiceClients(settings).search;
   const { results, silentEngines } = await client.search(
     { query: TEST_QUERY, language: 'en', categories: 'general' },
     userId,
@@ -47,11 +43,7 @@ const checkSearch: HealthCheck = async ({ settings }, userId, signal) => {
 };
 
 const checkWeather: HealthCheck = async ({ settings }, _userId, signal) => {
-  const client = createWeatherClient({
-    forecastUrl: settings.WEATHER_URL,
-    geocoderUrl: settings.GEOCODER_URL,
-    apiKey: settings.WEATHER_API_KEY,
-  });
+  const client = createServiceClients(settings).weather;
   const [location] = await client.places(TEST_QUERY, 'en', signal);
   if (!location) {
     throw new Problem(

@@ -1,5 +1,5 @@
 import type { ServiceStatus } from '@binnacle/protocol';
-import { Problem } from '../problem';
+import { problemOf } from '../evidence/problemOf';
 
 const NOT_CONFIGURED_CODES = ['search_unset', 'weather_not_set_up'];
 const TIMEOUT_MESSAGE =
@@ -20,13 +20,11 @@ export async function runHealthCheck(
     if (signal.aborted) {
       return { state: 'unavailable', message: TIMEOUT_MESSAGE };
     }
-    if (!(error instanceof Problem)) {
-      throw error;
-    }
-    const isConfigured = !NOT_CONFIGURED_CODES.includes(error.code);
+    const { code, message } = problemOf(error);
+    const isConfigured = !NOT_CONFIGURED_CODES.includes(code);
     return {
       state: isConfigured ? 'unavailable' : 'not_configured',
-      message: error.message,
+      message,
     };
   }
 }

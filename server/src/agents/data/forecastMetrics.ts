@@ -7,8 +7,8 @@ import {
   getSeasonLength,
 } from '../../forecast/spacing';
 import type { Period, TimeSeries } from '../../forecast/timeSeries';
+import { roundToPrecision, SUM_DIGITS } from '../../rounding';
 import {
-  removeRoundingError,
   roundEstimate,
   type ForecastReport,
   type FuturePeriod,
@@ -49,7 +49,7 @@ function buildHistoryMetric(
   if (!completeYear) {
     return {
       label: getLabel('latest'),
-      value: removeRoundingError(latest.value),
+      value: roundToPrecision(latest.value, SUM_DIGITS),
       caption: formatter.formatPeriod(latest.index),
     };
   }
@@ -59,7 +59,7 @@ function buildHistoryMetric(
     label: getLabel(isSum ? 'totalIn' : 'averageIn', {
       period: completeYear.year,
     }),
-    value: removeRoundingError(isSum ? sum(values) : mean(values)),
+    value: roundToPrecision(isSum ? sum(values) : mean(values), SUM_DIGITS),
     caption: getLabel('valuesInSource', {
       count: values.length,
       total: series.periods.length,

@@ -22,12 +22,6 @@ export interface ForecastReport {
 }
 
 const SIGNIFICANT_DIGITS = 3;
-const EXACT_DIGITS = 13;
-
-/** Removes the rounding error of floating-point sums and differences. */
-export function removeRoundingError(value: number): number {
-  return Number(value.toPrecision(EXACT_DIGITS));
-}
 
 /** Rounds an estimate to whole numbers, or to 3 significant digits of the series' largest value if that is finer. */
 export function roundEstimate(value: number, { periods }: TimeSeries): number {

@@ -5,6 +5,7 @@ import {
   type TablePayload,
 } from '@binnacle/protocol';
 import { getPeriodUnit } from '../../forecast/spacing';
+import { roundToPrecision, SUM_DIGITS } from '../../rounding';
 import type { StepResult, Tile } from '../tool';
 import { buildForecastMetrics } from './forecastMetrics';
 import {
@@ -12,7 +13,7 @@ import {
   describeMethod,
   listForecastNotes,
 } from './forecastNotes';
-import { removeRoundingError, type ForecastReport } from './forecastReport';
+import type { ForecastReport } from './forecastReport';
 import { joinCaption } from './formatter';
 import { formatBulletList } from './notices';
 
@@ -29,7 +30,7 @@ function buildChart({
     x: formatter.toCell(index),
     y:
       rowCount > 0 || series.fillMethod === 'zero'
-        ? removeRoundingError(value)
+        ? roundToPrecision(value, SUM_DIGITS)
         : null,
   }));
   const forecastPoints = future.map(({ index, value, low, high }) => ({

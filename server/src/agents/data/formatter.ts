@@ -1,5 +1,7 @@
 import type { Cell } from '@binnacle/protocol';
 import type { ResultColumn } from '../../analysis/query';
+import { selectLocale } from '../../model/language';
+import { formatList } from '../formatList';
 import type { StepContext } from '../tool';
 import { loadLabels, type Labels } from './labels';
 
@@ -11,11 +13,9 @@ export interface Formatter {
   formatWallDate(wallDate: string): string;
   formatCell(cell: Cell | undefined, column: ResultColumn): string;
   formatRowCount(count: number): string;
-  /** Lists the first `MAX_LIST_ITEMS`, and counts the rest. */
   formatList(items: string[]): string;
 }
 
-const MAX_LIST_ITEMS = 12;
 const DATE_OPTIONS_BY_LENGTH: Record<number, Intl.DateTimeFormatOptions> = {
   7: { year: 'numeric', month: 'long' },
   10: { year: 'numeric', month: 'long', day: 'numeric' },
@@ -31,7 +31,7 @@ export async function createFormatter({
   model,
 }: StepContext): Promise<Formatter> {
   const getLabel = await loadLabels(language, model);
-  const locale = task.locale.startsWith(language) ? task.locale : language;
+  const locale = selectLocale(language, task.locale);
 
   function formatNumber(value: number, unit: string = ''): string {
     const isSign = /^\p{Sc}$/u.test(unit);
@@ -85,12 +85,6 @@ export async function createFormatter({
       getLabel(count === 1 ? 'oneRow' : 'rowCount', {
         count: formatNumber(count),
       }),
-    formatList(items) {
-      const omittedCount = items.length - MAX_LIST_ITEMS;
-      const list = items.slice(0, MAX_LIST_ITEMS).join(', ');
-      return omittedCount > 0
-        ? `${list} (+${formatNumber(omittedCount)})`
-        : list;
-    },
+    formatList: items => formatList(items, locale),
   };
 }

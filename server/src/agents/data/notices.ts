@@ -1,29 +1,15 @@
-import { escapeMarkdown, type Detail } from '@binnacle/protocol';
+import { escapeMarkdown } from '@binnacle/protocol';
 import type { QueryFailure } from '../../analysis/query';
+import { createNoticeTile } from '../noticeTile';
 import type { StepResult, Task, Tile } from '../tool';
 import { getDisplayName } from './dataset';
 import type { Formatter } from './formatter';
 import { hasOnlyKnownNumbers, type RenderContext } from './provenance';
 
-export function createNoticeTile(
-  key: string,
-  title: string,
-  text: string,
-  method?: Detail[],
-): Tile {
-  const payload = {
-    title,
-    body: escapeMarkdown(text),
-    tone: 'notice' as const,
-    method,
-  };
-  return { key, type: 'card', section: 'notices', payload };
-}
-
 /** It has no findings, so nothing is written from it in place of the missing result. */
 export function createNoticeResult(title: string, text: string): StepResult {
   return {
-    tiles: [createNoticeTile('notice', title, text)],
+    tiles: [createNoticeTile({ key: 'notice', title, text })],
     findings: [],
     summary: title,
   };
@@ -51,15 +37,15 @@ export function createFailureTile(
   { sql, error }: QueryFailure,
   { getLabel }: Formatter,
 ): Tile {
-  return createNoticeTile(
+  return createNoticeTile({
     key,
-    getLabel('queryFailed'),
-    getLabel('queryFailedText'),
-    [
+    title: getLabel('queryFailed'),
+    text: getLabel('queryFailedText'),
+    method: [
       { label: getLabel('query'), value: sql },
       { label: getLabel('note'), value: error },
     ],
-  );
+  });
 }
 
 /** Shows the model's `reason` for writing no query, and the columns that the user can ask about. */

@@ -1,9 +1,12 @@
 import type { TablePayload } from '@binnacle/protocol';
-import { splitHeaderUnit } from '../../analysis/columnUnits';
-import type { QueryResult, ResultColumn } from '../../analysis/query';
+import {
+  formatColumnHeader,
+  splitHeaderUnit,
+} from '../../analysis/columnUnits';
+import type { QueryResult } from '../../analysis/query';
+import { createNoticeTile } from '../noticeTile';
 import type { DataTable, Tile } from '../tool';
 import { joinCaption, type Formatter } from './formatter';
-import { createNoticeTile } from './notices';
 import {
   describeSource,
   type RenderContext,
@@ -29,10 +32,6 @@ type Annotations = Pick<TablePayload, 'caption' | 'method' | 'citations'>;
 
 const MAX_METRICS = 6;
 const MAX_METRIC_LABELS = 2;
-
-function formatHeader({ name, unit }: ResultColumn): string {
-  return unit && !splitHeaderUnit(name).unit ? `${name} (${unit})` : name;
-}
 
 function buildMetricTiles(
   key: string,
@@ -91,7 +90,7 @@ function buildDataTiles(
     payload: {
       ...annotations,
       title,
-      columns: columns.map(formatHeader),
+      columns: columns.map(formatColumnHeader),
       columnTypes: columns.map(({ type }) => type),
       rows,
       caption: joinCaption(
@@ -134,7 +133,12 @@ export function renderResult(
     return {
       source,
       tiles: [
-        createNoticeTile(key, formatter.getLabel('noMatch'), text, method),
+        createNoticeTile({
+          key,
+          title: formatter.getLabel('noMatch'),
+          text,
+          method,
+        }),
       ],
       findings: [text],
     };
@@ -159,7 +163,12 @@ export function renderResult(
       .map(text => `${title}: ${text}.`),
     table:
       rows.length === result.totalRowCount
-        ? { name: title, columns: columns.map(formatHeader), rows, citations }
+        ? {
+            name: title,
+            columns: columns.map(formatColumnHeader),
+            rows,
+            citations,
+          }
         : undefined,
   };
 }

@@ -7,9 +7,12 @@ import { cardOf } from '../../evidence/tiles/card';
 import { ANSWER_SLOT, joinPieces, type Piece } from '../../evidence/view';
 import { writeAnswer } from '../../evidence/writeAnswer';
 import type { Isolation } from '../../isolation/isolation';
-import { Problem } from '../../problem';
-import { createOmissionsNotice, formatOmissions } from '../files/fileCards';
+import {
+  createOmissionsNotice,
+  createUnreadableProblem,
+} from '../files/fileCards';
 import { loadFileLabels } from '../files/labels';
+import { countCharacters } from '../files/loadSources';
 import type { StepContext, StepResult } from '../tool';
 import { collectContents } from './collectContents';
 import { renderTables } from './renderTables';
@@ -34,9 +37,11 @@ async function renderText(
   step: StepContext,
 ): Promise<Piece[]> {
   const [source] = sources;
-  const textLength =
-    source?.parts.reduce((sum, { text }) => sum + text.length, 0) ?? 0;
-  if (!source || sources.length > 1 || textLength > MAX_VERBATIM_LENGTH) {
+  if (
+    !source ||
+    sources.length > 1 ||
+    countCharacters(sources) > MAX_VERBATIM_LENGTH
+  ) {
     return [await summarise(sources, step)];
   }
   const findings = source.parts.flatMap(({ text, page }) =>
@@ -65,15 +70,14 @@ export async function answerFromFile(
 ): Promise<StepResult> {
   const file = { fileName: posix.basename(path), bytes };
   const parsed = await parseFile(step.task.userId, file, step.signal);
-  const formatLabel = await loadFileLabels(step.language, step.model);
+  const getLabel = await loadFileLabels(step.language, step.model);
   const { sources, tables, omissions, truncations } = collectContents(
     path,
     parsed,
-    formatLabel,
+    getLabel,
   );
   if (sources.length === 0) {
-    const reasons = formatOmissions(omissions, formatLabel).join(' ');
-    throw new Problem('files_unreadable', reasons || formatLabel('noText'));
+    throw createUnreadableProblem(omissions, getLabel);
   }
 
   const pieces = await renderTables(isolation, tables, step);
@@ -88,8 +92,8 @@ export async function answerFromFile(
   return joinPieces(
     [
       ...pieces,
-      ...createOmissionsNotice('notRead', omissions, formatLabel),
-      ...createOmissionsNotice('partlyRead', truncations, formatLabel),
+      ...createOmissionsNotice('notRead', omissions, getLabel),
+      ...createOmissionsNotice('partlyRead', truncations, getLabel),
     ],
     sources,
   );

@@ -15,7 +15,7 @@ interface FileContents {
 export function collectContents(
   path: string,
   parsed: FileResult,
-  formatLabel: FileLabels,
+  getLabel: FileLabels,
 ): FileContents {
   const members = parsed.status === 'ready' ? parsed.members : undefined;
   const files = members?.map(member => ({
@@ -32,9 +32,9 @@ export function collectContents(
     if (file.status === 'failed') {
       omissions.push({ fileName, reason: file.error.message });
     } else if (file.status === 'unsupported') {
-      omissions.push({ fileName, reason: formatLabel('unsupported') });
+      omissions.push({ fileName, reason: getLabel('unsupported') });
     } else if (file.parts.every(({ text }) => text === '')) {
-      omissions.push({ fileName, reason: formatLabel('noText') });
+      omissions.push({ fileName, reason: getLabel('noText') });
     } else {
       const { parts, truncated } = file;
       const source = {
@@ -48,7 +48,7 @@ export function collectContents(
       const originals = file.tables.filter(table => !table.unpivotedFrom);
       tables.push(...originals.map(table => ({ table, source })));
       if (truncated) {
-        truncations.push({ fileName, reason: formatLabel('truncated') });
+        truncations.push({ fileName, reason: getLabel('truncated') });
       }
     }
   }

@@ -28,9 +28,9 @@ async function renderRequest(
   if (operation === 'list' || operation === 'read') {
     throw new Problem('no_data', 'Your device sent nothing back. Try again.');
   }
-  const formatLabel = await loadDeviceLabels(step.language, step.model);
-  const text = formatLabel(operation, { path, destination: destination ?? '' });
-  const title = formatLabel('workspace');
+  const getLabel = await loadDeviceLabels(step.language, step.model);
+  const text = getLabel(operation, { path, destination: destination ?? '' });
+  const title = getLabel('workspace');
   return joinPieces(
     cardOf([{ text, citations: [] }], { ...ANSWER_SLOT, title }),
     [],

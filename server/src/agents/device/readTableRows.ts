@@ -1,11 +1,8 @@
 import type { Cell } from '@binnacle/protocol';
+import { formatColumnHeader } from '../../analysis/columnUnits';
 import type { Table, TableColumn } from '../../formats/fileContent';
 import { withLockedDatabase } from '../../formats/table/duckdb';
 import type { DataTable } from '../tool';
-
-function formatHeader({ name, unit }: TableColumn): string {
-  return unit && !name.includes(unit) ? `${name} (${unit})` : name;
-}
 
 function formatWallDate(date: Date, column?: TableColumn): string {
   const pattern =
@@ -30,6 +27,6 @@ export function readTableRows({
             : (value as Cell),
         ),
       );
-    return { name, columns: columns.map(formatHeader), rows };
+    return { name, columns: columns.map(formatColumnHeader), rows };
   });
 }

@@ -9,27 +9,23 @@ export async function renderListing(
   { entries, totalCount }: DirectoryListing,
   { language, model }: StepContext,
 ): Promise<StepResult> {
-  const formatLabel = await loadDeviceLabels(language, model);
-  const title = path || formatLabel('workspace');
+  const getLabel = await loadDeviceLabels(language, model);
+  const title = path || getLabel('workspace');
   if (entries.length === 0) {
-    const finding = { text: formatLabel('emptyFolder'), citations: [] };
+    const finding = { text: getLabel('emptyFolder'), citations: [] };
     return joinPieces(cardOf([finding], { ...ANSWER_SLOT, title }), []);
   }
-  const columns = [
-    formatLabel('name'),
-    formatLabel('type'),
-    formatLabel('size'),
-  ];
+  const columns = [getLabel('name'), getLabel('type'), getLabel('size')];
   const rows = entries.map(({ name, type, sizeBytes }) => [
     name,
-    formatLabel(type),
+    getLabel(type),
     type === 'file' ? sizeBytes : null,
   ]);
   const isComplete = entries.length === totalCount;
   const caption = isComplete
     ? undefined
-    : formatLabel('partial', { shownCount: entries.length, totalCount });
-  const text = formatLabel('listed', { path: title, count: totalCount });
+    : getLabel('partial', { shownCount: entries.length, totalCount });
+  const text = getLabel('listed', { path: title, count: totalCount });
   const payload = { title, columns, rows, caption };
   return {
     tiles: [{ key: 'listing', type: 'table', section: 'data', payload }],

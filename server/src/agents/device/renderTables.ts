@@ -6,7 +6,7 @@ import type { Table } from '../../formats/fileContent';
 import type { Isolation } from '../../isolation/isolation';
 import { Problem } from '../../problem';
 import { TASK_TIMEOUT_MS } from '../data/dataset';
-import { listColumns } from '../files/fileCards';
+import { describeTableSize } from '../files/fileCards';
 import { loadFileLabels } from '../files/labels';
 import type { Finding, StepContext } from '../tool';
 import { loadDeviceLabels } from './labels';
@@ -27,14 +27,14 @@ export async function renderTables(
   sourceTables: SourceTable[],
   { task, language, model, signal }: StepContext,
 ): Promise<Piece[]> {
-  const formatLabel = await loadDeviceLabels(language, model);
-  const formatFileLabel = await loadFileLabels(language, model);
+  const getLabel = await loadDeviceLabels(language, model);
+  const getFileLabel = await loadFileLabels(language, model);
   const cellCount = sourceTables.reduce(
     (sum, { table }) => sum + table.rowCount * table.columns.length,
     0,
   );
   if (cellCount > MAX_TOTAL_CELLS) {
-    throw new Problem('too_large', formatLabel('tooManyCells'));
+    throw new Problem('too_large', getLabel('tooManyCells'));
   }
 
   const findings: Finding[] = [];
@@ -49,12 +49,6 @@ export async function renderTables(
       },
     );
     const citations = [citeSource(source)];
-    const rowCount = rows.length.toLocaleString(task.locale);
-    const size = formatFileLabel('tableSize', {
-      name,
-      rowCount,
-      columns: listColumns(table.columns),
-    });
     const payload = {
       title: name,
       columns,
@@ -62,13 +56,16 @@ export async function renderTables(
       citations: idsOf(citations),
       caption:
         rows.length > MAX_PREVIEW_ROWS
-          ? formatLabel('partial', {
+          ? getLabel('partial', {
               shownCount: MAX_PREVIEW_ROWS,
-              totalCount: rowCount,
+              totalCount: rows.length.toLocaleString(task.locale),
             })
           : undefined,
     };
-    findings.push({ text: [size, ...table.notes].join(' '), citations });
+    findings.push({
+      text: describeTableSize(table, task.locale, getFileLabel),
+      citations,
+    });
     pieces.push({
       tiles:
         index < MAX_PREVIEW_TABLES
@@ -87,7 +84,7 @@ export async function renderTables(
   const overview = cardOf(findings, {
     key: 'tables',
     section: 'detail',
-    title: formatFileLabel('tables'),
+    title: getFileLabel('tables'),
     asList: findings.length > 1,
   });
   return [...overview, ...pieces];

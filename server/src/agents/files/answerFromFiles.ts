@@ -2,13 +2,12 @@ import { formatFileSize } from '@binnacle/protocol';
 import type { TaskAttachment } from '../../attachments/taskAttachments';
 import type { Source } from '../../evidence/source';
 import { joinPieces, type Piece } from '../../evidence/view';
-import { Problem } from '../../problem';
 import type { Progress, StepContext, StepResult } from '../tool';
 import { describeImages } from './describeImages';
 import {
   createOmissionsNotice,
   createTablesCard,
-  formatOmissions,
+  createUnreadableProblem,
 } from './fileCards';
 import { loadFileLabels } from './labels';
 import { loadSources, type SourceRequest } from './loadSources';
@@ -49,17 +48,16 @@ export async function answerFromFiles(
 ): Promise<StepResult> {
   const { reader, files, writeFromSources } = request;
   step.report(describeFiles(files));
-  const formatLabel = await loadFileLabels(step.language, step.model);
-  const texts = await loadSources(request, formatLabel);
+  const getLabel = await loadFileLabels(step.language, step.model);
+  const texts = await loadSources(request, getLabel);
   const [written, images] = await Promise.all([
     texts.sources.length > 0 ? writeFromSources(texts.sources) : undefined,
-    describeImages(reader, files, step, formatLabel),
+    describeImages(reader, files, step, getLabel),
   ]);
   const omissions = [...texts.omissions, ...images.omissions];
 
   if (!written && images.pieces.length === 0) {
-    const reasons = formatOmissions(omissions, formatLabel).join(' ');
-    throw new Problem('files_unreadable', reasons || formatLabel('noText'));
+    throw createUnreadableProblem(omissions, getLabel);
   }
   // "No answer in the sources" would contradict an answer taken from an image.
   const isSuperseded = images.pieces.length > 0 && !written?.findings?.length;
@@ -70,8 +68,8 @@ export async function answerFromFiles(
     [
       ...(written && !isSuperseded ? [written] : []),
       ...images.pieces,
-      ...createTablesCard(tableFiles, step.task.locale, formatLabel),
-      ...createOmissionsNotice('notRead', omissions, formatLabel),
+      ...createTablesCard(tableFiles, step.task.locale, getLabel),
+      ...createOmissionsNotice('notRead', omissions, getLabel),
     ],
     [],
   );

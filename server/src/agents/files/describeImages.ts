@@ -6,9 +6,9 @@ import {
 import type { TaskAttachment } from '../../attachments/taskAttachments';
 import { citeSource } from '../../evidence/citation';
 import { problemOf } from '../../evidence/problemOf';
+import { languageRule } from '../../evidence/rules';
 import { cardOf } from '../../evidence/tiles/card';
 import type { Piece } from '../../evidence/view';
-import { languageName } from '../../model/language';
 import { clipToTokens } from '../../model/tokens';
 import { withoutFalseClaims } from '../../planning/ownWords';
 import type { StepContext } from '../tool';
@@ -32,7 +32,7 @@ async function describeImage(
   const { answer } = await model.ask({
     name: 'image',
     instructions: INSTRUCTIONS,
-    input: `Write in ${languageName(language)}.\nQuestion: ${question}`,
+    input: `${languageRule(language)}\nQuestion: ${question}`,
     images: [await reader.loadImage(file)],
     schema: z.object({ answer: z.string() }),
     maxTokens: MAX_ANSWER_TOKENS,
@@ -52,7 +52,7 @@ export async function describeImages(
   reader: AttachmentReader,
   files: TaskAttachment[],
   step: StepContext,
-  formatLabel: FileLabels,
+  getLabel: FileLabels,
 ): Promise<{ pieces: Piece[]; omissions: Omission[] }> {
   const pieces: Piece[] = [];
   const omissions: Omission[] = [];
@@ -60,7 +60,7 @@ export async function describeImages(
   function omitImage({ fileName }: TaskAttachment, cause: string): void {
     omissions.push({
       fileName,
-      reason: formatLabel('imageNotSeen', { cause }),
+      reason: getLabel('imageNotSeen', { cause }),
     });
   }
 
@@ -73,7 +73,7 @@ export async function describeImages(
     }
   }
   for (const file of images.slice(MAX_IMAGES)) {
-    omitImage(file, formatLabel('tooManyImages'));
+    omitImage(file, getLabel('tooManyImages'));
   }
   return { pieces, omissions };
 }

@@ -31,15 +31,15 @@ async function searchSources(
         )
       : sources;
   const answer = await writeAnswer({ topic, sources: relevantSources }, step);
-  const formatLabel = await loadFileLabels(language, model);
+  const getLabel = await loadFileLabels(language, model);
   const truncations = sources
     .filter(({ truncated }) => truncated)
     .map(({ title }) => ({
       fileName: title,
-      reason: formatLabel('truncated'),
+      reason: getLabel('truncated'),
     }));
   return joinPieces(
-    [answer, ...createOmissionsNotice('partlyRead', truncations, formatLabel)],
+    [answer, ...createOmissionsNotice('partlyRead', truncations, getLabel)],
     [],
   );
 }

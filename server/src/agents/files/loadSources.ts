@@ -26,7 +26,7 @@ export function countCharacters(sources: Source[]): number {
 /** Loads the text of `files` in order, and records the reason for each file that yields none. */
 export async function loadSources(
   { reader, files, maxTextLength }: SourceRequest,
-  formatLabel: FileLabels,
+  getLabel: FileLabels,
 ): Promise<{ sources: Source[]; omissions: Omission[] }> {
   const sources: Source[] = [];
   const omissions: Omission[] = [];
@@ -35,27 +35,24 @@ export async function loadSources(
   for (const file of files) {
     const { fileName } = file;
     if (file.state !== 'ready') {
-      const reason = file.error ?? formatLabel('unsupported');
+      const reason = file.error ?? getLabel('unsupported');
       omissions.push({ fileName, reason });
       continue;
     }
     if (remainingLength <= 0) {
-      omissions.push({ fileName, reason: formatLabel('overLimit') });
+      omissions.push({ fileName, reason: getLabel('overLimit') });
       continue;
     }
-    const stored = await reader.loadSource(file);
-    const { parts, truncated } = truncateParts(stored.parts, remainingLength);
-    const source = {
-      ...stored,
-      parts,
-      truncated: truncated || stored.truncated,
-    };
+    const source = truncateParts(
+      await reader.loadSource(file),
+      remainingLength,
+    );
     const length = countCharacters([source]);
     remainingLength -= length;
     if (length > 0) {
       sources.push(source);
     } else if (!file.hasImage) {
-      omissions.push({ fileName, reason: formatLabel('noText') });
+      omissions.push({ fileName, reason: getLabel('noText') });
     }
   }
   return { sources, omissions };

@@ -1,5 +1,5 @@
 import {
-  passagesOf,
+  buildPassages,
   rankPassages,
   type Passage,
 } from '../../evidence/passages';
@@ -35,7 +35,11 @@ export function selectRelevantText({
   query: string;
   language: string;
 }): Source[] {
-  const selected = rankPassages(passagesOf(sources, language), query, language)
+  const selected = rankPassages(
+    buildPassages(sources, language),
+    query,
+    language,
+  )
     .slice(0, MAX_PASSAGES)
     .sort((a, b) => a.position - b.position);
   return sources.map(source => ({

@@ -15,12 +15,12 @@ function formatTable({ name, columns, rows }: DataTable): string {
   return [name, ...[columns, ...rows].map(row => row.join(' | '))].join('\n');
 }
 
-function formatSources(inputs: Output[], translate: JournalLabels): string {
+function formatSources(inputs: Output[], getLabel: JournalLabels): string {
   const lines = inputs
     .flatMap(({ findings }) => findings.flatMap(({ citations }) => citations))
     .map(({ title, url }) => (url ? `${title}: ${url.split('#')[0]}` : title));
   return lines.length > 0
-    ? [translate('sources'), ...new Set(lines)].join('\n')
+    ? [getLabel('sources'), ...new Set(lines)].join('\n')
     : '';
 }
 
@@ -34,12 +34,12 @@ export function getSourceTitle(inputs: Output[]): string {
 export function composeEntryBody(
   text: string,
   inputs: Output[],
-  translate: JournalLabels,
+  getLabel: JournalLabels,
 ): EntryBody {
   const paragraphs = [
     text,
     ...inputs.flatMap(({ findings }) => findings.map(finding => finding.text)),
-    formatSources(inputs, translate),
+    formatSources(inputs, getLabel),
     ...inputs.flatMap(({ tables = [] }) => tables.map(formatTable)),
   ];
   const fullText = [...new Set(paragraphs)].filter(Boolean).join('\n\n');

@@ -8,14 +8,14 @@ import type { JournalLabels } from './labels';
 export function buildEntryTimeline(
   entries: JournalEntry[],
   totalCount: number,
-  translate: JournalLabels,
+  getLabel: JournalLabels,
 ): View & Output {
   const events = entries.toReversed().map(entry => ({
     date: entry.date,
-    citation: citeSource(toSource(entry, translate)),
+    citation: citeSource(toSource(entry, getLabel)),
   }));
   const payload = {
-    title: translate('timeline'),
+    title: getLabel('timeline'),
     items: events.map(({ date, citation }) => ({
       at: date,
       label: citation.title,
@@ -23,7 +23,7 @@ export function buildEntryTimeline(
     })),
     caption:
       entries.length < totalCount
-        ? translate('newestEntries', {
+        ? getLabel('newestEntries', {
             count: entries.length,
             total: totalCount,
           })

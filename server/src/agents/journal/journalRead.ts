@@ -1,7 +1,7 @@
 import { entryDateSchema, type Detail } from '@binnacle/protocol';
 import * as z from 'zod';
 import type { Database } from '../../db/database';
-import { noticeOf } from '../../evidence/tiles/card';
+import { createNoticePiece } from '../../evidence/tiles/card';
 import { ANSWER_SLOT, joinPieces } from '../../evidence/view';
 import { writeAnswer } from '../../evidence/writeAnswer';
 import { loadMoodStatistics } from '../../journal/moodStatistics';
@@ -35,26 +35,26 @@ interface ReadRequest {
   filter: EntryFilter;
   matchCount: number;
   step: StepContext;
-  translate: JournalLabels;
+  getLabel: JournalLabels;
 }
 
 function createNotice(title: string, message: string): StepResult {
-  const notice = noticeOf([message], { ...ANSWER_SLOT, title });
+  const notice = createNoticePiece([message], { ...ANSWER_SLOT, title });
   return { ...joinPieces([notice], []), summary: title };
 }
 
 function describeCount(count: number, request: ReadRequest): string {
-  const { matchCount: total, translate } = request;
+  const { matchCount: total, getLabel } = request;
   if (count < total) {
-    return translate('someEntries', { count, total });
+    return getLabel('someEntries', { count, total });
   }
-  return translate(count === 1 ? 'oneEntry' : 'entries', { count });
+  return getLabel(count === 1 ? 'oneEntry' : 'entries', { count });
 }
 
 async function readAnswer(request: ReadRequest): Promise<StepResult> {
-  const { db, args, filter, step, translate } = request;
+  const { db, args, filter, step, getLabel } = request;
   const entries = await findRelevantEntries(db, filter, MAX_ENTRIES_PER_ANSWER);
-  const sources = entries.map(entry => toSource(entry, translate));
+  const sources = entries.map(entry => toSource(entry, getLabel));
   const topic = args.words || step.task.question;
   return {
     ...(await writeAnswer({ topic, sources }, step)),
@@ -63,34 +63,34 @@ async function readAnswer(request: ReadRequest): Promise<StepResult> {
 }
 
 async function readMood(request: ReadRequest): Promise<StepResult> {
-  const { db, filter, step, translate } = request;
+  const { db, filter, step, getLabel } = request;
   const statistics = await loadMoodStatistics(db, filter);
   if (!statistics) {
-    return createNotice(translate('noMoodsTitle'), translate('noMoods'));
+    return createNotice(getLabel('noMoodsTitle'), getLabel('noMoods'));
   }
   return {
-    ...buildMoodReport(statistics, step, translate),
+    ...buildMoodReport(statistics, step, getLabel),
     summary: describeCount(statistics.entryCount, request),
   };
 }
 
 async function readTimeline(request: ReadRequest): Promise<StepResult> {
-  const { db, filter, matchCount, translate } = request;
+  const { db, filter, matchCount, getLabel } = request;
   const entries = await selectEntries(db, matchFilter(filter), {
     limit: MAX_ENTRIES_PER_ANSWER,
   });
   return {
-    ...buildEntryTimeline(entries, matchCount, translate),
+    ...buildEntryTimeline(entries, matchCount, getLabel),
     summary: describeCount(entries.length, request),
   };
 }
 
 const READERS = { answer: readAnswer, mood: readMood, timeline: readTimeline };
 
-function describeFilter({ args, translate }: ReadRequest): Detail[] {
+function describeFilter({ args, getLabel }: ReadRequest): Detail[] {
   return (['words', 'from', 'to'] as const).flatMap(name => {
     const value = args[name];
-    return value ? [{ label: translate(name), value }] : [];
+    return value ? [{ label: getLabel(name), value }] : [];
   });
 }
 
@@ -114,15 +114,15 @@ export function createJournalRead(db: Database): Tool<ReadArguments> {
         from: args.from,
         to: args.to,
       };
-      const [matchCount, translate] = await Promise.all([
+      const [matchCount, getLabel] = await Promise.all([
         countEntries(db, filter),
         loadJournalLabels(step.language, step.model),
       ]);
-      const request = { db, args, filter, matchCount, step, translate };
+      const request = { db, args, filter, matchCount, step, getLabel };
       const result =
         matchCount > 0
           ? await READERS[args.show](request)
-          : createNotice(translate('noEntriesTitle'), translate('noEntries'));
+          : createNotice(getLabel('noEntriesTitle'), getLabel('noEntries'));
       return { ...result, details: describeFilter(request) };
     },
   };

@@ -3,6 +3,7 @@ import {
   entryDateSchema,
   escapeMarkdown,
   getEntryHeading,
+  getZonedDate,
   MAX_ENTRY_TITLE_LENGTH,
   moodSchema,
   tagsSchema,
@@ -12,7 +13,7 @@ import {
 import * as z from 'zod';
 import { writeEntry } from '../../journal/writeEntry';
 import { Problem } from '../../problem';
-import type { Slot, Task, Tool } from '../tool';
+import type { Slot, Tool } from '../tool';
 import { composeEntryBody, getSourceTitle } from './entryBody';
 import { formatEntryDate, loadJournalLabels } from './labels';
 
@@ -29,11 +30,6 @@ const argumentsSchema = z.object({
   mood: moodSchema.nullable(),
   tags: tagsSchema,
 });
-
-function getLocalDate({ askedAt, timezone }: Task): string {
-  // The "sv" locale formats dates as YYYY-MM-DD.
-  return askedAt.toLocaleDateString('sv', { timeZone: timezone });
-}
 
 /**
  * A plan has no room for a long dictation, so `text` may be its first words and
@@ -58,11 +54,11 @@ export const journalWrite: Tool<z.infer<typeof argumentsSchema>> = {
   intent: () => ({}),
 
   async run({ text, ...fields }, { task, inputs, language, model }) {
-    const translate = await loadJournalLabels(language, model);
+    const getLabel = await loadJournalLabels(language, model);
     const { body, isTruncated } = composeEntryBody(
       expandText(text, task.question),
       inputs,
-      translate,
+      getLabel,
     );
     if (!body && fields.mood === null) {
       throw new Problem('empty_entry', 'There was nothing to save.');
@@ -72,26 +68,26 @@ export const journalWrite: Tool<z.infer<typeof argumentsSchema>> = {
       ...fields,
       body,
       title: fields.title || getSourceTitle(inputs),
-      date: fields.date ?? getLocalDate(task),
+      date: fields.date ?? getZonedDate(task.askedAt, task.timezone),
     };
-    const confirmation = translate('saved', {
-      title: getEntryHeading(entry) || translate('untitled'),
+    const confirmation = getLabel('saved', {
+      title: getEntryHeading(entry) || getLabel('untitled'),
       date: formatEntryDate(entry.date, language, task.locale),
     });
     const payload: CardPayload = {
-      title: translate('savedTitle'),
+      title: getLabel('savedTitle'),
       body: escapeMarkdown(confirmation),
-      caption: isTruncated ? translate('truncated') : undefined,
+      caption: isTruncated ? getLabel('truncated') : undefined,
       action: {
         kind: 'open_journal_entry',
-        label: translate('open'),
+        label: getLabel('open'),
         targetId: id,
       },
     };
     return {
       tiles: [{ ...SAVED_SLOT, payload }],
       findings: [{ text: confirmation, citations: [] }],
-      summary: translate('savedSummary'),
+      summary: getLabel('savedSummary'),
       async commit(scope) {
         const updatedAt = scope.now.toISOString();
         await writeEntry(scope, id, { ...entry, updatedAt, baseRevisions: [] });

@@ -1,3 +1,4 @@
+import { selectLocale } from '../../model/language';
 import { definePhrases, type Say } from '../../model/phrases';
 
 const PHRASES = {
@@ -47,8 +48,7 @@ export function formatEntryDate(
   language: string,
   locale: string,
 ): string {
-  const isSameLanguage = new Intl.Locale(locale).language === language;
-  return new Date(date).toLocaleDateString(isSameLanguage ? locale : language, {
+  return new Date(date).toLocaleDateString(selectLocale(language, locale), {
     dateStyle: 'long',
     timeZone: 'UTC',
   });

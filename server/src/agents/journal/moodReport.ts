@@ -10,7 +10,7 @@ import { formatEntryDate, type JournalLabels } from './labels';
 function describeMood(
   statistics: MoodStatistics,
   { language, task }: StepContext,
-  translate: JournalLabels,
+  getLabel: JournalLabels,
 ): Finding[] {
   const { entryCount, average, highest, lowest } = statistics;
   const formatDate = (date: string): string =>
@@ -19,18 +19,18 @@ function describeMood(
     phrase: 'moodSingle' | 'moodHighest' | 'moodLowest',
     entry: JournalEntry,
   ): Finding => ({
-    text: translate(phrase, {
+    text: getLabel(phrase, {
       mood: String(entry.mood),
       date: formatDate(entry.date),
     }),
-    citations: [citeSource(toSource(entry, translate))],
+    citations: [citeSource(toSource(entry, getLabel))],
   });
 
   if (entryCount === 1) {
     return [describeEntry('moodSingle', highest)];
   }
   const overall: Finding = {
-    text: translate('moodAverage', {
+    text: getLabel('moodAverage', {
       average: average.toLocaleString(language),
       count: entryCount.toLocaleString(language),
       from: formatDate(statistics.firstDate),
@@ -49,13 +49,11 @@ function describeMood(
 
 function buildMoodTiles(
   { entryCount, average, interval, points }: MoodStatistics,
-  translate: JournalLabels,
+  getLabel: JournalLabels,
 ): Piece {
-  const method = [
-    { label: translate('method'), value: translate('moodMethod') },
-  ];
-  const title = translate(interval === 'day' ? 'moodByDay' : 'moodByMonth');
-  const seriesName = translate('mood');
+  const method = [{ label: getLabel('method'), value: getLabel('moodMethod') }];
+  const title = getLabel(interval === 'day' ? 'moodByDay' : 'moodByMonth');
+  const seriesName = getLabel('mood');
   return {
     tiles: [
       {
@@ -63,9 +61,9 @@ function buildMoodTiles(
         type: 'metric',
         section: 'numbers',
         payload: {
-          label: translate('averageMood'),
+          label: getLabel('averageMood'),
           value: average,
-          unit: translate('moodUnit'),
+          unit: getLabel('moodUnit'),
           method,
         },
       },
@@ -74,7 +72,7 @@ function buildMoodTiles(
         type: 'metric',
         section: 'numbers',
         payload: {
-          label: translate('ratedEntries'),
+          label: getLabel('ratedEntries'),
           value: entryCount,
           unit: '',
         },
@@ -95,7 +93,7 @@ function buildMoodTiles(
     tables: [
       {
         name: title,
-        columns: [translate('date'), seriesName],
+        columns: [getLabel('date'), seriesName],
         rows: points.map(({ x, y }) => [x, y]),
       },
     ],
@@ -106,14 +104,14 @@ function buildMoodTiles(
 export function buildMoodReport(
   statistics: MoodStatistics,
   step: StepContext,
-  translate: JournalLabels,
+  getLabel: JournalLabels,
 ): View & Output {
-  const pieces = cardOf(describeMood(statistics, step, translate), {
+  const pieces = cardOf(describeMood(statistics, step, getLabel), {
     ...ANSWER_SLOT,
-    title: translate('moodTitle'),
+    title: getLabel('moodTitle'),
   });
   if (statistics.entryCount > 1) {
-    pieces.push(buildMoodTiles(statistics, translate));
+    pieces.push(buildMoodTiles(statistics, getLabel));
   }
   return joinPieces(pieces, []);
 }

@@ -2,7 +2,7 @@ import type { Detail } from '@binnacle/protocol';
 import type { Progress } from '../tool';
 import type { Found } from './findResults';
 import type { SearchScope } from './searchClient';
-import { sourcesOf, type Visit } from './visits';
+import { listSources, type Visit } from './visits';
 
 export function searchingProgress(queries: string[]): Progress {
   return { details: queryDetails(queries) };
@@ -57,7 +57,7 @@ function visitDetail({ result, page, failure }: Visit): Detail {
 }
 
 function summaryOf(visits: Visit[]): string {
-  const sources = sourcesOf(visits);
+  const sources = listSources(visits);
   const unfinished = sources.filter(({ parts }) => parts.length === 0).length;
   const snippets = sources.filter(source => source.snippetOnly).length;
   const read = sources.length - unfinished - snippets;

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { PageReader } from '../../pages/pageReader';
 import { pageProblem } from '../../pages/problems';
 import { readResults } from './readResults';
-import { sourcesOf } from './visits';
+import { listSources } from './visits';
 
 beforeEach(() => {
   vi.useFakeTimers({ now: 0 });
@@ -40,7 +40,7 @@ async function read(times: number[], { slowParser = false } = {}) {
       reports.push(Date.now()),
     ).then(visits => ({
       endedAt: Date.now(),
-      snippets: sourcesOf(visits).filter(source => source.snippetOnly).length,
+      snippets: listSources(visits).filter(source => source.snippetOnly).length,
     })),
     vi.runAllTimersAsync(),
   ]);

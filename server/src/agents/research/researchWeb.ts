@@ -10,7 +10,7 @@ import { readingProgress, searchingProgress } from './progress';
 import { plainQueries } from './queries';
 import { readResults } from './readResults';
 import { TIME_RANGES, type SearchClient } from './searchClient';
-import { sourcesOf } from './visits';
+import { listSources } from './visits';
 
 const argumentsSchema = z.object({
   queries: z.array(z.string().min(1).max(200)).min(1).max(3),
@@ -48,12 +48,12 @@ export function createResearchWeb(
         found.results,
         step.signal,
         soFar => {
-          step.show(bestPassage({ topic, sources: sourcesOf(soFar) }, step));
+          step.show(bestPassage({ topic, sources: listSources(soFar) }, step));
           step.report(readingProgress(queries, found, soFar));
         },
       );
 
-      const sources = sourcesOf(visits);
+      const sources = listSources(visits);
       const progress = readingProgress(queries, found, visits);
       if (sources.length === 0) {
         return { ...(await noSources(topic, visits, step)), ...progress };

@@ -9,7 +9,7 @@ export interface Visit {
 }
 
 /** What there is to cite so far. Results that led to the same page count once. */
-export function sourcesOf(visits: Visit[]): Source[] {
+export function listSources(visits: Visit[]): Source[] {
   const sources = visits.flatMap(listVisitSources);
   return sources.filter(
     (source, index) =>

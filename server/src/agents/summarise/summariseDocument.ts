@@ -17,14 +17,9 @@ const MAX_TABLE_TEXT_LENGTH = 20_000;
 /** Summarising every row of a large table would take up to a hundred model calls. */
 function limitTableText(source: Source, files: TaskAttachment[]): Source {
   const file = files.find(({ id }) => id === source.attachmentId);
-  if (!file?.tables.length) {
-    return source;
-  }
-  const { parts, truncated } = truncateParts(
-    source.parts,
-    MAX_TABLE_TEXT_LENGTH,
-  );
-  return { ...source, parts, truncated: truncated || source.truncated };
+  return file?.tables.length
+    ? truncateParts(source, MAX_TABLE_TEXT_LENGTH)
+    : source;
 }
 
 export function createSummariseDocument(

@@ -1,4 +1,4 @@
-import { timezoneSchema } from '@binnacle/protocol';
+import { getZonedDateTime, timezoneSchema } from '@binnacle/protocol';
 import * as z from 'zod';
 
 /** The weather over one hour or one day. Any measurement may be missing. */
@@ -63,23 +63,15 @@ const replySchema = z.object({
 });
 type Reply = z.infer<typeof replySchema>;
 
-/** Reads the clocks of a time zone, as in 2027-01-07T14:00. */
-export function wallClock(timeZone: string): (at: Date | number) => string {
-  // Swedish writes dates as ISO 8601 does.
-  const { format } = new Intl.DateTimeFormat('sv', {
-    timeZone,
-    dateStyle: 'short',
-    timeStyle: 'short',
-  });
-  return at => format(at).replace(' ', 'T');
-}
-
-function hoursOf(reply: Reply): Reading[] {
-  const clock = wallClock(reply.timezone);
+function getHourlyReadings(reply: Reply): Reading[] {
+  // Open-Meteo applies the current UTC offset to every hour, even after a DST transition.
+  const offsetMs = reply.utc_offset_seconds * 1000;
   const columns = reply.hourly;
   return columns.time.map((at, index) => ({
-    // Open-Meteo keeps today's offset even after the clocks change.
-    at: clock(Date.parse(`${at}Z`) - reply.utc_offset_seconds * 1000),
+    at: getZonedDateTime(
+      new Date(Date.parse(`${at}Z`) - offsetMs),
+      reply.timezone,
+    ),
     code: columns.weather_code[index] ?? null,
     high: columns.temperature_2m[index] ?? null,
     low: columns.temperature_2m[index] ?? null,
@@ -89,7 +81,7 @@ function hoursOf(reply: Reply): Reading[] {
   }));
 }
 
-function daysOf({ daily: columns }: Reply): Reading[] {
+function getDailyReadings({ daily: columns }: Reply): Reading[] {
   return columns.time.map((at, index) => ({
     at,
     code: columns.weather_code[index] ?? null,
@@ -118,6 +110,6 @@ export const forecastSchema = replySchema.transform((reply): Forecast => ({
     chance: null,
     wind: reply.current.wind_speed_10m,
   },
-  hours: withoutPadding(hoursOf(reply)),
-  days: withoutPadding(daysOf(reply)),
+  hours: withoutPadding(getHourlyReadings(reply)),
+  days: withoutPadding(getDailyReadings(reply)),
 }));

@@ -1,7 +1,7 @@
+import { getZonedDateTime } from '@binnacle/protocol';
 import { Problem } from '../../problem';
 import type { StepContext } from '../tool';
 import { findPlace } from './findPlace';
-import { wallClock } from './forecast';
 import { outlookFor, type Outlook } from './outlook';
 import { present, readPeriod, wholeDays, type Period } from './period';
 import { translateDateWords } from './translateDateWords';
@@ -46,7 +46,7 @@ export async function lookUp(
     );
   }
   // "Tomorrow" is the place's tomorrow, which may not be the user's.
-  const now = wallClock(forecast.timezone)(task.askedAt);
+  const now = getZonedDateTime(task.askedAt, forecast.timezone);
   const asked = readPeriod(translateDateWords(request.when, language), now);
   const covered = wholeDays(firstDay.at, lastDay.at);
   const outlook = outlookFor(place, forecast, asked ?? present(now));

@@ -54,7 +54,9 @@ function wind({ name, period, overall }: Outlook, words: Wording): Figure {
 }
 
 /** One place gets three metrics. Compared places get two each, or one where they are many. */
-function figuresPerPlace(places: number): (typeof buildTemperatureFigure)[] {
+function selectFigureBuilders(
+  places: number,
+): (typeof buildTemperatureFigure)[] {
   return [buildTemperatureFigure, precipitation, wind].slice(
     0,
     Math.max(1, 4 - places),
@@ -62,12 +64,12 @@ function figuresPerPlace(places: number): (typeof buildTemperatureFigure)[] {
 }
 
 export function metricKeys(places: number): string[] {
-  const length = places * figuresPerPlace(places).length;
+  const length = places * selectFigureBuilders(places).length;
   return Array.from({ length }, (_, index) => `metric-${index}`);
 }
 
 export function metricTiles(outlooks: Outlook[], words: Wording): Tile[] {
-  const figures = figuresPerPlace(outlooks.length).flatMap(figureOf =>
+  const figures = selectFigureBuilders(outlooks.length).flatMap(figureOf =>
     outlooks.map(outlook => figureOf(outlook, words)),
   );
   return metricKeys(outlooks.length).flatMap((key, index) => {

@@ -1,5 +1,3 @@
-import { escapeMarkdown } from '@binnacle/protocol';
-import type { Tile } from '../tool';
 import { fullName } from './findPlace';
 import type { Lookup } from './lookUp';
 import type { Wording } from './wording';
@@ -44,13 +42,4 @@ function gapsIn(
 export function findGaps(lookups: Lookup[], words: Wording): Gap[] {
   const gaps = lookups.flatMap(lookup => gapsIn(lookup, words));
   return [...new Map(gaps.map(gap => [gap.text, gap])).values()];
-}
-
-export function noticeTile({ title, text }: Gap, index: number): Tile {
-  return {
-    key: `notice-${index}`,
-    type: 'card',
-    section: 'notices',
-    payload: { title, body: escapeMarkdown(text), tone: 'notice' },
-  };
 }

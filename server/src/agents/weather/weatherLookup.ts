@@ -7,7 +7,7 @@ import { lookUp } from './lookUp';
 import { metricKeys } from './metrics';
 import { UNIT_CHOICES, unitsFor } from './units';
 import type { WeatherClient } from './weatherClient';
-import { weatherResult } from './weatherResult';
+import { buildWeatherResult } from './weatherResult';
 import { createWording } from './wording';
 
 const argumentsSchema = z.object({
@@ -51,7 +51,7 @@ export function createWeatherLookup(
         labelsIn(language, model),
         ...places.map(query => lookUp(client, { query, when, units }, step)),
       ]);
-      return weatherResult(
+      return buildWeatherResult(
         lookups,
         createWording(say, units, language, task.locale),
       );

@@ -1,4 +1,5 @@
 import { cardOf } from '../../evidence/tiles/card';
+import { createNoticeTile } from '../noticeTile';
 import type { StepResult, Tile } from '../tool';
 import { temperatureChart } from './chart';
 import { comparePlaces, COMPARISON_SLOT } from './comparePlaces';
@@ -7,7 +8,7 @@ import { fullName } from './findPlace';
 import { buildHeadlineTile } from './headline';
 import type { Lookup } from './lookUp';
 import { metricTiles } from './metrics';
-import { findGaps, noticeTile } from './notices';
+import { findGaps } from './notices';
 import type { Outlook } from './outlook';
 import { forecastTable } from './table';
 import { joined, type Wording } from './wording';
@@ -77,16 +78,22 @@ function buildForecastResult(
   };
 }
 
-export function weatherResult(lookups: Lookup[], words: Wording): StepResult {
+export function buildWeatherResult(
+  lookups: Lookup[],
+  wording: Wording,
+): StepResult {
   const outlooks = distinctOutlooks(lookups);
-  const gaps = findGaps(lookups, words);
+  const gaps = findGaps(lookups, wording);
+  const noticeTiles = gaps.map((gap, index) =>
+    createNoticeTile({ ...gap, key: `notice-${index}` }),
+  );
   const result: StepResult =
     outlooks.length > 0
-      ? buildForecastResult(outlooks, words)
+      ? buildForecastResult(outlooks, wording)
       : { tiles: [], findings: [], summary: gaps[0]?.title };
   return {
     ...result,
-    tiles: [...result.tiles, ...gaps.map(noticeTile)],
+    tiles: [...result.tiles, ...noticeTiles],
     findings: [
       ...gaps.map(({ title, text }) => ({
         text: `${title}. ${text}`,

@@ -14,7 +14,7 @@ import { ANSWER_SLOT, type Piece } from '../view';
 import type { Draft, DraftCard } from './draft';
 
 /** A later card neither repeats an earlier one nor contradicts it; the disagreement card does that. */
-function reconciled(cards: DraftCard[], language: string): DraftCard[] {
+function reconcileCards(cards: DraftCard[], language: string): DraftCard[] {
   const said: Claim[] = [];
   return cards.map(card => {
     const cited = said.flatMap(({ sentences }) => sentences);
@@ -30,9 +30,9 @@ function reconciled(cards: DraftCard[], language: string): DraftCard[] {
 }
 
 /** Puts the drafts together. The first card of the first draft is the answer. */
-export function compose(drafts: Draft[], grounds: Grounds): Piece[] {
+export function composeDrafts(drafts: Draft[], grounds: Grounds): Piece[] {
   const { say, language } = grounds;
-  const cards = reconciled(
+  const cards = reconcileCards(
     drafts.flatMap(draft => draft.cards),
     language,
   );

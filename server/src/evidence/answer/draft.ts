@@ -2,7 +2,7 @@ import type { Model } from '../../model/model';
 import { settleClaim, type Claim, type Grounds } from '../claims';
 import { pointedAt } from '../excerpt';
 import type { Sentence } from '../sentences';
-import { chartOf } from '../tiles/chart';
+import { buildChartTile } from '../tiles/chart';
 import { buildMetric } from '../tiles/metrics';
 import { buildTable } from '../tiles/table';
 import { settleEvent, timelineOf } from '../tiles/timeline';
@@ -41,7 +41,7 @@ function createDraftBuilder(grounds: Grounds): (reply: AnswerReply) => Draft {
   const getMetrics = memoizeCheck(buildMetric);
   const getEvents = memoizeCheck(settleEvent);
   const getTables = memoizeCheck(buildTable);
-  const getCharts = memoizeCheck(chartOf);
+  const getCharts = memoizeCheck(buildChartTile);
   return ({
     lines = [],
     disagree = [],

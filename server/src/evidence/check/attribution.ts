@@ -3,7 +3,7 @@ import { isYear, readFigures } from '../text/figures';
 import { extractNames } from '../text/names';
 import type { Quantity } from '../text/numbers';
 import { termsOf } from '../text/terms';
-import { wordsOf } from '../text/words';
+import { extractWords } from '../text/words';
 import {
   isTranslated,
   readEvidence,
@@ -157,7 +157,7 @@ function extractRelations({
   language,
 }: Statement): [first: string, link: string, second: string][] {
   const names = new Set(extractNames(text, language).map(({ word }) => word));
-  const words = wordsOf(text);
+  const words = extractWords(text);
   return words.flatMap((word, index) => {
     const following = names.has(word) ? words.slice(index + 1) : [];
     const nextName = following.find(other => names.has(other));

@@ -1,7 +1,6 @@
 import { readFigures } from '../text/figures';
 import type { Quantity } from '../text/numbers';
-
-const SENTENCE_END = /(?<=[.!?] |[。！？\n])/;
+import { removeSentences } from '../text/removeSentences';
 
 /**
  * Removes each sentence of `text` with an amount whose unit occurs in
@@ -22,14 +21,9 @@ export function removeChangedFigures(
     !readings.some(({ value }) =>
       sourceAmounts.some(amount => amount.value === value),
     );
-  return text
-    .split(SENTENCE_END)
-    .filter(
-      sentence =>
-        !readFigures(sentence.replaceAll('*', ''), language).quantities.some(
-          isChanged,
-        ),
-    )
-    .join('')
-    .trim();
+  return removeSentences(text, sentence =>
+    readFigures(sentence.replaceAll('*', ''), language).quantities.some(
+      isChanged,
+    ),
+  );
 }

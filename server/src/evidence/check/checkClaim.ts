@@ -1,8 +1,8 @@
 import type { Quote } from '../sentences';
 import { readFigures } from '../text/figures';
 import { guessLanguage } from '../text/language';
-import { stemOf } from '../text/terms';
-import { fold, wordsOf } from '../text/words';
+import { stemWord } from '../text/terms';
+import { fold, extractWords } from '../text/words';
 import { verifyNameOrder, verifyNumberAttribution } from './attribution';
 import { verifyCertainty } from './certainty';
 import { verifyComparison } from './comparison';
@@ -100,16 +100,16 @@ export function checkLabel(
   if (text && quotes.some(({ headings }) => headings?.includes(text))) {
     return undefined;
   }
-  const questionWords = new Set(wordsOf(question));
+  const questionWords = new Set(extractWords(question));
   const lowerCaseStems = new Set(
     quotes
-      .flatMap(quote => wordsOf(quote.text.replace(/\p{Lu}\p{L}*/gu, '')))
-      .map(stemOf),
+      .flatMap(quote => extractWords(quote.text.replace(/\p{Lu}\p{L}*/gu, '')))
+      .map(stemWord),
   );
   const isCommonWord = (word: string): boolean =>
     questionWords.has(word) ||
     isPlainWord(word) ||
-    lowerCaseStems.has(stemOf(word));
+    lowerCaseStems.has(stemWord(word));
   // Undoes title case.
   const normalisedText = text.replace(/\p{L}+/gu, word =>
     isCommonWord(fold(word)) ? word.toLowerCase() : word,

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@binnacle/protocol';
 import type { PartialDate } from '../text/dates';
 import { yearsOf, type Figures } from '../text/figures';
 import { relativeDates } from '../text/relativeDates';
 import { figuresOf, type Evidence } from './evidence';
 
-const HALF_YEAR_MS = 183 * 24 * 60 * 60 * 1000;
+const HALF_YEAR_MS = 183 * DAY_MS;
 
 function getTimestamp({
   year = NaN,

@@ -5,8 +5,8 @@ import {
   opensSentence,
   type Name,
 } from '../text/names';
-import { stemOf } from '../text/terms';
-import { wordsOf } from '../text/words';
+import { stemWord } from '../text/terms';
+import { extractWords } from '../text/words';
 import type { Evidence, Statement } from './evidence';
 import { isPlainWord } from './plainWords';
 
@@ -46,16 +46,16 @@ function findAcronymExpansions(claim: Statement, evidence: Evidence): string[] {
     .map(({ word }) => word);
   return extractCapitalisedPhrases(claim.text.replace(/^The /, ''))
     .filter(({ acronym }) => acronyms.includes(acronym))
-    .flatMap(({ text }) => wordsOf(text));
+    .flatMap(({ text }) => extractWords(text));
 }
 
 function getAdjacentWords({ before, after }: Name): string {
-  return `${wordsOf(before).at(-1)} ${wordsOf(after)[0]}`;
+  return `${extractWords(before).at(-1)} ${extractWords(after)[0]}`;
 }
 
 /** True if both names have the same adjacent words, or share a list such as "Lisbon or Porto". */
 function areAlternativeNames(a: Name, b: Name, context: string): boolean {
-  const nameLists = (context.match(NAME_LIST) ?? []).map(wordsOf);
+  const nameLists = (context.match(NAME_LIST) ?? []).map(extractWords);
   return (
     getAdjacentWords(a) === getAdjacentWords(b) ||
     nameLists.some(list => list.includes(a.word) && list.includes(b.word))
@@ -71,7 +71,7 @@ export function verifyNames(claim: Statement, evidence: Evidence): boolean {
   if (unquotedNames.length === 0) {
     return true;
   }
-  const quotedStems = wordsOf(evidence.text).map(stemOf);
+  const quotedStems = extractWords(evidence.text).map(stemWord);
   const expansions = findAcronymExpansions(claim, evidence);
   const isInContext = createNameMatcher(evidence.context);
   const isInClaim = createNameMatcher(claim.text);
@@ -79,7 +79,7 @@ export function verifyNames(claim: Statement, evidence: Evidence): boolean {
     name => !isInClaim(name),
   );
   const isInflectedWord = (name: Name): boolean =>
-    opensSentence(name) && quotedStems.includes(stemOf(name.word));
+    opensSentence(name) && quotedStems.includes(stemWord(name.word));
   const replacesQuotedName = (name: Name): boolean =>
     omittedNames.some(omitted =>
       areAlternativeNames(name, omitted, evidence.context),

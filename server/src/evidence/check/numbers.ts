@@ -1,7 +1,7 @@
 import { isYear, type Figures } from '../text/figures';
 import { isStopWord } from '../text/language';
 import type { Amount, Quantity } from '../text/numbers';
-import { stemOf } from '../text/terms';
+import { stemWord } from '../text/terms';
 import { UNITS } from '../text/units';
 import { anyOf, fold, LETTER, phrasePattern } from '../text/words';
 import { supportsDate } from './dates';
@@ -110,7 +110,7 @@ function verifyQuantity(
   const hasCountedNoun = ({ after }: Quantity): boolean =>
     after.length > 2 && !isStopWord(after, language);
   const sameNounQuantities = quantities.filter(
-    ({ after }) => stemOf(after) === stemOf(claimed.after),
+    ({ after }) => stemWord(after) === stemWord(claimed.after),
   );
   if (
     hasCountedNoun(claimed) &&

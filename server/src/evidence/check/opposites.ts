@@ -1,4 +1,4 @@
-import { fold, phrasePattern, wordsOf } from '../text/words';
+import { fold, phrasePattern, extractWords } from '../text/words';
 import type { Evidence, Statement } from './evidence';
 
 const OPPOSITES = [
@@ -64,8 +64,8 @@ function hasPrefixNegation(words: string[], otherWords: string[]): boolean {
 export function verifyDirection(claim: Statement, evidence: Evidence): boolean {
   const claimText = fold(claim.text).replace(DENIED_WORD, '');
   const quotedText = fold(evidence.text).replace(DENIED_WORD, '');
-  const claimWords = wordsOf(claimText);
-  const quotedWords = wordsOf(quotedText);
+  const claimWords = extractWords(claimText);
+  const quotedWords = extractWords(quotedText);
   if (
     hasPrefixNegation(claimWords, quotedWords) ||
     hasPrefixNegation(quotedWords, claimWords)

@@ -5,7 +5,7 @@ import {
   opensSentence,
   type Name,
 } from '../text/names';
-import { wordsOf } from '../text/words';
+import { extractWords } from '../text/words';
 import type { Evidence, Statement } from './evidence';
 
 /** Lisbon, Lisbonne and Lissabon share a prefix of this length. */
@@ -55,7 +55,7 @@ export function verifyTranslatedNames(
   const supportedText = `${sourceText}\n${supportedCountryNames.join(' ')}`;
   const isInSource = createNameMatcher(supportedText);
   const prefixes = new Set(
-    wordsOf(supportedText).map(word => word.slice(0, PREFIX_LENGTH)),
+    extractWords(supportedText).map(word => word.slice(0, PREFIX_LENGTH)),
   );
   const isLocation = ({ before }: Name): boolean => /\bin $/i.test(before);
   const isInClaim = createNameMatcher(claim.text);

@@ -1,7 +1,7 @@
 import { withDigits } from '../text/numberWords';
-import { shareFound, stemOf, termsOf } from '../text/terms';
+import { shareFound, stemWord, termsOf } from '../text/terms';
 import { UNITS } from '../text/units';
-import { fold, wordsOf } from '../text/words';
+import { fold, extractWords } from '../text/words';
 import { isTranslated, type Evidence, type Statement } from './evidence';
 import { parseClauses } from './negation';
 import { isPlainWord } from './plainWords';
@@ -26,9 +26,9 @@ export function verifyWording(
   const sourceText = [evidence.text, evidence.context, allowedText].join('\n');
   const sourceTerms = new Set(termsOf(sourceText, language));
   const text = withDigits(fold(claim.text), language);
-  const exemptTerms = wordsOf(text)
+  const exemptTerms = extractWords(text)
     .filter(word => isPlainWord(word) || UNITS.has(word))
-    .map(stemOf);
+    .map(stemWord);
   const clauses = parseClauses({ text, language }).map(({ terms }) =>
     terms.filter(term => sourceTerms.has(term) || !exemptTerms.includes(term)),
   );

@@ -35,7 +35,7 @@ export function windowsFor(passages: Passage[], step: StepContext): Window[] {
   return [...windowsOf(passages, room)].map(excerptOf);
 }
 
-async function notesOn(
+async function writeWindowNotes(
   { text, sentences }: Window,
   step: StepContext,
   say: Labels,
@@ -80,7 +80,9 @@ export async function takeNotes(
           summary: say('progress', { part: parts - waiting.length, parts }),
         });
       }
-      const outcome = await notesOn(window, step, say).catch(problemOf);
+      const outcome = await writeWindowNotes(window, step, say).catch(
+        problemOf,
+      );
       if (outcome instanceof Problem) {
         problem = outcome;
         failuresInARow += 1;

@@ -1,7 +1,7 @@
 import type { Labels } from '../labels';
 import type { Sentence } from '../sentences';
 import type { Source } from '../source';
-import { noticeOf } from '../tiles/card';
+import { createNoticePiece } from '../tiles/card';
 import type { Piece } from '../view';
 import type { Window } from './notes';
 
@@ -73,7 +73,7 @@ export function unreadNotice(
   );
   return places.length > 0
     ? [
-        noticeOf([...places, cause], {
+        createNoticePiece([...places, cause], {
           key: 'unread',
           section: 'notices',
           title: say('unread'),

@@ -1,4 +1,4 @@
-import { wordsOf } from './words';
+import { extractWords } from './words';
 
 const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
@@ -13,7 +13,7 @@ function countryNames(language: string): Map<string, string> {
   return new Map(
     codes.flatMap(code => {
       const name = display.of(code);
-      return name ? [[code, wordsOf(name).join(' ')]] : [];
+      return name ? [[code, extractWords(name).join(' ')]] : [];
     }),
   );
 }
@@ -25,7 +25,7 @@ export function countriesIn(
 ): Map<string, string> {
   const names = known.get(language) ?? countryNames(language);
   known.set(language, names);
-  const words = ` ${wordsOf(text).join(' ')} `;
+  const words = ` ${extractWords(text).join(' ')} `;
   const capitals = new Set(
     text.replace(/\./g, '').match(/\b[A-Z]{2}(?=A?\b)/g),
   );

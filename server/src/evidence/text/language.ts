@@ -1,5 +1,5 @@
 import stopword from 'stopword';
-import { fold, wordList, wordsOf } from './words';
+import { fold, wordList, extractWords } from './words';
 
 const MORE_ENGLISH = wordList(`
   according across again against almost along already although always among
@@ -59,7 +59,7 @@ function countStopWords(words: string[]): Map<string, number> {
 
 /** Goes by script and small words, and keeps `expected` unless another clearly wins. */
 export function guessLanguage(text: string, expected: string): string {
-  const words = [...new Set(wordsOf(text.slice(0, SAMPLE_LENGTH)))].filter(
+  const words = [...new Set(extractWords(text.slice(0, SAMPLE_LENGTH)))].filter(
     word => word.length > 1,
   );
   const byScript = SCRIPTS.find(

@@ -2,7 +2,7 @@ import { readDates } from './dates';
 import { isStopWord } from './language';
 import { withDigits } from './numberWords';
 import { UNITS } from './units';
-import { fold, LETTER, wordList, wordsOf } from './words';
+import { fold, LETTER, wordList, extractWords } from './words';
 
 /** A capitalised word that may be a proper name, or a part of one. */
 export interface Name {
@@ -100,7 +100,7 @@ function isDerivedName(word: string, baseName: string): boolean {
 /** The matcher accepts a name that `text` has verbatim, as a derived form, or as an expanded acronym. */
 export function createNameMatcher(text: string): (name: Name) => boolean {
   const undottedText = text.replace(/(?<=\b\p{Lu})\.(?=\p{Lu}\b)/gu, '');
-  const words = wordsOf(undottedText.replace(/['’]/g, ' '));
+  const words = extractWords(undottedText.replace(/['’]/g, ' '));
   return ({ word, hasInnerCapital }) =>
     words.includes(word) ||
     words.some(

@@ -1,7 +1,6 @@
+import { DAY_MS } from '@binnacle/protocol';
 import type { DateReadings, PartialDate } from './dates';
 import { fold, phrasePattern } from './words';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const WEEKDAYS = [
   'sunday, sonntag',

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import { isStopWord } from './language';
-import { wordsOf } from './words';
+import { extractWords } from './words';
 
 /** Cutting a word short stands in for a stemmer where the language has none. */
 const STEM_LENGTH = 6;
@@ -13,15 +13,15 @@ const stemCache = new LRUCache<string, string>({
   memoMethod: word => stemmer(word).slice(0, STEM_LENGTH),
 });
 
-export function stemOf(word: string): string {
+export function stemWord(word: string): string {
   return stemCache.memo(word);
 }
 
 /** The stems of the words that carry meaning, in order. */
 export function termsOf(text: string, language: string): string[] {
-  return wordsOf(text)
+  return extractWords(text)
     .filter(word => !/^[a-z]$/.test(word) && !isStopWord(word, language))
-    .map(stemOf);
+    .map(stemWord);
 }
 
 /** Its terms, and the digits and lone capitals that tell "Plan B" from "Plan 9". */

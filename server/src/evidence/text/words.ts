@@ -30,7 +30,7 @@ function pairsOf(run: string): string[] {
 }
 
 /** Folded words, without digits. An unspaced script gives overlapping pairs of letters. */
-export function wordsOf(text: string): string[] {
+export function extractWords(text: string): string[] {
   const folded = fold(text);
   const words = (folded.match(WORD) ?? []).map(word =>
     word.includes("'") ? word.replace(/'s$|^[ld]'/, '') : word,

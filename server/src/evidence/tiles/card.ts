@@ -3,6 +3,7 @@ import {
   escapeMarkdown,
   type CardPayload,
 } from '@binnacle/protocol';
+import { createNoticeTile } from '../../agents/noticeTile';
 import type { Finding, Slot } from '../../agents/tool';
 import { distinctCitations, idsOf } from '../citation';
 import type { Piece } from '../view';
@@ -40,15 +41,11 @@ export function cardOf(
   ];
 }
 
-/** Says what is missing. Each line is a paragraph of plain text. */
-export function noticeOf(
-  lines: string[],
+export function createNoticePiece(
+  paragraphs: string[],
   { key, section, title }: CardOptions,
 ): Piece {
-  const body = lines.map(escapeMarkdown).join('\n\n');
   return {
-    tiles: [
-      { key, section, type: 'card', payload: { title, body, tone: 'notice' } },
-    ],
+    tiles: [createNoticeTile({ key, section, title, text: paragraphs })],
   };
 }

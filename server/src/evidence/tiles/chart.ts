@@ -8,7 +8,7 @@ import type { Sentence } from '../sentences';
 import { isYear, yearsOf } from '../text/figures';
 import type { Piece } from '../view';
 import { namesSubject, narrowToColumn, narrowToSubject } from './subjects';
-import { amountIn, dateIn, type QuotedAmount } from './values';
+import { findQuotedAmount, findQuotedDate, type QuotedAmount } from './values';
 
 interface Point {
   x: string;
@@ -55,11 +55,11 @@ function verifyPoints(
       return [];
     }
     const label = tidy(x);
-    const date = dateIn(sentence, label, language);
+    const date = findQuotedDate(sentence, label, language);
     const [part] = date
       ? [narrowToColumn(sentence, label)]
       : narrowToSubject(sentence, label, labels);
-    const amount = part && amountIn(part, y, language);
+    const amount = part && findQuotedAmount(part, y, language);
     if (!amount) {
       return [];
     }
@@ -95,7 +95,7 @@ function seriesOf(points: Point[], title: string): ChartPayload['series'] {
   });
 }
 
-export function chartOf(reply: ChartReply, grounds: Grounds): Piece[] {
+export function buildChartTile(reply: ChartReply, grounds: Grounds): Piece[] {
   const points = comparable(verifyPoints(reply, grounds));
   const [first] = points;
   if (!first || new Set(points.map(({ x }) => x)).size < MIN_POINTS) {

@@ -1,12 +1,13 @@
 import { expect, it } from 'vitest';
 import { createWebSource } from '../../../../test/evidenceStep';
-import { sentencesOf } from '../sentences';
+import { extractSentences } from '../sentences';
 import { buildDisagreementCard, haveConflictingFigures } from './disagreement';
 
 function getLastSentence(text: string, title = 'Page') {
-  return sentencesOf(createWebSource('site.example', title, text), 'en').at(
-    -1,
-  )!;
+  return extractSentences(
+    createWebSource('site.example', title, text),
+    'en',
+  ).at(-1)!;
 }
 
 function buildCard(...texts: string[]) {

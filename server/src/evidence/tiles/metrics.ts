@@ -5,9 +5,9 @@ import { settleLabel, type Grounds } from '../claims';
 import type { FigureReply } from '../replies';
 import type { Sentence } from '../sentences';
 import { isYear } from '../text/figures';
-import { stemOf, termsOf } from '../text/terms';
+import { stemWord, termsOf } from '../text/terms';
 import type { Piece } from '../view';
-import { amountIn, unitOf, type QuotedAmount } from './values';
+import { findQuotedAmount, unitOf, type QuotedAmount } from './values';
 
 const QUALIFIED =
   /\b(?:start(?:s|ing)? (?:at|from)|up to|at least|at most|more than|less than|fewer than|over|under|about|around|roughly|nearly|almost|an estimated|bis zu|mindestens|rund|etwa) \D?\d[\d.,]*(?<![.,])\S?(?<![.,;)])(?: \p{L}+)?/giu;
@@ -24,7 +24,8 @@ function findQualifier(
     .match(QUALIFIED)
     ?.find(
       phrase =>
-        amountIn(sentence, phrase, sentence.language)?.value === amount.value,
+        findQuotedAmount(sentence, phrase, sentence.language)?.value ===
+        amount.value,
     )
     ?.replace(/ \D?\d.*/, '')
     .replace(/^start.*/i, 'from')
@@ -63,7 +64,7 @@ function isCountedByOtherQuantity(
     quantity =>
       !isYear(quantity) &&
       quantity.after &&
-      stemOf(quantity.after) === labelTerm,
+      stemWord(quantity.after) === labelTerm,
   );
   return counts.length > 0 && !counts.includes(amount.quantity);
 }
@@ -71,7 +72,8 @@ function isCountedByOtherQuantity(
 /** Returns no metric if `reply` fails the check, or its value is only one bound of a range. */
 export function buildMetric(reply: FigureReply, grounds: Grounds): Piece[] {
   const sentence = grounds.sentences[reply.id - 1];
-  const amount = sentence && amountIn(sentence, reply.value, grounds.language);
+  const amount =
+    sentence && findQuotedAmount(sentence, reply.value, grounds.language);
   const label = amount && settleLabel(reply.label, [sentence], grounds);
   if (
     !label ||

@@ -1,7 +1,7 @@
 import { contentSchema } from '@binnacle/protocol';
 import { describe, expect, it } from 'vitest';
 import { createGrounds } from '../../../../test/evidenceGrounds';
-import { chartOf } from './chart';
+import { buildChartTile } from './chart';
 import { buildMetric } from './metrics';
 import { buildTable } from './table';
 import { settleEvent, timelineOf } from './timeline';
@@ -124,7 +124,7 @@ describe.each([
 
 describe('a chart', () => {
   const buildChart = (grounds, ...points) =>
-    chartOf(
+    buildChartTile(
       { title: 'Sales', points: points.map(([id, x, y]) => ({ id, x, y })) },
       grounds,
     );

@@ -6,7 +6,7 @@ import type { Labels } from '../labels';
 import type { EventReply } from '../replies';
 import type { Sentence } from '../sentences';
 import type { Piece } from '../view';
-import { dateIn } from './values';
+import { findQuotedDate } from './values';
 
 export interface DatedEvent {
   at: string;
@@ -19,7 +19,7 @@ const MIN_EVENTS = 2;
 /** Drops an event whose date is not in its sentence. The sentence replaces a label that fails the check. */
 export function settleEvent(reply: EventReply, grounds: Grounds): DatedEvent[] {
   const sentence = grounds.sentences[reply.id - 1];
-  const at = sentence && dateIn(sentence, reply.date, grounds.language);
+  const at = sentence && findQuotedDate(sentence, reply.date, grounds.language);
   if (!at) {
     return [];
   }

@@ -6,7 +6,7 @@ import type { Sentence } from '../sentences';
 import { toWallDate, type PartialDate } from '../text/dates';
 import { readFigures } from '../text/figures';
 import type { Amount, Quantity } from '../text/numbers';
-import { wordsOf } from '../text/words';
+import { extractWords } from '../text/words';
 
 /** An amount as its source states it. */
 export interface QuotedAmount extends Amount {
@@ -14,7 +14,7 @@ export interface QuotedAmount extends Amount {
 }
 
 /** The model only points at a figure: its value and unit are read from the sentence. */
-export function amountIn(
+export function findQuotedAmount(
   sentence: Sentence,
   written: string,
   language: string,
@@ -41,7 +41,7 @@ export function unitOf(
 ): string {
   const noun = written.trim().split(' ').at(-1) ?? '';
   const counts =
-    wordsOf(noun)[0] === amount.quantity.after &&
+    extractWords(noun)[0] === amount.quantity.after &&
     !/\d/.test(noun) &&
     !checkClaim(noun, [sentence], sentence.language);
   return amount.unit ?? (counts ? noun : '');
@@ -55,7 +55,7 @@ function dateWritten(text: string, language: string): PartialDate | undefined {
 }
 
 /** A wall date, cut back to what the sentence states: models pad 1998 to 1998-01-01. */
-export function dateIn(
+export function findQuotedDate(
   sentence: Sentence,
   written: string,
   language: string,

@@ -7,7 +7,7 @@ import type { SourcePart } from '../../evidence/source';
 import type { ParsedContent } from '../fileContent';
 import type { ParserInput } from '../parser';
 import { runParser } from '../problems';
-import { oneLine, raised, tidyTitle } from '../reading';
+import { normalizeLines, oneLine, raised, tidyTitle } from '../reading';
 import { expandWordTabs } from './expandWordTabs';
 import { MAX_PACKAGE_BYTES, validatePackage } from './validatePackage';
 
@@ -46,12 +46,8 @@ export async function readOfficeDocument({
 
 /** One line for each paragraph or table row. Footnotes and comments follow the block that refers to them. */
 function formatBlocks(nodes: OfficeContentNode[]): string {
-  return nodes
-    .flatMap(node => [node, ...collectAnnotations(node)])
-    .flatMap(node => formatNode(node).split('\n'))
-    .map(oneLine)
-    .filter(Boolean)
-    .join('\n');
+  const blocks = nodes.flatMap(node => [node, ...collectAnnotations(node)]);
+  return normalizeLines(blocks.map(formatNode).join('\n'));
 }
 
 function collectAnnotations({

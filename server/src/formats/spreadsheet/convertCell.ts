@@ -1,7 +1,7 @@
 import { SSF, type CellObject } from '@e965/xlsx';
+import { roundToPrecision } from '../../rounding';
 import type { RawCell } from '../table/grid';
 import { convertSerialDate } from '../table/parseDate';
-import { roundToPrecision } from '../table/typedValue';
 
 type NumberConverter = (value: number) => RawCell;
 

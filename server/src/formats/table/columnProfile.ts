@@ -16,7 +16,7 @@ import {
 const ALPHANUMERIC_CODE = /^(?=.*\d)[A-Za-z\d/_-]+$/;
 
 /** Statistics on the numbers, or the dates, of one column. */
-export class ValueProfile {
+class ValueProfile {
   readonly cells = new Occurrences();
   /** Cells that are valid in both notations, with different values. */
   readonly ambiguous = new Occurrences();

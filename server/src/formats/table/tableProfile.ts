@@ -13,7 +13,7 @@ export interface ParsedRow extends Row {
 
 export const MAX_COLUMNS = 2000;
 
-export function assertColumnCount(columnCount: number): void {
+function assertColumnCount(columnCount: number): void {
   if (columnCount > MAX_COLUMNS) {
     throw new Problem(
       'too_large',

@@ -31,8 +31,3 @@ export function resolveValue(
   }
   return Number.isNaN(alternate) ? primary : alternate;
 }
-
-/** Removes binary floating-point error, as in 0.1 + 0.2. */
-export function roundToPrecision(value: number): number {
-  return Number.isInteger(value) ? value : Number(value.toPrecision(15));
-}

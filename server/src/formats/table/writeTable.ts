@@ -10,12 +10,12 @@ import {
   type DuckDBType,
   type DuckDBValue,
 } from '@duckdb/node-api';
+import { roundToPrecision } from '../../rounding';
 import type { ColumnType, Table } from '../fileContent';
 import type { ColumnMapping } from './columnMapping';
 import { exportParquet } from './duckdb';
 import type { Cell } from './grid';
 import { DAY_MS } from './parseDate';
-import { roundToPrecision } from './typedValue';
 
 const SQL_TYPES: Record<ColumnType, DuckDBType> = {
   number: DOUBLE,

@@ -2,7 +2,7 @@ import { createCsvGrid } from '../csv/csvGrid';
 import { detectUniformDelimiter } from '../csv/delimiter';
 import type { ParsedContent } from '../fileContent';
 import type { ParserInput } from '../parser';
-import { oneLine } from '../reading';
+import { normalizeLines } from '../reading';
 import { buildTables } from '../table/buildTables';
 import { decodeTextFile } from './decodeTextFile';
 
@@ -27,8 +27,4 @@ export async function readText({
     parts: [{ text: normalizeLines(text.replace(HARD_WRAP, ' ')) }],
     tables: [],
   };
-}
-
-function normalizeLines(text: string): string {
-  return text.split('\n').map(oneLine).filter(Boolean).join('\n');
 }
