@@ -1,12 +1,14 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
 import {
   DuckDBInstance,
+  DuckDBTableFunction,
   quotedIdentifier,
   quotedString,
   type DuckDBConnection,
+  type DuckDBDataChunk,
+  type DuckDBType,
 } from '@duckdb/node-api';
+import { withTemporaryPath } from '../temporaryPath';
 
 export interface ParquetTable {
   /** The SQL table name, unquoted. */
@@ -32,7 +34,7 @@ const INSTANCE_OPTIONS = {
   threads: '2',
 };
 /** Smaller than the default, because each row group is buffered while it is written. */
-const PARQUET_ROW_GROUP_SIZE = 32_768;
+const PARQUET_ROW_GROUP_SIZE = 16_384;
 const QUERY_TIMEOUT_MS = 10_000;
 
 /**
@@ -71,20 +73,27 @@ export async function withLockedDatabase<Result>(
   return callback(connection).finally(close);
 }
 
-/** Returns the table `tableName`, which `populate` must create, as Parquet. */
-export function exportParquet(
-  tableName: string,
-  populate: ConnectionCallback<void>,
+/** Streams rows to Parquet. `fillChunk` is called until it leaves a chunk empty. */
+export async function exportParquet(
+  columns: { name: string; type: DuckDBType }[],
+  fillChunk: (chunk: DuckDBDataChunk) => void,
 ): Promise<Uint8Array> {
-  return withConnection(async connection => {
-    await populate(connection);
-    return withTemporaryPath(async path => {
-      await connection.run(
-        `COPY ${quotedIdentifier(tableName)} TO ${quotedString(path)} (FORMAT parquet, ROW_GROUP_SIZE ${PARQUET_ROW_GROUP_SIZE})`,
-      );
-      return readFile(path);
-    });
-  });
+  const { connection, close } = await openDatabase();
+  return withTemporaryPath(async path => {
+    connection.registerTableFunction(
+      DuckDBTableFunction.create({
+        name: 'source_rows',
+        bindFunction: info =>
+          columns.forEach(({ name, type }) => info.addResultColumn(name, type)),
+        initFunction: info => info.setMaxThreads(1),
+        mainFunction: (_info, chunk) => fillChunk(chunk),
+      }),
+    );
+    await connection.run(
+      `COPY (FROM source_rows()) TO ${quotedString(path)} (FORMAT parquet, COMPRESSION zstd, COMPRESSION_LEVEL 1, ROW_GROUP_SIZE ${PARQUET_ROW_GROUP_SIZE})`,
+    );
+    return readFile(path);
+  }).finally(close);
 }
 
 async function openDatabase(): Promise<OpenDatabase> {
@@ -97,23 +106,4 @@ async function openDatabase(): Promise<OpenDatabase> {
       instance.closeSync();
     },
   };
-}
-
-async function withConnection<Result>(
-  callback: ConnectionCallback<Result>,
-): Promise<Result> {
-  const { connection, close } = await openDatabase();
-  return callback(connection).finally(close);
-}
-
-/** DuckDB reads and writes Parquet only through the file system. */
-async function withTemporaryPath<Result>(
-  callback: (path: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(join(tmpdir(), 'binnacle-'));
-  try {
-    return await callback(join(directory, 'table.parquet'));
-  } finally {
-    await rm(directory, { recursive: true });
-  }
 }

@@ -1,12 +1,10 @@
 import {
   DuckDBDateValue,
   DuckDBTimestampValue,
-  quotedIdentifier,
   DATE,
   DOUBLE,
   TIMESTAMP,
   VARCHAR,
-  DuckDBDataChunk,
   type DuckDBType,
   type DuckDBValue,
 } from '@duckdb/node-api';
@@ -24,7 +22,6 @@ const SQL_TYPES: Record<ColumnType, DuckDBType> = {
   text: VARCHAR,
 };
 const DUCKDB_VECTOR_SIZE = 2048;
-const STAGING_TABLE = 'staging';
 const MAX_NAME_LENGTH = 200;
 
 /** The second pass: converts `rows` and stores them as Parquet. */
@@ -39,37 +36,26 @@ export async function writeTable(
     column: { ...mapping.column, name: names[index] ?? '' },
     sum: new CompensatedSum(),
   }));
-  const definitions = writers.map(
-    ({ column }) =>
-      `${quotedIdentifier(column.name)} ${SQL_TYPES[column.type]}`,
-  );
-  const types = writers.map(({ column }) => SQL_TYPES[column.type]);
+  const schema = writers.map(({ column }) => ({
+    name: column.name,
+    type: SQL_TYPES[column.type],
+  }));
+  const batches = iterateBatches(rows);
   let rowCount = 0;
-  const parquet = await exportParquet(STAGING_TABLE, async connection => {
-    await connection.run(
-      `CREATE TABLE ${STAGING_TABLE} (${definitions.join(', ')})`,
-    );
-    const appender = await connection.createAppender(STAGING_TABLE);
-    // One native call for each batch is faster than one for each cell.
-    // The chunk is reused, because its native memory is not freed while this loop runs.
-    const chunk = DuckDBDataChunk.create(types);
-    for (const batch of iterateBatches(rows)) {
-      chunk.reset();
-      chunk.rowCount = batch.length;
-      writers.forEach(({ mapping, column, sum }, columnIndex) => {
-        const values = batch.map(({ cells }) => {
-          const value = mapping.convertCell(cells[mapping.sourceIndex] ?? '');
-          if (mapping.isSummable && typeof value === 'number') {
-            sum.add(value);
-          }
-          return toDuckDbValue(column.type, value);
-        });
-        chunk.setColumnValues(columnIndex, values);
+  const parquet = await exportParquet(schema, chunk => {
+    const batch = batches.next().value ?? [];
+    chunk.rowCount = batch.length;
+    writers.forEach(({ mapping, column, sum }, columnIndex) => {
+      const values = batch.map(({ cells }) => {
+        const value = mapping.convertCell(cells[mapping.sourceIndex] ?? '');
+        if (mapping.isSummable && typeof value === 'number') {
+          sum.add(value);
+        }
+        return toDuckDbValue(column.type, value);
       });
-      appender.appendDataChunk(chunk);
-      rowCount += batch.length;
-    }
-    appender.closeSync();
+      chunk.setColumnValues(columnIndex, values);
+    });
+    rowCount += batch.length;
   });
   return {
     name,
@@ -82,7 +68,9 @@ export async function writeTable(
   };
 }
 
-function* iterateBatches<Item>(items: Iterable<Item>): Generator<Item[]> {
+function* iterateBatches<Item>(
+  items: Iterable<Item>,
+): Generator<Item[], undefined> {
   let batch: Item[] = [];
   for (const item of items) {
     batch.push(item);
