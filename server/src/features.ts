@@ -12,6 +12,7 @@ import { registerMessageRoutes } from './conversations/messageRoutes';
 import { conversationRoutes } from './conversations/routes';
 import { socketRoute } from './events/socket';
 import { registerFormatHandlerRoutes } from './formatHandlers/routes';
+import { createTemporaryFileCleanup } from './formats/temporaryPath';
 import type { Api } from './http/api';
 import { registerPublicRoutes } from './http/publicRoutes';
 import type { Chore } from './jobs/chores';
@@ -60,6 +61,7 @@ export function chores(context: Context): Chore[] {
     createDeviceRequestCleanup(context),
     createPurgeTask(context),
     createScheduler(context),
+    createTemporaryFileCleanup(),
     createUploadCleanup(context),
     ...authChores(context),
   ];
