@@ -19,7 +19,7 @@ export function standInNotice(
   settings: Settings,
   { env, url, webUrl, mailUrl }: StandIns,
 ): Notice | undefined {
-  const all: StandIn[] = [
+  const standIns: StandIn[] = [
     {
       inUse: settings.MODEL_URL === env.MODEL_URL,
       name: 'a rule-based model',
@@ -37,11 +37,7 @@ export function standInNotice(
       inUse: settings.WEATHER_URL === env.WEATHER_URL,
       name: 'invented weather',
       replacedBy: ['WEATHER_URL', 'GEOCODER_URL'],
-      questions: [
-        ...weatherQuestions,
-        ...journalAndMemoryQuestions,
-        ...workspaceQuestions,
-      ],
+      questions: weatherQuestions,
     },
     {
       inUse: !settings.SMTP_URL && !settings.OIDC_ISSUER,
@@ -50,16 +46,22 @@ export function standInNotice(
       links: [{ label: 'Open the mailbox', url: mailUrl }],
     },
   ];
-  const used = all.filter(({ inUse }) => inUse);
-  if (used.length === 0) {
+  const activeStandIns = standIns.filter(({ inUse }) => inUse);
+  if (activeStandIns.length === 0) {
     return undefined;
   }
-  const names = list.format(used.map(({ name }) => name));
-  const needed = list.format(used.flatMap(({ replacedBy }) => replacedBy));
+  const names = list.format(activeStandIns.map(({ name }) => name));
+  const requiredSettings = list.format(
+    activeStandIns.flatMap(({ replacedBy }) => replacedBy),
+  );
   return {
     title: 'Running with stand-ins',
-    text: `This server uses ${names}. For the real thing, set ${needed} in .env.`,
-    questions: used.flatMap(({ questions = [] }) => questions),
-    links: used.flatMap(({ links = [] }) => links),
+    text: `This server uses ${names}. For the real thing, set ${requiredSettings} in .env.`,
+    questions: [
+      ...activeStandIns.flatMap(({ questions = [] }) => questions),
+      ...journalAndMemoryQuestions,
+      ...workspaceQuestions,
+    ],
+    links: activeStandIns.flatMap(({ links = [] }) => links),
   };
 }

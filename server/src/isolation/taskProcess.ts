@@ -1,4 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { tmpdir } from 'node:os';
 import { on } from 'node:events';
 import { Problem } from '../problem';
 import {
@@ -51,7 +52,7 @@ export class TaskProcess {
     this.child = fork(entry, [String(memoryMiB * MIB)], {
       execArgv: [...execArgv, ...HEAP_GROWTH_FLAGS, heapLimit],
       // Nothing is inherited: the server's environment holds its credentials.
-      env: { TZ: 'UTC' },
+      env: { TZ: 'UTC', TMPDIR: tmpdir() },
       // Parsers print scraps of what they read, which must stay out of the logs.
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
       serialization: 'advanced',
