@@ -5,7 +5,6 @@ import {
   newConversationSchema,
   pageSchema,
 } from '@binnacle/protocol';
-import * as z from 'zod';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
 import type { Api } from '../http/api';

@@ -1,6 +1,6 @@
 import type { Task, View } from '../agents/tool';
 import type { Database } from '../db/database';
-import { keywordsOf, shareFound } from '../evidence/text/terms';
+import { createOverlapScorer } from '../evidence/text/terms';
 import type { RunRecord } from '../runs/tables';
 import { loadReadableMemories, type RecalledMemory } from './recall';
 
@@ -54,12 +54,9 @@ export function traceProvenance(
   { question, memories: recalled = [] }: Task,
   turns: Turn[],
 ): MemoryProvenance {
-  const questionTerms = new Set(keywordsOf(question, 'en'));
+  const getOverlap = createOverlapScorer(question, 'en');
   // The planner need not list a fact that it already has, so a repeat is detected here.
-  const restated = recalled.filter(({ text }) => {
-    const terms = keywordsOf(text, 'en');
-    return terms.length > 0 && shareFound(terms, questionTerms) === 1;
-  });
+  const restated = recalled.filter(({ text }) => getOverlap(text) === 1);
   const inherited = turns.flatMap(({ memory }) => [
     ...memory.recalled,
     ...memory.stated,

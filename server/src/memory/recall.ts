@@ -1,7 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Database } from '../db/database';
-import { keywordsOf, shareFound } from '../evidence/text/terms';
+import { createOverlapScorer } from '../evidence/text/terms';
 import { countTokens } from '../model/tokens';
 import { memories, type MemoryRecord } from './tables';
 
@@ -34,13 +34,11 @@ export function selectMemories(
   readable: RecalledMemory[],
   question: string,
 ): RecalledMemory[] {
-  const questionTerms = new Set(keywordsOf(question, 'en'));
+  const getOverlap = createOverlapScorer(question, 'en');
   const ranked = readable
     .map(memory => {
-      const terms = keywordsOf(memory.text, 'en');
-      const overlap = terms.length > 0 ? shareFound(terms, questionTerms) : 0;
       const bonus = DEFAULT_VALUE_PATTERN.test(memory.text) ? 0.3 : 0;
-      return { memory, score: overlap + bonus };
+      return { memory, score: getOverlap(memory.text) + bonus };
     })
     .sort((a, b) => b.score - a.score);
 

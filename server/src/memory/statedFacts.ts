@@ -1,7 +1,7 @@
 import { MAX_MEMORY_LENGTH } from '@binnacle/protocol';
 import * as z from 'zod';
 import type { Task } from '../agents/tool';
-import { keywordsOf, shareFound } from '../evidence/text/terms';
+import { createOverlapScorer } from '../evidence/text/terms';
 import type { RecalledMemory } from './recall';
 
 const MAX_FACTS_PER_MESSAGE = 5;
@@ -40,14 +40,13 @@ function findSourceSpan(
   if (message.toLowerCase().includes(quote.toLowerCase())) {
     return quote;
   }
-  const terms = keywordsOf(quote, language);
   const [best] = message
     .split(SENTENCE_BOUNDARY)
     .map(sentence => ({
       sentence: sentence.trim(),
-      overlap: shareFound(terms, new Set(keywordsOf(sentence, language))),
+      overlap: createOverlapScorer(sentence, language)(quote),
     }))
-    .filter(({ overlap }) => terms.length > 0 && overlap >= MIN_TERM_OVERLAP)
+    .filter(({ overlap }) => overlap >= MIN_TERM_OVERLAP)
     .sort((a, b) => b.overlap - a.overlap);
   return best?.sentence;
 }

@@ -4,7 +4,7 @@ import type { ColumnProfile } from '../../analysis/profileTables';
 import type { QueryScope, QueryTable } from '../../analysis/query';
 import type { AttachmentReader } from '../../attachments/attachmentReader';
 import { distinctBy } from '../../evidence/lists';
-import { keywordsOf, shareFound } from '../../evidence/text/terms';
+import { createOverlapScorer } from '../../evidence/text/terms';
 import type { TableSummary } from '../../formats/fileContent';
 import type { Isolation } from '../../isolation/isolation';
 import type { Intent, StepContext, Task } from '../tool';
@@ -58,18 +58,6 @@ export function getSheetName({
 
 export function getDisplayName(table: TableOrigin): string {
   return [table.fileName, getSheetName(table)].filter(Boolean).join(' › ');
-}
-
-/** Returns a function that gives the share, from 0 to 1, of a name's keywords that occur in `question`. */
-export function createRelevanceScorer(
-  question: string,
-  language: string,
-): (name: string) => number {
-  const questionKeywords = new Set(keywordsOf(question, language));
-  return name => {
-    const keywords = keywordsOf(name, language);
-    return keywords.length > 0 ? shareFound(keywords, questionKeywords) : 0;
-  };
 }
 
 function listAttachedTables(
@@ -128,7 +116,7 @@ function rankTables(
   question: string,
   language: string,
 ): TableCandidate[] {
-  const getRelevance = createRelevanceScorer(question, language);
+  const getRelevance = createOverlapScorer(question, language);
   const getScore = ({ fileName, summary }: TableCandidate): number =>
     Number(
       fileName !== undefined &&

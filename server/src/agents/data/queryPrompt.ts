@@ -1,16 +1,13 @@
+import { getZonedDate } from '@binnacle/protocol';
 import type { ColumnProfile } from '../../analysis/profileTables';
 import type { QueryFailure } from '../../analysis/query';
 import { inTurns } from '../../evidence/lists';
+import { createOverlapScorer } from '../../evidence/text/terms';
 import { languageName } from '../../model/language';
 import type { ModelRequest } from '../../model/model';
 import { clipToTokens, countTokens } from '../../model/tokens';
 import type { StepContext } from '../tool';
-import {
-  createRelevanceScorer,
-  getDisplayName,
-  type Dataset,
-  type DatasetTable,
-} from './dataset';
+import { getDisplayName, type Dataset, type DatasetTable } from './dataset';
 
 export interface QueryPrompt<Reply> {
   request: ModelRequest<Reply>;
@@ -124,7 +121,7 @@ export function buildQueryPrompt<Reply>(
 ): QueryPrompt<Reply> {
   const earlierQuestion = task.earlier.at(-1)?.question;
   const questionLines = [
-    `Today: ${task.askedAt.toLocaleDateString('sv', { timeZone: task.timezone })}`,
+    `Today: ${getZonedDate(task.askedAt, task.timezone)}`,
     ...(earlierQuestion
       ? [
           `Earlier question: ${clipToTokens(earlierQuestion, EARLIER_QUESTION_TOKENS)}`,
@@ -141,7 +138,7 @@ export function buildQueryPrompt<Reply>(
   ].join('\n\n');
   const lines = fitColumns(
     dataset,
-    createRelevanceScorer(question, language),
+    createOverlapScorer(question, language),
     Math.min(
       MAX_SCHEMA_TOKENS,
       model.room({ ...form, input: fixedInput }) - RESERVED_TOKENS,

@@ -40,3 +40,15 @@ export function shareFound(
     ? 1
     : distinct.filter(term => others.has(term)).length / distinct.length;
 }
+
+/** Returns a function that gives the share of a phrase's keywords that occur in `text`, or 0 if it has none. */
+export function createOverlapScorer(
+  text: string,
+  language: string,
+): (phrase: string) => number {
+  const textKeywords = new Set(keywordsOf(text, language));
+  return phrase => {
+    const keywords = keywordsOf(phrase, language);
+    return keywords.length > 0 ? shareFound(keywords, textKeywords) : 0;
+  };
+}
