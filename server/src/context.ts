@@ -33,7 +33,7 @@ export interface Services extends ServerParts {
   model: ModelClient;
 }
 
-/** Built once, and handed to every route, job and chore. */
+/** Built once, and handed to every route, job and periodic task. */
 export interface Context extends Services {
   tools: ReadonlyMap<string, Tool>;
 }

@@ -5,7 +5,7 @@ import { processAttachment } from './attachments/processAttachment';
 import { registerAttachmentRoutes } from './attachments/routes';
 import { createUploadCleanup } from './attachments/uploadCleanup';
 import { registerAuditRoutes } from './audit/routes';
-import { authChores } from './auth/chores';
+import { createAuthCleanupTasks } from './auth/cleanup';
 import { registerAuthRoutes } from './auth/routes';
 import type { Context } from './context';
 import { registerMessageRoutes } from './conversations/messageRoutes';
@@ -15,13 +15,13 @@ import { registerFormatHandlerRoutes } from './formatHandlers/routes';
 import { createTemporaryFileCleanup } from './formats/temporaryPath';
 import type { Api } from './http/api';
 import { registerPublicRoutes } from './http/publicRoutes';
-import type { Chore } from './jobs/chores';
+import type { PeriodicTask } from './jobs/periodicTasks';
 import type { JobHandlers } from './jobs/workerPool';
 import { registerJournalRoutes } from './journal/routes';
 import { registerMemoryRoutes } from './memory/routes';
 import { permissionRoutes } from './permissions/routes';
 import { advanceRun } from './runs/advanceRun';
-import { promptExpiry } from './runs/promptExpiry';
+import { createPromptExpiryTask } from './runs/promptExpiry';
 import { runRoutes } from './runs/routes';
 import { registerTaskRoutes } from './schedules/routes';
 import { createScheduler } from './schedules/scheduler';
@@ -55,14 +55,14 @@ export const routes: Routes[] = [
 
 export const jobHandlers: JobHandlers = { advanceRun, processAttachment };
 
-export function chores(context: Context): Chore[] {
+export function createPeriodicTasks(context: Context): PeriodicTask[] {
   return [
-    promptExpiry(context),
+    createPromptExpiryTask(context),
     createDeviceRequestCleanup(context),
     createPurgeTask(context),
     createScheduler(context),
     createTemporaryFileCleanup(),
     createUploadCleanup(context),
-    ...authChores(context),
+    ...createAuthCleanupTasks(context),
   ];
 }

@@ -2,10 +2,10 @@ import type { Context, ServerParts, Services } from './context';
 import { createDatabase, openPool } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { openBus } from './events/bus';
-import { chores, jobHandlers, routes } from './features';
+import { createPeriodicTasks, jobHandlers, routes } from './features';
 import type { Api } from './http/api';
 import { createApi } from './http/createApi';
-import { startChores } from './jobs/chores';
+import { startPeriodicTasks } from './jobs/periodicTasks';
 import { startQueue } from './jobs/queue';
 import { createModelClient } from './model/modelClient';
 
@@ -45,9 +45,12 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   await parts.serveApp?.(api);
 
   const stopQueue = startQueue(context, jobHandlers);
-  const stopChores = startChores(chores(context), log);
+  const stopPeriodicTasks = startPeriodicTasks(
+    createPeriodicTasks(context),
+    log,
+  );
   api.addHook('onClose', async () => {
-    await Promise.all([stopQueue(), stopChores()]);
+    await Promise.all([stopQueue(), stopPeriodicTasks()]);
     await Promise.all([context.bus.close(), pool.end()]);
   });
   return { api, context };

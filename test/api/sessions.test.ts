@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { authChores } from '../../server/src/auth/chores';
+import { createAuthCleanupTasks } from '../../server/src/auth/cleanup';
 import { endSessions } from '../../server/src/auth/sessions';
 import { inUserTransaction } from '../../server/src/db/userTransaction';
 import { signIn } from '../apiClient';
@@ -153,24 +153,24 @@ test('signing out takes effect at once on another process, socket included', asy
   expect(await access(laptop.tokens(), other)).toBe('accepted');
 });
 
-test('devices that were away learn why they were signed out, until the chore forgets them', async () => {
+test('devices that were away learn why they were signed out, until the task forgets them', async () => {
   const phone = await signIn(server);
   const laptop = await refresh((await signIn(server, phone.email)).tokens());
   await (await beginFlow(server.url)).askForCode(phone.email);
   await inUserTransaction(server.context, phone.userId, scope =>
     endSessions(scope, { reason: 'deleted' }),
   );
-  const [chore] = authChores(server.context);
+  const [task] = createAuthCleanupTasks(server.context);
 
   server.clock.advance(100 * DAY);
-  await chore!.run();
+  await task!.run();
   expect([await refresh(phone.tokens()), await refresh(laptop)]).toEqual([
     'deleted',
     'deleted',
   ]);
 
   server.clock.advance(300 * DAY);
-  await chore!.run();
+  await task!.run();
   for (const table of [
     'devices',
     'sessions',

@@ -9,7 +9,7 @@ import {
   type Database,
 } from '../db/database';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
-import type { Chore } from '../jobs/chores';
+import type { PeriodicTask } from '../jobs/periodicTasks';
 import { purgedIdentities, users } from './tables';
 import { hashIdentity } from './users';
 
@@ -61,11 +61,11 @@ export async function purgeDueAccounts(context: Context): Promise<void> {
       inUserTransaction({ db: createDatabase(pool), clock }, id, scope =>
         purgeAccount(context, scope),
       ),
-    );
+    ).catch(err => log.error({ err, userId: id }, 'An account purge failed'));
   }
 }
 
-export function createPurgeTask(context: Context): Chore {
+export function createPurgeTask(context: Context): PeriodicTask {
   return {
     name: 'purge deleted accounts',
     everyMs: POLL_INTERVAL_MS,

@@ -2,7 +2,7 @@ import { DAY_MS } from '@binnacle/protocol';
 import { and, lt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { inUserTransaction } from '../db/userTransaction';
-import type { Chore } from '../jobs/chores';
+import type { PeriodicTask } from '../jobs/periodicTasks';
 import { deleteUnsentAttachments, isUnsent } from './attachments';
 import { attachments } from './tables';
 
@@ -10,7 +10,7 @@ const UNSENT_TTL_MS = DAY_MS;
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 
 /** Deletes uploads that no message has carried within UNSENT_TTL_MS. */
-export function createUploadCleanup(context: Context): Chore {
+export function createUploadCleanup(context: Context): PeriodicTask {
   return {
     name: 'unsent upload cleanup',
     everyMs: CLEANUP_INTERVAL_MS,

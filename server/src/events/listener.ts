@@ -58,6 +58,8 @@ export async function startListener(
         options.onReconnect();
         return;
       } catch {
+        // The connection is still open if only LISTEN failed.
+        void client.end();
         await sleep(RECONNECT_DELAY_MS);
       }
     }

@@ -1,7 +1,7 @@
 import { lstat, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Chore } from '../jobs/chores';
+import type { PeriodicTask } from '../jobs/periodicTasks';
 
 const DIRECTORY_PREFIX = 'binnacle-content-';
 /** Longer than any upload or processing job. */
@@ -38,7 +38,7 @@ export async function deleteStaleDirectories(
   }
 }
 
-export function createTemporaryFileCleanup(): Chore {
+export function createTemporaryFileCleanup(): PeriodicTask {
   return {
     name: 'delete stale temporary files',
     everyMs: MAX_AGE_MS,

@@ -1,6 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import type { Chore } from './chores';
+import type { PeriodicTask } from './periodicTasks';
 import { heartbeats } from './tables';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
@@ -29,7 +29,7 @@ async function unlockExpiredWorkers(db: Database): Promise<void> {
 }
 
 /** Unlocks the jobs of dead worker pools, for which the queue alone would wait four hours. */
-export function createHeartbeat(db: Database, workerId: string): Chore {
+export function createHeartbeat(db: Database, workerId: string): PeriodicTask {
   return {
     name: 'heartbeat',
     everyMs: HEARTBEAT_INTERVAL_MS,

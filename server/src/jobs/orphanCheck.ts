@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import type { Chore } from './chores';
+import type { PeriodicTask } from './periodicTasks';
 import type { Delivery } from './delivery';
 
 const CHECK_INTERVAL_MS = 2000;
@@ -14,7 +14,7 @@ interface OrphanCheckOptions {
 }
 
 /** Detects a job that is locked by `workerId` but not running, because the reply to its fetch was lost. */
-export function createOrphanCheck(options: OrphanCheckOptions): Chore {
+export function createOrphanCheck(options: OrphanCheckOptions): PeriodicTask {
   const { db, workerId, concurrency, running, onOrphan } = options;
   let previousIds: string[] = [];
 

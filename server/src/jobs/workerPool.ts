@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { createDatabase } from '../db/database';
 import { mapServerError, retryDuringOutage } from '../db/outage';
 import { addJob, type JobName, type JobPayload } from './addJob';
-import { startChores } from './chores';
+import { startPeriodicTasks } from './periodicTasks';
 import { getDeliveryStatus, type Delivery } from './delivery';
 import { createHeartbeat } from './heartbeat';
 import { createOrphanCheck } from './orphanCheck';
@@ -84,7 +84,7 @@ export async function runWorkerPool(
     pool,
   );
   const db = createDatabase(pool);
-  const stopMonitoring = startChores(
+  const stopMonitoring = startPeriodicTasks(
     [
       createHeartbeat(db, workers.id),
       createOrphanCheck({

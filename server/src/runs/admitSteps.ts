@@ -8,10 +8,10 @@ import { inputsFor } from './inputs';
 import { updateOpenPrompt } from './prompts';
 import { originsOf, type StepRecord, type TracedOutput } from './records';
 import { deriveStep, performStep } from './stepWork';
-import type { Work, Workshop } from './work';
+import type { Work, WorkContext } from './work';
 
 /** The gate's view of one step whose inputs are ready. */
-export interface Ruling {
+export interface GateDecision {
   step: StepRecord;
   tool: Tool;
   inputs: TracedOutput[];
@@ -27,10 +27,10 @@ const OPEN_PERMISSIONS: CardAction = {
 /** Undefined while the step waits for an input, or once it can never have one. */
 function evaluateStep(
   change: RunChange,
-  { context, task, previousAnswer }: Workshop,
+  { context, task, previousAnswer }: WorkContext,
   permissions: Permissions,
   step: StepRecord,
-): Ruling | undefined {
+): GateDecision | undefined {
   const tool = context.tools.get(step.tool);
   const inputs = inputsFor(step, change.run.steps, previousAnswer);
   if (!tool) {
@@ -64,7 +64,7 @@ function evaluateStep(
  */
 export async function admitSteps(
   change: RunChange,
-  runContext: Workshop,
+  runContext: WorkContext,
   idleSteps: StepRecord[],
 ): Promise<Work[]> {
   const { tools } = runContext.context;
@@ -73,7 +73,7 @@ export async function admitSteps(
     change.userId,
   );
   const work: Work[] = [];
-  const awaitingUser: Ruling[] = [];
+  const awaitingUser: GateDecision[] = [];
 
   for (const step of idleSteps) {
     const decision = evaluateStep(change, runContext, permissions, step);

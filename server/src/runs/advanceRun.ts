@@ -50,7 +50,7 @@ export const advanceRun: JobHandler = {
     const run = await claimRun(context, job, change => change.run);
     if (run) {
       const briefing = await loadBriefing(context.db, run);
-      await new Executor(context, run, briefing, job.signal).drive();
+      await new Executor(context, run, briefing, job.signal).execute();
     }
   },
   fail: (context, job, { message }) =>

@@ -15,7 +15,7 @@ import {
   type TracedOutput,
 } from './records';
 import type { RunRecord } from './tables';
-import type { Work, Workshop } from './work';
+import type { Work, WorkContext } from './work';
 
 const NOTHING_WRITTEN: Tile = {
   key: 'unwritten',
@@ -41,7 +41,7 @@ function questionBack(title: string, ask: string): Contribution {
 async function composeClosing(
   run: RunRecord,
   outline: PlanOutline,
-  { context, task, model, previousAnswer }: Workshop,
+  { context, task, model, previousAnswer }: WorkContext,
 ): Promise<Contribution> {
   const { language } = run;
   const steps = getPlannedSteps(run);
@@ -96,10 +96,10 @@ export function createClosingWork(
   }
   return {
     id: 'closing',
-    async perform(workshop) {
+    async perform(workContext) {
       const closing = outline.ask
         ? questionBack(outline.title, outline.ask)
-        : await composeClosing(run, outline, workshop);
+        : await composeClosing(run, outline, workContext);
       return change => {
         change.run.closing = closing;
       };

@@ -6,22 +6,22 @@ import { hasRevokedMemory, mergeProvenance } from '../memory/provenance';
 import { asProblem } from '../problem';
 import { loadBriefing, type Briefing } from './briefing';
 import { changeRun, type RunChange, type RunEdit } from './changeRun';
-import { nextWork } from './nextWork';
+import { scheduleWork } from './scheduleWork';
 import type { RunRecord } from './tables';
-import type { Work, Workshop } from './work';
+import type { Work, WorkContext } from './work';
 
 /**
- * Drives one run until it ends, parks or is taken over. Work goes on side by
- * side and queues edits; each turn saves those and starts what has become possible.
+ * Executes one run until it ends, parks or is claimed by another job. Work runs
+ * concurrently and queues edits; each iteration commits them and schedules more work.
  */
 export class Executor {
   private readonly edits: RunEdit[] = [];
-  private readonly busy = new Set<string>();
-  private readonly ended = new AbortController();
-  private readonly bell = new EventEmitter();
-  private readonly workshop: Workshop;
-  private hasNews = false;
-  private isAsking = false;
+  private readonly activeWorkIds = new Set<string>();
+  private readonly abortController = new AbortController();
+  private readonly emitter = new EventEmitter();
+  private readonly workContext: WorkContext;
+  private isWakePending = false;
+  private hasOpenPrompt = false;
 
   constructor(
     private readonly context: Context,
@@ -29,9 +29,9 @@ export class Executor {
     briefing: Briefing,
     private readonly shutdown: AbortSignal,
   ) {
-    const { signal } = this.ended;
+    const { signal } = this.abortController;
     setMaxListeners(0, signal);
-    this.workshop = {
+    this.workContext = {
       ...briefing,
       context,
       signal,
@@ -43,65 +43,65 @@ export class Executor {
     };
   }
 
-  async drive(): Promise<void> {
+  async execute(): Promise<void> {
     const { id: runId, userId } = this.claim;
     const unsubscribe = this.context.bus.subscribe(userId, {
-      onFrame: frame => this.hear(frame),
+      onFrame: frame => this.handleFrame(frame),
       onGap: () => this.wake(),
     });
     try {
       for (;;) {
         this.shutdown.throwIfAborted();
-        this.hasNews = false;
+        this.isWakePending = false;
         const work = await changeRun(this.context, { userId, runId }, change =>
-          this.takeTurn(change),
+          this.runIteration(change),
         );
-        if (!work || this.ended.signal.aborted) {
+        if (!work || this.abortController.signal.aborted) {
           return;
         }
         work.forEach(each => this.startWork(each));
-        if (!this.hasNews) {
-          await once(this.bell, 'ring', { signal: this.shutdown });
+        if (!this.isWakePending) {
+          await once(this.emitter, 'wake', { signal: this.shutdown });
         }
       }
     } finally {
       unsubscribe();
-      this.ended.abort();
+      this.abortController.abort();
     }
   }
 
   /** Undefined when this executor has nothing more to do with the run. */
-  private async takeTurn(change: RunChange): Promise<Work[] | undefined> {
+  private async runIteration(change: RunChange): Promise<Work[] | undefined> {
     const { run } = change;
-    const isOurs = (): boolean =>
+    const ownsRun = (): boolean =>
       run.epoch === this.claim.epoch && !isFinal(run.state) && !run.parked;
-    while (isOurs() && this.edits.length > 0) {
+    while (ownsRun() && this.edits.length > 0) {
       await this.edits.shift()?.(change);
     }
     await this.refreshMemories(change);
-    const work = isOurs()
-      ? await nextWork(change, this.workshop, this.busy)
+    const work = ownsRun()
+      ? await scheduleWork(change, this.workContext, this.activeWorkIds)
       : [];
-    this.isAsking = run.prompt !== null;
-    return isOurs() ? work : undefined;
+    this.hasOpenPrompt = run.prompt !== null;
+    return ownsRun() ? work : undefined;
   }
 
   /** Applies a mid-run deletion to the next prompt, and records the memories that the run depends on. */
   private async refreshMemories({ run, tx }: RunChange): Promise<void> {
     if (
-      await hasRevokedMemory(tx, run.userId, this.workshop.memoryProvenance)
+      await hasRevokedMemory(tx, run.userId, this.workContext.memoryProvenance)
     ) {
-      Object.assign(this.workshop, await loadBriefing(tx, run));
+      Object.assign(this.workContext, await loadBriefing(tx, run));
     }
-    run.memory = mergeProvenance(run.memory, this.workshop.memoryProvenance);
+    run.memory = mergeProvenance(run.memory, this.workContext.memoryProvenance);
   }
 
   private async startWork(work: Work): Promise<void> {
-    this.busy.add(work.id);
-    const performing = work.perform(this.workshop);
+    this.activeWorkIds.add(work.id);
+    const performing = work.perform(this.workContext);
     await Promise.allSettled([performing]);
-    this.workshop.save(async change => {
-      this.busy.delete(work.id);
+    this.workContext.save(async change => {
+      this.activeWorkIds.delete(work.id);
       try {
         const finish = await performing;
         await finish(change);
@@ -115,21 +115,24 @@ export class Executor {
     });
   }
 
-  private hear(frame: ServerFrame): void {
-    const isOurs = 'runId' in frame && frame.runId === this.claim.id;
-    if (isOurs && (frame.type === 'cancelled' || frame.type === 'failed')) {
-      this.ended.abort();
+  private handleFrame(frame: ServerFrame): void {
+    const isForThisRun = 'runId' in frame && frame.runId === this.claim.id;
+    if (
+      isForThisRun &&
+      (frame.type === 'cancelled' || frame.type === 'failed')
+    ) {
+      this.abortController.abort();
       this.wake();
-    } else if (isOurs && frame.type === 'prompt_closed') {
+    } else if (isForThisRun && frame.type === 'prompt_closed') {
       this.wake();
-    } else if (frame.type === 'changed' && this.isAsking) {
+    } else if (frame.type === 'changed' && this.hasOpenPrompt) {
       // The change may be a decision on the very tool that is being asked about.
       this.wake();
     }
   }
 
   private wake(): void {
-    this.hasNews = true;
-    this.bell.emit('ring');
+    this.isWakePending = true;
+    this.emitter.emit('wake');
   }
 }

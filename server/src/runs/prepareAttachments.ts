@@ -5,7 +5,7 @@ import { loadBriefing } from './briefing';
 import type { RunChange } from './changeRun';
 import { addStep } from './planningWork';
 import { isSetupStep, type StepRecord } from './records';
-import type { Workshop } from './work';
+import type { WorkContext } from './work';
 
 /** An unsupported archive member counts only if the question names it; an archive may hold many. */
 function needsHandler(file: TaskAttachment, question: string): boolean {
@@ -16,7 +16,7 @@ function needsHandler(file: TaskAttachment, question: string): boolean {
 }
 
 function findUnhandledFile(
-  { attachments, question }: Workshop['task'],
+  { attachments, question }: WorkContext['task'],
   setupSteps: StepRecord[],
 ): TaskAttachment | undefined {
   const attemptedIds = setupSteps.map(({ args }) => args.attachmentId);
@@ -35,7 +35,7 @@ function findUnhandledFile(
  */
 export async function prepareAttachments(
   change: RunChange,
-  { context, task }: Workshop,
+  { context, task }: WorkContext,
 ): Promise<void> {
   const { run, tx } = change;
   // Reloaded under the user lock, so a processing job cannot finish unnoticed.

@@ -1,7 +1,7 @@
 import { lte } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
 import type { Context } from '../context';
-import type { Chore } from '../jobs/chores';
+import type { PeriodicTask } from '../jobs/periodicTasks';
 import { changeRun, type RunChange } from './changeRun';
 import { failRun } from './endRun';
 import { runs } from './tables';
@@ -21,7 +21,7 @@ async function expire(change: RunChange): Promise<void> {
   }
 }
 
-export function promptExpiry(context: Context): Chore {
+export function createPromptExpiryTask(context: Context): PeriodicTask {
   return {
     name: 'prompt expiry',
     everyMs: 1000,

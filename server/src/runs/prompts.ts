@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describeTool } from '../permissions/permissions';
-import type { Ruling } from './admitSteps';
+import type { GateDecision } from './admitSteps';
 import { moveRun, type RunChange } from './changeRun';
 import { isSetupStep } from './records';
 import type { RunRecord } from './tables';
@@ -14,8 +14,8 @@ export function closePrompt(run: RunRecord): void {
 
 function openPrompt(
   { run, now }: RunChange,
-  { step, tool, intent, verdict }: Ruling,
-  asking: Ruling[],
+  { step, tool, intent, verdict }: GateDecision,
+  asking: GateDecision[],
 ): void {
   const fields = {
     ...describeTool(tool),
@@ -43,7 +43,10 @@ function openPrompt(
 }
 
 /** Keeps one prompt open for as long as some step needs an answer. */
-export function updateOpenPrompt(change: RunChange, asking: Ruling[]): void {
+export function updateOpenPrompt(
+  change: RunChange,
+  asking: GateDecision[],
+): void {
   const { run } = change;
   const { prompt } = run;
   const stillNeeded = asking.some(

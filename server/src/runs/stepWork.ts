@@ -1,5 +1,5 @@
 import { deriveArguments } from '../planning/deriveArguments';
-import type { Ruling } from './admitSteps';
+import type { GateDecision } from './admitSteps';
 import type { RunChange } from './changeRun';
 import {
   abandonStep,
@@ -16,7 +16,7 @@ function current({ run }: RunChange, { id }: StepRecord): StepRecord {
   return run.steps.find(step => step.id === id) as StepRecord;
 }
 
-export function deriveStep({ step, tool, inputs }: Ruling): Work {
+export function deriveStep({ step, tool, inputs }: GateDecision): Work {
   return {
     id: step.id,
     async perform({ task, model }) {
@@ -39,7 +39,7 @@ export function deriveStep({ step, tool, inputs }: Ruling): Work {
 
 /** The only caller of `Tool.run`. */
 export function performStep(
-  { step, tool, inputs, intent }: Ruling,
+  { step, tool, inputs, intent }: GateDecision,
   language: string,
 ): Work {
   const origins = [...new Set([...originsOf(inputs), ...(intent.reads ?? [])])];

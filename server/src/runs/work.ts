@@ -3,8 +3,8 @@ import type { Model } from '../model/model';
 import type { Briefing } from './briefing';
 import type { RunChange, RunEdit } from './changeRun';
 
-/** What an executor lends to the work that it starts. */
-export interface Workshop extends Briefing {
+/** The dependencies that an executor passes to each Work. */
+export interface WorkContext extends Briefing {
   context: Context;
   model: Model;
   signal: AbortSignal;
@@ -16,6 +16,6 @@ export interface Workshop extends Briefing {
 export interface Work {
   /** A step's id, or the name of a stage. */
   id: string;
-  perform(workshop: Workshop): Promise<RunEdit>;
+  perform(workContext: WorkContext): Promise<RunEdit>;
   fail(change: RunChange, cause: string): void | Promise<void>;
 }

@@ -3,7 +3,7 @@ import { users } from '../account/tables';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
-import type { Chore } from '../jobs/chores';
+import type { PeriodicTask } from '../jobs/periodicTasks';
 import { startRunIfDue } from './startRun';
 import { scheduledTasks } from './tables';
 
@@ -46,7 +46,7 @@ export async function startDueTasks(context: Context): Promise<void> {
   }
 }
 
-export function createScheduler(context: Context): Chore {
+export function createScheduler(context: Context): PeriodicTask {
   return {
     name: 'scheduler',
     everyMs: POLL_INTERVAL_MS,

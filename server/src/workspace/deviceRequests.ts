@@ -8,7 +8,7 @@ import { and, eq, isNull, lt, notInArray, type SQL } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
 import type { Context } from '../context';
 import type { UserTransaction } from '../db/userTransaction';
-import type { Chore } from '../jobs/chores';
+import type { PeriodicTask } from '../jobs/periodicTasks';
 import { notFound } from '../problem';
 import { isActive, runs } from '../runs/tables';
 import { deviceRequests, type DeviceRequest } from './tables';
@@ -96,7 +96,10 @@ export async function saveDeviceResult(
 }
 
 /** Deletes the expired requests of ended runs, and with them the uploaded file contents. */
-export function createDeviceRequestCleanup({ db, clock }: Context): Chore {
+export function createDeviceRequestCleanup({
+  db,
+  clock,
+}: Context): PeriodicTask {
   return {
     name: 'device request cleanup',
     everyMs: CLEANUP_INTERVAL_MS,

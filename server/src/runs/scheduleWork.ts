@@ -5,35 +5,40 @@ import { concludeRun } from './endRun';
 import { planning } from './planningWork';
 import { prepareAttachments } from './prepareAttachments';
 import { isSetupStep } from './records';
-import type { Work, Workshop } from './work';
+import type { Work, WorkContext } from './work';
 
 /**
  * Decides what a run does next from its saved state alone, which is why any
  * process can resume it. With nothing to do, the run ends or waits for the user.
  */
-export async function nextWork(
+export async function scheduleWork(
   change: RunChange,
-  workshop: Workshop,
-  busy: ReadonlySet<string>,
+  workContext: WorkContext,
+  activeWorkIds: ReadonlySet<string>,
 ): Promise<Work[]> {
   const { run } = change;
-  if (!run.outline && busy.size === 0 && workshop.task.attachments.length > 0) {
-    await prepareAttachments(change, workshop);
+  if (
+    !run.outline &&
+    activeWorkIds.size === 0 &&
+    workContext.task.attachments.length > 0
+  ) {
+    await prepareAttachments(change, workContext);
     if (run.parked) {
       return [];
     }
   }
   const idle = run.steps.filter(
-    ({ id, status }) => status === 'pending' && !busy.has(id),
+    ({ id, status }) => status === 'pending' && !activeWorkIds.has(id),
   );
-  const work = idle.length > 0 ? await admitSteps(change, workshop, idle) : [];
+  const work =
+    idle.length > 0 ? await admitSteps(change, workContext, idle) : [];
   const hasPendingSetup = run.steps.some(
     step => isSetupStep(step) && step.status === 'pending',
   );
   if (!run.outline && !hasPendingSetup) {
-    return busy.has(planning.id) ? work : [planning, ...work];
+    return activeWorkIds.has(planning.id) ? work : [planning, ...work];
   }
-  if (work.length > 0 || busy.size > 0) {
+  if (work.length > 0 || activeWorkIds.size > 0) {
     return work;
   }
   if (run.prompt) {

@@ -2,23 +2,28 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Log } from '../log';
 
 /** Recurring upkeep. Every process does it, so it must be safe to do twice at once. */
-export interface Chore {
+export interface PeriodicTask {
   name: string;
   everyMs: number;
   run(): Promise<void>;
 }
 
 /** Returns a function that stops them, and waits for those under way. */
-export function startChores(chores: Chore[], log: Log): () => Promise<void> {
+export function startPeriodicTasks(
+  tasks: PeriodicTask[],
+  log: Log,
+): () => Promise<void> {
   const stopping = new AbortController();
   const { signal } = stopping;
 
-  const loops = chores.map(async chore => {
+  const loops = tasks.map(async task => {
     while (!signal.aborted) {
-      await chore
+      await task
         .run()
-        .catch(err => log.warn({ err, chore: chore.name }, 'A chore failed'));
-      await sleep(chore.everyMs, undefined, { signal }).catch(() => {});
+        .catch(err =>
+          log.warn({ err, task: task.name }, 'A periodic task failed'),
+        );
+      await sleep(task.everyMs, undefined, { signal }).catch(() => {});
     }
   });
 

@@ -1,6 +1,6 @@
 import { and, eq, inArray, lt, notExists } from 'drizzle-orm';
 import type { Context } from '../context';
-import type { Chore } from '../jobs/chores';
+import type { PeriodicTask } from '../jobs/periodicTasks';
 import { addSeconds, LIFETIME } from './limits';
 import { providerRecords, signInCodes } from './provider/tables';
 import { devices, refreshTokens, sessions } from './tables';
@@ -52,7 +52,7 @@ async function removeExpired({ db, clock }: Context): Promise<void> {
     );
 }
 
-export function authChores(context: Context): Chore[] {
+export function createAuthCleanupTasks(context: Context): PeriodicTask[] {
   return [
     {
       name: 'remove expired sign-ins',
