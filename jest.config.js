@@ -36,5 +36,6 @@ module.exports = {
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['**/navigation/routes.test.tsx']),
   ],
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -10,7 +10,7 @@ import {
 import { openSocket } from './socketClient';
 
 const POLL_INTERVAL_MS = 20;
-const RUN_TIMEOUT_MS = 50_000;
+export const RUN_TIMEOUT_MS = 50_000;
 
 export type ApiClient = Awaited<ReturnType<typeof signIn>>;
 
