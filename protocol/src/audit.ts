@@ -31,7 +31,7 @@ export const auditEntrySchema = z.object({
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
 /** PostgreSQL cannot parse the ISO form of any other UTC year. */
-const rangeBoundSchema = instantSchema.refine(instant => {
+export const auditRangeBoundSchema = instantSchema.refine(instant => {
   const year = new Date(instant).getUTCFullYear();
   return year >= 1 && year <= 9999;
 }, 'Use a year from 1 to 9999.');
@@ -41,8 +41,8 @@ export const auditFilterSchema = z
     agent: agentSchema,
     tool: textSchema(64),
     outcome: auditOutcomeSchema,
-    from: rangeBoundSchema,
-    to: rangeBoundSchema,
+    from: auditRangeBoundSchema,
+    to: auditRangeBoundSchema,
   })
   .partial();
 export type AuditFilter = z.infer<typeof auditFilterSchema>;

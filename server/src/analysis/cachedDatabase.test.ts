@@ -1,11 +1,14 @@
+import { INTEGER } from '@duckdb/node-api';
 import { expect, test } from 'vitest';
 import { exportParquet } from '../formats/table/duckdb';
 import { withCachedDatabase } from './cachedDatabase';
 
 async function queryTable(storedValue: number) {
-  const parquet = await exportParquet('data', async connection => {
-    await connection.run(`CREATE TABLE data AS SELECT ${storedValue} AS value`);
-  });
+  const pendingRows = [[storedValue]];
+  const parquet = await exportParquet(
+    [{ name: 'value', type: INTEGER }],
+    chunk => chunk.setRows(pendingRows.splice(0)),
+  );
   return withCachedDatabase([{ name: 'data', parquet }], async connection => {
     const reader = await connection.runAndReadAll('FROM data');
     return { connection, value: reader.value(0, 0) };

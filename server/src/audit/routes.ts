@@ -1,6 +1,7 @@
 import {
   auditEntrySchema,
   auditFilterSchema,
+  auditRangeBoundSchema,
   auditVerificationSchema,
   instantSchema,
   pageSchema,
@@ -20,10 +21,12 @@ const MAX_PAGE_SIZE = 500;
 
 /** Accepts an instant, or a date that stands for `utcTime` on that day. */
 function createBoundSchema(utcTime: string): z.ZodType<string, string> {
-  return z.union(
-    [instantSchema, z.iso.date().transform(date => `${date}T${utcTime}Z`)],
-    'Use an ISO 8601 date, or a date and time with an offset.',
-  );
+  return z
+    .union(
+      [instantSchema, z.iso.date().transform(date => `${date}T${utcTime}Z`)],
+      'Use an ISO 8601 date, or a date and time with an offset.',
+    )
+    .pipe(auditRangeBoundSchema);
 }
 
 const auditQuerySchema = auditFilterSchema.extend({
