@@ -14,6 +14,7 @@ export interface AuditQuery extends AuditFilter {
   order: 'asc' | 'desc';
   /** The last `seq` of the previous page. */
   cursor?: number;
+  maxSeq?: number;
   limit: number;
 }
 
@@ -34,12 +35,13 @@ export async function findChainHead(
 export async function listAuditRecords(
   db: Database,
   userId: string,
-  { agent, tool, outcome, from, to, order, cursor, limit }: AuditQuery,
+  { agent, tool, outcome, from, to, order, cursor, maxSeq, limit }: AuditQuery,
 ): Promise<AuditRecord[]> {
   const [sortBy, isPast] = order === 'asc' ? [asc, gt] : [desc, lt];
   const conditions = and(
     eq(auditEntries.userId, userId),
     cursor === undefined ? undefined : isPast(auditEntries.seq, cursor),
+    maxSeq === undefined ? undefined : lte(auditEntries.seq, maxSeq),
     agent ? eq(auditEntries.agent, agent) : undefined,
     tool ? eq(auditEntries.tool, tool) : undefined,
     outcome ? eq(auditEntries.outcome, outcome) : undefined,

@@ -36,15 +36,21 @@ export async function verifyChain(
   db: Database,
   userId: string,
 ): Promise<AuditVerification> {
-  const isPurged = await isAccountPurged(db, userId);
+  const head = await findChainHead(db, userId);
+  const isPurged = head?.action === PURGE_ACTION;
   let previous = GENESIS_CHECKPOINT;
-  for (;;) {
+  while (head && previous.seq < head.seq) {
     const batch = await listAuditRecords(db, userId, {
       order: 'asc',
       // The first batch has no lower bound, to include a forged entry with seq < 1.
       cursor: previous === GENESIS_CHECKPOINT ? undefined : previous.seq,
+      // With only a limit, stale statistics make PostgreSQL sort the whole tail for each batch.
+      maxSeq: previous.seq + BATCH_SIZE,
       limit: BATCH_SIZE,
     });
+    if (batch.length === 0) {
+      return { intact: false, brokenAt: previous.seq + 1 };
+    }
     for (const record of batch) {
       if (
         !isValidSuccessor(previous, record, computeSha256Hex) ||
@@ -54,8 +60,6 @@ export async function verifyChain(
       }
       previous = record;
     }
-    if (batch.length < BATCH_SIZE) {
-      return { intact: true };
-    }
   }
+  return { intact: true };
 }
