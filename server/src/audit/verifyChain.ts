@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   computePersonalHash,
   GENESIS_CHECKPOINT,
@@ -8,7 +9,8 @@ import type { Database } from '../db/database';
 import { findChainHead, listAuditRecords, type AuditRecord } from './queries';
 import { computeSha256Hex } from './sha256';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
+const CONCURRENT_BATCHES = 3;
 
 /** The last entry of a purged account. It accounts for the missing personal records. */
 export const PURGE_ACTION = 'account.purge';
@@ -31,6 +33,32 @@ function isPersonalRecordValid(
     : expectedHash === undefined || isPurged;
 }
 
+function* iterateCursors(headSeq: number): Generator<number> {
+  for (let cursor = 0; cursor < headSeq; cursor += BATCH_SIZE) {
+    yield cursor;
+  }
+}
+
+/** Yields the chain in order. PostgreSQL reads the next batches while the caller hashes one. */
+function readBatches(
+  db: Database,
+  userId: string,
+  headSeq: number,
+): AsyncIterable<AuditRecord[]> {
+  return Readable.from(iterateCursors(headSeq)).map(
+    (cursor: number) =>
+      listAuditRecords(db, userId, {
+        order: 'asc',
+        // The first batch has no lower bound, to include a forged entry with seq < 1.
+        cursor: cursor === 0 ? undefined : cursor,
+        // With only a limit, stale statistics make PostgreSQL sort the whole tail for each batch.
+        maxSeq: cursor + BATCH_SIZE,
+        limit: BATCH_SIZE,
+      }),
+    { concurrency: CONCURRENT_BATCHES },
+  );
+}
+
 /** Recomputes the user's chain in batches, so memory use is independent of its length. */
 export async function verifyChain(
   db: Database,
@@ -39,15 +67,7 @@ export async function verifyChain(
   const head = await findChainHead(db, userId);
   const isPurged = head?.action === PURGE_ACTION;
   let previous = GENESIS_CHECKPOINT;
-  while (head && previous.seq < head.seq) {
-    const batch = await listAuditRecords(db, userId, {
-      order: 'asc',
-      // The first batch has no lower bound, to include a forged entry with seq < 1.
-      cursor: previous === GENESIS_CHECKPOINT ? undefined : previous.seq,
-      // With only a limit, stale statistics make PostgreSQL sort the whole tail for each batch.
-      maxSeq: previous.seq + BATCH_SIZE,
-      limit: BATCH_SIZE,
-    });
+  for await (const batch of readBatches(db, userId, head?.seq ?? 0)) {
     if (batch.length === 0) {
       return { intact: false, brokenAt: previous.seq + 1 };
     }
