@@ -15,10 +15,8 @@ const baseConfig = {
   },
   // These packages ship only modules or untranspiled source.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@noble|canonicalize|uuid|temporal-|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|uuid|temporal-|standard-navigation))',
   ],
-  // Its package offers nothing to require().
-  moduleNameMapper: { '^canonicalize$': '<rootDir>/node_modules/canonicalize' },
 };
 
 /** Resolves `.ios` or `.android` modules as Metro does, which also sets Platform.OS. */

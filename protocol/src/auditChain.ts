@@ -1,4 +1,4 @@
-import canonicalize from 'canonicalize';
+import { stringify as canonicalize } from 'safe-stable-stringify';
 import type { AuditEntry, AuditFacts } from './audit';
 
 export type ChainEntry = Omit<AuditEntry, 'personal'>;

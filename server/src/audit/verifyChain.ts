@@ -9,7 +9,7 @@ import type { Database } from '../db/database';
 import { findChainHead, listAuditRecords, type AuditRecord } from './queries';
 import { computeSha256Hex } from './sha256';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1000;
 const CONCURRENT_BATCHES = 3;
 
 /** The last entry of a purged account. It accounts for the missing personal records. */
