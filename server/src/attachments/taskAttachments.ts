@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, lte, or, sql } from 'drizzle-orm';
-import { messages } from '../conversations/tables';
+import { messages, type MessageKey } from '../conversations/tables';
 import type { Database } from '../db/database';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import { attachments, type AttachmentRecord } from './tables';
 
 /** A file of the conversation, or a member of one of its archives. */
@@ -11,24 +12,32 @@ export interface TaskAttachment extends AttachmentRecord {
   isCurrent: boolean;
 }
 
+const selectAttachingMessages = prepareQuery(
+  (db, { conversationId, position }: Placeholders<MessageKey>) =>
+    db
+      .select({ position: messages.position, ids: messages.attachmentIds })
+      .from(messages)
+      .where(
+        and(
+          eq(messages.conversationId, conversationId),
+          lte(messages.position, position),
+          sql`cardinality(${messages.attachmentIds}) > 0`,
+        ),
+      )
+      .orderBy(desc(messages.position)),
+);
+
 /** Loads the files sent up to `questionPosition`, newest message first, each archive followed by its members. */
 export async function loadTaskAttachments(
   db: Database,
   conversationId: string,
   questionPosition: number,
 ): Promise<TaskAttachment[]> {
-  const carriers = await db
-    .select({ position: messages.position, ids: messages.attachmentIds })
-    .from(messages)
-    .where(
-      and(
-        eq(messages.conversationId, conversationId),
-        lte(messages.position, questionPosition),
-        sql`cardinality(${messages.attachmentIds}) > 0`,
-      ),
-    )
-    .orderBy(desc(messages.position));
-  const uploadIds = [...new Set(carriers.flatMap(({ ids }) => ids))];
+  const attachingMessages = await selectAttachingMessages(db, {
+    conversationId,
+    position: questionPosition,
+  });
+  const uploadIds = [...new Set(attachingMessages.flatMap(({ ids }) => ids))];
   if (uploadIds.length === 0) {
     return [];
   }
@@ -45,7 +54,8 @@ export async function loadTaskAttachments(
 
   return uploadIds.flatMap(uploadId => {
     const messagePosition =
-      carriers.find(({ ids }) => ids.includes(uploadId))?.position ?? 0;
+      attachingMessages.find(({ ids }) => ids.includes(uploadId))?.position ??
+      0;
     const isCurrent = messagePosition === questionPosition;
     return records
       .filter(({ id, archiveId }) => (archiveId ?? id) === uploadId)

@@ -7,9 +7,10 @@ import {
   type AuditEntry,
   type AuditFacts,
 } from '@binnacle/protocol';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import { storable } from '../db/storable';
 import type { UserTransaction } from '../db/userTransaction';
-import { findChainHead } from './queries';
+import { findChainHead } from './chainHead';
 import { computeSha256Hex } from './sha256';
 import { auditEntries, auditPersonal } from './tables';
 
@@ -24,6 +25,16 @@ export interface AuditedAction extends Pick<
   /** Queries, paths and names, which are deleted with the account. */
   personal?: AuditFacts;
 }
+
+const insertEntry = prepareQuery(
+  (db, entry: Placeholders<typeof auditEntries.$inferInsert>) =>
+    db.insert(auditEntries).values(entry),
+);
+
+const insertPersonalRecord = prepareQuery(
+  (db, record: Placeholders<typeof auditPersonal.$inferInsert>) =>
+    db.insert(auditPersonal).values(record),
+);
 
 /** Returns `facts` as PostgreSQL will return them, because that form is hashed. */
 function normalizeFacts(facts: AuditFacts): AuditFacts {
@@ -57,10 +68,8 @@ export async function appendAudit(
     { ...entry, at: now.toISOString() },
     computeSha256Hex,
   );
-  await tx
-    .insert(auditEntries)
-    .values({ ...attribution, ...entry, at: now, hash });
+  await insertEntry(tx, { ...attribution, ...entry, at: now, hash });
   if (personal) {
-    await tx.insert(auditPersonal).values({ userId, seq, ...personal });
+    await insertPersonalRecord(tx, { userId, seq, ...personal });
   }
 }

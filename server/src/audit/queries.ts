@@ -18,20 +18,6 @@ export interface AuditQuery extends AuditFilter {
   limit: number;
 }
 
-export async function findChainHead(
-  db: Database,
-  userId: string,
-): Promise<Pick<AuditEntry, 'seq' | 'hash' | 'action'> | undefined> {
-  const { seq, hash, action } = auditEntries;
-  const [head] = await db
-    .select({ seq, hash, action })
-    .from(auditEntries)
-    .where(eq(auditEntries.userId, userId))
-    .orderBy(desc(seq))
-    .limit(1);
-  return head;
-}
-
 export async function listAuditRecords(
   db: Database,
   userId: string,

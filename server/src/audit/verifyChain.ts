@@ -6,7 +6,8 @@ import {
   type AuditVerification,
 } from '@binnacle/protocol';
 import type { Database } from '../db/database';
-import { findChainHead, listAuditRecords, type AuditRecord } from './queries';
+import { findChainHead } from './chainHead';
+import { listAuditRecords, type AuditRecord } from './queries';
 import { computeSha256Hex } from './sha256';
 
 const BATCH_SIZE = 1000;

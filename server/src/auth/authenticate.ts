@@ -3,10 +3,10 @@ import {
   SIGN_OUT_MESSAGES,
   type SignOutReason,
 } from '@binnacle/protocol';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Context } from '../context';
-import { memoizeQuery } from '../db/preparedQuery';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { Caller } from '../http/api';
 import { Problem } from '../problem';
 import { readClaims } from './signing';
@@ -16,7 +16,7 @@ export function signedOut(reason: SignOutReason): Problem {
   return new Problem(reason, SIGN_OUT_MESSAGES[reason], 401);
 }
 
-const getSessionQuery = memoizeQuery(db =>
+const selectSession = prepareQuery((db, { id }: Placeholders<{ id: string }>) =>
   db
     .select({
       userId: sessions.userId,
@@ -26,8 +26,7 @@ const getSessionQuery = memoizeQuery(db =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('select_session'),
+    .where(eq(sessions.id, id)),
 );
 
 /** Reads the session on every call, so that ending it takes effect at once on every process. */
@@ -40,9 +39,7 @@ export async function authenticate(
   if (!claims) {
     throw signedOut('expired');
   }
-  const [session] = await getSessionQuery(context.db).execute({
-    sessionId: claims.sid,
-  });
+  const [session] = await selectSession(context.db, { id: claims.sid });
   if (!session || session.endReason) {
     throw signedOut(session?.endReason ?? 'expired');
   }

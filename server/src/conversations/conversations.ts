@@ -4,17 +4,18 @@ import type {
   ConversationChange,
   NewConversation,
 } from '@binnacle/protocol';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { and, eq, sql } from 'drizzle-orm';
 import { markConversationAttachmentsChanged } from '../attachments/messageAttachments';
 import { appendAudit } from '../audit/appendAudit';
 import type { Database } from '../db/database';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { UserTransaction } from '../db/userTransaction';
 import { notFound } from '../problem';
 import { isActive, runs } from '../runs/tables';
 import { pauseConversationTasks } from '../schedules/hooks';
 import { markChanged } from '../sync/markChanged';
-import { conversations } from './tables';
+import { conversations, isConversation } from './tables';
+import { updateConversation } from './updateConversation';
 
 export const conversationFields = {
   id: conversations.id,
@@ -29,21 +30,30 @@ export const conversationFields = {
   ),
 };
 
-export function isConversation(userId: string, id: string): SQL | undefined {
-  return and(eq(conversations.userId, userId), eq(conversations.id, id));
-}
+const selectConversations = prepareQuery(
+  (db, { userId, ids }: Placeholders<{ userId: string; ids: string[] }>) =>
+    db
+      .select(conversationFields)
+      .from(conversations)
+      .where(
+        and(
+          eq(conversations.userId, userId),
+          sql`${conversations.id} = any(${ids})`,
+        ),
+      ),
+);
+
+const insertConversation = prepareQuery(
+  (db, conversation: Placeholders<typeof conversations.$inferInsert>) =>
+    db.insert(conversations).values(conversation).onConflictDoNothing(),
+);
 
 export function loadConversations(
   db: Database,
   userId: string,
   ids: string[],
 ): Promise<Conversation[]> {
-  return db
-    .select(conversationFields)
-    .from(conversations)
-    .where(
-      and(eq(conversations.userId, userId), inArray(conversations.id, ids)),
-    );
+  return selectConversations(db, { userId, ids });
 }
 
 export async function loadConversation(
@@ -60,40 +70,20 @@ export async function loadConversation(
 
 export async function createConversation(
   scope: UserTransaction,
-  wanted: NewConversation,
+  request: NewConversation,
 ): Promise<Conversation> {
   const { tx, userId, now } = scope;
-  const id = wanted.id ?? randomUUID();
-  await tx
-    .insert(conversations)
-    .values({
-      id,
-      userId,
-      title: wanted.title ?? 'New conversation',
-      named: wanted.title !== undefined,
-      scope: wanted.scope ?? 'general',
-      updatedAt: now,
-    })
-    .onConflictDoNothing();
+  const id = request.id ?? randomUUID();
+  await insertConversation(tx, {
+    id,
+    userId,
+    title: request.title ?? 'New conversation',
+    named: request.title !== undefined,
+    scope: request.scope ?? 'general',
+    updatedAt: now,
+  });
   await markChanged(scope, 'conversations', id);
   return loadConversation(tx, userId, id);
-}
-
-export async function updateConversation(
-  scope: UserTransaction,
-  id: string,
-  change: PgUpdateSetSource<typeof conversations>,
-): Promise<typeof conversations.$inferSelect> {
-  const [updated] = await scope.tx
-    .update(conversations)
-    .set(change)
-    .where(isConversation(scope.userId, id))
-    .returning();
-  if (!updated) {
-    throw notFound('conversation');
-  }
-  await markChanged(scope, 'conversations', id);
-  return updated;
 }
 
 export async function editConversation(
@@ -101,7 +91,7 @@ export async function editConversation(
   id: string,
   change: ConversationChange,
 ): Promise<Conversation> {
-  const named = change.title === undefined ? conversations.named : true;
+  const named = change.title === undefined ? undefined : true;
   await updateConversation(scope, id, { ...change, named });
   return loadConversation(scope.tx, scope.userId, id);
 }

@@ -1,23 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import type { NewMessage, SentMessage } from '@binnacle/protocol';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { linkAttachments } from '../attachments/messageAttachments';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { UserTransaction } from '../db/userTransaction';
 import { Problem } from '../problem';
 import { queueRun } from '../runs/queueRun';
 import { toRun } from '../runs/snapshot';
 import { runs, type RunRecord } from '../runs/tables';
-import { loadConversation, updateConversation } from './conversations';
+import { loadConversation } from './conversations';
 import { toMessage, type MessageRecord } from './messages';
-import { conversations, messages } from './tables';
-import { titleUnlessNamed } from './titles';
+import { messages } from './tables';
+import { updateConversation } from './updateConversation';
 
-interface Sending extends NewMessage {
+interface SendRequest extends NewMessage {
   conversationId: string;
   deviceId: string;
 }
 
-function receipt(
+const selectMessage = prepareQuery((db, { id }: Placeholders<{ id: string }>) =>
+  db.select().from(messages).where(eq(messages.id, id)),
+);
+
+const insertMessage = prepareQuery((db, message: Placeholders<MessageRecord>) =>
+  db.insert(messages).values(message),
+);
+
+function toSentMessage(
   question: MessageRecord,
   answer: MessageRecord,
   run: RunRecord,
@@ -29,7 +38,7 @@ function receipt(
   };
 }
 
-async function repeatReceipt(
+async function loadSentMessage(
   { tx, userId }: UserTransaction,
   conversationId: string,
   question: MessageRecord,
@@ -45,7 +54,7 @@ async function repeatReceipt(
   if (!earlier || question.role !== 'user') {
     throw new Problem('id_taken', 'That message id is already in use.', 409);
   }
-  return receipt(question, earlier.messages, earlier.runs);
+  return toSentMessage(question, earlier.messages, earlier.runs);
 }
 
 /** Stores a question with its empty answer, and queues the run that fills it. */
@@ -59,17 +68,17 @@ export async function sendMessage(
     deviceId,
     timezone,
     locale,
-  }: Sending,
+  }: SendRequest,
 ): Promise<SentMessage> {
   const { tx, userId, now } = scope;
-  const [sent] = await tx.select().from(messages).where(eq(messages.id, id));
+  const [sent] = await selectMessage(tx, { id });
   if (sent) {
-    return repeatReceipt(scope, conversationId, sent);
+    return loadSentMessage(scope, conversationId, sent);
   }
 
   const { messageCount } = await updateConversation(scope, conversationId, {
-    title: titleUnlessNamed(text),
-    messageCount: sql`${conversations.messageCount} + 2`,
+    suggestedTitle: text,
+    addedMessageCount: 2,
     updatedAt: now,
   });
   const turn = { userId, conversationId, runId: randomUUID(), createdAt: now };
@@ -89,7 +98,8 @@ export async function sendMessage(
     text: '',
     attachmentIds: [],
   };
-  await tx.insert(messages).values([question, answer]);
+  await insertMessage(tx, question);
+  await insertMessage(tx, answer);
   await linkAttachments(scope, question);
   const run = await queueRun(scope, answer, {
     question: text,
@@ -97,5 +107,5 @@ export async function sendMessage(
     timezone: timezone ?? 'UTC',
     locale: locale ?? 'en-GB',
   });
-  return receipt(question, answer, run);
+  return toSentMessage(question, answer, run);
 }

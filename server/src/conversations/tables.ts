@@ -1,4 +1,5 @@
 import type { ConversationScope, Message } from '@binnacle/protocol';
+import { and, eq, type SQL } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -28,6 +29,13 @@ export const conversations = pgTable(
   table => [index('conversations_by_user').on(table.userId, table.updatedAt)],
 );
 
+export function isConversation(
+  userId: string | SQL,
+  id: string | SQL,
+): SQL | undefined {
+  return and(eq(conversations.userId, userId), eq(conversations.id, id));
+}
+
 export const messages = pgTable(
   'messages',
   {
@@ -49,3 +57,8 @@ export const messages = pgTable(
     index('messages_by_user').on(table.userId),
   ],
 );
+
+export type MessageKey = Pick<
+  typeof messages.$inferSelect,
+  'conversationId' | 'position'
+>;

@@ -1,10 +1,10 @@
 import type { ServerFrame } from '@binnacle/protocol';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Clock } from '../clock';
 import { publish } from '../events/bus';
 import type { Database } from './database';
-import { memoizeQuery } from './preparedQuery';
+import { prepareQuery, type Placeholders } from './preparedQuery';
 
 export interface UserTransaction {
   tx: Database;
@@ -14,13 +14,13 @@ export interface UserTransaction {
   frames: ServerFrame[];
 }
 
-const getUserLockQuery = memoizeQuery(db =>
-  db
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .for('no key update')
-    .prepare('lock_user'),
+const lockUser = prepareQuery(
+  (db, { userId }: Placeholders<{ userId: string }>) =>
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update'),
 );
 
 /**
@@ -34,7 +34,7 @@ export function inUserTransaction<Result>(
   work: (scope: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async tx => {
-    await getUserLockQuery(tx).execute({ userId });
+    await lockUser(tx, { userId });
     const scope: UserTransaction = { tx, userId, now: clock.now(), frames: [] };
     const result = await work(scope);
     if (scope.frames.length > 0) {

@@ -1,6 +1,7 @@
 import type { ServerFrame } from '@binnacle/protocol';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { Log } from '../log';
 import { startListener } from './listener';
 
@@ -20,6 +21,13 @@ export interface Bus {
   close(): Promise<void>;
 }
 
+const sendNotifications = prepareQuery(
+  (db, { payloads }: Placeholders<{ payloads: string[] }>) =>
+    db
+      .select({ result: sql`pg_notify(${CHANNEL}, payload)` })
+      .from(sql`unnest(${payloads}::text[]) as payload`),
+);
+
 /** PostgreSQL delivers the parts on commit, together and in order. */
 export async function publish(
   tx: Database,
@@ -27,12 +35,10 @@ export async function publish(
   frames: ServerFrame[],
 ): Promise<void> {
   const encoded = Buffer.from(JSON.stringify(frames)).toString('base64');
-  const notes = (encoded.match(PART) ?? []).map(
+  const payloads = (encoded.match(PART) ?? []).map(
     (part, index, all) => `${userId} ${all.length - index - 1} ${part}`,
   );
-  await tx.execute(
-    sql`select pg_notify(${CHANNEL}, note) from unnest(${sql.param(notes)}::text[]) as note`,
-  );
+  await sendNotifications(tx, { payloads });
 }
 
 export async function openBus(databaseUrl: string, log: Log): Promise<Bus> {

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { UserTransaction } from '../db/userTransaction';
 
 export type JobName = 'advanceRun' | 'processAttachment';
@@ -12,6 +13,15 @@ export interface JobPayload {
   id: string;
 }
 
+const insertJob = prepareQuery(
+  (db, { name, payload }: Placeholders<{ name: JobName; payload: string }>) =>
+    db
+      .select({ id: sql`id` })
+      .from(
+        sql`graphile_worker.add_job(${name}, ${payload}::json, max_attempts => ${QUEUE_MAX_ATTEMPTS})`,
+      ),
+);
+
 /** The job exists only if the transaction commits. */
 export async function addJob(
   { tx, userId }: Pick<UserTransaction, 'tx' | 'userId'>,
@@ -19,7 +29,5 @@ export async function addJob(
   id: string,
 ): Promise<void> {
   const payload = JSON.stringify({ userId, id } satisfies JobPayload);
-  await tx.execute(
-    sql`select 1 from graphile_worker.add_job(${name}, ${payload}::json, max_attempts => ${QUEUE_MAX_ATTEMPTS})`,
-  );
+  await insertJob(tx, { name, payload });
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 
 /** One lock of a job by a worker pool. Each lock increments `attempts`, which makes it a fencing token. */
 export interface Delivery {
@@ -7,15 +8,19 @@ export interface Delivery {
   attempts: number;
 }
 
+const selectJob = prepareQuery((db, { id }: Placeholders<{ id: string }>) =>
+  db
+    .select({ attempts: sql<number>`attempts` })
+    .from(sql`graphile_worker.jobs`)
+    .where(sql`id = ${id}`),
+);
+
 /** A delivery stops being current when its process misses heartbeats and the job is locked again. */
 export async function getDeliveryStatus(
   db: Database,
   { id, attempts }: Delivery,
 ): Promise<'current' | 'redelivered' | 'completed'> {
-  const { rows } = await db.execute<Pick<Delivery, 'attempts'>>(
-    sql`select attempts from graphile_worker.jobs where id = ${id}`,
-  );
-  const [job] = rows;
+  const [job] = await selectJob(db, { id });
   if (!job) {
     return 'completed';
   }

@@ -1,6 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Database } from '../db/database';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import { createOverlapScorer } from '../evidence/text/terms';
 import { countTokens } from '../model/tokens';
 import { memories, type MemoryRecord } from './tables';
@@ -14,18 +15,24 @@ const PREFIX_TOKENS = 8;
 const DEFAULT_VALUE_PATTERN =
   /\b(live|living|home(town)?|based|moved|celsius|fahrenheit|metric|imperial|units|prefer|always|never)\b/i;
 
+const selectEnabledMemories = prepareQuery(
+  (db, { userId }: Placeholders<{ userId: string }>) => {
+    const { id, revision, text } = memories;
+    return db
+      .select({ memory: { id, revision, text } })
+      .from(users)
+      .leftJoin(memories, eq(memories.userId, users.id))
+      .where(and(eq(users.id, userId), eq(users.memoryEnabled, true)))
+      .orderBy(desc(memories.updatedAt), id);
+  },
+);
+
 /** The memories that a prompt may include, newest first. Undefined while memory is off. */
 export async function loadReadableMemories(
   db: Database,
   userId: string,
 ): Promise<RecalledMemory[] | undefined> {
-  const { id, revision, text } = memories;
-  const rows = await db
-    .select({ memory: { id, revision, text } })
-    .from(users)
-    .leftJoin(memories, eq(memories.userId, users.id))
-    .where(and(eq(users.id, userId), eq(users.memoryEnabled, true)))
-    .orderBy(desc(memories.updatedAt), id);
+  const rows = await selectEnabledMemories(db, { userId });
   return rows.length > 0 ? rows.flatMap(row => row.memory ?? []) : undefined;
 }
 

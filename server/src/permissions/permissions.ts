@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Tool } from '../agents/tool';
 import { appendAudit } from '../audit/appendAudit';
 import type { Context } from '../context';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { UserTransaction } from '../db/userTransaction';
 import { reconsiderRuns } from '../runs/wakeRuns';
 import { markChanged } from '../sync/markChanged';
@@ -16,14 +17,16 @@ export function describeTool(
   return { tool: id, agent, name, purpose };
 }
 
+const selectPermissions = prepareQuery(
+  (db, { userId }: Placeholders<{ userId: string }>) =>
+    db.select().from(toolPermissions).where(eq(toolPermissions.userId, userId)),
+);
+
 export async function listPermissions(
   { db, tools }: Pick<Context, 'db' | 'tools'>,
   userId: string,
 ): Promise<ToolPermission[]> {
-  const rows = await db
-    .select()
-    .from(toolPermissions)
-    .where(eq(toolPermissions.userId, userId));
+  const rows = await selectPermissions(db, { userId });
   return [...tools.values()].map(tool => {
     const stored = rows.find(row => row.tool === tool.id);
     return {

@@ -1,7 +1,5 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Task } from '../agents/tool';
 import { loadTaskAttachments } from '../attachments/taskAttachments';
-import { conversations, messages } from '../conversations/tables';
 import type { Database } from '../db/database';
 import {
   redactTurns,
@@ -13,9 +11,8 @@ import { notFound } from '../problem';
 import { loadWorkspace } from '../workspace/workspaces';
 import { outputsOf } from './inputs';
 import { getPlannedSteps, type TracedOutput } from './records';
-import { runs, type RunRecord } from './tables';
-
-const REMEMBERED_TURNS = 6;
+import type { RunRecord } from './tables';
+import { selectAnswer, selectEarlierTurns } from './turnQueries';
 
 /** What a run knows of its conversation. */
 export interface Briefing {
@@ -71,11 +68,7 @@ export async function loadBriefing(
   run: RunRecord,
 ): Promise<Briefing> {
   const { conversationId, question } = run;
-  const [answer] = await db
-    .select({ position: messages.position, scope: conversations.scope })
-    .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .where(eq(messages.id, run.messageId));
+  const [answer] = await selectAnswer(db, { messageId: run.messageId });
   if (!answer) {
     throw notFound('conversation');
   }
@@ -89,24 +82,10 @@ export async function loadBriefing(
     };
   }
 
-  const storedTurns = await db
-    .select({
-      question: runs.question,
-      outline: runs.outline,
-      steps: runs.steps,
-      closing: runs.closing,
-      memory: runs.memory,
-    })
-    .from(messages)
-    .innerJoin(runs, eq(runs.messageId, messages.id))
-    .where(
-      and(
-        eq(messages.conversationId, conversationId),
-        lt(messages.position, answer.position),
-      ),
-    )
-    .orderBy(desc(messages.position))
-    .limit(REMEMBERED_TURNS);
+  const storedTurns = await selectEarlierTurns(db, {
+    conversationId,
+    position: answer.position,
+  });
   const readableMemories =
     task.memories && (await loadReadableMemories(db, run.userId));
   const latestFirst = redactTurns(storedTurns, readableMemories ?? []);

@@ -1,8 +1,8 @@
 import { nextRunState, type RunTrigger } from '@binnacle/protocol';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { memoizeQuery } from '../db/preparedQuery';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
 import { notFound } from '../problem';
 import { recordScheduledRunState } from '../schedules/hooks';
@@ -24,24 +24,23 @@ export type RunEdit<Result = void> = (
   change: RunChange,
 ) => Result | Promise<Result>;
 
-const getRunQuery = memoizeQuery(db =>
+const selectRun = prepareQuery((db, { userId, runId }: Placeholders<RunKey>) =>
   db
     .select()
     .from(runs)
-    .where(
-      and(
-        eq(runs.userId, sql.placeholder('userId')),
-        eq(runs.id, sql.placeholder('runId')),
-      ),
-    )
-    .prepare('select_run'),
+    .where(and(eq(runs.userId, userId), eq(runs.id, runId))),
+);
+
+const updateRun = prepareQuery(
+  (db, { id, ...columns }: Placeholders<Partial<RunRecord> & { id: string }>) =>
+    db.update(runs).set(columns).where(eq(runs.id, id)),
 );
 
 export async function findRun(
   db: Database,
   { userId, runId }: RunKey,
 ): Promise<RunRecord> {
-  const [run] = await getRunQuery(db).execute({ userId, runId });
+  const [run] = await selectRun(db, { userId, runId });
   if (!run) {
     throw notFound('run');
   }
@@ -80,7 +79,7 @@ export async function editRun<Result>(
   run.promptExpiresAt = run.prompt && new Date(run.prompt.expiresAt);
   const changedColumns = getChangedColumns();
   if (Object.keys(changedColumns).length > 0) {
-    await scope.tx.update(runs).set(changedColumns).where(eq(runs.id, run.id));
+    await updateRun(scope.tx, { ...changedColumns, id: run.id });
   }
   if (run.scheduledFor && run.state !== before.state) {
     await recordScheduledRunState(scope, run);

@@ -1,14 +1,20 @@
 import { isFinal } from '@binnacle/protocol';
 import { and, eq } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
-import { updateConversation } from '../conversations/conversations';
+import { updateConversation } from '../conversations/updateConversation';
 import { messages } from '../conversations/tables';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import { storable } from '../db/storable';
 import type { UserTransaction } from '../db/userTransaction';
 import { editRun, moveRun, type RunChange } from './changeRun';
 import { NOTICE_KEY } from './endStep';
 import { outputsOf } from './inputs';
 import { isActive, runs } from './tables';
+
+const updateMessageText = prepareQuery(
+  (db, { id, text }: Placeholders<{ id: string; text: string }>) =>
+    db.update(messages).set({ text }).where(eq(messages.id, id)),
+);
 
 async function endRun(
   change: RunChange,
@@ -28,10 +34,7 @@ async function endRun(
     findings.map(({ text }) => text),
   );
   const text = [...new Set([...lines, run.error ?? ''])].join('\n').trim();
-  await tx
-    .update(messages)
-    .set({ text: storable(text) })
-    .where(eq(messages.id, run.messageId));
+  await updateMessageText(tx, { id: run.messageId, text: storable(text) });
   await updateConversation(change, run.conversationId, {
     updatedAt: now,
     unread: trigger === 'stop' ? undefined : true,

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Tool } from '../agents/tool';
-import { updateConversation } from '../conversations/conversations';
-import { titleUnlessNamed } from '../conversations/titles';
+import { updateConversation } from '../conversations/updateConversation';
 import { loadMemoryLabels } from '../memory/memoryCards';
 import { rememberFacts } from '../memory/rememberFacts';
 import type { PlannedStep } from '../planning/plan';
@@ -86,7 +85,7 @@ export const planning: Work = {
       }
       if (!run.outline.ask) {
         await updateConversation(change, run.conversationId, {
-          title: titleUnlessNamed(outline.title),
+          suggestedTitle: outline.title,
           named: true,
         });
       }

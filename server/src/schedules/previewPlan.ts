@@ -1,6 +1,5 @@
 import type { TaskPlan } from '@binnacle/protocol';
-import { isConversation } from '../conversations/conversations';
-import { conversations } from '../conversations/tables';
+import { conversations, isConversation } from '../conversations/tables';
 import type { Context } from '../context';
 import { listPermissions } from '../permissions/permissions';
 import { planTask } from '../planning/planTask';

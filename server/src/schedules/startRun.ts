@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { computeNextRun } from '@binnacle/protocol';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
-import { updateConversation } from '../conversations/conversations';
+import { updateConversation } from '../conversations/updateConversation';
 import type { MessageRecord } from '../conversations/messages';
-import { conversations, messages } from '../conversations/tables';
+import { messages } from '../conversations/tables';
 import type { UserTransaction } from '../db/userTransaction';
 import { queueRun } from '../runs/queueRun';
 import { scheduledTasks, type TaskRecord } from './tables';
@@ -16,7 +16,7 @@ async function insertAssistantMessage(
 ): Promise<MessageRecord> {
   const { tx, userId, now } = scope;
   const { messageCount } = await updateConversation(scope, conversationId, {
-    messageCount: sql`${conversations.messageCount} + 1`,
+    addedMessageCount: 1,
     updatedAt: now,
   });
   const [message] = await tx

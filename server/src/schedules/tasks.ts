@@ -9,9 +9,8 @@ import { appendAudit } from '../audit/appendAudit';
 import {
   createConversation,
   loadConversation,
-  updateConversation,
 } from '../conversations/conversations';
-import { titleUnlessNamed } from '../conversations/titles';
+import { updateConversation } from '../conversations/updateConversation';
 import type { UserTransaction } from '../db/userTransaction';
 import { Problem } from '../problem';
 import { markChanged } from '../sync/markChanged';
@@ -44,7 +43,7 @@ async function resolveConversationId(
     return conversationId;
   }
   const { id } = await createConversation(scope, {});
-  await updateConversation(scope, id, { title: titleUnlessNamed(prompt) });
+  await updateConversation(scope, id, { suggestedTitle: prompt });
   return id;
 }
 

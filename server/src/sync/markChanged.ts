@@ -1,8 +1,29 @@
 import type { SyncKind } from '@binnacle/protocol';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../account/tables';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { UserTransaction } from '../db/userTransaction';
 import { syncChanges } from './tables';
+
+type SyncChange = Omit<typeof syncChanges.$inferSelect, 'cursor'>;
+
+const upsertChange = prepareQuery((db, change: Placeholders<SyncChange>) => {
+  const incremented = db.$with('incremented').as(
+    db
+      .update(users)
+      .set({ syncCursor: sql`${users.syncCursor} + 1` })
+      .where(eq(users.id, change.userId))
+      .returning({ cursor: users.syncCursor }),
+  );
+  return db
+    .with(incremented)
+    .insert(syncChanges)
+    .values({ ...change, cursor: sql`(select * from ${incremented})` })
+    .onConflictDoUpdate({
+      target: [syncChanges.userId, syncChanges.kind, syncChanges.key],
+      set: { cursor: sql`excluded.cursor` },
+    });
+});
 
 /** Tells the user's devices that an object was created, changed or deleted. */
 export async function markChanged(
@@ -10,14 +31,7 @@ export async function markChanged(
   kind: SyncKind,
   key: string,
 ): Promise<void> {
-  await tx.execute(sql`
-    with next as (
-      update ${users} set sync_cursor = sync_cursor + 1
-      where id = ${userId} returning id, sync_cursor
-    )
-    insert into ${syncChanges} (user_id, kind, key, cursor)
-    select id, ${kind}, ${key}, sync_cursor from next
-    on conflict (user_id, kind, key) do update set cursor = excluded.cursor`);
+  await upsertChange(tx, { userId, kind, key });
   if (!frames.some(({ type }) => type === 'changed')) {
     frames.push({ type: 'changed' });
   }

@@ -2,9 +2,18 @@ import type { DeviceWorkspace, WorkspaceReport } from '@binnacle/protocol';
 import { eq } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
 import type { Database } from '../db/database';
+import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import type { UserTransaction } from '../db/userTransaction';
 import { wakeRuns } from '../runs/wakeRuns';
 import { deviceWorkspaces } from './tables';
+
+const selectWorkspace = prepareQuery(
+  (db, { deviceId }: Placeholders<{ deviceId: string }>) =>
+    db
+      .select()
+      .from(deviceWorkspaces)
+      .where(eq(deviceWorkspaces.deviceId, deviceId)),
+);
 
 /** A device that has reported nothing has no folder. */
 export async function loadWorkspace(
@@ -12,10 +21,7 @@ export async function loadWorkspace(
   userId: string,
   deviceId: string,
 ): Promise<DeviceWorkspace> {
-  const [record] = await db
-    .select()
-    .from(deviceWorkspaces)
-    .where(eq(deviceWorkspaces.deviceId, deviceId));
+  const [record] = await selectWorkspace(db, { deviceId });
   return {
     userId,
     deviceId,
