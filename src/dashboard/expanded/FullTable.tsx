@@ -26,15 +26,18 @@ export function FullTable({ id, table, foot }: FullTableProps): ReactElement {
   const styles = useStyles();
   const { sharing } = usePlatform();
   const { shape, rows } = useTable(id, table);
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const [filterText, setFilterText] = useState('');
+  const query = useDeferredValue(filterText);
   const filter = useMemo(() => createRowFilter(shape.columns), [shape]);
-  const matching = useMemo(() => filter(rows, query), [filter, rows, query]);
+  const matchingRows = useMemo(
+    () => filter(rows, query),
+    [filter, rows, query],
+  );
   const total = formatCount(rows.length, 'row');
 
   function exportRows(): void {
     sharing
-      .saveFile(createCsvFile(table, matching))
+      .saveFile(createCsvFile(table, matchingRows.toArray()))
       .catch(() => showToast('The file couldn’t be saved.', 'danger'));
   }
 
@@ -43,8 +46,8 @@ export function FullTable({ id, table, foot }: FullTableProps): ReactElement {
       <View style={styles.tools}>
         <SearchField
           label="Filter rows"
-          value={typed}
-          onChange={setTyped}
+          value={filterText}
+          onChange={setFilterText}
           style={styles.filter}
         />
         <Button
@@ -61,10 +64,17 @@ export function FullTable({ id, table, foot }: FullTableProps): ReactElement {
         color="quiet"
         style={styles.count}
       >
-        {query.trim() ? `${formatNumber(matching.length)} of ${total}` : total}
-        {matching.length === 0 && rows.length > 0 && '. Try fewer words.'}
+        {query.trim()
+          ? `${formatNumber(matchingRows.length)} of ${total}`
+          : total}
+        {matchingRows.length === 0 && rows.length > 0 && '. Try fewer words.'}
       </Text>
-      <VirtualTable id={id} title={table.title} shape={shape} rows={matching} />
+      <VirtualTable
+        id={id}
+        title={table.title}
+        shape={shape}
+        rows={matchingRows}
+      />
       {foot}
     </View>
   );

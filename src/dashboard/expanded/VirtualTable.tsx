@@ -1,72 +1,84 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, type ReactElement, type Ref } from 'react';
+import { ScrollView, StyleSheet, View, VirtualizedList } from 'react-native';
 import { KEYBOARD_DISMISS_MODE } from '../../components/keyboard';
 import { useTheme } from '../../theme';
+import type { SortedList } from '../table/lazySortedList';
 import { TableHeader } from '../table/TableHeader';
-import { rowHeight, TableRow } from '../table/TableRow';
+import { getRowHeight, RowOrderContext, TableRow } from '../table/TableRow';
 import type { TableShape } from '../table/useTable';
 
-interface VirtualTableProps {
+interface TableProps {
   id: string;
   title: string;
   shape: TableShape;
-  rows: number[];
 }
 
-/** Any number of rows under a fixed header. Only those near the view are drawn. */
+/** Any number of rows under a fixed header. Only those near the viewport are mounted. */
 export function VirtualTable({
+  rows,
+  ...tableProps
+}: TableProps & { rows: SortedList }): ReactElement {
+  const listRef = useRef<VirtualizedList<number>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [rows]);
+  return (
+    <RowOrderContext value={rows}>
+      <TableLayout {...tableProps} rowCount={rows.length} listRef={listRef} />
+    </RowOrderContext>
+  );
+}
+
+interface TableLayoutProps extends TableProps {
+  rowCount: number;
+  listRef: Ref<VirtualizedList<number>>;
+}
+
+/** Independent of the row order, so that sorting does not re-render the lists. */
+const TableLayout = memo(function ScrollingTable({
   id,
   title,
   shape,
-  rows,
-}: VirtualTableProps): ReactElement {
-  const length = rowHeight(useTheme().fontScale);
-  const list = useRef<FlatList<number>>(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [rows]);
-
-  const table = (
-    <View
-      role="table"
-      aria-label={title}
-      aria-rowcount={rows.length + 1}
-      style={styles.table}
-    >
-      <TableHeader id={id} shape={shape} />
-      <FlatList
-        ref={list}
-        role="rowgroup"
-        tabIndex={0}
-        data={rows}
-        renderItem={({ item }) => <TableRow shape={shape} row={item} />}
-        getItemLayout={
-          shape.uniform
-            ? (_, index) => ({ index, length, offset: index * length })
-            : undefined
-        }
-        initialNumToRender={20}
-        windowSize={2}
-        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      />
-    </View>
-  );
-  // A list, where a ScrollView would do, so that on the web the rows don't take
-  // themselves for a part of the conversation's list and follow its scrolling.
+  rowCount,
+  listRef,
+}: TableLayoutProps): ReactElement {
+  const length = getRowHeight(useTheme().fontScale);
   return (
-    <FlatList
+    <ScrollView
       horizontal
-      data={[]}
-      renderItem={null}
-      ListHeaderComponent={table}
-      ListHeaderComponentStyle={styles.fill}
       contentContainerStyle={styles.fill}
       keyboardShouldPersistTaps="handled"
-    />
+    >
+      <View
+        role="table"
+        aria-label={title}
+        aria-rowcount={rowCount + 1}
+        style={styles.fill}
+      >
+        <TableHeader id={id} shape={shape} />
+        <VirtualizedList<number>
+          ref={listRef}
+          role="rowgroup"
+          tabIndex={0}
+          data={rowCount}
+          getItemCount={() => rowCount}
+          getItem={(_, position) => position}
+          keyExtractor={String}
+          renderItem={({ item }) => <TableRow shape={shape} position={item} />}
+          getItemLayout={
+            shape.uniform
+              ? (_, index) => ({ index, length, offset: index * length })
+              : undefined
+          }
+          initialNumToRender={20}
+          windowSize={2}
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        />
+      </View>
+    </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  table: { flex: 1 },
   fill: { flexGrow: 1 },
 });

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { makeStyles } from '../../theme';
 import { choose, useChoices } from '../choices';
-import { alignmentOf } from './columns';
+import { alignmentOf, type Column } from './columns';
 import { CELL_PADDING, SORT_ARROW } from './columnWidths';
-import { nextSort } from './sorting';
+import { getNextSort, type Sort } from './sorting';
 import type { TableShape } from './useTable';
 
 const ARROWS = { ascending: 'arrow-up', descending: 'arrow-down' } as const;
@@ -16,44 +16,68 @@ interface TableHeaderProps {
   shape: TableShape;
 }
 
+interface ColumnHeaderProps {
+  tableId: string;
+  column: Column;
+  columnIndex: number;
+  /** Defined only while the table is sorted by this column. */
+  sort?: Sort;
+  style?: ViewStyle;
+}
+
+const ColumnHeader = memo(function SortableHeader({
+  tableId,
+  column,
+  columnIndex,
+  sort,
+  style,
+}: ColumnHeaderProps): ReactElement {
+  const styles = useStyles();
+  const direction = sort?.direction;
+  const align = alignmentOf(column);
+  return (
+    <View role="columnheader" aria-sort={direction} style={style}>
+      <Touchable
+        aria-label={`Sort by ${column.name || `column ${columnIndex + 1}`}`}
+        accessibilityHint={direction && `Sorted ${direction}`}
+        onPress={() =>
+          choose(tableId, { sort: getNextSort(sort, columnIndex) })
+        }
+        style={[styles.heading, align === 'right' && styles.mirrored]}
+      >
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={direction ? 'text' : 'quiet'}
+          align={align}
+          numberOfLines={3}
+          style={styles.name}
+        >
+          {column.name}
+        </Text>
+        {direction && (
+          <Icon name={ARROWS[direction]} size={SORT_ARROW - ARROW_GAP} />
+        )}
+      </Touchable>
+    </View>
+  );
+});
+
 export function TableHeader({ id, shape }: TableHeaderProps): ReactElement {
   const styles = useStyles();
   const { sort } = useChoices(id);
   return (
     <View role="row" style={styles.header}>
-      {shape.columns.map((column, index) => {
-        const direction = sort?.column === index ? sort.direction : undefined;
-        const align = alignmentOf(column);
-        return (
-          <View
-            key={index}
-            role="columnheader"
-            aria-sort={direction}
-            style={shape.sizes[index]}
-          >
-            <Touchable
-              aria-label={`Sort by ${column.name || `column ${index + 1}`}`}
-              accessibilityHint={direction && `Sorted ${direction}`}
-              onPress={() => choose(id, { sort: nextSort(sort, index) })}
-              style={[styles.heading, align === 'right' && styles.mirrored]}
-            >
-              <Text
-                variant="caption"
-                weight="semibold"
-                color={direction ? 'text' : 'quiet'}
-                align={align}
-                numberOfLines={3}
-                style={styles.name}
-              >
-                {column.name}
-              </Text>
-              {direction && (
-                <Icon name={ARROWS[direction]} size={SORT_ARROW - ARROW_GAP} />
-              )}
-            </Touchable>
-          </View>
-        );
-      })}
+      {shape.columns.map((column, index) => (
+        <ColumnHeader
+          key={index}
+          tableId={id}
+          column={column}
+          columnIndex={index}
+          sort={sort?.column === index ? sort : undefined}
+          style={shape.sizes[index]}
+        />
+      ))}
       {shape.citing && (
         <View role="columnheader" style={[styles.heading, shape.citing.size]}>
           <Text variant="caption" weight="semibold" color="quiet">

@@ -5,7 +5,7 @@ import { Note } from '../tile/Note';
 import { TextButton } from '../tile/TextButton';
 import { HorizontalScroller } from './HorizontalScroller';
 import { TableHeader } from './TableHeader';
-import { TableRow } from './TableRow';
+import { RowOrderContext, TableRow } from './TableRow';
 import { useTable } from './useTable';
 
 /** Enough for a week. */
@@ -24,13 +24,16 @@ export function TablePreview({
   onExpand,
 }: TablePreviewProps): ReactElement {
   const { shape, rows } = useTable(id, table);
+  const visibleRowCount = Math.min(rows.length, MAX_ROWS_IN_TILE);
   return (
     <>
       <HorizontalScroller role="table" aria-label={table.title}>
         <TableHeader id={id} shape={shape} />
-        {rows.slice(0, MAX_ROWS_IN_TILE).map((row, position) => (
-          <TableRow key={position} shape={shape} row={row} />
-        ))}
+        <RowOrderContext value={rows}>
+          {Array.from({ length: visibleRowCount }, (_, position) => (
+            <TableRow key={position} shape={shape} position={position} />
+          ))}
+        </RowOrderContext>
       </HorizontalScroller>
       {rows.length === 0 && <Note>No rows</Note>}
       {rows.length > MAX_ROWS_IN_TILE && (

@@ -1,23 +1,38 @@
 import type { Cell } from '@binnacle/protocol';
 import { normalizeText, splitWords } from '../../text/search';
 import { cellText, type Column } from './columns';
+import type { SortedList } from './lazySortedList';
 
 /** Only a query word with one of these characters can match a number. */
 const NUMERIC_CHARACTER = /[\p{Nd}-]/u;
 
+interface SearchTerm {
+  word: string;
+  canMatchNumber: boolean;
+}
+
+type ColumnMatcher = (rowIndex: number, term: SearchTerm) => boolean;
+
 /** Formatting is slow, so each distinct cell is formatted once, on demand. */
-function createColumnMatcher(
-  column: Column,
-): (rowIndex: number, word: string) => boolean {
+function createColumnMatcher(column: Column): ColumnMatcher {
   const searchTexts = new Map<Cell, string>();
-  return (rowIndex, word) => {
+  return (rowIndex, { word, canMatchNumber }) => {
     const cell = column.cells[rowIndex] ?? '';
-    if (typeof cell === 'number' && !NUMERIC_CHARACTER.test(word)) {
+    if (typeof cell === 'number' && !canMatchNumber) {
       return false;
+    }
+    const storedText = String(cell);
+    if (storedText.includes(word)) {
+      return true;
     }
     let searchText = searchTexts.get(cell);
     if (searchText === undefined) {
-      searchText = normalizeText(`${cellText(cell, column)} ${cell}`);
+      const displayedText = cellText(cell, column);
+      searchText = normalizeText(
+        displayedText === storedText
+          ? storedText
+          : `${displayedText} ${storedText}`,
+      );
       searchTexts.set(cell, searchText);
     }
     return searchText.includes(word);
@@ -30,13 +45,19 @@ function createColumnMatcher(
  */
 export function createRowFilter(
   columns: Column[],
-): (rowIndexes: number[], query: string) => number[] {
+): (rows: SortedList, query: string) => SortedList {
   const matchers = columns.map(createColumnMatcher);
-  return (rowIndexes, query) => {
-    const words = splitWords(normalizeText(query));
-    return rowIndexes.filter(rowIndex =>
-      words.every(word =>
-        matchers.some(matchesWord => matchesWord(rowIndex, word)),
+  return (rows, query) => {
+    const terms = splitWords(normalizeText(query)).map(word => ({
+      word,
+      canMatchNumber: NUMERIC_CHARACTER.test(word),
+    }));
+    if (terms.length === 0) {
+      return rows;
+    }
+    return rows.filter(rowIndex =>
+      terms.every(term =>
+        matchers.some(matchesTerm => matchesTerm(rowIndex, term)),
       ),
     );
   };

@@ -2,16 +2,20 @@ import type { Cell, CellType } from '@binnacle/protocol';
 import { wallTime } from '../../format';
 import { compareCodeUnits } from '../../text/compareCodeUnits';
 import type { Column } from './columns';
+import { createLazySortedList, type SortedList } from './lazySortedList';
 
 export interface Sort {
   column: number;
   direction: 'ascending' | 'descending';
 }
 
+/** A number for numbers and dates, a string for text, and null for a blank cell. */
+type SortKey = number | string | null;
+
 const collator = new Intl.Collator(undefined, { numeric: true });
 
-/** Pressing a heading goes up, then down, then back to the table's own order. */
-export function nextSort(
+/** Cycles through ascending, descending and unsorted. */
+export function getNextSort(
   sort: Sort | undefined,
   column: number,
 ): Sort | undefined {
@@ -23,58 +27,50 @@ export function nextSort(
     : undefined;
 }
 
-/** NaN for a cell that sorts as text. */
-function getNumericKey(cell: Cell, type: CellType): number {
-  if (type === 'date') {
-    return wallTime(String(cell));
+function getSortKey(rawCell: Cell, type: CellType): SortKey {
+  const cell = typeof rawCell === 'string' ? rawCell.trim() : rawCell;
+  if (cell === null || cell === '') {
+    return null;
   }
-  return type === 'text' && typeof cell === 'string' ? NaN : Number(cell);
+  if (type === 'text' && typeof cell === 'string') {
+    return cell;
+  }
+  const value = type === 'date' ? wallTime(String(cell)) : Number(cell);
+  return Number.isNaN(value) ? String(cell) : value;
 }
 
-/** Returns row indexes. Equal cells keep their original order in both directions. */
-function sortColumn(column: Column, direction: Sort['direction']): number[] {
-  const numericRows: { rowIndex: number; key: number }[] = [];
-  const textRows: { rowIndex: number; key: string }[] = [];
-  const blankRows: { rowIndex: number }[] = [];
-  column.cells.forEach((rawCell, rowIndex) => {
-    const cell = typeof rawCell === 'string' ? rawCell.trim() : rawCell;
-    const key = getNumericKey(cell, column.type);
-    if (cell === null || cell === '') {
-      blankRows.push({ rowIndex });
-    } else if (Number.isNaN(key)) {
-      textRows.push({ rowIndex, key: String(cell) });
-    } else {
-      numericRows.push({ rowIndex, key });
-    }
-  });
-  const sign = direction === 'ascending' ? 1 : -1;
-  numericRows.sort((a, b) => sign * (a.key - b.key));
-  // Collation is slow. Sorting by code unit first leaves it far fewer comparisons.
-  textRows
-    .sort((a, b) => sign * compareCodeUnits(a.key, b.key))
-    .sort((a, b) =>
-      a.key === b.key ? 0 : sign * collator.compare(a.key, b.key),
-    );
-  return [...numericRows, ...textRows, ...blankRows].map(
-    ({ rowIndex }) => rowIndex,
-  );
+/** In both directions, numbers and dates come first, then text, then blanks. */
+function getGroupIndex(key: SortKey): number {
+  if (key === null) {
+    return 2;
+  }
+  return typeof key === 'string' ? 1 : 0;
 }
 
-type Orders = Partial<Record<Sort['direction'] | 'given', number[]>>;
+function compareKeys(a: SortKey, b: SortKey, sign: 1 | -1): number {
+  if (a === b) {
+    return 0;
+  }
+  if (typeof a === 'number' && typeof b === 'number') {
+    return sign * (a - b);
+  }
+  if (typeof a === 'string' && typeof b === 'string') {
+    return sign * (collator.compare(a, b) || compareCodeUnits(a, b));
+  }
+  return getGroupIndex(a) - getGroupIndex(b);
+}
 
-// A tile and its full view show the same order, which is worked out once.
-const known = new WeakMap<Column, Orders>();
-
-/** Row numbers in order. Either way: numbers and dates, then text, then blanks. */
-export function sortedRows(columns: Column[], sort?: Sort): number[] {
-  const sorted = sort && columns[sort.column];
-  const column = sorted ?? columns[0];
+/** Returns the row indexes in order. Equal cells keep their original order in both directions. */
+export function sortRows(columns: Column[], sort?: Sort): SortedList {
+  const rowIndexes = columns[0]?.cells.map((_, rowIndex) => rowIndex) ?? [];
+  const column = sort && columns[sort.column];
   if (!column) {
-    return [];
+    return createLazySortedList(rowIndexes, (a, b) => a - b);
   }
-  const orders = known.get(column) ?? {};
-  known.set(column, orders);
-  return sorted
-    ? (orders[sort.direction] ??= sortColumn(column, sort.direction))
-    : (orders.given ??= column.cells.map((_, row) => row));
+  const keys = column.cells.map(cell => getSortKey(cell, column.type));
+  const sign = sort.direction === 'ascending' ? 1 : -1;
+  return createLazySortedList(
+    rowIndexes,
+    (a, b) => compareKeys(keys[a] ?? null, keys[b] ?? null, sign) || a - b,
+  );
 }

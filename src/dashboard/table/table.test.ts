@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { columnsOf, rowTexts } from './columns';
 import { createCsvFile } from './csv';
 import { createRowFilter } from './filtering';
-import { sortedRows } from './sorting';
+import { sortRows } from './sorting';
 
 const tableOf = (cells: Cell[], name = 'A') => ({
   title: 'Costs: 2026/27',
@@ -13,9 +13,10 @@ const tableOf = (cells: Cell[], name = 'A') => ({
   rows: cells.map(cell => [cell]),
 });
 
-function sorted(cells: Cell[], direction = 'ascending') {
+function sortCells(cells: Cell[], direction = 'ascending') {
   const columns = columnsOf(tableOf(cells));
-  return sortedRows(columns, { column: 0, direction }).map(row => cells[row]);
+  const rows = sortRows(columns, { column: 0, direction });
+  return cells.map((_, position) => cells[rows.getItem(position)]);
 }
 
 test.each([
@@ -24,7 +25,7 @@ test.each([
   [['apple', 'Élan', 'Shelf 2', 'shelf 10', 'Zinc', ' ']],
   [[false, true, null]],
 ])('sorts into %j', cells => {
-  expect(sorted([...cells].reverse())).toEqual(cells);
+  expect(sortCells([...cells].reverse())).toEqual(cells);
 });
 
 test('either way, sorting keeps every row and puts blanks last', () => {
@@ -36,12 +37,22 @@ test('either way, sorting keeps every row and puts blanks last', () => {
       cells,
       fc.constantFrom('ascending', 'descending'),
       (given, direction) => {
-        const result = sorted(given, direction);
+        const result = sortCells(given, direction);
         const filled = given.filter(cell => cell !== null);
         expect(result).toHaveLength(given.length);
         expect(result.slice(0, filled.length).sort()).toEqual(filled.sort());
       },
     ),
+  );
+});
+
+test.each([
+  ['ascending', [1, 3, 0, 2]],
+  ['descending', [0, 2, 1, 3]],
+])('equal cells keep their original order when %s', (direction, expected) => {
+  const columns = columnsOf(tableOf(['b', 'a', 'b', 'a']));
+  expect(sortRows(columns, { column: 0, direction }).toArray()).toEqual(
+    expected,
   );
 });
 
@@ -72,7 +83,8 @@ test.each([
       ['Tea', null, '2027-02-01'],
     ],
   });
-  expect(createRowFilter(columns)([0, 1], query)).toEqual(rows);
+  const filterRows = createRowFilter(columns);
+  expect(filterRows(sortRows(columns), query).toArray()).toEqual(rows);
 });
 
 test('exports text and unrounded numbers as they are', () => {

@@ -6,7 +6,8 @@ import { useChoices } from '../choices';
 import { MARK_WIDTH } from '../citations/CitationMarks';
 import { columnsOf, type Column } from './columns';
 import { CELL_FONT_SIZE, CELL_PADDING, measureColumns } from './columnWidths';
-import { sortedRows } from './sorting';
+import type { SortedList } from './lazySortedList';
+import { sortRows, type Sort } from './sorting';
 
 /** Fits the heading, or two citation marks on a line. */
 const SOURCE_COLUMN_WIDTH = 2.5 * MARK_WIDTH;
@@ -47,15 +48,31 @@ export function getTableShape(
   };
 }
 
-/** A table's shape, and its row numbers in the order that the user chose. */
+// A tile and its full view show the same order, so they share one list.
+const rowsCache = new WeakMap<
+  TablePayload,
+  { sort?: Sort; rows: SortedList }
+>();
+
+function getSortedRows(table: TablePayload, sort?: Sort): SortedList {
+  const cached = rowsCache.get(table);
+  if (cached && cached.sort === sort) {
+    return cached.rows;
+  }
+  const rows = sortRows(columnsOf(table), sort);
+  rowsCache.set(table, { sort, rows });
+  return rows;
+}
+
+/** A table's shape, and its row indexes in the order that the user chose. */
 export function useTable(
   id: string,
   table: TablePayload,
-): { shape: TableShape; rows: number[] } {
+): { shape: TableShape; rows: SortedList } {
   const { fontScale } = useTheme();
   const { sort } = useChoices(id);
   return {
     shape: useMemo(() => getTableShape(table, fontScale), [table, fontScale]),
-    rows: sortedRows(columnsOf(table), sort),
+    rows: getSortedRows(table, sort),
   };
 }
