@@ -11,8 +11,6 @@ const LANES: Record<Lane, PoolLimits> = {
   long: { processes: 2, memoryMiB: 1536 },
 };
 
-const WARM_DEADLINE_MS = 10_000;
-
 interface RunOptions {
   /** Counted from when a child has loaded the task, not while it waits its turn. */
   deadlineMs: number;
@@ -57,8 +55,7 @@ export function createIsolation<
       // A second child would be ready later than the one that is starting, and double the memory.
       await warmups[lane];
       return pools[lane].use(
-        child =>
-          child.perform({ type: 'run', name, input }, deadlineMs, signal),
+        child => child.runTask(name, input, deadlineMs, signal),
         signal,
       ) as Promise<never>;
     },
@@ -66,7 +63,7 @@ export function createIsolation<
     warm(name, lane) {
       if (!pools[lane].inUse) {
         warmups[lane] = pools[lane]
-          .use(child => child.perform({ type: 'load', name }, WARM_DEADLINE_MS))
+          .use(child => child.loadTask(name))
           // The run that follows meets the same failure, and reports it.
           .catch(() => undefined);
       }

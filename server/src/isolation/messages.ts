@@ -13,8 +13,7 @@ export type TaskOutcome =
   | { type: 'problem'; code: string; message: string; status: number }
   | { type: 'bug'; error: unknown };
 
-export type ChildMessage =
-  { type: 'loaded' } | (TaskOutcome & { residentBytes: number });
+export type ChildMessage = TaskOutcome & { residentBytes: number };
 
 /** The child's watchdog ends it with this signal, which tells the server why. */
 export const OVER_MEMORY_SIGNAL = 'SIGUSR2';

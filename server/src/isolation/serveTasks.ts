@@ -7,11 +7,7 @@ import type {
 } from './messages';
 import { startWatchdog } from './watchdog';
 
-function tellServer(message: ChildMessage): void {
-  process.send?.(message);
-}
-
-async function perform(
+async function handleRequest(
   tasks: TaskRegistry,
   request: TaskRequest,
 ): Promise<TaskOutcome> {
@@ -20,7 +16,6 @@ async function perform(
     if (!task) {
       throw new Error(`No isolated task is called ${request.name}`);
     }
-    tellServer({ type: 'loaded' });
     const output =
       request.type === 'run' ? await task(request.input as never) : undefined;
     return { type: 'done', output };
@@ -38,7 +33,8 @@ export function serveTasks(tasks: TaskRegistry): void {
   startWatchdog(Number(process.argv[2]));
   process.on('disconnect', () => process.exit());
   process.on('message', async (request: TaskRequest) => {
-    const outcome = await perform(tasks, request);
-    tellServer({ ...outcome, residentBytes: process.memoryUsage.rss() });
+    const outcome = await handleRequest(tasks, request);
+    const residentBytes = process.memoryUsage.rss();
+    process.send?.({ ...outcome, residentBytes } satisfies ChildMessage);
   });
 }

@@ -1,6 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { tmpdir } from 'node:os';
-import { on } from 'node:events';
 import { Problem } from '../problem';
 import {
   OVER_MEMORY_SIGNAL,
@@ -18,7 +17,7 @@ export interface Program {
 
 const MIB = 2 ** 20;
 /** Starting and loading have their own allowance, so a cold child isn't blamed on its input. */
-const LOAD_DEADLINE_MS = 60_000;
+const LOAD_TIMEOUT_MS = 60_000;
 /** By default, V8 lets garbage grow to several times the live heap. */
 const HEAP_GROWTH_FLAGS = [
   '--max-semi-space-size=4',
@@ -27,7 +26,7 @@ const HEAP_GROWTH_FLAGS = [
 /** V8 aborts when its heap is full. */
 const MEMORY_SIGNALS: unknown[] = [OVER_MEMORY_SIGNAL, 'SIGABRT', 'SIGTRAP'];
 
-function unwrap(outcome: TaskOutcome): unknown {
+function unwrapOutcome(outcome: TaskOutcome): unknown {
   switch (outcome.type) {
     case 'done':
       return outcome.output;
@@ -41,6 +40,7 @@ function unwrap(outcome: TaskOutcome): unknown {
 /** One child process, which does one task at a time. */
 export class TaskProcess {
   private readonly child: ChildProcess;
+  private readonly loadedTaskNames = new Set<string>();
   readonly ended: Promise<void>;
 
   constructor(
@@ -69,55 +69,66 @@ export class TaskProcess {
     this.child.kill('SIGKILL');
   }
 
-  async perform(
+  async loadTask(name: string, signal?: AbortSignal): Promise<void> {
+    if (!this.loadedTaskNames.has(name)) {
+      await this.sendRequest({ type: 'load', name }, LOAD_TIMEOUT_MS, signal);
+      this.loadedTaskNames.add(name);
+    }
+  }
+
+  async runTask(
+    name: string,
+    input: unknown,
+    timeoutMs: number,
+    signal?: AbortSignal,
+  ): Promise<unknown> {
+    await this.loadTask(name, signal);
+    return this.sendRequest({ type: 'run', name, input }, timeoutMs, signal);
+  }
+
+  /** Kills the child if `timeoutMs` passes or `signal` aborts before its reply. */
+  private async sendRequest(
     request: TaskRequest,
-    deadlineMs: number,
+    timeoutMs: number,
     signal?: AbortSignal,
   ): Promise<unknown> {
     signal?.throwIfAborted();
-    this.child.send(request);
-    return unwrap(await this.outcome(deadlineMs, signal));
-  }
-
-  private async outcome(
-    deadlineMs: number,
-    signal?: AbortSignal,
-  ): Promise<TaskOutcome> {
-    const failure = new AbortController();
-    const expire = (): void => failure.abort(tooSlow(deadlineMs));
-    const abandon = (): void => failure.abort(signal?.reason);
-    const mourn = (): void => failure.abort(this.causeOfDeath());
-    let timer = setTimeout(mourn, LOAD_DEADLINE_MS);
-    signal?.addEventListener('abort', abandon);
-    this.child.on('close', mourn);
-    try {
-      const events = on(this.child, 'message', { signal: failure.signal });
-      for await (const [message] of events as AsyncIterable<[ChildMessage]>) {
-        if (message.type !== 'loaded') {
-          this.retireIfBloated(message.residentBytes);
-          return message;
-        }
+    const reply = await new Promise<ChildMessage>((resolve, reject) => {
+      const stopListening = (): void => {
         clearTimeout(timer);
-        timer = setTimeout(expire, deadlineMs);
-      }
-    } catch {
-      this.kill();
-    } finally {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', abandon);
-      this.child.off('close', mourn);
-    }
-    throw failure.signal.reason ?? this.causeOfDeath();
+        signal?.removeEventListener('abort', onAbort);
+        this.child.off('message', onMessage).off('close', onClose);
+      };
+      const onMessage = (message: ChildMessage): void => {
+        stopListening();
+        resolve(message);
+      };
+      const onFailure = (error: unknown): void => {
+        stopListening();
+        this.kill();
+        reject(error);
+      };
+      const onAbort = (): void => onFailure(signal?.reason);
+      const onClose = (): void => onFailure(this.getExitProblem());
+      const onTimeout = (): void =>
+        onFailure(request.type === 'run' ? tooSlow(timeoutMs) : workerFailed());
+
+      const timer = setTimeout(onTimeout, timeoutMs);
+      signal?.addEventListener('abort', onAbort);
+      this.child.on('message', onMessage).on('close', onClose).send(request);
+    });
+    this.killIfOversized(reply.residentBytes);
+    return unwrapOutcome(reply);
   }
 
   /** The next task must not be refused for memory that this one left behind. */
-  private retireIfBloated(residentBytes: number): void {
+  private killIfOversized(residentBytes: number): void {
     if (residentBytes > (this.memoryMiB * MIB) / 2) {
       this.kill();
     }
   }
 
-  private causeOfDeath(): Problem {
+  private getExitProblem(): Problem {
     return MEMORY_SIGNALS.includes(this.child.signalCode)
       ? tooLarge(this.memoryMiB)
       : workerFailed();

@@ -1,5 +1,7 @@
+import { text as readText } from 'node:stream/consumers';
 import { createParser } from 'eventsource-parser';
 import * as z from 'zod';
+import { createHttpClient } from '../http/httpClient';
 import { causeOf, ModelFailure } from './failures';
 
 export interface ChatServer {
@@ -15,7 +17,9 @@ export interface ChatDelta {
 }
 
 const MAX_EVENT_LENGTH = 1_000_000;
-const BROKEN_CONNECTION = /^(ECONNRESET|EPIPE|UND_ERR_SOCKET)$/;
+const BROKEN_CONNECTION = /^(ECONNRESET|EPIPE)$/;
+
+const sendRequest = createHttpClient();
 
 const text = z.string().nullish();
 const eventSchema = z.object({
@@ -45,31 +49,32 @@ function deltaOf(data: string): ChatDelta {
   };
 }
 
-async function post(
+async function openEventStream(
   { url, apiKey }: ChatServer,
   body: object,
   signal: AbortSignal,
-): Promise<ReadableStream<Uint8Array>> {
-  const response = await fetch(`${url.replace(/\/$/, '')}/chat/completions`, {
+): Promise<AsyncIterable<string>> {
+  const endpoint = new URL(`${url.replace(/\/$/, '')}/chat/completions`);
+  const response = await sendRequest(endpoint, {
     method: 'POST',
     headers: {
       'content-type': 'application/json',
       ...(apiKey && { authorization: `Bearer ${apiKey}` }),
     },
     body: JSON.stringify(body),
-    redirect: 'manual',
     signal,
-  }).catch((error: { cause?: { code?: string } }) => {
-    const broken = BROKEN_CONNECTION.test(error.cause?.code ?? '');
-    throw new ModelFailure(broken ? 'interrupted' : 'unreachable');
+  }).catch(({ code = '' }: NodeJS.ErrnoException) => {
+    const isBroken = BROKEN_CONNECTION.test(code);
+    throw new ModelFailure(isBroken ? 'interrupted' : 'unreachable');
   });
-  const streams = response.headers
-    .get('content-type')
-    ?.includes('text/event-stream');
-  if (response.ok && streams && response.body) {
-    return response.body;
+  const { statusCode, headers } = response;
+  if (
+    statusCode === 200 &&
+    headers['content-type']?.includes('text/event-stream')
+  ) {
+    return response.setEncoding('utf8');
   }
-  throw new ModelFailure(causeOf(response.status, await response.text()));
+  throw new ModelFailure(causeOf(statusCode, await readText(response)));
 }
 
 /** One streamed chat completion. Leaving the loop early closes the connection. */
@@ -79,14 +84,13 @@ export async function* streamChat(
   signal: AbortSignal,
 ): AsyncGenerator<ChatDelta> {
   const events: string[] = [];
-  const decoder = new TextDecoder();
   const parser = createParser({
     onEvent: ({ data }) => events.push(data),
     maxBufferSize: MAX_EVENT_LENGTH,
   });
   try {
-    for await (const bytes of await post(server, body, signal)) {
-      parser.feed(decoder.decode(bytes, { stream: true }));
+    for await (const chunk of await openEventStream(server, body, signal)) {
+      parser.feed(chunk);
       for (const data of events.splice(0)) {
         signal.throwIfAborted();
         if (data !== '' && data !== '[DONE]') {

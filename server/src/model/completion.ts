@@ -5,24 +5,27 @@ import { failedFor, ModelFailure, type Cause } from './failures';
 import type { ModelRequest } from './model';
 import { createReplyReader, type ReplyReader } from './replyReader';
 
-export interface Patience {
+export interface Timeouts {
   /** For the first token, while the model loads and reads the prompt. */
   startMs: number;
   /** Between tokens. */
   stallMs: number;
   /** Before asking a busy server again. */
-  pauseMs: number;
+  retryDelayMs: number;
 }
 
-/** Node's fetch gives up by itself after five minutes, without naming a cause. */
-const PATIENCE: Patience = { startMs: 280_000, stallMs: 60_000, pauseMs: 1000 };
+const DEFAULT_TIMEOUTS: Timeouts = {
+  startMs: 280_000,
+  stallMs: 60_000,
+  retryDelayMs: 1000,
+};
 
 /** Far beyond any real text, so only a server that ignores `max_tokens` reaches it. */
 const MAX_CHARACTERS_PER_TOKEN = 50;
 
 export interface CompletionOptions extends ChatServer {
   name: string;
-  patience?: Partial<Patience>;
+  timeouts?: Partial<Timeouts>;
 }
 
 export interface Completer {
@@ -55,7 +58,10 @@ function objectIn(reader: ReplyReader, finish?: string): unknown {
 }
 
 export function createCompleter(options: CompletionOptions): Completer {
-  const { startMs, stallMs, pauseMs } = { ...PATIENCE, ...options.patience };
+  const { startMs, stallMs, retryDelayMs } = {
+    ...DEFAULT_TIMEOUTS,
+    ...options.timeouts,
+  };
   let effort: ReasoningEffort = 'none';
   let reasons = false;
 
@@ -110,7 +116,7 @@ export function createCompleter(options: CompletionOptions): Completer {
       shouldRetry: ({ error }) => failedFor(error, 'busy'),
       retries: Infinity,
       factor: 1,
-      minTimeout: pauseMs,
+      minTimeout: retryDelayMs,
       maxRetryTime: startMs,
       signal,
     });

@@ -173,7 +173,7 @@ describe('waiting', () => {
     const { model } = await scriptedClient(
       answer,
       (_, index) => (index < 5 ? { server: 'llama.cpp', refuse: 'busy' } : {}),
-      { patience: { pauseMs: 1 } },
+      { timeouts: { retryDelayMs: 1 } },
     );
     expect(await model.ask(request)).toEqual(REPLY);
   });
@@ -185,12 +185,16 @@ describe('waiting', () => {
       { startMs: 20 },
     ],
     ['model_stalled', { upTo: '300', ending: 'stall' }, { stallMs: 20 }],
-    ['model_(busy|silent)', { refuse: 'busy' }, { startMs: 50, pauseMs: 1 }],
+    [
+      'model_(busy|silent)',
+      { refuse: 'busy' },
+      { startMs: 50, retryDelayMs: 1 },
+    ],
   ] as const)(
     'ends as %s, and closes the connection',
-    async (code, quirks, patience) => {
+    async (code, quirks, timeouts) => {
       const { model, server } = await scriptedClient(answer, quirks, {
-        patience,
+        timeouts,
       });
       await expect(model.ask(request)).rejects.toMatchObject({
         code: expect.stringMatching(code),

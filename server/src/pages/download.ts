@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { createHttpClient } from '../http/httpClient';
 import { Problem } from '../problem';
 import { pageProblem, statusProblem } from './problems';
 import { requestPage, type PageResponse } from './request';
@@ -24,6 +25,7 @@ const MAX_BYTES = { html: 4 * MIB, text: MIB, pdf: 25 * MIB };
 
 export function createDownloader(allow: readonly string[]): Downloader {
   const checkRobots = createRobotsCheck();
+  const sendRequest = createHttpClient();
 
   return async (url, signal) => {
     const controller = new AbortController();
@@ -33,17 +35,17 @@ export function createDownloader(allow: readonly string[]): Downloader {
     signal.addEventListener('abort', closeSockets);
     try {
       signal.throwIfAborted();
-      const scope = { allow, signal: controller.signal };
+      const scope = { allow, sendRequest, signal: controller.signal };
       return await readResponse(await requestPage(url, scope, checkRobots));
     } catch (error) {
       if (signal.aborted || controller.signal.aborted) {
         throw pageProblem('page_slow');
       }
+      closeSockets();
       throw error instanceof Problem ? error : pageProblem('page_unreachable');
     } finally {
       clearTimeout(timeout);
       signal.removeEventListener('abort', closeSockets);
-      closeSockets();
     }
   };
 }

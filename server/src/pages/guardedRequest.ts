@@ -1,8 +1,7 @@
 import type { LookupAddress } from 'node:dns';
 import { lookup } from 'node:dns/promises';
-import http, { type IncomingMessage } from 'node:http';
-import https from 'node:https';
 import { urlToHttpOptions } from 'node:url';
+import type { HttpClient, HttpResponse } from '../http/httpClient';
 import { mayConnect } from './addressRules';
 import { pageProblem } from './problems';
 
@@ -11,6 +10,8 @@ export const ROBOT_NAME = 'Binnacle';
 export interface RequestScope {
   /** The private `host:port` pairs that may be read. */
   allow: readonly string[];
+  /** Used for guarded requests only, so that each pooled socket has passed `allow`. */
+  sendRequest: HttpClient;
   /** Aborting closes every socket of the scope, including those still connecting. */
   signal: AbortSignal;
 }
@@ -38,14 +39,13 @@ async function resolvePermittedAddresses(
 }
 
 /**
- * Sends one GET on a new socket. The socket receives exactly the addresses that
- * passed the address rules, so a second DNS answer cannot change the destination.
+ * Sends one GET. A new socket receives exactly the addresses that passed the
+ * address rules, so a second DNS answer cannot change the destination.
  */
 export function sendGuardedRequest(
   url: URL,
-  { allow, signal }: RequestScope,
-): Promise<IncomingMessage> {
-  const client = url.protocol === 'https:' ? https : http;
+  { allow, sendRequest, signal }: RequestScope,
+): Promise<HttpResponse> {
   return new Promise((resolve, reject) => {
     signal.throwIfAborted();
     // A DNS lookup cannot be aborted, so its result is abandoned instead.
@@ -53,15 +53,13 @@ export function sendGuardedRequest(
     resolvePermittedAddresses(url, allow)
       .then(addresses => {
         signal.throwIfAborted();
-        const agent = new client.Agent({
-          autoSelectFamily: true,
+        return sendRequest(url, {
+          headers: HEADERS,
+          signal,
           lookup: (_host, _options, callback) =>
             process.nextTick(callback, null, addresses),
         });
-        client
-          .get(url, { agent, headers: HEADERS, signal }, resolve)
-          .on('error', reject);
       })
-      .catch(reject);
+      .then(resolve, reject);
   });
 }

@@ -204,14 +204,14 @@ describe.each<[string, Route]>([
 ])('a site that stalls %s', (_, route) => {
   test.each([
     ['the run is stopped', 'Stopped'],
-    ['patience runs out', 'took too long'],
+    ['downloadSignal aborts', 'took too long'],
   ])('is hung up on when %s', async (cause, message) => {
     const site = await allowedSite({ '/': route });
     const ending = new AbortController();
     const reading =
       cause === 'the run is stopped'
         ? site.reader.read(site.url, ending.signal)
-        : site.reader.read(site.url, signal, { patience: ending.signal });
+        : site.reader.read(site.url, signal, { downloadSignal: ending.signal });
     await expect.poll(site.paths).toContain('/');
     ending.abort(new Error('Stopped'));
     await expect(reading).rejects.toThrow(message);

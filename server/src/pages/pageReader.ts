@@ -6,8 +6,8 @@ import type { Download, Downloader } from './download';
 import { pageProblem } from './problems';
 
 interface ReadOptions {
-  /** Gives up on the site. A page that has already arrived is still read. */
-  patience?: AbortSignal;
+  /** Aborts only the download. A page that has already arrived is still parsed. */
+  downloadSignal?: AbortSignal;
   /** How much of a PDF to read. */
   maxPages?: number;
 }
@@ -66,7 +66,11 @@ export function createPageReader({
   return {
     warm,
 
-    async read(address, signal, { patience, maxPages = MAX_PDF_PAGES } = {}) {
+    async read(
+      address,
+      signal,
+      { downloadSignal, maxPages = MAX_PDF_PAGES } = {},
+    ) {
       const url = webAddress(address);
       if (!url) {
         throw pageProblem('page_address');
@@ -74,7 +78,7 @@ export function createPageReader({
       warm(/\.pdf$/i.test(url.pathname) ? 'pdf' : 'html');
       const page = await download(
         url,
-        patience ? AbortSignal.any([signal, patience]) : signal,
+        downloadSignal ? AbortSignal.any([signal, downloadSignal]) : signal,
       ).finally(() => signal.throwIfAborted());
       const reading = await parse(page, maxPages, signal);
       const parts = reading.parts.filter(part => part.text !== '');

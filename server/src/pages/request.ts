@@ -51,6 +51,8 @@ async function readBody(
       break;
     }
   }
+  // Closes the socket if bytes remain, such as any after a compressed stream's end.
+  message.destroy();
   // An abort looks like a normal end for a body that is delimited by connection close.
   signal.throwIfAborted();
   return {
@@ -69,7 +71,7 @@ export async function requestPage(
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECTS; redirectCount++) {
     await checkUrl?.(url, scope);
     const message = await sendGuardedRequest(url, scope);
-    const { statusCode: status = 0, headers } = message;
+    const { statusCode: status, headers } = message;
     if (!headers.location || !REDIRECT_STATUSES.includes(status)) {
       return {
         url,

@@ -11,7 +11,7 @@ afterEach(() => vi.useRealTimers());
 
 const NEVER = 1e6;
 
-/** Each page arrives after its time. A slow parser takes no notice of patience. */
+/** Each page arrives after its time. A slow parser ignores downloadSignal. */
 async function read(times: number[], { slowParser = false } = {}) {
   const results = times.map((_, index) => ({
     url: String(index),
@@ -28,7 +28,7 @@ async function read(times: number[], { slowParser = false } = {}) {
           ...results[+url]!,
           parts: [{ text: 'Page.' }],
         });
-        (slowParser ? signal : options!.patience!).addEventListener(
+        (slowParser ? signal : options!.downloadSignal!).addEventListener(
           'abort',
           () => reject(pageProblem('page_slow')),
         );

@@ -30,7 +30,7 @@ export async function readResults(
   });
 
   async function read(visit: Visit): Promise<void> {
-    const options = { patience: waiting.signal, maxPages: MAX_PDF_PAGES };
+    const options = { downloadSignal: waiting.signal, maxPages: MAX_PDF_PAGES };
     try {
       visit.page = await Promise.race([
         pages.read(visit.result.url, signal, options),

@@ -1,3 +1,5 @@
+import { text as readText } from 'node:stream/consumers';
+import { createHttpClient } from '../../http/httpClient';
 import { Problem } from '../../problem';
 import { createPacing } from './pacing';
 import { searchProblem, searchRefused } from './searchProblems';
@@ -25,7 +27,7 @@ export interface SearchClient {
   ): Promise<SearchReply>;
 }
 
-const DEADLINE_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /** Speaks to a SearXNG server. */
 export function createSearchClient({
@@ -36,23 +38,28 @@ export function createSearchClient({
   apiKey?: string;
 }): SearchClient {
   const paced = createPacing();
+  const sendRequest = createHttpClient();
 
-  async function send(address: URL, signal: AbortSignal): Promise<SearchReply> {
-    const deadline = AbortSignal.timeout(DEADLINE_MS);
+  async function fetchReply(
+    searchUrl: URL,
+    signal: AbortSignal,
+  ): Promise<string> {
+    const timeout = AbortSignal.timeout(TIMEOUT_MS);
     try {
-      const response = await fetch(address, {
+      const response = await sendRequest(searchUrl, {
         headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
-        redirect: 'manual',
-        signal: AbortSignal.any([signal, deadline]),
+        signal: AbortSignal.any([signal, timeout]),
       });
-      if (!response.ok) {
-        await response.body?.cancel();
-        throw searchRefused(response.status);
+      if (response.statusCode !== 200) {
+        response.destroy();
+        throw searchRefused(response.statusCode);
       }
-      return searchReplySchema.parse(await response.json());
+      return await readText(response);
     } catch (error) {
       signal.throwIfAborted();
-      throw deadline.aborted ? searchProblem('search_slow') : explain(error);
+      throw error instanceof Problem
+        ? error
+        : searchProblem(timeout.aborted ? 'search_slow' : 'search_down');
     }
   }
 
@@ -61,29 +68,30 @@ export function createSearchClient({
       if (!url) {
         throw searchProblem('search_unset');
       }
-      return paced(userId, signal, () => send(addressOf(url, search), signal));
+      const searchUrl = buildSearchUrl(url, search);
+      return parseReply(
+        await paced(userId, signal, () => fetchReply(searchUrl, signal)),
+      );
     },
   };
 }
 
-function addressOf(base: string, search: Search): URL {
-  const address = new URL(`${base.replace(/\/$/, '')}/search`);
-  address.search = new URLSearchParams({
+function buildSearchUrl(base: string, search: Search): URL {
+  const url = new URL(`${base.replace(/\/$/, '')}/search`);
+  url.search = new URLSearchParams({
     q: search.query,
     format: 'json',
     categories: search.categories,
     language: search.language,
     ...(search.timeRange && { time_range: search.timeRange }),
   }).toString();
-  return address;
+  return url;
 }
 
-function explain(error: unknown): Problem {
-  if (error instanceof Problem) {
-    return error;
+function parseReply(json: string): SearchReply {
+  try {
+    return searchReplySchema.parse(JSON.parse(json));
+  } catch {
+    throw searchProblem('search_reply');
   }
-  // fetch reports every network failure as a TypeError.
-  return searchProblem(
-    error instanceof TypeError ? 'search_down' : 'search_reply',
-  );
 }

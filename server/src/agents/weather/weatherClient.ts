@@ -1,4 +1,6 @@
+import { json as readJson } from 'node:stream/consumers';
 import * as z from 'zod';
+import { createHttpClient } from '../../http/httpClient';
 import { Problem } from '../../problem';
 import { FORECAST_VARIABLES, forecastSchema, type Forecast } from './forecast';
 import type { Units } from './units';
@@ -61,7 +63,7 @@ const FORECASTER: Endpoint<Forecast> = {
   schema: forecastSchema,
 };
 
-const DEADLINE_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /** Without a status, there was no reply. */
 function failure(
@@ -105,7 +107,9 @@ function failure(
 }
 
 export function createWeatherClient(servers: WeatherServers): WeatherClient {
-  async function get<Reply>(
+  const sendRequest = createHttpClient();
+
+  async function fetchReply<Reply>(
     endpoint: Endpoint<Reply>,
     parameters: Record<string, string>,
     signal: AbortSignal,
@@ -122,27 +126,29 @@ export function createWeatherClient(servers: WeatherServers): WeatherClient {
     if (servers.apiKey) {
       query.set('apikey', servers.apiKey);
     }
-    const deadline = AbortSignal.timeout(DEADLINE_MS);
-    const response = await fetch(`${base}${endpoint.path}?${query}`, {
-      // Following a redirect could take the key to another server.
-      redirect: 'manual',
-      signal: AbortSignal.any([signal, deadline]),
+    const timeout = AbortSignal.timeout(TIMEOUT_MS);
+    const url = new URL(`${base}${endpoint.path}?${query}`);
+    const response = await sendRequest(url, {
+      signal: AbortSignal.any([signal, timeout]),
     }).catch(() => undefined);
-    const body: unknown = await response?.json().catch(() => undefined);
+    const body = response && (await readJson(response).catch(() => undefined));
     signal.throwIfAborted();
     const reply = endpoint.schema.safeParse(body);
-    if (!response?.ok || !reply.success) {
-      throw failure(endpoint, deadline.aborted ? undefined : response?.status);
+    if (response?.statusCode !== 200 || !reply.success) {
+      throw failure(
+        endpoint,
+        timeout.aborted ? undefined : response?.statusCode,
+      );
     }
     return reply.data;
   }
 
   return {
     places: (name, language, signal) =>
-      get(GEOCODER, { name, language, count: '100' }, signal),
+      fetchReply(GEOCODER, { name, language, count: '100' }, signal),
 
     forecast: (place, units, signal) =>
-      get(
+      fetchReply(
         FORECASTER,
         {
           ...FORECAST_VARIABLES,
