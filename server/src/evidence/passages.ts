@@ -1,8 +1,8 @@
-import MiniSearch from 'minisearch';
+import { computeBm25Scores, type Bm25Document } from './bm25';
 import { distinctBy } from './lists';
 import { extractSentences, type Sentence } from './sentences';
 import type { Source } from './source';
-import { keywordsOf } from './text/terms';
+import { createKeywordFinder, keywordsOf } from './text/terms';
 
 /** A few neighbouring sentences of one source: what is ranked, and shown to the model. */
 export interface Passage {
@@ -10,12 +10,8 @@ export interface Passage {
   position: number;
   source: Source;
   sentences: [Sentence, ...Sentence[]];
-}
-
-/** Space-separated keywords. */
-interface IndexFields {
+  /** Its sentences, joined by spaces. */
   text: string;
-  headings: string;
 }
 
 const MIN_LENGTH = 200;
@@ -23,11 +19,10 @@ const MAX_LENGTH = 500;
 /** Each further passage of a source counts for less, so that others are heard. */
 const SAME_SOURCE_DISCOUNT = 0.9;
 const SNIPPET_DISCOUNT = 0.7;
+const HEADING_WEIGHT = 0.4;
 
-// Sources are ranked again as each page arrives, so both caches save repeated parsing.
+/** Sources are ranked again as each page arrives. */
 const sentenceCache = new WeakMap<Source, Sentence[]>();
-/** Keyed by a passage's first sentence. */
-const indexFieldCache = new WeakMap<Sentence, IndexFields>();
 
 function getSentences(source: Source, language: string): Sentence[] {
   const sentences =
@@ -36,17 +31,13 @@ function getSentences(source: Source, language: string): Sentence[] {
   return sentences;
 }
 
-function textOf({ sentences }: Passage): string {
-  return sentences.map(({ text }) => text).join(' ');
-}
-
-function takes(passage: Passage, sentence: Sentence): boolean {
+function canAppend(passage: Passage, sentence: Sentence): boolean {
   const last = passage.sentences.at(-1);
   const limit = last?.line === sentence.line ? MAX_LENGTH : MIN_LENGTH;
   return (
     last?.source === sentence.source &&
     last.heading === sentence.heading &&
-    textOf(passage).length < limit
+    passage.text.length < limit
   );
 }
 
@@ -56,53 +47,55 @@ export function buildPassages(sources: Source[], language: string): Passage[] {
     getSentences(source, language),
   )) {
     const open = passages.at(-1);
-    if (open && takes(open, sentence)) {
+    if (open && canAppend(open, sentence)) {
       open.sentences.push(sentence);
+      open.text += ` ${sentence.text}`;
     } else {
-      const { source } = sentence;
+      const { source, text } = sentence;
       passages.push({
         position: passages.length,
         source,
         sentences: [sentence],
+        text,
       });
     }
   }
   return passages;
 }
 
-function joinKeywords(text: string, language: string): string {
-  return keywordsOf(text, language).join(' ');
-}
-
-function getIndexFields(passage: Passage): IndexFields {
-  const [first] = passage.sentences;
-  const fields = indexFieldCache.get(first) ?? {
-    text: joinKeywords(textOf(passage), first.language),
-    headings: joinKeywords(first.headings?.join(' ') ?? '', first.language),
-  };
-  indexFieldCache.set(first, fields);
-  return fields;
-}
-
+/** Returns each passage's BM25 score, multiplied by the number of query keywords that it has. */
 function scorePassages(
   passages: Passage[],
   query: string,
   language: string,
-): Map<number, number> {
-  const queryTerms = new Set(joinKeywords(query, language).split(' '));
-  const index = new MiniSearch({
-    fields: ['text', 'headings'],
-    tokenize: text => text.split(' '),
-    // The index serves one query, so it needs no other terms.
-    processTerm: term => queryTerms.has(term) && term,
-  });
-  for (const passage of passages) {
-    index.add({ id: passage.position, ...getIndexFields(passage) });
+): number[] {
+  const findKeywords = createKeywordFinder(keywordsOf(query, language));
+  // Many passages share their headings.
+  const documentsByText = new Map<string, Bm25Document>();
+  function getDocument(text: string, textLanguage: string): Bm25Document {
+    const document = documentsByText.get(text) ?? {
+      matches: findKeywords(text, textLanguage),
+      length: text.length,
+    };
+    documentsByText.set(text, document);
+    return document;
   }
-  const results = index.search([...queryTerms].join(' '), {
-    boost: { headings: 0.4 },
+
+  const fields = passages.map(({ text, sentences: [first] }) => ({
+    body: getDocument(text, first.language),
+    headings: getDocument(first.headings?.join(' ') ?? '', first.language),
+  }));
+  const bodyScores = computeBm25Scores(fields.map(({ body }) => body));
+  const headingScores = computeBm25Scores(
+    fields.map(({ headings }) => headings),
+  );
+  return fields.map(({ body, headings }, index) => {
+    const keywordCount = new Set([...body.matches, ...headings.matches]).size;
+    return (
+      keywordCount *
+      ((bodyScores[index] ?? 0) + HEADING_WEIGHT * (headingScores[index] ?? 0))
+    );
   });
-  return new Map(results.map(({ id, score }) => [id, score]));
 }
 
 /** The best first, without repeats. Those that don't match follow, each source's opening first. */
@@ -111,11 +104,11 @@ export function rankPassages(
   query: string,
   language: string,
 ): Passage[] {
-  const distinct = distinctBy(passages, textOf);
+  const distinct = distinctBy(passages, ({ text }) => text);
   const scores = scorePassages(distinct, query, language);
   const taken = new Map<Source, number>();
   return distinct
-    .map(passage => ({ passage, score: scores.get(passage.position) ?? 0 }))
+    .map((passage, index) => ({ passage, score: scores[index] ?? 0 }))
     .sort((a, b) => b.score - a.score)
     .map(({ passage, score }) => {
       const rank = taken.get(passage.source) ?? 0;

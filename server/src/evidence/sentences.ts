@@ -25,7 +25,7 @@ const MAX_LENGTH = 600;
 const MAX_HEADING_LENGTH = 80;
 
 const BREAK =
-  /(?<=\p{STerm}["'”’»)\]]{0,2}) (?!\p{Ll})|(?<=[。！？])(?![」』”）])/u;
+  / (?<=\p{STerm}["'”’»)\]]{0,2} )(?!\p{Ll})|(?<=[。！？])(?![」』”）])/u;
 const ABBREVIATION =
   /(?:(?:^|[\s.(])(?:\p{Lu}|Mrs?|Ms|Dr|Prof|St|Mt|Jr|Sr|Gen|Gov|Sen|Rep|Rev|Lt|Col|Capt|Sgt|vs?|c|ca|approx|e\.g|i\.e|bzw|Mio|Mrd|z))\.$/u;
 const BEFORE_NUMBER =
@@ -63,7 +63,7 @@ function splitSentences(line: string, language: string): string[] {
 function splitLines(text: string): string[] {
   return text
     .toWellFormed()
-    .replace(/(?![\n ])[\s\p{Cc}]/gu, ' ')
+    .replace(/[^\S\n ]|[^\P{Cc}\n]/gu, ' ')
     .replace(/ {2,}/g, ' ')
     .replace(/\n(?<=[^\n|]{40}[\p{L}\d,] ?\n) ?(?=\p{Ll})/gu, ' ')
     .split('\n')

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import { isStopWord } from './language';
-import { extractWords } from './words';
+import { anyOf, extractWords, fold } from './words';
 
 /** Cutting a word short stands in for a stemmer where the language has none. */
 const STEM_LENGTH = 6;
@@ -24,10 +24,36 @@ export function termsOf(text: string, language: string): string[] {
     .map(stemWord);
 }
 
-/** Its terms, and the digits and lone capitals that tell "Plan B" from "Plan 9". */
+/** Returns the digits and lone capitals that tell "Plan B" from "Plan 9". */
+function extractMarks(text: string): string[] {
+  return text.match(/\d+|\p{Lu}(?<=\p{L} .)(?![\p{L}'’])/gu) ?? [];
+}
+
+/** Its terms, then its marks. */
 export function keywordsOf(text: string, language: string): string[] {
-  const marks = text.match(/\d+|(?<=\p{L} )\p{Lu}(?![\p{L}'’])/gu) ?? [];
-  return [...termsOf(text, language), ...marks];
+  return [...termsOf(text, language), ...extractMarks(text)];
+}
+
+/** Returns a function that lists each occurrence of `keywords` in a text, without stemming its other words. */
+export function createKeywordFinder(
+  keywords: string[],
+): (text: string, language: string) => string[] {
+  const keywordSet = new Set(keywords);
+  // Stemming never changes the first half of a stem.
+  const prefixes = [...keywordSet].map(keyword =>
+    keyword.slice(0, Math.ceil(keyword.length / 2)),
+  );
+  const candidatePattern = new RegExp(
+    `(?<!\\S)\\S*?${anyOf(prefixes)}\\S*`,
+    'g',
+  );
+  return (text, language) => {
+    const candidates = fold(text).match(candidatePattern) ?? [];
+    return [
+      ...termsOf(candidates.join(' '), language),
+      ...extractMarks(text),
+    ].filter(keyword => keywordSet.has(keyword));
+  };
 }
 
 /** The share of `terms` that `others` has too; 1 when there are no terms. */

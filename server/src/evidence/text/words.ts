@@ -2,19 +2,23 @@
 const UNSPACED =
   '\\p{scx=Han}\\p{scx=Hiragana}\\p{scx=Katakana}\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}\\p{sc=Myanmar}\\p{sc=Hangul}';
 
-/** A regular expression for one letter of a script that spaces its words. */
-export const LETTER = `(?:(?![${UNSPACED}])[\\p{L}\\p{M}])`;
+/** A regular expression for one letter or mark of a script that spaces its words. */
+export const LETTER = `[^\\p{N}\\p{P}\\p{S}\\p{Z}\\p{C}${UNSPACED}]`;
 
 const WORD = new RegExp(
   `${LETTER}+(?:'${LETTER}+)*|(?:(?=[\\p{L}\\p{M}])[${UNSPACED}])+`,
   'gu',
 );
 const UNSPACED_LETTER = new RegExp(`[${UNSPACED}]`, 'u');
+const NON_ASCII = /\P{ASCII}/u;
 
 /** Removes the differences of case, accent, width and apostrophe. */
 export function fold(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCase = text.toLowerCase();
+  if (!NON_ASCII.test(lowerCase)) {
+    return lowerCase;
+  }
+  return lowerCase
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\u00ad\u200b]/g, '')
     .normalize('NFC')

@@ -19,7 +19,6 @@ const MAX_QUOTES = 4;
 interface SentenceFeatures {
   /** Keyed by unit, or by the counted noun. */
   valuesByUnit: Map<string, number[]>;
-  terms: string[];
   names: string[];
   hasDate: boolean;
   dateKey: string;
@@ -27,6 +26,14 @@ interface SentenceFeatures {
 
 /** Every pair of sentences is compared again after each streamed value. */
 const featureCache = new WeakMap<Sentence, SentenceFeatures>();
+const termCache = new WeakMap<Sentence, string[]>();
+
+function getTerms(sentence: Sentence): string[] {
+  const terms =
+    termCache.get(sentence) ?? termsOf(sentence.text, sentence.language);
+  termCache.set(sentence, terms);
+  return terms;
+}
 
 function extractFeatures(sentence: Sentence): SentenceFeatures {
   const { text, language } = sentence;
@@ -40,7 +47,6 @@ function extractFeatures(sentence: Sentence): SentenceFeatures {
   }
   return {
     valuesByUnit,
-    terms: termsOf(text, language),
     names: extractNames(text, language)
       .filter((name, _, names) => !opensSentence(name) || names.length === 1)
       .map(({ word }) => word),
@@ -59,12 +65,20 @@ function isSubset(items: string[], superset: string[]): boolean {
   return items.every(item => superset.includes(item));
 }
 
-function haveSameSubject(a: SentenceFeatures, b: SentenceFeatures): boolean {
-  const [shorter, longer] = a.terms.length <= b.terms.length ? [a, b] : [b, a];
+function haveSameTerms(a: string[], b: string[]): boolean {
+  const [shorter, longer] = a.length <= b.length ? [a, b] : [b, a];
+  return (
+    shorter.length >= 3 &&
+    shareFound(shorter, new Set(longer)) >= SAME_SUBJECT_SHARE
+  );
+}
+
+function haveSameDateAndNames(
+  a: SentenceFeatures,
+  b: SentenceFeatures,
+): boolean {
   return (
     a.dateKey === b.dateKey &&
-    shorter.terms.length >= 3 &&
-    shareFound(shorter.terms, new Set(longer.terms)) >= SAME_SUBJECT_SHARE &&
     (isSubset(a.names, b.names) || isSubset(b.names, a.names))
   );
 }
@@ -80,13 +94,18 @@ function haveDifferentValues(
 
 /** True if sentences from different sources give different values for the same subject, date and unit. */
 export function haveConflictingFigures(a: Sentence, b: Sentence): boolean {
-  if (a.source === b.source || !/\d/.test(a.text) || !/\d/.test(b.text)) {
+  if (
+    a.source === b.source ||
+    !/\d/.test(a.text) ||
+    !/\d/.test(b.text) ||
+    !haveSameTerms(getTerms(a), getTerms(b))
+  ) {
     return false;
   }
   const featuresA = getFeatures(a);
   const featuresB = getFeatures(b);
   return (
-    haveSameSubject(featuresA, featuresB) &&
+    haveSameDateAndNames(featuresA, featuresB) &&
     haveDifferentValues(featuresA, featuresB) &&
     !areAboutDifferentEntities(a, b)
   );
@@ -101,8 +120,8 @@ function canContradict(a: Sentence, b: Sentence): boolean {
   const featuresA = getFeatures(a);
   const featuresB = getFeatures(b);
   const termShare = Math.max(
-    shareFound(featuresA.terms, new Set(featuresB.terms)),
-    shareFound(featuresB.terms, new Set(featuresA.terms)),
+    shareFound(getTerms(a), new Set(getTerms(b))),
+    shareFound(getTerms(b), new Set(getTerms(a))),
   );
   const haveDifferentDates =
     featuresA.hasDate &&
