@@ -122,6 +122,8 @@ export interface Intent {
   /** The private data that it would open. */
   reads?: PrivateOrigin[];
   sensitive?: SensitiveAction;
+  /** What the step's chip opens to, from when the call is allowed until the tool reports. */
+  details?: Detail[];
   /** Why the call is out of bounds whatever the user has allowed. */
   refusal?: string;
   /** The button on the notice of a `refusal`. */

@@ -1,5 +1,5 @@
 import { sourceKey, type Citation } from '@binnacle/protocol';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { distinctBy } from './lists';
 import type { Sentence } from './sentences';
 import type { Source } from './source';
@@ -33,10 +33,8 @@ function addressOf(url: string, quotes: string[], page?: number): string {
 }
 
 function cite(source: Identity, quotes: string[], page?: number): Citation {
-  const id = createHash('sha256')
-    .update(JSON.stringify([sourceKey(source), page, quotes]))
-    .digest('hex')
-    .slice(0, 10);
+  const key = JSON.stringify([sourceKey(source), page, quotes]);
+  const id = hash('sha256', key).slice(0, 10);
   return {
     id,
     title: source.title,

@@ -72,27 +72,27 @@ export function settleLabel(
   return checkLabel(text, sentences, grounds) ? undefined : text;
 }
 
-function repeats(
-  claim: Claim<Quote>,
-  earlier: Claim<Quote>,
-  language: string,
-): boolean {
-  const known = new Set(keywordsOf(earlier.text, language));
-  return (
-    shareFound(keywordsOf(claim.text, language), known) >= REPEAT_SHARE &&
-    !checkClaim(claim.text, [{ text: earlier.text, language }], language)
-  );
-}
-
 /** Leaves out each claim that adds nothing to one before it, or to those in `said`. */
 export function withoutRepeats<Cited extends Quote>(
   claims: Claim<Cited>[],
   language: string,
   said: Claim<Cited>[] = [],
 ): Claim<Cited>[] {
+  const keywordsByClaim = new Map(
+    [...said, ...claims].map(claim => [
+      claim,
+      keywordsOf(claim.text, language),
+    ]),
+  );
+  const isRepeat = (claim: Claim<Cited>, earlier: Claim<Cited>): boolean =>
+    shareFound(
+      keywordsByClaim.get(claim) ?? [],
+      new Set(keywordsByClaim.get(earlier)),
+    ) >= REPEAT_SHARE &&
+    !checkClaim(claim.text, [{ text: earlier.text, language }], language);
   const kept = [...said];
   for (const claim of claims) {
-    if (!kept.some(earlier => repeats(claim, earlier, language))) {
+    if (!kept.some(earlier => isRepeat(claim, earlier))) {
       kept.push(claim);
     }
   }

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { ModelRequest } from './model';
 import { replyFormat } from './replyFormat';
 import { countTokens } from './tokens';
@@ -6,6 +7,12 @@ import { countTokens } from './tokens';
 const TEMPLATE_TOKENS = 80;
 /** Enough for a picture of up to 896 pixels a side. */
 const IMAGE_TOKENS = 1100;
+
+/** The same few system texts are counted several times for each call. */
+const systemTokenCache = new LRUCache<string, number>({
+  max: 50,
+  memoMethod: text => countTokens(text),
+});
 
 export type ReasoningEffort = 'none' | 'low';
 
@@ -18,7 +25,7 @@ function systemText({ instructions, schema }: ModelRequest<unknown>): string {
 export function requestTokens(request: ModelRequest<unknown>): number {
   return (
     TEMPLATE_TOKENS +
-    countTokens(systemText(request)) +
+    systemTokenCache.memo(systemText(request)) +
     countTokens(request.input) +
     IMAGE_TOKENS * (request.images?.length ?? 0) +
     request.maxTokens

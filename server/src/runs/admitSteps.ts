@@ -92,6 +92,7 @@ export async function admitSteps(
       work.push(deriveStep(decision));
     } else if (verdict.kind === 'allow') {
       await auditStep(change, step, 'allowed', { outgoing: intent.outgoing });
+      step.details = intent.details ?? step.details;
       work.push(performStep(decision, change.run.language));
     } else {
       awaitingUser.push(decision);

@@ -4,17 +4,13 @@ import type { Found } from './findResults';
 import type { SearchScope } from './searchClient';
 import { listSources, type Visit } from './visits';
 
-export function searchingProgress(queries: string[]): Progress {
-  return { details: queryDetails(queries) };
-}
-
 export function readingProgress(
   queries: string[],
   { scope, failures, silentEngines }: Found,
   visits: Visit[],
 ): Progress {
   const details = [
-    ...queryDetails(queries),
+    ...describeQueries(queries),
     { label: 'Searched', value: describeScope(scope) },
     ...failures.map(({ query, problem }) => ({
       label: 'Not searched',
@@ -29,7 +25,7 @@ export function readingProgress(
   };
 }
 
-function queryDetails(queries: string[]): Detail[] {
+export function describeQueries(queries: string[]): Detail[] {
   return queries.map(value => ({ label: 'Query', value }));
 }
 

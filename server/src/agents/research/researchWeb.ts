@@ -6,7 +6,7 @@ import type { PageReader } from '../../pages/pageReader';
 import type { Tool } from '../tool';
 import { findResults } from './findResults';
 import { noSources, withOlderNote } from './notes';
-import { readingProgress, searchingProgress } from './progress';
+import { describeQueries, readingProgress } from './progress';
 import { plainQueries } from './queries';
 import { readResults } from './readResults';
 import { TIME_RANGES, type SearchClient } from './searchClient';
@@ -33,14 +33,16 @@ export function createResearchWeb(
     arguments: argumentsSchema,
     derivesArguments: true,
     slots: () => [ANSWER_SLOT],
-    intent: ({ queries }) => ({ outgoing: plainQueries(queries) }),
+    intent({ queries }) {
+      const outgoing = plainQueries(queries);
+      return { outgoing, details: describeQueries(outgoing) };
+    },
 
     async run(args, step) {
       const queries = plainQueries(args.queries);
       const topic = queries.join('; ');
       const timeRange = args.recent === 'no' ? undefined : args.recent;
 
-      step.report(searchingProgress(queries));
       pages.warm();
       const found = await findResults(search, { queries, timeRange }, step);
       const visits = await readResults(
