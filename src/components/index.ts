@@ -4,6 +4,7 @@ export { BrandMark } from './BrandMark';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Confirmation } from './Confirmation';
+export { DecisionButtons } from './DecisionButtons';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Group } from './Group';

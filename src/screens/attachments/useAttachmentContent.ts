@@ -1,9 +1,11 @@
 import {
   attachmentDetailSchema,
   attachmentExcerptSchema,
+  citationSchema,
   type AttachmentDetail,
   type AttachmentExcerpt,
   type Citation,
+  type DashboardComponent,
 } from '@binnacle/protocol';
 import { useCallback } from 'react';
 import { useRequest } from '../../hooks/useRequest';
@@ -14,6 +16,8 @@ import type { Threads } from '../../stores/threads';
 const QUOTE_PREFIX_LENGTH = 200;
 
 const MAX_CITED_PAGES = 10;
+
+const citationsSchema = citationSchema.array();
 
 interface CitedPage {
   page?: number;
@@ -27,6 +31,13 @@ export interface AttachmentContent {
   excerpts: PageExcerpt[];
 }
 
+/** Skips an invalid payload, as the dashboard does. */
+function parseCitations(components: DashboardComponent[]): Citation[] {
+  return components
+    .filter(({ type }) => type === 'citations')
+    .flatMap(({ payload }) => citationsSchema.safeParse(payload).data ?? []);
+}
+
 /**
  * Returns what the answer containing `citationId` quotes from that citation's file, its
  * own page first. Routes carry only the id, which keeps quotes out of the browser history.
@@ -34,9 +45,7 @@ export interface AttachmentContent {
 function findCitedPages(threads: Threads, citationId?: string): CitedPage[] {
   const citations = Object.values(threads.store.getState())
     .flatMap(({ messages }) => messages)
-    .flatMap(({ components }) => components)
-    .filter(({ type }) => type === 'citations')
-    .map(({ payload }) => payload as Citation[])
+    .map(({ components }) => parseCitations(components))
     .find(list => list.some(({ id }) => id === citationId));
   const opened = citations?.find(({ id }) => id === citationId);
   if (!citations || !opened?.quotes.length) {

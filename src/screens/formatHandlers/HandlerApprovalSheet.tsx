@@ -1,7 +1,7 @@
 import type { HandlerApproval } from '@binnacle/protocol';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Sheet, Text } from '../../components';
+import { Button, DecisionButtons, Sheet, Text } from '../../components';
 import { CodeBlock } from '../../components/CodeBlock';
 import { makeStyles } from '../../theme';
 import { TableOverview } from '../attachments/TableOverview';
@@ -54,16 +54,10 @@ export function HandlerApprovalSheet({
         onPress={() => setIsCodeVisible(!isCodeVisible)}
       />
       {isCodeVisible && <CodeBlock label="Handler code" text={code} />}
-      <Button
-        label="Approve"
+      <DecisionButtons
+        confirmLabel="Approve"
         disabled={disabled}
-        onPress={() => onAnswer(true)}
-      />
-      <Button
-        label="Reject"
-        variant="danger"
-        disabled={disabled}
-        onPress={() => onAnswer(false)}
+        onAnswer={onAnswer}
       />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { agents, Banner, Button, Sheet } from '../../components';
+import { agents, Banner, DecisionButtons, Sheet } from '../../components';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../services';
@@ -36,9 +36,12 @@ export function DeviceActionSheet({
     return null;
   }
   const replacesFile = inspection.status === 'ready' && inspection.replacesFile;
-  const isDisabled = disabled || busy;
+  const needsPermission = inspection.status === 'needs_permission';
 
-  function submitAnswer(confirmed: boolean): Promise<void> {
+  function handleAnswer(confirmed: boolean): Promise<void> {
+    if (confirmed && needsPermission) {
+      return run(() => workspace.requestPermission().then(reload));
+    }
     onAnswer();
     return run(() =>
       confirmed
@@ -63,24 +66,10 @@ export function DeviceActionSheet({
       )}
       {inspection.status !== 'ready' && <Banner message={inspection.reason} />}
       {error !== undefined && <Banner tone="danger" message={error} />}
-      {inspection.status === 'needs_permission' ? (
-        <Button
-          label="Open folder"
-          disabled={isDisabled}
-          onPress={() => run(() => workspace.requestPermission().then(reload))}
-        />
-      ) : (
-        <Button
-          label="Confirm"
-          disabled={isDisabled}
-          onPress={() => submitAnswer(true)}
-        />
-      )}
-      <Button
-        label="Reject"
-        variant="danger"
-        disabled={isDisabled}
-        onPress={() => submitAnswer(false)}
+      <DecisionButtons
+        confirmLabel={needsPermission ? 'Open folder' : 'Confirm'}
+        disabled={disabled || busy}
+        onAnswer={handleAnswer}
       />
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import type { ConfirmationPrompt } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
-import { agents, Button, Sheet } from '../../../components';
+import { agents, DecisionButtons, Sheet } from '../../../components';
 import { HandlerApprovalSheet } from '../../formatHandlers/HandlerApprovalSheet';
 import { Disclosure } from './Disclosure';
 
@@ -38,17 +38,7 @@ export function ConfirmationSheet({
       {action.kind === 'disclose' && (
         <Disclosure derivedFrom={action.derivedFrom} texts={outgoing} />
       )}
-      <Button
-        label="Confirm"
-        disabled={disabled}
-        onPress={() => onAnswer(true)}
-      />
-      <Button
-        label="Reject"
-        variant="danger"
-        disabled={disabled}
-        onPress={() => onAnswer(false)}
-      />
+      <DecisionButtons disabled={disabled} onAnswer={onAnswer} />
     </Sheet>
   );
 }
