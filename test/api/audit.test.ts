@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { runWithoutAuditTriggers } from '../../dev/audit/tampering';
 import { appendAudit } from '../../server/src/audit/appendAudit';
+import { BATCH_SIZE } from '../../server/src/audit/verifyChain';
 import { inUserTransaction } from '../../server/src/db/userTransaction';
 import { signIn, type ApiClient } from '../apiClient';
 import { startTestServer, type TestServer } from '../testServer';
@@ -55,8 +56,46 @@ test.each([
 describe('POST /audit/verify', () => {
   test('reports an unmodified log of several batches as intact', async () => {
     const user = await signIn(server);
-    await appendToolUses(user, 1100);
+    await appendToolUses(user, 2 * BATCH_SIZE);
     expect(await user.post('/audit/verify', {})).toEqual({ intact: true });
+  });
+
+  test('reports a removed entry at the end of a batch', async () => {
+    const user = await signIn(server);
+    await appendToolUses(user, BATCH_SIZE);
+    await runWithoutAuditTriggers(
+      server.database.url,
+      'delete from audit_entries where user_id = $1 and seq = $2',
+      [user.userId, BATCH_SIZE],
+    );
+    expect(await user.post('/audit/verify', {})).toEqual({
+      intact: false,
+      brokenAt: BATCH_SIZE,
+    });
+  });
+
+  test.each([
+    'delete from audit_entries',
+    'update audit_entries set seq = -seq',
+  ])('reports a log with no positive seq after: %s', async statement => {
+    const user = await signIn(server);
+    await runWithoutAuditTriggers(
+      server.database.url,
+      `${statement} where user_id = $1`,
+      [user.userId],
+    );
+    expect(await user.post('/audit/verify', {})).toEqual({
+      intact: false,
+      brokenAt: 1,
+    });
+  });
+
+  test('answers more concurrent requests than the pool has connections', async () => {
+    const user = await createUserWithLog();
+    const replies = await Promise.all(
+      Array.from({ length: 20 }, () => user.post('/audit/verify', {})),
+    );
+    expect(replies).toEqual(Array(20).fill({ intact: true }));
   });
 
   test('stays intact with concurrent writers on two servers', async () => {
@@ -74,6 +113,7 @@ describe('POST /audit/verify', () => {
   test.each([
     "update audit_entries set at = at + interval '1 millisecond'",
     "update audit_entries set at = 'infinity'",
+    "update audit_entries set at = (at::text || ' BC')::timestamptz",
     "update audit_entries set actor = 'user'",
     'update audit_entries set agent = null',
     "update audit_entries set tool = 'weather.lookup'",

@@ -196,7 +196,7 @@ describe('the purge', () => {
   });
 
   test('leaves a chain that still verifies', async () => {
-    expect(await verifyChain(server.context.db, user.userId)).toEqual({
+    expect(await verifyChain(server.context, user.userId)).toEqual({
       intact: true,
     });
   });

@@ -1,14 +1,8 @@
-import type {
-  AuditEntry,
-  AuditFilter,
-  ChainEntry,
-  PersonalRecord,
-} from '@binnacle/protocol';
+import type { AuditFilter } from '@binnacle/protocol';
 import { and, asc, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { auditEntries, auditPersonal } from './tables';
-
-export type AuditRecord = ChainEntry & { personal: PersonalRecord | null };
+import { SELECT_AUDIT_ROWS_SQL, type AuditRow } from './auditRow';
+import { auditEntries } from './tables';
 
 export interface AuditQuery extends AuditFilter {
   order: 'asc' | 'desc';
@@ -18,11 +12,11 @@ export interface AuditQuery extends AuditFilter {
   limit: number;
 }
 
-export async function listAuditRecords(
+export async function selectAuditRows(
   db: Database,
   userId: string,
   { agent, tool, outcome, from, to, order, cursor, maxSeq, limit }: AuditQuery,
-): Promise<AuditRecord[]> {
+): Promise<AuditRow[]> {
   const [sortBy, isPast] = order === 'asc' ? [asc, gt] : [desc, lt];
   const conditions = and(
     eq(auditEntries.userId, userId),
@@ -34,18 +28,10 @@ export async function listAuditRecords(
     from ? gte(auditEntries.at, new Date(from)) : undefined,
     to ? lte(auditEntries.at, new Date(to)) : undefined,
   );
-  // Raw SQL, because the query builder's row mapping costs more than hashing the row.
-  const { rows } = await db.execute<AuditRecord>(sql`
-    select seq, user_id as "userId", actor, agent, tool, action, outcome, detail,
-      prev_hash as "prevHash", hash,
-      to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as at,
-      (
-        select json_build_object('salt', salt, 'facts', facts) from ${auditPersonal}
-        where user_id = ${userId} and seq = ${auditEntries.seq}
-      ) as personal
-    from ${auditEntries}
+  const { rows } = await db.execute<{ json: AuditRow }>(sql`
+    ${sql.raw(SELECT_AUDIT_ROWS_SQL)}
     where ${conditions}
     order by ${sortBy(auditEntries.seq)}
     limit ${limit}`);
-  return rows;
+  return rows.map(({ json }) => json);
 }

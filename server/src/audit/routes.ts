@@ -13,7 +13,8 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { Api } from '../http/api';
 import { counter } from '../http/schemas';
-import { listAuditRecords, type AuditQuery } from './queries';
+import { parseAuditRow } from './auditRow';
+import { selectAuditRows, type AuditQuery } from './queries';
 import { verifyChain } from './verifyChain';
 
 const DEFAULT_PAGE_SIZE = 100;
@@ -43,19 +44,22 @@ async function loadAuditPage(
   query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
   const { limit } = query;
-  const records = await listAuditRecords(db, userId, {
+  const rows = await selectAuditRows(db, userId, {
     ...query,
     limit: limit + 1,
   });
-  const items = records.slice(0, limit).map(({ personal, ...entry }) => ({
-    ...entry,
-    personal: personal?.facts ?? null,
-  }));
-  const hasNextPage = records.length > limit;
+  const items = rows
+    .slice(0, limit)
+    .map(parseAuditRow)
+    .map(({ personal, ...entry }) => ({
+      ...entry,
+      personal: personal?.facts ?? null,
+    }));
+  const hasNextPage = rows.length > limit;
   return { items, next: hasNextPage ? String(items.at(-1)?.seq) : undefined };
 }
 
-export function registerAuditRoutes(api: Api, { db }: Context): void {
+export function registerAuditRoutes(api: Api, context: Context): void {
   api.get(
     '/audit',
     {
@@ -64,12 +68,12 @@ export function registerAuditRoutes(api: Api, { db }: Context): void {
         response: { 200: pageSchema(auditEntrySchema) },
       },
     },
-    ({ caller, query }) => loadAuditPage(db, caller.userId, query),
+    ({ caller, query }) => loadAuditPage(context.db, caller.userId, query),
   );
 
   api.post(
     '/audit/verify',
     { schema: { response: { 200: auditVerificationSchema } } },
-    ({ caller }) => verifyChain(db, caller.userId),
+    ({ caller }) => verifyChain(context, caller.userId),
   );
 }

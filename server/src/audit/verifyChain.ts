@@ -1,17 +1,15 @@
 import { Readable } from 'node:stream';
-import {
-  computePersonalHash,
-  GENESIS_CHECKPOINT,
-  isValidSuccessor,
-  type AuditVerification,
-} from '@binnacle/protocol';
+import { GENESIS_CHECKPOINT, type AuditVerification } from '@binnacle/protocol';
+import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { parseAuditRow, type AuditRow } from './auditRow';
 import { findChainHead } from './chainHead';
-import { listAuditRecords, type AuditRecord } from './queries';
-import { computeSha256Hex } from './sha256';
+import { selectAuditRows } from './queries';
+import type { AuditBatch } from './verifyAuditBatch';
 
-const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 500;
 const CONCURRENT_BATCHES = 3;
+const BATCH_TIMEOUT_MS = 10_000;
 
 /** The last entry of a purged account. It accounts for the missing personal records. */
 export const PURGE_ACTION = 'account.purge';
@@ -24,31 +22,24 @@ export async function isAccountPurged(
   return head?.action === PURGE_ACTION;
 }
 
-function isPersonalRecordValid(
-  { detail, personal }: AuditRecord,
-  isPurged: boolean,
-): boolean {
-  const expectedHash = detail.personalHash;
-  return personal
-    ? computePersonalHash(personal, computeSha256Hex) === expectedHash
-    : expectedHash === undefined || isPurged;
-}
-
+/** Always yields 0: every account starts with a sign-in, so a log without entry 1 is broken. */
 function* iterateCursors(headSeq: number): Generator<number> {
-  for (let cursor = 0; cursor < headSeq; cursor += BATCH_SIZE) {
+  for (let cursor = 0; cursor < Math.max(headSeq, 1); cursor += BATCH_SIZE) {
     yield cursor;
   }
 }
 
-/** Yields the chain in order. PostgreSQL reads the next batches while the caller hashes one. */
-function readBatches(
+/** Yields the chain in order, with `CONCURRENT_BATCHES` queries in flight. */
+async function* readBatches(
   db: Database,
   userId: string,
-  headSeq: number,
-): AsyncIterable<AuditRecord[]> {
-  return Readable.from(iterateCursors(headSeq)).map(
+): AsyncGenerator<AuditBatch> {
+  const head = await findChainHead(db, userId);
+  const isPurged = await isAccountPurged(db, userId);
+  const cursors = Readable.from(iterateCursors(head?.seq ?? 0));
+  const results: AsyncIterable<AuditRow[]> = cursors.map(
     (cursor: number) =>
-      listAuditRecords(db, userId, {
+      selectAuditRows(db, userId, {
         order: 'asc',
         // The first batch has no lower bound, to include a forged entry with seq < 1.
         cursor: cursor === 0 ? undefined : cursor,
@@ -58,28 +49,34 @@ function readBatches(
       }),
     { concurrency: CONCURRENT_BATCHES },
   );
+  let checkpoint = GENESIS_CHECKPOINT;
+  for await (const rows of results) {
+    yield { checkpoint, rows, isPurged };
+    const lastRow = rows.at(-1);
+    checkpoint = lastRow ? parseAuditRow(lastRow) : checkpoint;
+  }
 }
 
-/** Recomputes the user's chain in batches, so memory use is independent of its length. */
+/**
+ * Recomputes the user's chain in batches, so memory use is independent of its length.
+ * Child processes hash them in parallel, which keeps the event loop free for other requests.
+ */
 export async function verifyChain(
-  db: Database,
+  { db, isolation }: Context,
   userId: string,
 ): Promise<AuditVerification> {
-  const head = await findChainHead(db, userId);
-  const isPurged = head?.action === PURGE_ACTION;
-  let previous = GENESIS_CHECKPOINT;
-  for await (const batch of readBatches(db, userId, head?.seq ?? 0)) {
-    if (batch.length === 0) {
-      return { intact: false, brokenAt: previous.seq + 1 };
-    }
-    for (const record of batch) {
-      if (
-        !isValidSuccessor(previous, record, computeSha256Hex) ||
-        !isPersonalRecordValid(record, isPurged)
-      ) {
-        return { intact: false, brokenAt: previous.seq + 1 };
-      }
-      previous = record;
+  const batches = Readable.from(readBatches(db, userId));
+  const results: AsyncIterable<AuditVerification> = batches.map(
+    (batch: AuditBatch) =>
+      isolation.run('verifyAuditBatch', batch, {
+        deadlineMs: BATCH_TIMEOUT_MS,
+        lane: 'quick',
+      }),
+    { concurrency: CONCURRENT_BATCHES },
+  );
+  for await (const result of results) {
+    if (!result.intact) {
+      return result;
     }
   }
   return { intact: true };

@@ -1,4 +1,5 @@
 import { analysisTasks } from '../analysis/isolatedTasks';
+import { auditTasks } from '../audit/isolatedTasks';
 import { forecastTasks } from '../forecast/isolatedTasks';
 import { deviceAgentTasks } from '../agents/device/isolatedTasks';
 import { fileAgentTasks } from '../agents/files/isolatedTasks';
@@ -10,6 +11,7 @@ import type { TaskRegistry } from './messages';
 /** Every feature's `isolatedTasks.ts`. Inputs and outputs are structured clones. */
 export const isolatedTasks = {
   ...analysisTasks,
+  ...auditTasks,
   ...forecastTasks,
   ...deviceAgentTasks,
   ...fileAgentTasks,
