@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, resizeWindow } from '../../test/app/renderApp';
+import { createApp } from '../../App';
+import { mountApp, renderApp, resizeWindow } from '../../test/app/renderApp';
 import { press, settle } from '../../test/app/renderConversation';
 import { startScriptedServer } from '../../test/app/scriptedServer';
 import { signedInPlatform } from '../../test/app/testPlatform';
@@ -21,6 +22,19 @@ test('unfolding adds the sidebar without remounting the screen', async () => {
   await resizeWindow(840, 700);
   expect(screen.getByLabelText('Sidebar')).toBeOnTheScreen();
   expect(screen.getByText('Rename')).toBeOnTheScreen();
+});
+
+test('a recreated activity reopens the conversation with its draft', async () => {
+  const App = createApp(platform);
+  await mountApp(App);
+  await press(/^Heat pumps/);
+  await settle(() =>
+    fireEvent.changeText(screen.getByLabelText('Message'), 'And in winter?'),
+  );
+  screen.unmount();
+
+  await mountApp(App);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('And in winter?');
 });
 
 test('a phone in landscape keeps the tab bar', async () => {

@@ -18,6 +18,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { SidebarLayout } from './SidebarLayout';
 import { TabBar } from './TabBar';
 import { usePreloadConversation } from './usePreloadConversation';
+import { useRetainedNavigation } from './useRetainedNavigation';
 import { WhileNearTop } from './WhileNearTop';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -52,6 +53,7 @@ export function Navigator(): ReactElement {
   const { colors, scheme } = useTheme();
   const { wide } = useLayout();
   const reducedMotion = useReducedMotion();
+  const retainedNavigation = useRetainedNavigation();
   usePreloadConversation();
   const theme = useMemo(
     () => ({
@@ -63,6 +65,7 @@ export function Navigator(): ReactElement {
   );
   return (
     <NavigationContainer
+      {...retainedNavigation}
       linking={linking}
       theme={theme}
       documentTitle={documentTitle}

@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
 import { Dimensions } from 'react-native';
 import { createApp } from '../../App';
 import type { Platform } from '../../src/platform/platform';
@@ -10,8 +11,12 @@ export function resizeWindow(width: number, height: number): Promise<void> {
 }
 
 /** Renders the whole app in a 390 × 844 dp window. Requires Jest's fake timers. */
-export async function renderApp(platform: Platform): Promise<void> {
-  const App = createApp(platform);
+export function renderApp(platform: Platform): Promise<void> {
+  return mountApp(createApp(platform));
+}
+
+/** Mounting the same `App` again simulates a recreated Android activity. */
+export async function mountApp(App: ComponentType): Promise<void> {
   await resizeWindow(390, 844);
   render(<App />);
   // The first flush restores the session; the second loads the lazy screen.
