@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { preloadConversationScreen } from './routes';
 
 /** Lets the first screen render before the preload starts. */
-const PRELOAD_DELAY_MS = 300;
+export const PRELOAD_DELAY_MS = 300;
 
 /** Loads the Conversation screen's modules ahead of its first use, since nearly every session opens it. */
 export function usePreloadConversation(): void {

@@ -36,6 +36,13 @@ export function mergeMessages(held: Message[], arrived: Message[]): Message[] {
   return [...byId.values()].sort((a, b) => a.position - b.position);
 }
 
+/** True unless a position is missing between the two ranges. Each must be sorted and contiguous. */
+export function areAdjacent(a: Message[], b: Message[]): boolean {
+  const isGapBetween = (earlier: Message[], later: Message[]): boolean =>
+    (earlier.at(-1)?.position ?? Infinity) + 1 < (later[0]?.position ?? 0);
+  return !isGapBetween(a, b) && !isGapBetween(b, a);
+}
+
 /** Earlier messages stay only if the page reaches them, so none hides a gap. */
 export function withNewestPage(thread: Thread, page: Page<Message>): Thread {
   const start = page.items[0]?.position ?? 0;

@@ -3,6 +3,7 @@ import {
   messageSchema,
   pageSchema,
   runSchema,
+  type Conversation,
   type Message,
   type Page,
   type Run,
@@ -14,6 +15,7 @@ import { messageOf, RefusalError } from '../api/httpErrors';
 import type { Cache } from './cache';
 import { createRuns, type Runs } from './runs';
 import {
+  areAdjacent,
   mergeMessages,
   runOf,
   UNOPENED,
@@ -24,6 +26,8 @@ import {
 import { createThreadCache } from './threadCache';
 
 const PAGE_SIZE = 10;
+/** The last question and its answer, which fill the screen on opening. */
+const PREFETCH_SIZE = 2;
 const THREADS_IN_MEMORY = 20;
 const messagesSchema = pageSchema(messageSchema);
 
@@ -32,6 +36,8 @@ export interface Threads {
   runs: Runs;
   /** Shows the cached messages, then fetches the newest. */
   refresh(conversationId: string): Promise<void>;
+  /** Loads the last turn of an unopened conversation. It stays `stale` until `refresh`, which also reports any error. */
+  prefetch(conversation: Conversation): Promise<void>;
   loadOlder(conversationId: string): Promise<void>;
   add(conversationId: string, messages: Message[]): void;
   forget(conversationId: string): void;
@@ -44,6 +50,8 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
   const runs = createRuns(id => http.get(`/runs/${id}`, runSchema), showRun);
   /** In order of last use. */
   const refreshers = new Map<string, () => Promise<void>>();
+  /** The `updatedAt` of each prefetched thread. Separate, so that a prefetch never evicts an opened one. */
+  const prefetchedVersions = new Map<string, string>();
   const loadingOlder = new Set<string>();
 
   function threadOf(id: string): Thread {
@@ -90,15 +98,17 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
   function forget(id: string): void {
     runs.forget(id);
     saved.write(id, []);
-    if (refreshers.has(id)) {
+    if (refreshers.has(id) || prefetchedVersions.has(id)) {
       update(id, { messages: [], status: 'gone' });
     }
   }
 
-  function requestPage(id: string, cursor?: string): Promise<Page<Message>> {
+  function requestPage(
+    id: string,
+    { cursor, limit = PAGE_SIZE }: { cursor?: string; limit?: number } = {},
+  ): Promise<Page<Message>> {
     const path = `/conversations/${encodeURIComponent(id)}/messages`;
-    const query = { cursor, limit: PAGE_SIZE };
-    return http.get(path, messagesSchema, { query });
+    return http.get(path, messagesSchema, { query: { cursor, limit } });
   }
 
   async function fetchPage(
@@ -107,7 +117,7 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
   ): Promise<Page<Message> | undefined> {
     update(id, { error: undefined });
     try {
-      return await requestPage(id, cursor);
+      return await requestPage(id, { cursor });
     } catch (error) {
       if (error instanceof RefusalError && error.status === 404) {
         forget(id);
@@ -117,10 +127,16 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     }
   }
 
+  function addIfAdjacent(id: string, messages: Message[]): void {
+    if (areAdjacent(threadOf(id).messages, messages)) {
+      add(id, messages);
+    }
+  }
+
   async function loadNewest(id: string): Promise<void> {
     const request = fetchPage(id);
-    if (threadOf(id).messages.length === 0) {
-      add(id, await saved.read(id));
+    if (threadOf(id).status === 'stale') {
+      addIfAdjacent(id, await saved.read(id));
     }
     const page = await request;
     if (page) {
@@ -130,15 +146,38 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     }
   }
 
+  /** Moves `id` to the end of `entries`, and evicts the threads beyond `THREADS_IN_MEMORY`. */
+  function setMostRecent<Value>(
+    entries: Map<string, Value>,
+    id: string,
+    value: Value,
+  ): void {
+    entries.delete(id);
+    entries.set(id, value);
+    for (const evictedId of [...entries.keys()].slice(0, -THREADS_IN_MEMORY)) {
+      entries.delete(evictedId);
+      store.setState({ [evictedId]: UNOPENED });
+    }
+  }
+
   function refresh(id: string): Promise<void> {
     const refresher = refreshers.get(id) ?? coalesce(() => loadNewest(id));
-    refreshers.delete(id);
-    refreshers.set(id, refresher);
-    for (const unused of [...refreshers.keys()].slice(0, -THREADS_IN_MEMORY)) {
-      refreshers.delete(unused);
-      store.setState({ [unused]: UNOPENED });
-    }
+    prefetchedVersions.delete(id);
+    setMostRecent(refreshers, id, refresher);
     return refresher();
+  }
+
+  async function prefetch({ id, updatedAt }: Conversation): Promise<void> {
+    if (refreshers.has(id) || prefetchedVersions.get(id) === updatedAt) {
+      return;
+    }
+    setMostRecent(prefetchedVersions, id, updatedAt);
+    const page = await requestPage(id, { limit: PREFETCH_SIZE }).catch(
+      () => undefined,
+    );
+    if (page && (prefetchedVersions.has(id) || refreshers.has(id))) {
+      addIfAdjacent(id, page.items);
+    }
   }
 
   async function loadOlder(id: string): Promise<void> {
@@ -155,5 +194,5 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     }
   }
 
-  return { store, runs, refresh, loadOlder, add, forget };
+  return { store, runs, refresh, prefetch, loadOlder, add, forget };
 }

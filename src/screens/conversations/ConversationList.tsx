@@ -15,6 +15,7 @@ import { ConversationMenu } from './ConversationMenu';
 import { ConversationRow, rowHeight } from './ConversationRow';
 import { SearchStatus } from './SearchStatus';
 import { useConversationSearch } from './useConversationSearch';
+import { useVisibleRowPrefetch } from './useVisibleRowPrefetch';
 
 interface ConversationListProps {
   /** The sidebar's smaller form. */
@@ -38,6 +39,7 @@ export function ConversationList({
   const length = rowHeight(theme, compact);
   const now = useNow();
   const { items, loaded } = useStore(useServices().conversations.store);
+  const prefetchVisibleRows = useVisibleRowPrefetch();
   const [query, setQuery] = useState('');
   const [menuFor, setMenuFor] = useState<Conversation>();
   const search = useConversationSearch(query.trim(), items);
@@ -90,6 +92,7 @@ export function ConversationList({
         ListEmptyComponent={search ? undefined : withoutRows}
         ListFooterComponent={search && <SearchStatus search={search} />}
         onEndReached={search?.loadMore}
+        onViewableItemsChanged={prefetchVisibleRows}
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

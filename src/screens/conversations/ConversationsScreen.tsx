@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { IconButton, Screen } from '../../components';
 import { ConversationList } from './ConversationList';
+import { DashboardPreloader } from './DashboardPreloader';
 
 export function ConversationsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -26,6 +27,7 @@ export function ConversationsScreen(): ReactElement {
       }
     >
       <ConversationList onOpen={open} />
+      <DashboardPreloader />
     </Screen>
   );
 }

@@ -1,4 +1,10 @@
-import { useContext, useEffect, useState, type ReactElement } from 'react';
+import {
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner, IconButton } from '../../../components';
 import { TileLimitContext } from '../../../dashboard/grid/tileLimit';
@@ -49,7 +55,10 @@ export function TurnList({
   } = useTurnWindow(turnsOf(thread.messages), `${opened.lastId} ${answerId}`);
 
   const initialTileCount = INITIAL_TILE_COUNT[wide ? 'wide' : 'narrow'];
-  const tileLimit = viewportHeight === 0 ? initialTileCount : Infinity;
+  // Deferred, so that rendering the off-screen tiles does not block input.
+  const tileLimit = useDeferredValue(
+    viewportHeight === 0 ? initialTileCount : Infinity,
+  );
 
   const failed = thread.error !== undefined;
   useEffect(() => {

@@ -1,0 +1,30 @@
+import type { Conversation } from '@binnacle/protocol';
+import { useCallback, useEffect, useRef } from 'react';
+import type { ViewToken } from 'react-native';
+import { useServices } from '../../services';
+
+/** Excludes the rows that the user scrolls past. */
+const DEBOUNCE_MS = 150;
+
+type ViewabilityListener = (event: {
+  viewableItems: ViewToken<Conversation>[];
+}) => void;
+
+/** Returns an `onViewableItemsChanged` that prefetches each visible conversation. */
+export function useVisibleRowPrefetch(): ViewabilityListener {
+  const { threads } = useServices();
+  // A ref, because FlatList requires a listener that never changes.
+  const threadsRef = useRef(threads);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => {
+    threadsRef.current = threads;
+    return () => clearTimeout(timerRef.current);
+  }, [threads]);
+
+  return useCallback(({ viewableItems }) => {
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => {
+      viewableItems.forEach(({ item }) => threadsRef.current.prefetch(item));
+    }, DEBOUNCE_MS);
+  }, []);
+}
