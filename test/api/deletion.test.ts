@@ -146,12 +146,10 @@ describe('the purge', () => {
     });
     await client.put('/workspace', { folderUri: marker, folderPath: marker });
     await client.allow('device.files');
-    await answerWithFile(client, `Read ${marker}.txt in my workspace`, marker);
+    const csv = `name,amount\n${marker},1\nother,2\n`;
+    await answerWithFile(client, `Read ${marker}.csv in my workspace`, csv);
     const form = new FormData();
-    form.set(
-      'file',
-      new File([`name,amount\n${marker},1\nother,2\n`], `${marker}.csv`),
-    );
+    form.set('file', new File([csv], `${marker}.csv`));
     const attachment = await client.post('/attachments', form);
     await client.allow('research.web');
     await client.answer(`What is the latest news about ${marker}?`, {

@@ -69,6 +69,8 @@ export interface DataTable {
   columns: string[];
   rows: Cell[][];
   citations?: Citation[];
+  /** Where the complete table is stored. If set, `rows` may hold only its first rows. */
+  storage?: { attachmentId: string; rowCount: number };
 }
 
 /** What a step hands to later steps, the lead card and the next turn. */

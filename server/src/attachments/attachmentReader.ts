@@ -1,11 +1,13 @@
 import type { Database } from '../db/database';
 import type { Source } from '../evidence/source';
 import type { Reading } from '../formats/reading';
+import { loadAttachment } from './attachments';
 import { readBlob, type BlobName } from './blobs';
 import type { AttachmentRecord } from './tables';
 
 /** Opens the content of attachments. A tool that uses it declares `reads: ['files']`. */
 export interface AttachmentReader {
+  loadRecord(userId: string, id: string): Promise<AttachmentRecord>;
   /** The extracted text of a ready attachment, for the evidence module. */
   loadSource(attachment: AttachmentRecord): Promise<Source>;
   /** The rows of `attachment.tables[tableIndex]`. */
@@ -41,6 +43,7 @@ export function createAttachmentReader(db: Database): AttachmentReader {
   }
 
   return {
+    loadRecord: (userId, id) => loadAttachment(db, userId, id),
     async loadSource(attachment) {
       const json = await loadBlob(attachment, 'text');
       const { parts, truncated }: Reading = JSON.parse(json.toString());

@@ -18,6 +18,9 @@ export type ProcessingResult = FileResult | FailedFile;
 type ResultFields = Pick<AttachmentRecord, 'state' | 'mimeType'> &
   Partial<AttachmentRecord>;
 
+type DerivedFileFields = Pick<AttachmentRecord, 'fileName' | 'sizeBytes'> &
+  ({ archiveId: string } | { messageId: string });
+
 function toResultFields(result: ProcessingResult): ResultFields {
   const common = { state: result.status, mimeType: result.mimeType };
   switch (result.status) {
@@ -58,24 +61,36 @@ async function saveContent(
   }
 }
 
+/** Stores `result` as a new attachment that is not an upload, and so is not synced. Returns its id. */
+export async function insertAttachment(
+  scope: UserTransaction,
+  fields: DerivedFileFields,
+  result: ProcessingResult,
+): Promise<string> {
+  const id = randomUUID();
+  await scope.tx.insert(attachments).values({
+    ...toResultFields(result),
+    ...fields,
+    id,
+    userId: scope.userId,
+    fileName: normalizeFileName(fields.fileName),
+    createdAt: scope.now,
+  });
+  if (result.status === 'ready') {
+    await saveContent(scope, id, result);
+  }
+  return id;
+}
+
 async function saveMember(
   scope: UserTransaction,
   archiveId: string,
   member: ArchiveMember,
 ): Promise<void> {
-  const id = randomUUID();
-  await scope.tx.insert(attachments).values({
-    ...toResultFields(member),
-    id,
-    userId: scope.userId,
-    archiveId,
-    fileName: normalizeFileName(member.path),
-    sizeBytes: member.sizeBytes,
-    createdAt: scope.now,
-  });
-  if (member.status === 'ready') {
-    await saveContent(scope, id, member);
-  } else if (member.status === 'unsupported') {
+  const { path: fileName, sizeBytes } = member;
+  const fields = { archiveId, fileName, sizeBytes };
+  const id = await insertAttachment(scope, fields, member);
+  if (member.status === 'unsupported') {
     await saveBlob(scope, id, 'original', member.bytes);
   }
 }

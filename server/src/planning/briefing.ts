@@ -1,4 +1,5 @@
 import { toLocalTime } from '@binnacle/protocol';
+import { countTotalRows } from '../agents/dataTable';
 import type { Output, Task } from '../agents/tool';
 import { describeAttachments } from '../attachments/describeAttachments';
 import { describeMemories } from '../memory/recall';
@@ -64,9 +65,11 @@ function describeOutput(
 ): string {
   return [
     ...findings.map(({ text }, index) => `(${index + 1}) ${text}`),
-    ...tables.flatMap(({ name, columns, rows }) => [
-      `${name} (${rows.length} rows)`,
-      ...[columns, ...rows.slice(0, maxRows)].map(row => row.join(' | ')),
+    ...tables.flatMap(table => [
+      `${table.name} (${countTotalRows(table)} rows)`,
+      ...[table.columns, ...table.rows.slice(0, maxRows)].map(row =>
+        row.join(' | '),
+      ),
     ]),
   ].join('\n');
 }

@@ -3,11 +3,12 @@ import { extractNumbers } from '../../analysis/extractNumbers';
 import type { ColumnProfile } from '../../analysis/profileTables';
 import type { QueryScope, QueryTable } from '../../analysis/query';
 import type { AttachmentReader } from '../../attachments/attachmentReader';
+import type { AttachmentRecord } from '../../attachments/tables';
 import { distinctBy } from '../../evidence/lists';
 import { createOverlapScorer } from '../../evidence/text/terms';
 import type { TableSummary } from '../../formats/fileContent';
 import type { Isolation } from '../../isolation/isolation';
-import type { Intent, StepContext, Task } from '../tool';
+import type { DataTable, Intent, StepContext, Task } from '../tool';
 
 export interface DataServices {
   attachments: AttachmentReader;
@@ -60,8 +61,26 @@ export function getDisplayName(table: TableOrigin): string {
   return [table.fileName, getSheetName(table)].filter(Boolean).join(' › ');
 }
 
-function listAttachedTables(
+function listStoredTables(
   { attachments }: DataServices,
+  file: AttachmentRecord,
+  origin: Omit<TableOrigin, 'summary'>,
+): TableCandidate[] {
+  return file.tables
+    .map((summary, index) => ({
+      ...origin,
+      summary,
+      loadParquet: () => attachments.loadParquet(file, index),
+    }))
+    .sort(
+      (a, b) =>
+        Number('unpivotedFrom' in b.summary) -
+        Number('unpivotedFrom' in a.summary),
+    );
+}
+
+function listAttachedTables(
+  services: DataServices,
   task: Task,
 ): TableCandidate[] {
   // A file that was sent again supersedes its earlier version.
@@ -74,40 +93,47 @@ function listAttachedTables(
   return task.attachments
     .filter(file => file.messagePosition === latestPositions.get(file.fileName))
     .flatMap(file =>
-      file.tables
-        .map((summary, index) => ({
-          summary,
-          fileName: file.fileName,
-          citations: [],
-          loadParquet: () => attachments.loadParquet(file, index),
-        }))
-        .sort(
-          (a, b) =>
-            Number('unpivotedFrom' in b.summary) -
-            Number('unpivotedFrom' in a.summary),
-        ),
+      listStoredTables(services, file, {
+        fileName: file.fileName,
+        citations: [],
+      }),
     );
 }
 
-async function listInputTables(
-  { isolation }: DataServices,
-  { inputs, signal }: StepContext,
+async function loadInputTable(
+  services: DataServices,
+  input: DataTable,
+  { task, signal }: StepContext,
 ): Promise<TableCandidate[]> {
-  const conversions = inputs
+  const { attachments, isolation } = services;
+  const { storage, citations = [] } = input;
+  if (storage) {
+    const file = await attachments.loadRecord(
+      task.userId,
+      storage.attachmentId,
+    );
+    return listStoredTables(services, file, { citations });
+  }
+  const tables = await isolation.run('convertTable', input, {
+    deadlineMs: TASK_TIMEOUT_MS,
+    signal,
+  });
+  return tables.map(({ parquet, ...summary }) => ({
+    summary,
+    citations,
+    loadParquet: async () => parquet,
+  }));
+}
+
+async function listInputTables(
+  services: DataServices,
+  step: StepContext,
+): Promise<TableCandidate[]> {
+  const candidates = step.inputs
     .flatMap(({ tables = [] }) => tables)
     .filter(({ rows }) => rows.length > 0)
-    .map(async input => {
-      const tables = await isolation.run('convertTable', input, {
-        deadlineMs: TASK_TIMEOUT_MS,
-        signal,
-      });
-      return tables.map(({ parquet, ...summary }) => ({
-        summary,
-        citations: input.citations ?? [],
-        loadParquet: async () => parquet,
-      }));
-    });
-  return (await Promise.all(conversions)).flat();
+    .map(input => loadInputTable(services, input, step));
+  return (await Promise.all(candidates)).flat();
 }
 
 /** Tables named in the question come first. Ties keep their order, so the newest wins. */

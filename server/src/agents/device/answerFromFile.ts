@@ -6,7 +6,6 @@ import { summarise } from '../../evidence/summarise';
 import { cardOf } from '../../evidence/tiles/card';
 import { ANSWER_SLOT, joinPieces, type Piece } from '../../evidence/view';
 import { writeAnswer } from '../../evidence/writeAnswer';
-import type { Isolation } from '../../isolation/isolation';
 import {
   createOmissionsNotice,
   createUnreadableProblem,
@@ -16,13 +15,14 @@ import { countCharacters } from '../files/loadSources';
 import type { StepContext, StepResult } from '../tool';
 import { collectContents } from './collectContents';
 import { renderTables } from './renderTables';
+import { storeSourceTables, type TableServices } from './storeSourceTables';
 
-export interface FileServices {
+export interface FileServices extends TableServices {
   parseFile: FileParser;
-  isolation: Isolation;
 }
 
 interface FileRequest {
+  runId: string;
   path: string;
   bytes: Uint8Array;
   /** What to find in the file, or "" for all of it. */
@@ -62,14 +62,14 @@ async function renderText(
   });
 }
 
-/** Parses a workspace file into cited findings and complete tables. */
+/** Parses a workspace file into cited findings and stored tables. */
 export async function answerFromFile(
-  { parseFile, isolation }: FileServices,
-  { path, bytes, topic }: FileRequest,
+  services: FileServices,
+  { runId, path, bytes, topic }: FileRequest,
   step: StepContext,
 ): Promise<StepResult> {
   const file = { fileName: posix.basename(path), bytes };
-  const parsed = await parseFile(step.task.userId, file, step.signal);
+  const parsed = await services.parseFile(step.task.userId, file, step.signal);
   const getLabel = await loadFileLabels(step.language, step.model);
   const { sources, tables, omissions, truncations } = collectContents(
     path,
@@ -80,7 +80,8 @@ export async function answerFromFile(
     throw createUnreadableProblem(omissions, getLabel);
   }
 
-  const pieces = await renderTables(isolation, tables, step);
+  const storedTables = await storeSourceTables(services, runId, tables, step);
+  const pieces = await renderTables(storedTables, step);
   const documents = sources.filter(source =>
     tables.every(table => table.source !== source),
   );

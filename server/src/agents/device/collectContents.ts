@@ -1,14 +1,32 @@
 import type { Source } from '../../evidence/source';
-import type { FileResult } from '../../formats/fileContent';
+import type { FileResult, Table } from '../../formats/fileContent';
 import type { FileLabels } from '../files/labels';
 import type { Omission } from '../files/loadSources';
-import type { SourceTable } from './renderTables';
+
+export interface SourceTable {
+  table: Table;
+  /** The same values with one row per period, if `table` has one column per period. */
+  unpivotedTables: Table[];
+  source: Source;
+}
 
 interface FileContents {
   sources: Source[];
   tables: SourceTable[];
   omissions: Omission[];
   truncations: Omission[];
+}
+
+function groupTables(tables: Table[], source: Source): SourceTable[] {
+  return tables
+    .filter(({ unpivotedFrom }) => !unpivotedFrom)
+    .map(table => ({
+      table,
+      unpivotedTables: tables.filter(
+        ({ unpivotedFrom }) => unpivotedFrom === table.name,
+      ),
+      source,
+    }));
 }
 
 /** Flattens the file at `path`, or each of its members if it is an archive. */
@@ -44,9 +62,7 @@ export function collectContents(
         parts,
       };
       sources.push(source);
-      // The data agent derives the unpivoted form again from the original table.
-      const originals = file.tables.filter(table => !table.unpivotedFrom);
-      tables.push(...originals.map(table => ({ table, source })));
+      tables.push(...groupTables(file.tables, source));
       if (truncated) {
         truncations.push({ fileName, reason: getLabel('truncated') });
       }

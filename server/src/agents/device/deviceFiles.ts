@@ -14,7 +14,7 @@ import { renderListing } from './renderListing';
 
 async function renderRequest(
   services: FileServices,
-  { operation, path, destination, data }: CompletedRequest,
+  { runId, operation, path, destination, data }: CompletedRequest,
   topic: string,
   step: StepContext,
 ): Promise<StepResult> {
@@ -23,7 +23,7 @@ async function renderRequest(
   }
   if (operation === 'read' && data?.type === 'file') {
     const bytes = Buffer.from(data.base64, 'base64');
-    return answerFromFile(services, { path, bytes, topic }, step);
+    return answerFromFile(services, { runId, path, bytes, topic }, step);
   }
   if (operation === 'list' || operation === 'read') {
     throw new Problem('no_data', 'Your device sent nothing back. Try again.');

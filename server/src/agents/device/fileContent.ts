@@ -10,9 +10,17 @@ import {
 import { storable } from '../../db/storable';
 import { distinctBy } from '../../evidence/lists';
 import { Problem } from '../../problem';
+import { countTotalRows, hasAllRows } from '../dataTable';
 import type { DataTable, Finding, Output } from '../tool';
 
-const MAX_MARKDOWN_ROWS = 1000;
+export const MAX_MARKDOWN_ROWS = 1000;
+
+function createTooLongProblem(): Problem {
+  return new Problem(
+    'too_large',
+    `That is too long to save. A file can have up to ${MAX_WORKSPACE_WRITE_LENGTH.toLocaleString('en')} characters.`,
+  );
+}
 
 function formatInline(cell: Cell): string {
   return typeof cell === 'string'
@@ -20,11 +28,13 @@ function formatInline(cell: Cell): string {
     : String(cell ?? '');
 }
 
-function formatTable({ name, columns, rows }: DataTable): string {
+function formatTable(table: DataTable): string {
+  const { name, columns, rows } = table;
+  const totalRowCount = countTotalRows(table);
   const includedRows = rows.slice(0, MAX_MARKDOWN_ROWS);
   const rowRange =
-    includedRows.length < rows.length
-      ? ` (1–${includedRows.length} / ${rows.length})`
+    includedRows.length < totalRowCount
+      ? ` (1–${includedRows.length} / ${totalRowCount})`
       : '';
   const lines = [
     columns.map(formatInline),
@@ -83,6 +93,9 @@ function composeCsv(inputs: Output[]): string {
       'There is no table to save as CSV. Ask for a .md file instead.',
     );
   }
+  if (!hasAllRows(table)) {
+    throw createTooLongProblem();
+  }
   return formatCsv(table.columns, table.rows);
 }
 
@@ -102,10 +115,7 @@ export function composeFileContent(
   const content =
     extension === '.csv' ? composeCsv(inputs) : composeMarkdown(text, inputs);
   if (content.length > MAX_WORKSPACE_WRITE_LENGTH) {
-    throw new Problem(
-      'too_large',
-      `That is too long to save. A file can have up to ${MAX_WORKSPACE_WRITE_LENGTH.toLocaleString('en')} characters.`,
-    );
+    throw createTooLongProblem();
   }
   return storable(content);
 }

@@ -1,5 +1,5 @@
 import type { TaskRegistry } from '../../isolation/messages';
 
 export const deviceAgentTasks = {
-  readTableRows: async () => (await import('./readTableRows')).readTableRows,
+  readFirstRows: async () => (await import('./readFirstRows')).readFirstRows,
 } satisfies TaskRegistry;

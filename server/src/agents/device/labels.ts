@@ -13,6 +13,4 @@ export const loadDeviceLabels = definePhrases({
   file: 'File',
   directory: 'Folder',
   partial: 'The first {shownCount} of {totalCount}.',
-  tooManyCells:
-    'It has too many rows to analyse from the workspace. Attach it to a message instead.',
 });

@@ -3,6 +3,7 @@ import {
   MAX_ENTRY_TITLE_LENGTH,
 } from '@binnacle/protocol';
 import { storable } from '../../db/storable';
+import { hasAllRows } from '../dataTable';
 import type { DataTable, Output } from '../tool';
 import type { JournalLabels } from './labels';
 
@@ -36,15 +37,17 @@ export function composeEntryBody(
   inputs: Output[],
   getLabel: JournalLabels,
 ): EntryBody {
+  const tables = inputs.flatMap(input => input.tables ?? []);
   const paragraphs = [
     text,
     ...inputs.flatMap(({ findings }) => findings.map(finding => finding.text)),
     formatSources(inputs, getLabel),
-    ...inputs.flatMap(({ tables = [] }) => tables.map(formatTable)),
+    ...tables.map(formatTable),
   ];
   const fullText = [...new Set(paragraphs)].filter(Boolean).join('\n\n');
   return {
     body: storable(fullText.slice(0, MAX_ENTRY_BODY_LENGTH)),
-    isTruncated: fullText.length > MAX_ENTRY_BODY_LENGTH,
+    isTruncated:
+      fullText.length > MAX_ENTRY_BODY_LENGTH || !tables.every(hasAllRows),
   };
 }
