@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useContext,
   useEffect,
   type ReactElement,
@@ -36,7 +37,8 @@ export function Screen({
   const columnStyle = useColumnStyle('prose');
   const insets = useSafeAreaInsets();
   const { leading, aboveTabBar, setTitle } = useContext(ScreenPlaceContext);
-  useEffect(() => setTitle?.(title), [setTitle, title]);
+  // `setTitle` re-renders the navigator, which must not delay the screen's first paint.
+  useEffect(() => startTransition(() => setTitle?.(title)), [setTitle, title]);
 
   const safeAreaPadding = {
     paddingTop: insets.top,

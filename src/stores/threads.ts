@@ -175,6 +175,7 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     const page = await requestPage(id, { limit: PREFETCH_SIZE }).catch(
       () => undefined,
     );
+    // The thread may have been evicted during the request.
     if (page && (prefetchedVersions.has(id) || refreshers.has(id))) {
       addIfAdjacent(id, page.items);
     }

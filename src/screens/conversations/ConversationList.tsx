@@ -39,7 +39,7 @@ export function ConversationList({
   const length = rowHeight(theme, compact);
   const now = useNow();
   const { items, loaded } = useStore(useServices().conversations.store);
-  const prefetchVisibleRows = useVisibleRowPrefetch();
+  const prefetchVisibleRows = useVisibleRowPrefetch(items);
   const [query, setQuery] = useState('');
   const [menuFor, setMenuFor] = useState<Conversation>();
   const search = useConversationSearch(query.trim(), items);

@@ -5,13 +5,16 @@ import { useServices } from '../../services';
 
 /** Excludes the rows that the user scrolls past. */
 const DEBOUNCE_MS = 150;
+const LEADING_ROW_COUNT = 3;
 
 type ViewabilityListener = (event: {
   viewableItems: ViewToken<Conversation>[];
 }) => void;
 
 /** Returns an `onViewableItemsChanged` that prefetches each visible conversation. */
-export function useVisibleRowPrefetch(): ViewabilityListener {
+export function useVisibleRowPrefetch(
+  conversations: Conversation[],
+): ViewabilityListener {
   const { threads } = useServices();
   // A ref, because FlatList requires a listener that never changes.
   const threadsRef = useRef(threads);
@@ -20,6 +23,11 @@ export function useVisibleRowPrefetch(): ViewabilityListener {
     threadsRef.current = threads;
     return () => clearTimeout(timerRef.current);
   }, [threads]);
+
+  // At launch, FlatList reports its visible rows only once the app is idle.
+  useEffect(() => {
+    conversations.slice(0, LEADING_ROW_COUNT).forEach(threads.prefetch);
+  }, [threads, conversations]);
 
   return useCallback(({ viewableItems }) => {
     clearTimeout(timerRef.current);
