@@ -1,4 +1,3 @@
-import { isDeepStrictEqual as isSame } from 'node:util';
 import type { Run, RunEvent } from '@binnacle/protocol';
 
 type Unnumbered<Event> = Event extends unknown
@@ -6,9 +5,15 @@ type Unnumbered<Event> = Event extends unknown
   : never;
 type Events = Generator<Unnumbered<RunEvent>>;
 
+/** Compares JSON, because a saved value has lost its undefined properties. */
+function isSame(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
 function* dashboardEvents(before: Run, after: Run): Events {
   for (const component of after.components) {
-    if (!before.components.some(earlier => isSame(earlier, component))) {
+    const earlier = before.components.find(({ id }) => id === component.id);
+    if (!isSame(earlier, component)) {
       yield { type: 'component', component };
     }
   }
