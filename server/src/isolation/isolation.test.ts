@@ -54,6 +54,15 @@ test('a task that arrives during a warm-up starts no second child', async () => 
   expect(onSpawn).toHaveBeenCalledOnce();
 });
 
+test('a warm-up for many tasks starts the lane’s two children', async () => {
+  const onSpawn = vi.fn();
+  subscribe('child_process', onSpawn);
+  isolation.warm('pid', 'quick', 6);
+  await isolation.run('pid', null, quick);
+  unsubscribe('child_process', onSpawn);
+  expect(onSpawn).toHaveBeenCalledTimes(2);
+});
+
 test.each([
   ['spin', 100, 'too_slow'],
   ['hoardBuffers', 50_000, 'too_large'],

@@ -33,8 +33,8 @@ export interface Isolation<Tasks extends TaskRegistry = typeof isolatedTasks> {
     input: Parameters<Loaded<Tasks[Name]>>[0],
     options: RunOptions,
   ): Promise<Awaited<ReturnType<Loaded<Tasks[Name]>>>>;
-  /** Gets a child ready for a task whose input is still on its way. */
-  warm(name: keyof Tasks & string, lane: Lane): void;
+  /** Starts children for `taskCount` tasks whose input is still on its way. */
+  warm(name: keyof Tasks & string, lane: Lane, taskCount?: number): void;
   close(): Promise<void>;
 }
 
@@ -60,12 +60,15 @@ export function createIsolation<
       ) as Promise<never>;
     },
 
-    warm(name, lane) {
+    warm(name, lane, taskCount = 1) {
       if (!pools[lane].inUse) {
-        warmups[lane] = pools[lane]
-          .use(child => child.loadTask(name))
-          // The run that follows meets the same failure, and reports it.
-          .catch(() => undefined);
+        const length = Math.min(taskCount, LANES[lane].processes);
+        // The run that follows meets the same failure, and reports it.
+        warmups[lane] = Promise.allSettled(
+          Array.from({ length }, () =>
+            pools[lane].use(child => child.loadTask(name)),
+          ),
+        );
       }
     },
 

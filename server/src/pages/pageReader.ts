@@ -19,8 +19,8 @@ export interface PageReader {
     signal: AbortSignal,
     options?: ReadOptions,
   ): Promise<Source>;
-  /** Loads the parser ahead of a read that is about to come. */
-  warm(): void;
+  /** Loads the parser ahead of `pageCount` reads. */
+  warm(pageCount: number): void;
 }
 
 const MAX_PDF_PAGES = 500;
@@ -46,8 +46,8 @@ export function createPageReader({
     return (await downloader)(url, signal);
   }
 
-  function warm(format: Download['format'] = 'html'): void {
-    isolation.warm(PARSERS[format].task, PARSERS[format].lane);
+  function warmParser(format: Download['format'], pageCount: number): void {
+    isolation.warm(PARSERS[format].task, PARSERS[format].lane, pageCount);
   }
 
   function parse(
@@ -64,7 +64,7 @@ export function createPageReader({
   }
 
   return {
-    warm,
+    warm: pageCount => warmParser('html', pageCount),
 
     async read(
       address,
@@ -75,7 +75,7 @@ export function createPageReader({
       if (!url) {
         throw pageProblem('page_address');
       }
-      warm(/\.pdf$/i.test(url.pathname) ? 'pdf' : 'html');
+      warmParser(/\.pdf$/i.test(url.pathname) ? 'pdf' : 'html', 1);
       const page = await download(
         url,
         downloadSignal ? AbortSignal.any([signal, downloadSignal]) : signal,

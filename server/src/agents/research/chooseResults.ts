@@ -1,6 +1,6 @@
 import type { SearchResult } from './searchReply';
 
-const MAX_SOURCES = 6;
+export const MAX_SOURCES = 6;
 const PER_SITE = 2;
 /** Small, so that each query's best result outranks one that several put low. */
 const RANK_OFFSET = 2;

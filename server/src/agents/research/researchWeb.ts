@@ -4,6 +4,7 @@ import { ANSWER_SLOT } from '../../evidence/view';
 import { writeAnswer } from '../../evidence/writeAnswer';
 import type { PageReader } from '../../pages/pageReader';
 import type { Tool } from '../tool';
+import { MAX_SOURCES } from './chooseResults';
 import { findResults } from './findResults';
 import { noSources, withOlderNote } from './notes';
 import { describeQueries, readingProgress } from './progress';
@@ -43,7 +44,7 @@ export function createResearchWeb(
       const topic = queries.join('; ');
       const timeRange = args.recent === 'no' ? undefined : args.recent;
 
-      pages.warm();
+      pages.warm(MAX_SOURCES);
       const found = await findResults(search, { queries, timeRange }, step);
       const visits = await readResults(
         pages,
