@@ -1,5 +1,6 @@
 import { WALL_DATE } from '@binnacle/protocol';
 import * as z from 'zod';
+import { createNoticeTile } from '../agents/noticeTile';
 import type { Output, Tile, View } from '../agents/tool';
 import { definePhrases, type Say } from '../model/phrases';
 import { withoutFalseClaims, withoutReferences } from './ownWords';
@@ -57,18 +58,17 @@ function isRealDate(at: string): boolean {
   return String(date.toJSON()).startsWith(at);
 }
 
-function tileOf(part: Part, index: number, say: Labels): Tile {
-  const place = {
+function createTile(part: Part, index: number, say: Labels): Tile {
+  const slot = {
     key: index === 0 ? 'reply' : `reply-${index}`,
     section: 'answer',
   } as const;
   if (part.type === 'cannot') {
-    const payload = {
+    return createNoticeTile({
+      ...slot,
       title: say('nothingDone'),
-      body: say('cannot'),
-      tone: 'notice',
-    } as const;
-    return { ...place, type: 'card', payload };
+      text: say('cannot'),
+    });
   }
   const heading = { title: part.title || say('reply') };
   const caption = say('unchecked');
@@ -78,7 +78,7 @@ function tileOf(part: Part, index: number, say: Labels): Tile {
       const named =
         part.type === 'draft' ? { title: say('draft', heading) } : heading;
       return {
-        ...place,
+        ...slot,
         type: 'card',
         payload: { ...named, body: part.body, tone: 'unchecked' },
       };
@@ -89,14 +89,14 @@ function tileOf(part: Part, index: number, say: Labels): Tile {
         columns.map((_, column) => row[column] || null),
       );
       return {
-        ...place,
+        ...slot,
         type: 'table',
         payload: { ...heading, columns, rows, caption },
       };
     }
     case 'timeline':
       return {
-        ...place,
+        ...slot,
         type: 'timeline',
         payload: { ...heading, items: part.items, caption },
       };
@@ -113,7 +113,7 @@ function sentencesOf(tile: Tile): string[] {
 export function presentParts(written: Part[], say: Labels): View & Output {
   const kept = written.filter(part => part.type !== 'card' || part.body !== '');
   const parts: Part[] = kept.length > 0 ? kept : [{ type: 'cannot' }];
-  const tiles = parts.map((part, index) => tileOf(part, index, say));
+  const tiles = parts.map((part, index) => createTile(part, index, say));
   return {
     tiles,
     findings: tiles

@@ -1,5 +1,5 @@
 import { escapeMarkdown } from '@binnacle/protocol';
-import type { Tile } from '../agents/tool';
+import { createNoticeTile } from '../agents/noticeTile';
 import { writeLead } from '../evidence/writeLead';
 import { mayRead } from '../permissions/gate';
 import { listPermissions } from '../permissions/permissions';
@@ -17,16 +17,11 @@ import {
 import type { RunRecord } from './tables';
 import type { Work, WorkContext } from './work';
 
-const NOTHING_WRITTEN: Tile = {
+const NOTHING_WRITTEN = createNoticeTile({
   key: 'unwritten',
-  type: 'card',
-  section: 'notices',
-  payload: {
-    title: 'The writing was left out',
-    body: 'It would have had to guess at the results that are missing.',
-    tone: 'notice',
-  },
-};
+  title: 'The writing was left out',
+  text: 'It would have had to guess at the results that are missing.',
+});
 
 function questionBack(title: string, ask: string): Contribution {
   const payload = { title, body: escapeMarkdown(ask) };

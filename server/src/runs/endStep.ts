@@ -1,11 +1,11 @@
-import {
-  escapeMarkdown,
-  type AuditEntry,
-  type AuditFacts,
-  type CardAction,
-  type PrivateOrigin,
+import type {
+  AuditEntry,
+  AuditFacts,
+  CardAction,
+  PrivateOrigin,
 } from '@binnacle/protocol';
-import type { StepResult, StepSuspension, Tile } from '../agents/tool';
+import { createNoticeTile } from '../agents/noticeTile';
+import type { StepResult, StepSuspension } from '../agents/tool';
 import { appendAudit } from '../audit/appendAudit';
 import type { RunChange } from './changeRun';
 import type { StepRecord } from './records';
@@ -77,17 +77,13 @@ export function abandonStep(
   action?: CardAction,
 ): void {
   const outcome = status === 'denied' ? "wasn't used" : "didn't finish";
-  const notice: Tile = {
+  const title = `${step.name} ${outcome}`;
+  const notice = createNoticeTile({
     key: NOTICE_KEY,
-    type: 'card',
-    section: 'notices',
-    payload: {
-      title: `${step.name} ${outcome}`,
-      body: escapeMarkdown(reason),
-      tone: 'notice',
-      action,
-    },
-  };
+    title,
+    text: reason,
+    action,
+  });
   step.status = status;
   step.endedAt = now.toISOString();
   step.summary = undefined;

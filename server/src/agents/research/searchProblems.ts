@@ -31,6 +31,6 @@ export function searchRefused(status: number): Problem {
 export function enginesBlocked(engines: string[]): Problem {
   return new Problem(
     'search_blocked',
-    `The search found nothing because its engines are blocked or not answering: ${engines.join(', ')}. Try again in a few minutes.`,
+    `The search found nothing, and these engines are blocked or not answering: ${engines.join(', ')}. Try again in a few minutes, or with other words.`,
   );
 }
