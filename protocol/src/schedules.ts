@@ -13,6 +13,8 @@ export const MAX_TASK_PROMPT_LENGTH = 2000;
 export const MAX_DAY_OF_MONTH = 28;
 /** Android keeps at most 50 pending notification triggers, and each task uses one. */
 export const MAX_TASKS_PER_USER = 50;
+/** The error code for a change whose `basePrompt` is out of date. */
+export const TASK_CONFLICT_CODE = 'task_conflict';
 // Keeps nextRunAt within four-digit years in every time zone.
 const MAX_DATE = '9998-12-31';
 
@@ -74,7 +76,10 @@ export const newTaskSchema = taskInputSchema.extend({
 });
 export type NewTask = z.infer<typeof newTaskSchema>;
 
-export const taskChangeSchema = taskInputSchema.partial();
+export const taskChangeSchema = taskInputSchema.partial().extend({
+  /** The prompt that `prompt` was edited from. If the stored one differs, the change is refused. */
+  basePrompt: textSchema(MAX_TASK_PROMPT_LENGTH).optional(),
+});
 export type TaskChange = z.infer<typeof taskChangeSchema>;
 
 export const taskPlanSchema = z.object({

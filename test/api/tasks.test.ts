@@ -68,6 +68,26 @@ describe('POST /tasks', () => {
   });
 });
 
+describe('PATCH /tasks/:id with basePrompt', () => {
+  test('refuses to replace a prompt that another device changed', async () => {
+    const { user, task, taskPath, fetchTask } = await createTaskFixture(server);
+    await user.patch(taskPath, { prompt: 'Bergen' });
+    const { status } = await user.request('PATCH', taskPath, {
+      prompt: 'Leeds',
+      basePrompt: task.prompt,
+    });
+    expect(status).toBe(409);
+    expect((await fetchTask()).prompt).toBe('Bergen');
+  });
+
+  test('accepts a repeated request', async () => {
+    const { user, task, taskPath } = await createTaskFixture(server);
+    const change = { prompt: 'Leeds', basePrompt: task.prompt };
+    await user.patch(taskPath, change);
+    expect((await user.patch(taskPath, change)).prompt).toBe('Leeds');
+  });
+});
+
 describe('a once task without a date', () => {
   test('moves to the next occurrence of a changed timeOfDay', async () => {
     const { user, taskPath } = await createTaskFixture(server, {

@@ -168,7 +168,7 @@ export const VALID_REQUESTS: Record<string, InputFactory<RequestInput>> = {
   'GET /services/:service/status': () => ({ params: { service: 'search' } }),
   'GET /sync': () => ({ query: { since: '1', epoch: 'epoch' } }),
   'POST /tasks': () => ({ body: { ...TASK, id: NEW_ID } }),
-  'PATCH /tasks/:id': () => ({ body: TASK }),
+  'PATCH /tasks/:id': () => ({ body: { ...TASK, basePrompt: TASK.prompt } }),
   'PUT /workspace': () => ({ body: { ...FOLDER, supported: true } }),
   'PUT /workspace/requests/:id/data': () => ({
     body: {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   MAX_TASKS_PER_USER,
+  TASK_CONFLICT_CODE,
   type NewTask,
   type TaskChange,
 } from '@binnacle/protocol';
@@ -47,6 +48,24 @@ async function resolveConversationId(
   return id;
 }
 
+/** A stored prompt equal to the new one is no conflict, so a request can be retried. */
+function assertNoPromptConflict(
+  stored: TaskRecord,
+  { prompt, basePrompt }: TaskChange,
+): void {
+  if (
+    basePrompt !== undefined &&
+    stored.prompt !== basePrompt &&
+    stored.prompt !== prompt
+  ) {
+    throw new Problem(
+      TASK_CONFLICT_CODE,
+      `Another device changed this task to “${stored.prompt}”. Save again to replace that.`,
+      409,
+    );
+  }
+}
+
 export async function updateTask(
   scope: UserTransaction,
   taskId: string,
@@ -57,6 +76,7 @@ export async function updateTask(
   await startRunIfDue(scope, await loadTaskRecord(tx, userId, taskId));
 
   const stored = await loadTaskRecord(tx, userId, taskId);
+  assertNoPromptConflict(stored, change);
   const task = { ...stored, active: stored.nextRunAt !== null, ...change };
   // lastRunAt is later than now if this process's clock lags the scheduler's.
   const after = task.lastRunAt && task.lastRunAt > now ? task.lastRunAt : now;

@@ -1,6 +1,8 @@
+import { TASK_CONFLICT_CODE } from '@binnacle/protocol';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { shallow } from 'zustand/shallow';
+import { RefusalError } from '../../../api/httpErrors';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../services';
@@ -10,6 +12,7 @@ import {
   type TaskFormErrors,
   type TaskFormValues,
 } from './formValues';
+import { buildTaskChange } from './taskChange';
 
 interface TaskFormState {
   values: TaskFormValues;
@@ -34,16 +37,30 @@ export function useTaskForm(
   const [values, setValues] = useState(initialValues);
   const [submitted, setSubmitted] = useState(false);
   const [savedTaskId, setSavedTaskId] = useState<string>();
+  const [hasShownConflict, setHasShownConflict] = useState(false);
   const request = useAttempt();
   // Re-renders every minute, so that nextRunAt stays current.
   useNow();
   const { errors, nextRunAt } = validateForm(values, new Date());
 
+  async function saveChanges(id: string): Promise<void> {
+    const change = buildTaskChange(initialValues, values);
+    const basePrompt = hasShownConflict ? undefined : change.basePrompt;
+    try {
+      await tasks.updateTask(id, { ...change, basePrompt });
+    } catch (error) {
+      if (error instanceof RefusalError && error.code === TASK_CONFLICT_CODE) {
+        setHasShownConflict(true);
+      }
+      throw error;
+    }
+  }
+
   async function saveTask(): Promise<void> {
     // Called before any await: browsers prompt only during a user gesture.
     void taskAlerts.requestPermission();
     if (taskId) {
-      await tasks.updateTask(taskId, toTaskInput(values));
+      await saveChanges(taskId);
     } else {
       await tasks.createTask({ ...toTaskInput(values), id: newTaskId });
     }
