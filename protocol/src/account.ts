@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { devicePlatformSchema } from './auth';
-import { idSchema, instantSchema } from './common';
+import { idSchema, instantSchema, ownerIdSchema } from './common';
 
 export const userSchema = z.object({
   id: idSchema,
@@ -30,6 +30,7 @@ export const deletionLookupSchema = z.object({ deleted: z.boolean() });
 
 export const deviceSchema = z.object({
   id: idSchema,
+  userId: ownerIdSchema,
   platform: devicePlatformSchema,
   signedInAt: instantSchema,
   lastSeenAt: instantSchema,

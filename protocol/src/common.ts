@@ -3,6 +3,9 @@ import { toLocalTime } from './zonedTime';
 
 // Lower case, as PostgreSQL gives ids back, so that they compare equal as text.
 export const idSchema = z.uuid().toLowerCase();
+
+/** A record's `userId`. Every reply has it, but a record that a device created or cached may not. */
+export const ownerIdSchema = idSchema.optional();
 export const instantSchema = z.iso.datetime({ offset: true });
 
 // With the `u` flag, \p{Surrogate} matches only halves that lack their partner.

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, textSchema } from './common';
+import { idSchema, instantSchema, ownerIdSchema, textSchema } from './common';
 
 const MAX_TITLE_LENGTH = 120;
 
@@ -8,6 +8,7 @@ export type ConversationScope = z.infer<typeof scopeSchema>;
 
 export const conversationSchema = z.object({
   id: idSchema,
+  userId: ownerIdSchema,
   title: z.string(),
   pinned: z.boolean(),
   scope: scopeSchema,

@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { idSchema, instantSchema } from './common';
+import { idSchema, instantSchema, ownerIdSchema } from './common';
 
 export const formatHandlerSchema = z.object({
   id: idSchema,
+  userId: ownerIdSchema,
   mimeType: z.string(),
   /** The format as shown to the user, such as ".gpx". */
   formatName: z.string(),

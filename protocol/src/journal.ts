@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, textSchema } from './common';
+import { idSchema, instantSchema, ownerIdSchema, textSchema } from './common';
 import { truncateText } from './truncateText';
 
 export const MAX_ENTRY_TITLE_LENGTH = 120;
@@ -56,6 +56,7 @@ export type JournalVersion = z.infer<typeof journalVersionSchema>;
 
 export const journalEntrySchema = journalVersionSchema.extend({
   id: idSchema,
+  userId: ownerIdSchema,
   /** The number of revisions that lost a conflict and can be restored. */
   versionCount: z.int(),
 });

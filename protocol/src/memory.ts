@@ -1,12 +1,13 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, textSchema } from './common';
+import { idSchema, instantSchema, ownerIdSchema, textSchema } from './common';
 
 export const MAX_MEMORY_LENGTH = 500;
 
 export const memorySchema = z.object({
   id: idSchema,
+  userId: ownerIdSchema,
   text: z.string(),
-  /** Null for a memory that the user added. The conversation may have been deleted. */
+  /** Null for a memory added outside a conversation. The conversation may have been deleted. */
   sourceConversationId: idSchema.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -18,3 +19,8 @@ export const memoryInputSchema = z.object({
     .trim()
     .min(1, 'Write what should be remembered.'),
 });
+
+export const newMemorySchema = memoryInputSchema.extend({
+  sourceConversationId: idSchema.nullish(),
+});
+export type NewMemory = z.infer<typeof newMemorySchema>;

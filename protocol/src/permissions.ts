@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { instantSchema } from './common';
+import { instantSchema, ownerIdSchema } from './common';
 
 export const agentSchema = z.enum([
   'research',
@@ -19,6 +19,7 @@ export const permissionAnswerSchema = z.enum(['once', 'always', 'deny']);
 export type PermissionAnswer = z.infer<typeof permissionAnswerSchema>;
 
 export const toolPermissionSchema = z.object({
+  userId: ownerIdSchema,
   tool: z.string(),
   agent: agentSchema,
   name: z.string(),

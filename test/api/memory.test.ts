@@ -47,6 +47,27 @@ async function deleteAllMemories() {
   }
 }
 
+describe('POST /memories', () => {
+  const text = 'I cycle';
+
+  test('stores sourceConversationId', async () => {
+    await user.post('/memories', {
+      text,
+      sourceConversationId: conversationId,
+    });
+    expect(await listMemories()).toMatchObject([
+      { sourceConversationId: conversationId },
+    ]);
+  });
+
+  test('returns 404 for another user’s conversation', async () => {
+    const otherUser = await signIn(server);
+    const { id } = await otherUser.post('/conversations', {});
+    const memory = { text, sourceConversationId: id };
+    expect((await user.request('POST', '/memories', memory)).status).toBe(404);
+  });
+});
+
 describe('remembering', () => {
   test('a stated fact is stored with its conversation', async () => {
     await ask('I live in Bergen.');

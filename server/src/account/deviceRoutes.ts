@@ -29,6 +29,7 @@ async function listDevices(
     .orderBy(desc(devices.lastSeenAt));
   return rows.map(({ device, signedInAt }) => ({
     id: device.id,
+    userId,
     platform: device.platform,
     signedInAt: signedInAt.toISOString(),
     lastSeenAt: device.lastSeenAt.toISOString(),

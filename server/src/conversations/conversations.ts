@@ -19,6 +19,7 @@ import { updateConversation } from './updateConversation';
 
 export const conversationFields = {
   id: conversations.id,
+  userId: conversations.userId,
   title: conversations.title,
   pinned: conversations.pinned,
   scope: conversations.scope,

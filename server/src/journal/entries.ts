@@ -20,6 +20,7 @@ export function toEntry(row: typeof journalEntries.$inferSelect): JournalEntry {
   const updatedAt = row.updatedAt.toISOString();
   return {
     id,
+    userId: row.userId,
     revision,
     date,
     title,

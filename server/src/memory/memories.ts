@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AuditEntry, Memory } from '@binnacle/protocol';
+import type { AuditEntry, Memory, NewMemory } from '@binnacle/protocol';
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
 import type { Database } from '../db/database';
@@ -19,6 +19,7 @@ interface SourceRun {
 export function toMemory(record: MemoryRecord): Memory {
   return {
     id: record.id,
+    userId: record.userId,
     text: record.text,
     sourceConversationId: record.sourceConversationId,
     createdAt: record.createdAt.toISOString(),
@@ -61,7 +62,7 @@ async function recordChange(
 
 export async function createMemory(
   scope: UserTransaction,
-  text: string,
+  { text, sourceConversationId = null }: NewMemory,
   run?: SourceRun,
 ): Promise<MemoryRecord> {
   const { tx, userId, now } = scope;
@@ -77,7 +78,7 @@ export async function createMemory(
     userId,
     text,
     revision: randomUUID(),
-    sourceConversationId: run?.conversationId ?? null,
+    sourceConversationId,
     createdAt: now,
     updatedAt: now,
   };

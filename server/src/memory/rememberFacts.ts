@@ -47,7 +47,11 @@ async function storeFact(
   if (stored.length >= MAX_MEMORY_COUNT) {
     return undefined;
   }
-  const created = await createMemory(change, text, run);
+  const created = await createMemory(
+    change,
+    { text, sourceConversationId: run.conversationId },
+    run,
+  );
   memory.stated.push(created.revision);
   return { text };
 }

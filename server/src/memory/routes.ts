@@ -1,10 +1,12 @@
 import {
   memoryInputSchema,
   memorySchema,
+  newMemorySchema,
   pageSchema,
 } from '@binnacle/protocol';
 import { loadUser } from '../account/users';
 import type { Context } from '../context';
+import { loadConversation } from '../conversations/conversations';
 import { inUserTransaction, type UserTransaction } from '../db/userTransaction';
 import type { Api } from '../http/api';
 import { idParams } from '../http/schemas';
@@ -26,10 +28,7 @@ async function assertMemoryEnabled(scope: UserTransaction): Promise<void> {
 
 /** Listing and deleting work while memory is off, so the user can always remove a fact. */
 export function registerMemoryRoutes(api: Api, context: Context): void {
-  const writeSchema = {
-    body: memoryInputSchema,
-    response: { 200: memorySchema },
-  };
+  const response = { 200: memorySchema };
 
   api.get(
     '/memories',
@@ -39,16 +38,26 @@ export function registerMemoryRoutes(api: Api, context: Context): void {
     }),
   );
 
-  api.post('/memories', { schema: writeSchema }, ({ caller, body }) =>
-    inUserTransaction(context, caller.userId, async scope => {
-      await assertMemoryEnabled(scope);
-      return toMemory(await createMemory(scope, body.text));
-    }),
+  api.post(
+    '/memories',
+    { schema: { body: newMemorySchema, response } },
+    ({ caller, body }) =>
+      inUserTransaction(context, caller.userId, async scope => {
+        if (body.sourceConversationId) {
+          await loadConversation(
+            scope.tx,
+            scope.userId,
+            body.sourceConversationId,
+          );
+        }
+        await assertMemoryEnabled(scope);
+        return toMemory(await createMemory(scope, body));
+      }),
   );
 
   api.patch(
     '/memories/:id',
-    { schema: { ...writeSchema, params: idParams } },
+    { schema: { params: idParams, body: memoryInputSchema, response } },
     ({ caller, params, body }) =>
       inUserTransaction(context, caller.userId, async scope => {
         // Updating first makes an unknown id a 404; the assertion rolls the update back.

@@ -31,6 +31,7 @@ export async function listPermissions(
     const stored = rows.find(row => row.tool === tool.id);
     return {
       ...describeTool(tool),
+      userId,
       decision: stored?.decision ?? 'unset',
       updatedAt: stored?.updatedAt.toISOString() ?? null,
     };
