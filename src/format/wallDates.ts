@@ -1,7 +1,7 @@
 import { WALL_DATE } from '@binnacle/protocol';
 import { dateFormatter } from './formatters';
 
-const START_OF_YEAR = '0000-01-01T00:00:00';
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 const MONTH = { year: 'numeric', month: 'short' } as const;
 const DAY = { ...MONTH, day: 'numeric' } as const;
@@ -20,10 +20,13 @@ export function wallTime(date: string): number {
   if (!WALL_DATE.test(date)) {
     return NaN;
   }
-  const full = date + START_OF_YEAR.slice(date.length);
-  const time = Date.parse(`${full}Z`);
-  // Engines roll 30 February over into March.
-  return new Date(time).getUTCDate() === Number(full.slice(8, 10)) ? time : NaN;
+  // A date without a time is already parsed as UTC.
+  const parsed = new Date(date.length > DATE_LENGTH ? `${date}Z` : date);
+  // Engines carry an out-of-range field over, such as 30 February into March.
+  const isInRange =
+    parsed.getUTCMonth() + 1 === Number(date.slice(5, 7) || 1) &&
+    parsed.getUTCDate() === Number(date.slice(8, 10) || 1);
+  return isInRange ? parsed.getTime() : NaN;
 }
 
 export function formatWallTime(

@@ -13,26 +13,33 @@ interface SearchTerm {
 
 type ColumnMatcher = (rowIndex: number, term: SearchTerm) => boolean;
 
-/** Formatting is slow, so each distinct cell is formatted once, on demand. */
-function createColumnMatcher(column: Column): ColumnMatcher {
+function getSearchText(cell: Cell, column: Column): string {
+  const displayedText = cellText(cell, column);
+  return normalizeText(
+    displayedText === cell ? cell : `${displayedText} ${cell}`,
+  );
+}
+
+/** Caches by row, since text cells are mostly distinct and hashing them is slow. */
+function createTextMatcher(column: Column): ColumnMatcher {
+  let searchTexts: string[] | undefined;
+  return (rowIndex, { word }) => {
+    searchTexts ??= column.cells.map(cell => getSearchText(cell ?? '', column));
+    return searchTexts[rowIndex]?.includes(word) ?? false;
+  };
+}
+
+/** Formatting is slow, so each distinct number or date is formatted once, on demand. */
+function createFormattedMatcher(column: Column): ColumnMatcher {
   const searchTexts = new Map<Cell, string>();
   return (rowIndex, { word, canMatchNumber }) => {
     const cell = column.cells[rowIndex] ?? '';
     if (typeof cell === 'number' && !canMatchNumber) {
       return false;
     }
-    const storedText = String(cell);
-    if (storedText.includes(word)) {
-      return true;
-    }
     let searchText = searchTexts.get(cell);
     if (searchText === undefined) {
-      const displayedText = cellText(cell, column);
-      searchText = normalizeText(
-        displayedText === storedText
-          ? storedText
-          : `${displayedText} ${storedText}`,
-      );
+      searchText = getSearchText(cell, column);
       searchTexts.set(cell, searchText);
     }
     return searchText.includes(word);
@@ -46,7 +53,11 @@ function createColumnMatcher(column: Column): ColumnMatcher {
 export function createRowFilter(
   columns: Column[],
 ): (rows: SortedList, query: string) => SortedList {
-  const matchers = columns.map(createColumnMatcher);
+  const matchers = columns.map(column =>
+    column.type === 'text'
+      ? createTextMatcher(column)
+      : createFormattedMatcher(column),
+  );
   return (rows, query) => {
     const terms = splitWords(normalizeText(query)).map(word => ({
       word,

@@ -17,23 +17,29 @@ export function createLazySortedList(
   unsortedItems: number[],
   compare: (a: number, b: number) => number,
 ): SortedList {
-  const items = Uint32Array.from(unsortedItems);
+  const items = new Uint32Array(unsortedItems);
   // 1 where the item is in its final position. The last element is a sentinel.
   const finalFlags = new Uint8Array(items.length + 1).fill(1, -1);
 
+  function swapItems(a: number, b: number): void {
+    const item = items[a] ?? 0;
+    items[a] = items[b] ?? 0;
+    items[b] = item;
+  }
+
   function partitionRange(start: number, end: number): void {
-    const range = items.subarray(start, end);
     // A random pivot keeps the expected time linear for every input order.
-    const pivot = range[Math.floor(Math.random() * range.length)] ?? 0;
-    const lowerItems: number[] = [];
-    const higherItems: number[] = [];
-    range.forEach(item => {
-      if (item !== pivot) {
-        (compare(item, pivot) < 0 ? lowerItems : higherItems).push(item);
+    swapItems(start, start + Math.floor(Math.random() * (end - start)));
+    const pivot = items[start] ?? 0;
+    let pivotPosition = start;
+    for (let position = start + 1; position < end; position += 1) {
+      if (compare(items[position] ?? 0, pivot) < 0) {
+        pivotPosition += 1;
+        swapItems(pivotPosition, position);
       }
-    });
-    range.set(lowerItems.concat(pivot, higherItems));
-    finalFlags[start + lowerItems.length] = 1;
+    }
+    swapItems(start, pivotPosition);
+    finalFlags[pivotPosition] = 1;
   }
 
   return {
