@@ -20,7 +20,7 @@ const MIB = 2 ** 20;
 const LOAD_TIMEOUT_MS = 60_000;
 /** By default, V8 lets garbage grow to several times the live heap. */
 const HEAP_GROWTH_FLAGS = [
-  '--max-semi-space-size=4',
+  '--max-semi-space-size=8',
   '--heap-growing-percent=30',
 ];
 /** V8 aborts when its heap is full. */

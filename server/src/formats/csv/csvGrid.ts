@@ -61,7 +61,8 @@ function parseBlock(
   length = BLOCK_LENGTH,
 ): Block {
   const isLastBlock = start.offset + length >= text.length;
-  const parser = new Papa.Parser({ delimiter, newline: '\n' });
+  // Despite its name, `fastMode` is slower: it calls `String.split` for each row.
+  const parser = new Papa.Parser({ delimiter, newline: '\n', fastMode: false });
   const ignoreLastRow = !isLastBlock;
   const {
     data: rows,

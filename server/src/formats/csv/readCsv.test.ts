@@ -33,6 +33,7 @@ test.each([
   ['windows-1250', '', 'Opłata za prąd'],
   ['windows-1250', '', 'Výběr z účtu'],
   ['windows-1251', '', 'Зарплата'],
+  ['windows-1253', '', 'Λογαριασμός ρεύματος'],
   ['windows-1254', '', 'Doğalgaz faturası'],
   ['shift_jis', '', '名古屋支店'],
 ])('decodes %s with BOM %j', async (encoding, bom, text) => {
@@ -41,6 +42,12 @@ test.each([
     names: ['Name', 'Count'],
     rows: [[text, 5]],
   });
+});
+
+test('decodes a UTF-16LE table without a byte order mark', async () => {
+  const csv = `Date,Name,Amount\n${'2026-03-14,Café Nero,12.50\n'.repeat(12)}`;
+  const { rows } = await parseTable(Buffer.from(csv, 'utf16le'));
+  expect(rows[0]).toEqual(['2026-03-14', 'Café Nero', 12.5]);
 });
 
 test('decodes a file whose first accent is near its end', async () => {

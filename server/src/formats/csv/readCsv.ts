@@ -7,6 +7,8 @@ import { detectDelimiter } from './delimiter';
 
 /** Excel's optional first line. Its line break is kept, so that row numbers match the file. */
 const DELIMITER_DECLARATION = /^"?sep=([^"\n])"?(?=\r?\n)/i;
+/** Excludes the escaped quote in `"a, ""b"""`. */
+const PADDED_QUOTE = /[,;|] +"(?!"[^\s",;|])/;
 const PADDED_QUOTED_FIELD = /(?<=^|[\n,;|\t]) *("[^"]*(?:""[^"]*)*")/g;
 
 export function readCsv({
@@ -28,5 +30,7 @@ export function readCsv({
 
 /** Papa Parse treats a quote as literal text if a space precedes it, as in `a, "b, c"`. */
 function trimQuotedFields(text: string): string {
-  return /[,;|] +"/.test(text) ? text.replace(PADDED_QUOTED_FIELD, '$1') : text;
+  return PADDED_QUOTE.test(text)
+    ? text.replace(PADDED_QUOTED_FIELD, '$1')
+    : text;
 }

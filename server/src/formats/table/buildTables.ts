@@ -1,15 +1,15 @@
 import { Problem } from '../../problem';
 import type { ParsedContent, Table } from '../fileContent';
 import { joinLines } from '../text/joinLines';
-import { mapColumn, type ColumnMapping } from './columnMapping';
-import { applyCurrencyColumns } from './currencyColumn';
+import { createTable } from './createTable';
 import { formatCell, iterateRows, type Grid } from './grid';
 import { readHeader } from './header';
-import { iterateDataRows, scanTable, type TableScan } from './scanTable';
+import { readTable, type ScannedTable } from './readTable';
+import { iterateDataRows, type TableScan } from './scanTable';
 import { splitGrid } from './splitGrid';
 import type { Notation } from './typedValue';
 import { unpivotTable } from './unpivot';
-import { writeTable } from './writeTable';
+import { writeRows } from './writeRows';
 
 const MAX_TABLES_PER_GRID = 100;
 /** Each split of side-by-side tables scans their rows again. */
@@ -24,24 +24,23 @@ export async function buildTables(
   grid: Grid,
   defaultNumberNotation: Notation = 'primary',
 ): Promise<ParsedContent> {
-  const scans = scanTables(grid).sort(
-    (left, right) => countCells(right) - countCells(left),
+  const scannedTables = (await readTables(grid, defaultNumberNotation)).sort(
+    (left, right) => countCells(right.scan) - countCells(left.scan),
   );
+  const tableCount = scannedTables.length;
   const tables: Table[] = [];
-  for (const [index, scan] of scans.entries()) {
+  for (const [index, scanned] of scannedTables.entries()) {
+    const { scan, mappings } = scanned;
     const tableName = index === 0 ? name : `${name} (table ${index + 1})`;
-    const mappings = mapColumns(scan, defaultNumberNotation);
     const layoutNotes = [
-      ...(scans.length > 1 ? [describeRange(scan, scans.length)] : []),
+      ...(tableCount > 1 ? [describeRange(scan, tableCount)] : []),
       ...scan.header.notes,
       ...scan.notes,
     ];
-    const table = await writeTable(tableName, mappings, iterateDataRows(scan));
-    const unpivoted = await unpivotTable(
-      tableName,
-      mappings,
-      iterateDataRows(scan),
-    );
+    const data =
+      scanned.data ?? (await writeRows(mappings, iterateDataRows(scan)));
+    const table = createTable(tableName, mappings, data);
+    const unpivoted = await unpivotTable(tableName, mappings, data);
     for (const output of unpivoted ? [table, unpivoted] : [table]) {
       tables.push({ ...output, notes: [...layoutNotes, ...output.notes] });
     }
@@ -49,61 +48,39 @@ export async function buildTables(
   return { ...joinLines(iterateLines(grid)), tables };
 }
 
-function scanTables(grid: Grid, depth = 0): TableScan[] {
-  const scans: TableScan[] = [];
+async function readTables(
+  grid: Grid,
+  defaultNumberNotation: Notation,
+  depth = 0,
+): Promise<ScannedTable[]> {
+  const tables: ScannedTable[] = [];
   let header = readHeader(grid, 0);
   while (header) {
-    if (scans.length >= MAX_TABLES_PER_GRID) {
+    if (tables.length >= MAX_TABLES_PER_GRID) {
       throw new Problem(
         'too_large',
         `A sheet holds more than ${MAX_TABLES_PER_GRID} separate tables.`,
         422,
       );
     }
-    const scan = scanTable(grid, header);
-    const sides = depth < MAX_SPLIT_DEPTH ? splitGrid(scan) : undefined;
-    scans.push(
-      ...(sides?.flatMap(side => scanTables(side, depth + 1)) ?? [scan]),
-    );
-    header = readHeader(grid, scan.endIndex);
+    const table = await readTable(grid, header, defaultNumberNotation);
+    const sides = depth < MAX_SPLIT_DEPTH ? splitGrid(table.scan) : undefined;
+    if (sides) {
+      for (const side of sides) {
+        tables.push(
+          ...(await readTables(side, defaultNumberNotation, depth + 1)),
+        );
+      }
+    } else {
+      tables.push(table);
+    }
+    header = readHeader(grid, table.scan.endIndex);
   }
-  return scans;
+  return tables;
 }
 
 function countCells({ profile }: TableScan): number {
   return profile.rowCount * profile.columns.length;
-}
-
-/** Omits columns that have neither a label nor data. */
-function mapColumns(
-  { header, profile: { columns }, sectionHeadings }: TableScan,
-  defaultNumberNotation: Notation,
-): ColumnMapping[] {
-  const mappings = columns.flatMap((profile, index) => {
-    const label = header.labels[index];
-    if (!label && profile.filledCount === 0) {
-      return [];
-    }
-    const name = label || `Column ${index + 1}`;
-    return mapColumn(
-      { name, index, profile, unit: header.units[index] },
-      { columns, defaultNumberNotation },
-    );
-  });
-  return [
-    ...applyCurrencyColumns(mappings, columns),
-    ...(sectionHeadings.size > 0 ? [mapSectionColumn(columns.length)] : []),
-  ];
-}
-
-function mapSectionColumn(sourceIndex: number): ColumnMapping {
-  return {
-    column: { name: 'Section', type: 'text', role: 'section' },
-    sourceIndex,
-    convertCell: formatCell,
-    isSummable: false,
-    notes: ['“Section” was added, with the heading above each row.'],
-  };
 }
 
 function describeRange(

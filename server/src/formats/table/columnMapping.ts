@@ -1,6 +1,6 @@
-import type { TableColumn } from '../fileContent';
 import type { ColumnProfile } from './columnProfile';
-import { formatCell, type Cell } from './grid';
+import type { Conversion } from './conversion';
+import type { OutputColumn } from './createTable';
 import {
   describeNotation,
   selectNotation,
@@ -8,18 +8,13 @@ import {
 } from './notation';
 import { isCurrency } from './numberAffixes';
 import { Occurrences } from './occurrences';
-import { parseCell } from './parseCell';
 import { TWO_DIGIT_YEAR_PIVOT } from './parseDate';
-import { resolveValue, type Assumption, type ValueKind } from './typedValue';
+import type { Assumption, ValueKind } from './typedValue';
 
 /** How one output column is computed from a column of the grid. */
-export interface ColumnMapping {
-  column: TableColumn;
+export interface ColumnMapping extends OutputColumn {
   sourceIndex: number;
-  /** Returns text, a number, or epoch milliseconds, according to `column.type`. */
-  convertCell(cell: Cell): string | number | null;
-  isSummable: boolean;
-  notes: string[];
+  conversion: Conversion;
 }
 
 export interface SourceColumn {
@@ -93,12 +88,9 @@ function mapTextColumn({ name, index, profile }: SourceColumn): ColumnMapping {
   return {
     column: { name, type: 'text' },
     sourceIndex: index,
-    convertCell(cell) {
-      const text = formatCell(cell);
-      // The size check avoids hashing every cell.
-      const replacement =
-        replacements.size > 0 ? replacements.get(text) : undefined;
-      return replacement ?? (text || null);
+    conversion: {
+      kind: 'text',
+      ...(replacements.size > 0 && { replacements }),
     },
     isSummable: false,
     notes: [
@@ -136,23 +128,14 @@ function mapTypedColumn(
     profile[otherKind].cells,
     profile.missing,
   ]);
-  const negatesCredits = profile.number.hasPositiveDebits;
+  const negatesCredits = profile.number.isCardStatement;
   return {
     column: {
       name,
       type: kind === 'date' && profile.hasTimeOfDay ? 'datetime' : kind,
     },
     sourceIndex: index,
-    convertCell(cell) {
-      const value = profile.parseCell(cell);
-      if (value?.kind !== kind) {
-        return null;
-      }
-      const resolved = resolveValue(value, choice.notation);
-      return negatesCredits && value.assumption === 'credit'
-        ? -resolved
-        : resolved;
-    },
+    conversion: { kind, notation: choice.notation, negatesCredits },
     isSummable: false,
     notes: [
       ...unparsed.createNotes(
@@ -180,7 +163,7 @@ function mapUnitColumn(
   return {
     column: { name: `${name} unit`, type: 'text', role: 'unit' },
     sourceIndex: index,
-    convertCell: cell => parseCell(cell)?.unit || null,
+    conversion: { kind: 'unit' },
     isSummable: false,
     notes: [
       `“${name}” mixes units (${unitList}), so it has no single total. Each row’s unit is in “${name} unit”.`,

@@ -13,7 +13,7 @@ import {
   type ValueKind,
 } from './typedValue';
 
-const ALPHANUMERIC_CODE = /^(?=.*\d)[A-Za-z\d/_-]+$/;
+const ALPHANUMERIC_CODE = /^[A-Za-z/_-]*?\d[A-Za-z\d/_-]*$/;
 
 /** Statistics on the numbers, or the dates, of one column. */
 class ValueProfile {
@@ -29,10 +29,14 @@ class ValueProfile {
   nonZeroCount = 0;
   private hasNegativeValue = false;
 
-  /** True for a card statement, whose charges are positive and unmarked, unlike its credits. */
-  get hasPositiveDebits(): boolean {
+  /** True if charges are positive and unmarked, and credits are marked. */
+  get isCardStatement(): boolean {
     const creditCount = this.assumptionCounts.get('credit') ?? 0;
-    return !this.hasNegativeValue && creditCount < this.nonZeroCount;
+    return (
+      creditCount > 0 &&
+      !this.hasNegativeValue &&
+      creditCount < this.nonZeroCount
+    );
   }
 
   add(value: TypedValue, cell: Cell, rowIndex: number): void {
@@ -103,15 +107,24 @@ export class ColumnProfile {
       this.number.add(value, cell, rowIndex);
     } else if (value) {
       this.date.add(value, cell, rowIndex);
-      this.hasTimeOfDay ||= resolveValue(value, 'primary') % DAY_MS !== 0;
+      this.hasTimeOfDay ||= !Number.isInteger(
+        resolveValue(value, 'primary') / DAY_MS,
+      );
       this.isMonthlyIfMonthFirst &&=
         new Date(value.alternate).getUTCDate() === 1;
-    } else if (isMissingValue(cell)) {
-      this.missing.add(rowIndex, cell);
     } else {
-      const text = formatCell(cell);
+      this.addText(formatCell(cell), rowIndex);
+    }
+  }
+
+  private addText(text: string, rowIndex: number): void {
+    if (this.spellings.countRepeat(text)) {
       this.text.add(rowIndex, text);
-      this.spellings.add(text);
+    } else if (isMissingValue(text)) {
+      this.missing.add(rowIndex, text);
+    } else {
+      this.text.add(rowIndex, text);
+      this.spellings.addFirst(text);
       this.maxTextLength = Math.max(this.maxTextLength, text.length);
       this.hasOnlyMonthNames &&= parseMonthName(text) !== undefined;
       this.hasIdentifier ||= isIdentifier(text);

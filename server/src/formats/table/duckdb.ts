@@ -73,13 +73,16 @@ export async function withLockedDatabase<Result>(
   return callback(connection).finally(close);
 }
 
-/** Streams rows to Parquet. `fillChunk` is called until it leaves a chunk empty. */
-export async function exportParquet(
+/**
+ * Writes the result of `selectList` over streamed rows to Parquet.
+ * `fillChunk` is called until it leaves a chunk empty.
+ */
+export function exportParquet(
   columns: { name: string; type: DuckDBType }[],
   fillChunk: (chunk: DuckDBDataChunk) => void,
+  selectList = '*',
 ): Promise<Uint8Array> {
-  const { connection, close } = await openDatabase();
-  return withTemporaryPath(async path => {
+  return withDatabase(connection => {
     connection.registerTableFunction(
       DuckDBTableFunction.create({
         name: 'source_rows',
@@ -89,11 +92,43 @@ export async function exportParquet(
         mainFunction: (_info, chunk) => fillChunk(chunk),
       }),
     );
+    return copyToParquet(connection, `SELECT ${selectList} FROM source_rows()`);
+  });
+}
+
+/** Returns the result of `selectList` over the rows of `parquet`. */
+export function transformParquet(
+  parquet: Uint8Array,
+  selectList: string,
+): Promise<Uint8Array> {
+  return withTemporaryPath(async path => {
+    await writeFile(path, parquet);
+    return withDatabase(connection =>
+      copyToParquet(
+        connection,
+        `SELECT ${selectList} FROM read_parquet(${quotedString(path)})`,
+      ),
+    );
+  });
+}
+
+function copyToParquet(
+  connection: DuckDBConnection,
+  query: string,
+): Promise<Uint8Array> {
+  return withTemporaryPath(async path => {
     await connection.run(
-      `COPY (FROM source_rows()) TO ${quotedString(path)} (FORMAT parquet, COMPRESSION zstd, COMPRESSION_LEVEL 1, ROW_GROUP_SIZE ${PARQUET_ROW_GROUP_SIZE})`,
+      `COPY (${query}) TO ${quotedString(path)} (FORMAT parquet, COMPRESSION zstd, COMPRESSION_LEVEL 1, ROW_GROUP_SIZE ${PARQUET_ROW_GROUP_SIZE})`,
     );
     return readFile(path);
-  }).finally(close);
+  });
+}
+
+async function withDatabase<Result>(
+  callback: ConnectionCallback<Result>,
+): Promise<Result> {
+  const { connection, close } = await openDatabase();
+  return callback(connection).finally(close);
 }
 
 async function openDatabase(): Promise<OpenDatabase> {

@@ -72,6 +72,9 @@ export function findFirstColumn(row: Row): number {
 }
 
 export function formatCell(cell: Cell = ''): string {
+  if (typeof cell === 'string') {
+    return cell;
+  }
   if (cell instanceof Date) {
     return cell
       .toISOString()

@@ -1,16 +1,17 @@
-const MAX_ENTRIES = 8192;
+/** Enough for the dates of 89 years. */
+const MAX_ENTRIES = 32_768;
 
-/** Caches the results of `compute`, and stops caching once the keys prove too diverse for it to pay. */
-export function memoize<Key, Result>(
-  compute: (key: Key) => Result,
-): (key: Key) => Result {
-  const cache = new Map<Key, { result: Result }>();
+/** Caches the results of `compute`. A full cache is cleared. */
+export function memoize<Result>(
+  compute: (key: string) => Result,
+): (key: string) => Result {
+  const cache = new Map<string, { result: Result }>();
   return key => {
-    if (cache.size === MAX_ENTRIES) {
-      return compute(key);
-    }
     let entry = cache.get(key);
     if (!entry) {
+      if (cache.size === MAX_ENTRIES) {
+        cache.clear();
+      }
       entry = { result: compute(key) };
       cache.set(key, entry);
     }

@@ -25,6 +25,12 @@ export function parseMonthName(text: string): number | undefined {
   return monthsByName.get(normalizeName(text));
 }
 
+/** Returns the names that `parseMonthName` accepts, in lower case. */
+export function listMonthNames(): string[] {
+  monthsByName ??= buildMonthIndex();
+  return [...monthsByName.keys()];
+}
+
 function normalizeName(name: string): string {
   return name.trim().toLowerCase().replace(/\.$/, '');
 }

@@ -12,6 +12,8 @@ interface Affixes {
   assumption?: Assumption;
 }
 
+export const NO_AFFIXES: Affixes = { unit: '', sign: 1, exponent: '' };
+
 const CURRENCY =
   /^(?:[A-Z]{0,2}\p{Sc}|USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|CNY|RMB|HKD|SGD|INR|KRW|SEK|NOK|DKK|PLN|CZK|HUF|RON|TRY|RUB|UAH|BRL|MXN|ZAR|AED|ILS|THB|IDR|kr\.?|Fr\.|Rs\.?|Rp|zł|Kč|Ft|TL|lei|руб\.?|р\.|грн\.?|лв\.?|円|元|원)$/u;
 const MEASUREMENT_UNIT =

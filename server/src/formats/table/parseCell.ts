@@ -1,12 +1,13 @@
 import type { Cell } from './grid';
 import { parseDate } from './parseDate';
-import { parseNumber, parsePlainNumber } from './parseNumber';
-import type { TypedValue } from './typedValue';
+import { parseNumber, parsePlainInteger } from './parseNumber';
+import { createValue, type TypedValue } from './typedValue';
 
 export type CellParser = (cell: Cell) => TypedValue | undefined;
 
 const MAX_VALUE_LENGTH = 48;
-const DIGIT = /[\d０-９]/;
+/** Some programs print all the digits of a double. */
+const LONG_DECIMAL = /^-?\d+\.\d+$/;
 const FULL_WIDTH_CHARACTER = /[！-～￠-￦]/;
 const MISSING_VALUE =
   /^(?:\p{Sc}? ?[-–—.?]{1,3} ?\p{Sc}?|n[/.]?a\.?|nan|null|none|nil|-?inf(?:inity)?|\\N|#[A-Z/0]+[!?]|#N\/A|#{3,})$/iu;
@@ -14,20 +15,15 @@ const MISSING_VALUE =
 /** Returns undefined for empty and text cells. */
 export function parseCell(cell: Cell = ''): TypedValue | undefined {
   if (typeof cell === 'string') {
-    return parsePlainNumber(cell) ?? parseText(cell);
+    return parsePlainInteger(cell) ?? parseText(cell);
   }
   if (typeof cell === 'number') {
-    return { kind: 'number', primary: cell, alternate: cell };
+    return createValue('number', cell, cell);
   }
   if (cell instanceof Date) {
-    return { kind: 'date', primary: cell.getTime(), alternate: cell.getTime() };
+    return createValue('date', cell.getTime(), cell.getTime());
   }
-  return {
-    kind: 'number',
-    primary: cell.value,
-    alternate: cell.value,
-    unit: cell.unit,
-  };
+  return createValue('number', cell.value, cell.value, undefined, cell.unit);
 }
 
 /** True for placeholders such as "n/a", "-" and spreadsheet error codes. */
@@ -58,8 +54,8 @@ export function isYearSequence(cells: Cell[]): boolean {
 }
 
 function parseText(text: string): TypedValue | undefined {
-  if (text.length > MAX_VALUE_LENGTH || !DIGIT.test(text)) {
-    return undefined;
+  if (text.length > MAX_VALUE_LENGTH) {
+    return LONG_DECIMAL.test(text) ? parseNumber(text) : undefined;
   }
   // NFKC on the whole string would turn a superscript footnote mark into a digit.
   const halfWidth = FULL_WIDTH_CHARACTER.test(text)

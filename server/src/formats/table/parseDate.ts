@@ -1,6 +1,7 @@
+import { convertDigits, parseInteger } from './digits';
 import { memoize } from './memoize';
-import { parseMonthName } from './monthNames';
-import type { TypedValue } from './typedValue';
+import { listMonthNames, parseMonthName } from './monthNames';
+import { createValue, type TypedValue } from './typedValue';
 
 export const DAY_MS = 86_400_000;
 export const TWO_DIGIT_YEAR_PIVOT = 50;
@@ -38,10 +39,15 @@ const DATE_FORMATS = [
     `${YEAR}[-/ ]?Q(?<quarter>[1-4])`,
   ].map(compileFormat),
 ];
-const LEADING_WORD = /^\p{L}{3,}/u;
-const LEADING_WEEKDAY = new RegExp(`^${WEEKDAY_PREFIX}`, 'i');
+const MONTH_PREFIXES = new Set(listMonthNames().map(name => name.slice(0, 3)));
+/** Rejects text such as "Customer 4711" without trying each format. */
+const DATE_START = new RegExp(
+  String.raw`^(?:q|(?:${WEEKDAY_PREFIX}|${[...MONTH_PREFIXES].join('|')})\D*)?\d`,
+  'i',
+);
+/** Captures hour, minute, second, meridiem and UTC offset. Named groups would double the cost of a match. */
 const TIME_SUFFIX =
-  /(?:T|,? (?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-5]\d(?:\.\d+)?))? ?(?<meridiem>[ap]m)? ?(?:Z|UTC|GMT)?(?<offset>[-+]\d\d:?(?:\d\d)?)?$/i;
+  /(?:T|,? (?:at )?)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))? ?([ap]m)? ?(?:Z|UTC|GMT)?([-+]\d\d:?(?:\d\d)?)?$/i;
 
 /** Timestamps are mostly distinct, but their dates repeat. */
 const parseCachedDate = memoize(parseCalendarDate);
@@ -50,23 +56,23 @@ type Fields = Partial<Record<string, string>>;
 
 /** Parses `text` day first (`primary`) and month first (`alternate`). A month or quarter is its first day. */
 export function parseDate(text: string): TypedValue | undefined {
-  if (startsWithOtherWord(text)) {
+  if (!DATE_START.test(text)) {
     return undefined;
   }
   const time = text.includes(':') ? TIME_SUFFIX.exec(text) : null;
   const date = parseCachedDate(text.slice(0, time?.index));
-  if (!date || !time?.groups) {
+  if (!date || !time) {
     return date;
   }
   // Conversion to UTC would move rows near midnight into another day or month.
-  const timeMs = getTimeOfDayMs(time.groups);
-  const hasOffset = /[1-9]/.test(time.groups.offset ?? '');
-  return {
-    kind: 'date',
-    primary: date.primary + timeMs,
-    alternate: date.alternate + timeMs,
-    assumption: hasOffset ? 'utc_offset' : date.assumption,
-  };
+  const timeMs = getTimeOfDayMs(time);
+  const offset = time[5];
+  return createValue(
+    'date',
+    date.primary + timeMs,
+    date.alternate + timeMs,
+    offset && /[1-9]/.test(offset) ? 'utc_offset' : date.assumption,
+  );
 }
 
 /** Converts a serial number of the 1900 date system to epoch milliseconds, to the second. */
@@ -89,14 +95,6 @@ export function createTimestamp(
   return isValid ? timestamp : NaN;
 }
 
-/** Rejects text such as "Customer 4711" without trying each format. */
-function startsWithOtherWord(text: string): boolean {
-  const word = LEADING_WORD.exec(text)?.[0];
-  return (
-    word !== undefined && !LEADING_WEEKDAY.test(word) && !parseMonthName(word)
-  );
-}
-
 function compileFormat(source: string): RegExp {
   return new RegExp(`^${source}$`, 'iu');
 }
@@ -117,7 +115,7 @@ function parseCalendarDate(text: string): TypedValue | undefined {
     return undefined;
   }
   const assumption = fields.year?.length === 2 ? 'two_digit_year' : undefined;
-  return { kind: 'date', primary, alternate, assumption };
+  return createValue('date', primary, alternate, assumption);
 }
 
 function expandYear(year: number): number {
@@ -134,16 +132,14 @@ function getMonth({ month, monthName, quarter }: Fields): number {
   return quarter ? Number(quarter) * 3 - 2 : Number(month);
 }
 
-function getTimeOfDayMs({
-  hour,
-  minute,
-  second = '0',
-  meridiem,
-}: Fields): number {
+function getTimeOfDayMs(time: RegExpExecArray): number {
+  const { 1: hour = '', 2: minute = '', 3: second = '0', 4: meridiem } = time;
   const afternoonHours = meridiem?.toLowerCase() === 'pm' ? 12 : 0;
-  const hours = meridiem ? (Number(hour) % 12) + afternoonHours : Number(hour);
+  const hours = meridiem
+    ? (parseInteger(hour) % 12) + afternoonHours
+    : parseInteger(hour);
   return (
-    (hours * 60 + Number(minute)) * MINUTE_MS +
-    Math.round(Number(second) * 1000)
+    (hours * 60 + parseInteger(minute)) * MINUTE_MS +
+    Math.round(convertDigits(second, '.') * 1000)
   );
 }

@@ -2,7 +2,7 @@ import { formatCell, iterateRows, type Grid, type Row } from './grid';
 import type { Header } from './header';
 import { isTypedTableHeader } from './headerDetection';
 import { selectCellParsers } from './cellParsers';
-import { TableProfile } from './tableProfile';
+import { TableProfile, type ParsedRow } from './tableProfile';
 import { TableScanner, type RowLayout } from './tableScanner';
 
 export interface TableScan extends RowLayout {
@@ -13,12 +13,30 @@ export interface TableScan extends RowLayout {
   endIndex: number;
 }
 
-/** The first pass: profiles the data rows below `header`, up to the next table or the end of `grid`. */
-export function scanTable(grid: Grid, header: Header): TableScan {
+/** Profiles the data rows below `header`, up to the next table, the end of `grid` or `maxEndIndex`. */
+export function scanTable(
+  grid: Grid,
+  header: Header,
+  maxEndIndex: number,
+): TableScan {
+  const rows = scanRows(grid, header, maxEndIndex);
+  let result = rows.next();
+  while (!result.done) {
+    result = rows.next();
+  }
+  return result.value;
+}
+
+/** Like `scanTable`, and yields each data row as soon as it is classified. */
+export function* scanRows(
+  grid: Grid,
+  header: Header,
+  maxEndIndex = Infinity,
+): Generator<ParsedRow, TableScan> {
   const profile = new TableProfile(selectCellParsers(grid, header));
   const scanner = new TableScanner(header, profile, grid.sumFormulaIndexes);
   let endIndex = header.dataStartIndex;
-  for (const row of iterateRows(grid, header.dataStartIndex)) {
+  for (const row of iterateRows(grid, header.dataStartIndex, maxEndIndex)) {
     const followsBlankRow = row.index > endIndex;
     const canStartTable =
       endIndex > header.dataStartIndex &&
@@ -33,11 +51,16 @@ export function scanTable(grid: Grid, header: Header): TableScan {
       scanner.addRow(profile.parseRow(row, followsBlankRow));
     }
     endIndex = row.index + 1;
+    for (let dataRow; (dataRow = scanner.dataRowQueue.shift());) {
+      yield dataRow;
+    }
   }
-  return { grid, header, profile, endIndex, ...scanner.finishScan() };
+  const layout = scanner.finishScan();
+  yield* scanner.dataRowQueue;
+  return { grid, header, profile, endIndex, ...layout };
 }
 
-/** In a table with sections, each row gets its section's heading as an extra last cell. */
+/** Parses the rows of a finished scan again. In a table with sections, each row gets its section's heading as an extra last cell. */
 export function* iterateDataRows({
   grid,
   header,
@@ -45,7 +68,7 @@ export function* iterateDataRows({
   endIndex,
   excludedIndexes,
   sectionHeadings,
-}: TableScan): Generator<Row> {
+}: TableScan): Generator<ParsedRow> {
   let heading: string | undefined;
   for (const row of iterateRows(grid, header.dataStartIndex, endIndex)) {
     if (excludedIndexes.has(row.index)) {
@@ -55,7 +78,7 @@ export function* iterateDataRows({
     if (heading) {
       row.cells[profile.columns.length] = heading;
     }
-    yield row;
+    yield profile.parseRow(row, false);
   }
 }
 

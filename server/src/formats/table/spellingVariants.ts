@@ -5,28 +5,43 @@ const WORDS = /^\p{L}[\p{L} ]{2,40}\.?$/u;
 
 /** Finds the values of a category column that differ only in letter case, character width or a final period. */
 export class SpellingVariants {
-  private readonly counts = new Map<string, number>();
+  private readonly counters = new Map<string, { count: number }>();
 
-  add(text: string): void {
-    if (this.counts.size <= MAX_DISTINCT_VALUES) {
-      this.counts.set(text, (this.counts.get(text) ?? 0) + 1);
+  /** Counts `text` if it was added before, and returns whether it was. */
+  countRepeat(text: string): boolean {
+    const counter = this.isCategorical ? this.counters.get(text) : undefined;
+    if (counter) {
+      counter.count += 1;
     }
+    return counter !== undefined;
+  }
+
+  addFirst(text: string): void {
+    if (this.isCategorical) {
+      this.counters.set(text, { count: 1 });
+    }
+  }
+
+  private get isCategorical(): boolean {
+    return this.counters.size <= MAX_DISTINCT_VALUES;
   }
 
   /** Incomplete for a column with more than `MAX_DISTINCT_VALUES` values. */
   listValues(): string[] {
-    return [...this.counts.keys()];
+    return [...this.counters.keys()];
   }
 
   /** Maps each variant to the most frequent spelling. */
   getReplacements(): Map<string, string> {
     const replacements = new Map<string, string>();
-    if (this.counts.size > MAX_DISTINCT_VALUES) {
+    if (!this.isCategorical) {
       return replacements;
     }
     const spellingsByKey = new Map<string, string>();
-    const entries = [...this.counts].filter(([text]) => WORDS.test(text));
-    for (const [text] of entries.sort(([, left], [, right]) => right - left)) {
+    const entries = [...this.counters].filter(([text]) => WORDS.test(text));
+    for (const [text] of entries.sort(
+      ([, left], [, right]) => right.count - left.count,
+    )) {
       const key = text.normalize('NFKC').toLowerCase().replace(/\.$/, '');
       const spelling = spellingsByKey.get(key);
       if (spelling) {

@@ -1,7 +1,6 @@
 import { Problem } from '../../problem';
 import { ColumnProfile } from './columnProfile';
 import { findFirstColumn, type Row } from './grid';
-import { memoize } from './memoize';
 import { parseCell, type CellParser } from './parseCell';
 import type { TypedValue } from './typedValue';
 
@@ -30,9 +29,7 @@ export class TableProfile {
 
   constructor(cellParsers: CellParser[]) {
     assertColumnCount(cellParsers.length);
-    this.columns = cellParsers.map(
-      parser => new ColumnProfile(memoize(parser)),
-    );
+    this.columns = cellParsers.map(parser => new ColumnProfile(parser));
   }
 
   parseRow(
@@ -47,7 +44,9 @@ export class TableProfile {
 
   addRow({ cells, values, index }: ParsedRow): void {
     this.rowCount += 1;
-    this.ensureColumns(cells.findLastIndex(cell => cell !== '') + 1);
+    if (cells.length > this.columns.length) {
+      this.ensureColumns(cells.findLastIndex(cell => cell !== '') + 1);
+    }
     cells.forEach((cell, columnIndex) =>
       this.columns[columnIndex]?.add(cell, values[columnIndex], index),
     );
@@ -93,7 +92,7 @@ export class TableProfile {
   private ensureColumns(columnCount: number): void {
     assertColumnCount(columnCount);
     while (this.columns.length < columnCount) {
-      this.columns.push(new ColumnProfile(memoize(parseCell)));
+      this.columns.push(new ColumnProfile(parseCell));
     }
   }
 }

@@ -9,6 +9,8 @@ export interface RowLayout {
   excludedIndexes: Set<number>;
   /** By grid index. Empty unless headings divide all data rows into sections. */
   sectionHeadings: Map<number, string>;
+  /** False if a data row was classified after a row below it. */
+  isInGridOrder: boolean;
   notes: string[];
 }
 
@@ -16,6 +18,8 @@ const MAX_FOOTER_ROWS = 50;
 
 /** Adds a table's data rows to `profile`, and records why each other row was excluded. */
 export class TableScanner {
+  /** The rows that were classified as data. The caller removes them. */
+  readonly dataRowQueue: ParsedRow[] = [];
   private readonly classifier: RowClassifier;
   private readonly excludedIndexes = new Set<number>();
   private readonly excluded = {
@@ -29,6 +33,7 @@ export class TableScanner {
   /** Rows whose role depends on whether more data follows them. */
   private pendingRows: ParsedRow[] = [];
   private lastDataIndex = -1;
+  private isInGridOrder = true;
   private leadingTotal: ParsedRow | undefined;
   private leadingHeading: ParsedRow | undefined;
   private readonly sectionHeadings = new Map<number, string>();
@@ -91,6 +96,7 @@ export class TableScanner {
     return {
       excludedIndexes: this.excludedIndexes,
       sectionHeadings: hasSections ? this.sectionHeadings : new Map(),
+      isInGridOrder: this.isInGridOrder,
       notes: [
         ...this.excluded.total.createNotes('Kept out of sums, as totals'),
         ...this.excluded.note.createNotes('Not counted, as notes or headings'),
@@ -154,9 +160,12 @@ export class TableScanner {
 
   private addDataRow(row: ParsedRow): void {
     this.profile.addRow(row);
+    this.dataRowQueue.push(row);
+    this.isInGridOrder &&= row.index > this.lastDataIndex;
     this.lastDataIndex = Math.max(this.lastDataIndex, row.index);
     if (
       this.header.row &&
+      row.cells.length > this.header.labels.length &&
       row.cells.findLastIndex(cell => cell !== '') >= this.header.labels.length
     ) {
       this.overlongRows.addRow(row);

@@ -9,7 +9,7 @@ const LABEL_PATTERNS = [
   // Matches "Total North" and "North total", and so names such as "Total Wine".
   {
     kind: 'qualified_total',
-    source: `^(?:${TOTAL_WORDS})[ :.(]| (?:sub)?total:?$`,
+    source: `^(?:(?:${TOTAL_WORDS})[ :.(]|.* (?:sub)?total:?$)`,
   },
   {
     kind: 'mean',

@@ -21,6 +21,17 @@ export interface TypedValue extends Record<Notation, number> {
   assumption?: Assumption;
 }
 
+/** Gives every value the same object shape, which keeps the per-cell code monomorphic. */
+export function createValue(
+  kind: ValueKind,
+  primary: number,
+  alternate: number,
+  assumption?: Assumption,
+  unit?: string,
+): TypedValue {
+  return { kind, primary, alternate, assumption, unit };
+}
+
 /** Returns the value in `notation`, or in the only notation that is valid. */
 export function resolveValue(
   { primary, alternate }: TypedValue,

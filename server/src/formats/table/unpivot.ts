@@ -1,10 +1,14 @@
+import { quotedIdentifier, quotedString } from '@duckdb/node-api';
+import { sum } from 'simple-statistics';
 import type { Table } from '../fileContent';
 import { mapColumn, type ColumnMapping } from './columnMapping';
 import { ColumnProfile } from './columnProfile';
-import type { Cell, Row } from './grid';
+import { convertCell } from './conversion';
+import { transformParquet } from './duckdb';
 import { parseMonthName } from './monthNames';
 import { isYear, parseCell } from './parseCell';
-import { writeTable } from './writeTable';
+import { createTable, listColumns, type OutputColumn } from './createTable';
+import { formatCast, type TableData } from './writeRows';
 
 const MIN_PERIOD_COLUMNS = 3;
 
@@ -24,7 +28,7 @@ const PERIOD_TYPES = [
 export async function unpivotTable(
   name: string,
   mappings: ColumnMapping[],
-  rows: Iterable<Row>,
+  data: TableData,
 ): Promise<Table | undefined> {
   for (const { columnName, matchesLabel } of PERIOD_TYPES) {
     const periods = mappings.filter(({ column }) => matchesLabel(column.name));
@@ -33,18 +37,35 @@ export async function unpivotTable(
       continue;
     }
     const keys = selectKeyColumns(mappings, periods);
-    const table = await writeTable(
+    const labels = mapPeriodColumn(columnName, numericPeriods);
+    const outputs = [
+      ...[...keys, ...labels].map(key => ({ ...key, isSummable: false })),
+      describeValueColumn(periods),
+    ];
+    const formatReference = (mapping: ColumnMapping): string =>
+      `#${mappings.indexOf(mapping) + 1}`;
+    const expressions = [
+      ...keys.map(formatReference),
+      ...labels.map(label => formatPeriodLabels(label, numericPeriods)),
+      `unnest([${numericPeriods.map(formatReference).join(', ')}])`,
+    ];
+    const selectList = listColumns(outputs)
+      .map(
+        (column, index) =>
+          `${expressions[index]} AS ${quotedIdentifier(column.name)}`,
+      )
+      .join(', ');
+    const valueSum = sum(
+      numericPeriods.map(period => data.sums[mappings.indexOf(period)] ?? 0),
+    );
+    const table = createTable(
       `${name} by ${columnName.toLowerCase()}`,
-      [
-        ...keys.map((key, sourceIndex) => ({
-          ...key,
-          sourceIndex,
-          isSummable: false,
-        })),
-        ...mapPeriodColumn(columnName, keys.length, numericPeriods),
-        mapValueColumn(keys.length + 1, periods),
-      ],
-      iteratePeriodRows(rows, keys, numericPeriods),
+      outputs,
+      {
+        parquet: await transformParquet(data.parquet, selectList),
+        rowCount: data.rowCount * numericPeriods.length,
+        sums: outputs.map(({ isSummable }) => (isSummable ? valueSum : NaN)),
+      },
     );
     return { ...table, unpivotedFrom: name };
   }
@@ -67,7 +88,6 @@ function selectKeyColumns(
 
 function mapPeriodColumn(
   name: string,
-  index: number,
   periods: ColumnMapping[],
 ): ColumnMapping[] {
   const profile = new ColumnProfile(parseCell);
@@ -75,18 +95,27 @@ function mapPeriodColumn(
     profile.add(column.name, parseCell(column.name), 0);
   }
   return mapColumn(
-    { name, index, profile },
+    { name, index: 0, profile },
     { columns: [], defaultNumberNotation: 'primary' },
-  ).map(mapping => ({
-    ...mapping,
-    isSummable: false,
-  }));
+  );
 }
 
-function mapValueColumn(
-  sourceIndex: number,
+/** Returns SQL that yields the label of each of `periods`, converted according to `mapping`. */
+function formatPeriodLabels(
+  { column, conversion }: ColumnMapping,
   periods: ColumnMapping[],
-): ColumnMapping {
+): string {
+  const literals = periods.map(({ column: { name } }) => {
+    const value = convertCell(conversion, name, parseCell(name));
+    return formatCast(
+      column.type,
+      typeof value === 'string' ? quotedString(value) : `'${value}'::DOUBLE`,
+    );
+  });
+  return `unnest([${literals.join(', ')}])`;
+}
+
+function describeValueColumn(periods: ColumnMapping[]): OutputColumn {
   const units = new Set(periods.flatMap(({ column }) => column.unit ?? []));
   const skippedNames = periods
     .filter(period => !period.isSummable)
@@ -97,8 +126,6 @@ function mapValueColumn(
       type: 'number',
       ...(units.size === 1 && { unit: [...units][0] }),
     },
-    sourceIndex,
-    convertCell: cell => (typeof cell === 'number' ? cell : null),
     isSummable: units.size <= 1,
     notes: [
       ...periods.flatMap(period => period.notes),
@@ -109,18 +136,4 @@ function mapValueColumn(
         : []),
     ],
   };
-}
-
-function* iteratePeriodRows(
-  rows: Iterable<Row>,
-  keys: ColumnMapping[],
-  periods: ColumnMapping[],
-): Generator<{ cells: Cell[] }> {
-  for (const { cells } of rows) {
-    const keyCells = keys.map(key => cells[key.sourceIndex] ?? '');
-    for (const period of periods) {
-      const value = period.convertCell(cells[period.sourceIndex] ?? '');
-      yield { cells: [...keyCells, period.column.name, value ?? ''] };
-    }
-  }
 }

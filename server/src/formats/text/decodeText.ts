@@ -4,15 +4,18 @@ import { chardet } from 'jschardet';
 
 /**
  * The candidates for files without a byte order mark, with their WHATWG labels.
- * Windows-1253, Big5 and UTF-16BE are omitted, because the detector selects them for other files.
+ * Big5 is omitted, because the detector then selects it for one in eight sparsely accented Windows-1252 files.
  */
 const ENCODING_LABELS: Record<string, string> = {
   ascii: 'utf-8',
   'utf-8': 'utf-8',
   'utf-16-le': 'utf-16le',
+  // The detector reports most little-endian tables as big-endian. Windows writes little-endian.
+  'utf-16-be': 'utf-16le',
   cp1250: 'windows-1250',
   cp1251: 'windows-1251',
   cp1252: 'windows-1252',
+  cp1253: 'windows-1253',
   cp1254: 'windows-1254',
   cp1255: 'windows-1255',
   cp1256: 'windows-1256',
