@@ -194,6 +194,43 @@ test.describe('with a saved task', () => {
     );
   });
 
+  test.describe('that another device changes while the editor is open', () => {
+    const OTHER_PROMPT = 'What is the weather in Bergen today?';
+    const EDITED_PROMPT = 'What is the weather in Leeds today?';
+
+    test.beforeEach(async ({ page, account }) => {
+      await getButton(page, `Edit task: ${PROMPT}`).click();
+      await getPromptField(page).waitFor();
+      const [task] = (await account.get('/tasks')).items;
+      await account.patch(`/tasks/${task.id}`, { prompt: OTHER_PROMPT });
+    });
+
+    test('saving another field keeps both edits', async ({ page, account }) => {
+      await page.getByLabel('Time', { exact: true }).fill('09:30');
+      await getButton(page, 'Save task').click();
+      await expect
+        .poll(() => account.get('/tasks'))
+        .toMatchObject({
+          items: [{ prompt: OTHER_PROMPT, timeOfDay: '09:30' }],
+        });
+    });
+
+    test('the other prompt is shown before a second save replaces it', async ({
+      page,
+      account,
+    }) => {
+      await getPromptField(page).fill(EDITED_PROMPT);
+      await getButton(page, 'Save task').click();
+      await expect(page.getByText(/Another device/)).toContainText(
+        OTHER_PROMPT,
+      );
+      await getButton(page, 'Save task').click();
+      await expect
+        .poll(() => account.get('/tasks'))
+        .toMatchObject({ items: [{ prompt: EDITED_PROMPT }] });
+    });
+  });
+
   test('the editor deletes it', async ({ page }) => {
     await getButton(page, `Edit task: ${PROMPT}`).click();
     await getButton(page, 'Delete task').click();
