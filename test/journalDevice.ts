@@ -10,8 +10,7 @@ import { signIn } from './apiClient';
 
 type NetworkState = 'online' | 'offline' | 'dropsResponses';
 
-function createMemoryStorage() {
-  const values = new Map<string, string>();
+export function createMemoryStorage(values = new Map<string, string>()) {
   const storage: Partial<DeviceStorage> = {
     getItem: async key => values.get(key) ?? null,
     getAllKeys: async () => [...values.keys()],

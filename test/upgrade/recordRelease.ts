@@ -1,0 +1,87 @@
+// Records what this release stores, for the upgrade tests. Needs pg_dump.
+import { execFileSync } from 'node:child_process';
+import { mkdir, writeFile } from 'node:fs/promises';
+import manifest from '../../package.json';
+import { signIn, type ApiClient } from '../apiClient';
+import { startTestServer } from '../testServer';
+import { recordDeviceStorage } from './recordDeviceStorage';
+import { seedUserData } from './seedUserData';
+
+const outputDirectory = new URL(
+  `releases/${manifest.version}/`,
+  import.meta.url,
+);
+
+function writeFixture(fileName: string, content: string) {
+  return writeFile(new URL(fileName, outputDirectory), `${content}\n`);
+}
+
+/** One key per line, which is compact and still searchable. */
+function formatJson(values: object) {
+  const lines = Object.entries(values).map(
+    ([key, value]) => `${JSON.stringify(key)}: ${JSON.stringify(value)}`,
+  );
+  return `{\n${lines.join(',\n')}\n}`;
+}
+
+async function recordReplies(user: ApiClient) {
+  const { attachments, conversations, journal } =
+    await user.get('/sync?since=0');
+  const paths = [
+    '/me',
+    '/audit',
+    '/conversations',
+    '/format-handlers',
+    '/memories',
+    '/tasks',
+    ...attachments.changed.map(({ id }: any) => `/attachments/${id}`),
+    ...conversations.changed.map(
+      ({ id }: any) => `/conversations/${id}/messages`,
+    ),
+    `/journal/${journal.changed[0].id}`,
+    `/journal/${journal.changed[0].id}/versions`,
+  ];
+  const replies = paths.map(async path => [path, await user.get(path)]);
+  return Object.fromEntries(await Promise.all(replies));
+}
+
+/** The empty job table is included for its id sequence, because a run refuses a job with a lower id than its last. */
+function dumpRows(databaseUrl: string) {
+  const dump = execFileSync(
+    'pg_dump',
+    [
+      '--data-only',
+      // One statement per table, because an archive member may precede its archive.
+      '--rows-per-insert=1000',
+      '--table=public.*',
+      '--table=graphile_worker._private_jobs',
+      '--exclude-table=heartbeats',
+      databaseUrl,
+    ],
+    { encoding: 'utf8', stdio: 'pipe' },
+  );
+  const commentsAndPsqlCommands = /\n*^(--\n-- .*\n--\n|\\unrestrict .*)/gm;
+  return dump
+    .slice(dump.indexOf('INSERT INTO'))
+    .replace(commentsAndPsqlCommands, '')
+    .trim();
+}
+
+await mkdir(outputDirectory, { recursive: true });
+const server = await startTestServer();
+try {
+  const user = await signIn(server, 'owner@example.org');
+  await seedUserData(user);
+  const device = await recordDeviceStorage(server.url, user);
+  const session = {
+    recordedAt: server.clock.now(),
+    email: user.email,
+    tokens: { ...user.tokens(), accessToken: '' },
+  };
+  await writeFixture('device.json', JSON.stringify(device, null, 2));
+  await writeFixture('session.json', formatJson(session));
+  await writeFixture('replies.json', formatJson(await recordReplies(user)));
+  await writeFixture('rows.sql', dumpRows(server.database.url));
+} finally {
+  await server.close();
+}
