@@ -1,5 +1,6 @@
 import type { Notice } from '@binnacle/protocol';
 import type { Tool } from './agents/tool';
+import type { EarlyParses } from './attachments/earlyParses';
 import type { CodeDelivery } from './auth/codeDelivery';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
@@ -36,4 +37,5 @@ export interface Services extends ServerParts {
 /** Built once, and handed to every route, job and periodic task. */
 export interface Context extends Services {
   tools: ReadonlyMap<string, Tool>;
+  earlyParses: EarlyParses;
 }

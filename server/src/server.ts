@@ -1,3 +1,5 @@
+import { EarlyParses } from './attachments/earlyParses';
+import { createFileParser } from './attachments/fileParser';
 import type { Context, ServerParts, Services } from './context';
 import { createDatabase, openPool } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
@@ -35,6 +37,9 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   const tools = parts.createTools(services);
   const context: Context = {
     ...services,
+    earlyParses: new EarlyParses(
+      createFileParser(services.db, services.isolation),
+    ),
     tools: new Map(tools.map(tool => [tool.id, tool])),
   };
 

@@ -4,10 +4,9 @@ import { exportParquet } from '../formats/table/duckdb';
 import { withCachedDatabase } from './cachedDatabase';
 
 async function queryTable(storedValue: number) {
-  const pendingRows = [[storedValue]];
   const parquet = await exportParquet(
     [{ name: 'value', type: INTEGER }],
-    chunk => chunk.setRows(pendingRows.splice(0)),
+    [[storedValue]].values(),
   );
   return withCachedDatabase([{ name: 'data', parquet }], async connection => {
     const reader = await connection.runAndReadAll('FROM data');

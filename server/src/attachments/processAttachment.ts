@@ -48,7 +48,9 @@ export const processAttachment: JobHandler = {
       job.id,
     ]);
     if (attachment?.state === 'processing') {
-      const result = await parseAttachment(context, attachment, job.signal);
+      const result =
+        (await context.earlyParses.claimResult(job.id, job.signal)) ??
+        (await parseAttachment(context, attachment, job.signal));
       await commitResult(context, job, result);
     }
   },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { describeOversizeFile, MAX_ATTACHMENT_BYTES } from '@binnacle/protocol';
@@ -7,6 +8,7 @@ import { oneLine } from '../formats/reading';
 import { Problem } from '../problem';
 
 export interface Upload {
+  attachmentId: string;
   fileName: string;
   mimeType: string;
   sizeBytes: number;
@@ -63,6 +65,7 @@ export async function receiveUpload(
     throw new Problem('too_large', describeOversizeFile(fileName), 413);
   }
   return {
+    attachmentId: randomUUID(),
     fileName,
     mimeType: oneLine(part.mimetype),
     sizeBytes: output.bytesWritten,

@@ -101,14 +101,18 @@ export async function registerAttachmentRoutes(
         response: { 200: attachmentSchema },
       },
     },
-    request => {
+    async (request, reply) => {
+      const { userId } = request.caller;
       context.isolation.warm('readFile', 'long');
-      return withTemporaryPath(async path => {
+      await withTemporaryPath(async path => {
         const upload = await receiveUpload(request, path);
-        return toAttachment(
-          await storeUpload(context, request.caller.userId, upload),
+        const parsing = context.earlyParses.parseUpload(userId, upload);
+        void reply.send(
+          toAttachment(await storeUpload(context, userId, upload)),
         );
+        await parsing;
       });
+      return reply;
     },
   );
 

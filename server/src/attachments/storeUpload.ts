@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { appendAudit } from '../audit/appendAudit';
 import type { Context } from '../context';
@@ -15,8 +14,7 @@ const MAX_UNSENT_UPLOADS = 100;
 
 async function registerUpload(
   scope: UserTransaction,
-  attachmentId: string,
-  { fileName, sizeBytes }: Upload,
+  { attachmentId, fileName, sizeBytes }: Upload,
 ): Promise<void> {
   const unsentCount = await scope.tx.$count(
     attachments,
@@ -46,8 +44,7 @@ export function storeUpload(
   userId: string,
   upload: Upload,
 ): Promise<AttachmentRecord> {
-  const { fileName, mimeType, sizeBytes, path } = upload;
-  const attachmentId = randomUUID();
+  const { attachmentId, fileName, mimeType, sizeBytes, path } = upload;
   return db.transaction(async tx => {
     await tx.insert(attachments).values({
       id: attachmentId,
@@ -64,7 +61,7 @@ export function storeUpload(
       path,
     );
     await inUserTransaction({ db: tx, clock }, userId, scope =>
-      registerUpload(scope, attachmentId, upload),
+      registerUpload(scope, upload),
     );
     return loadAttachment(tx, userId, attachmentId);
   });

@@ -5,10 +5,11 @@ import {
   quotedIdentifier,
   quotedString,
   type DuckDBConnection,
-  type DuckDBDataChunk,
   type DuckDBType,
+  type DuckDBValue,
 } from '@duckdb/node-api';
 import { withTemporaryPath } from '../temporaryPath';
+import { Prefetcher } from './prefetcher';
 
 export interface ParquetTable {
   /** The SQL table name, unquoted. */
@@ -73,27 +74,30 @@ export async function withLockedDatabase<Result>(
   return callback(connection).finally(close);
 }
 
-/**
- * Writes the result of `selectList` over streamed rows to Parquet.
- * `fillChunk` is called until it leaves a chunk empty.
- */
-export function exportParquet(
+/** Returns the result of `selectList` over `rows` as Parquet. Rethrows an error of `rows`. */
+export async function exportParquet(
   columns: { name: string; type: DuckDBType }[],
-  fillChunk: (chunk: DuckDBDataChunk) => void,
+  rows: Iterator<DuckDBValue[]>,
   selectList = '*',
 ): Promise<Uint8Array> {
-  return withDatabase(connection => {
+  const prefetcher = new Prefetcher(rows);
+  const parquet = await withDatabase(connection => {
     connection.registerTableFunction(
       DuckDBTableFunction.create({
         name: 'source_rows',
         bindFunction: info =>
           columns.forEach(({ name, type }) => info.addResultColumn(name, type)),
         initFunction: info => info.setMaxThreads(1),
-        mainFunction: (_info, chunk) => fillChunk(chunk),
+        mainFunction(_info, chunk) {
+          const row = prefetcher.takeItem();
+          chunk.setRows(row ? [row] : []);
+        },
       }),
     );
     return copyToParquet(connection, `SELECT ${selectList} FROM source_rows()`);
   });
+  prefetcher.throwIfFailed();
+  return parquet;
 }
 
 /** Returns the result of `selectList` over the rows of `parquet`. */

@@ -18,7 +18,7 @@ test('reads each row after the sample once', async () => {
   await buildTables('data', {
     at(rowIndex) {
       readCount += Number(rowIndex === lastIndex);
-      const row = rowIndex === 0 ? ['Name', 'Value'] : ['A long name', '1'];
+      const row = rowIndex === 0 ? ['Name', 'Value'] : ['Ann'.repeat(10), '1'];
       return rowIndex <= lastIndex ? row : undefined;
     },
   });
@@ -52,6 +52,13 @@ test('excludes a total that follows the sample', async () => {
 test('keeps the position of a first row that is classified last', async () => {
   const { rows } = await parseLargeTable('Ann,1', '', 'Total Wine,7');
   expect(rows[0]).toEqual(['Total Wine', 7]);
+});
+
+test('reports damage after the sample as a Problem', async () => {
+  const lastLines = `${'Ann,1\n'.repeat(ROW_COUNT)}"Bob,2`;
+  await expect(parseLargeTable('Ann,1', lastLines)).rejects.toMatchObject({
+    code: 'file_damaged',
+  });
 });
 
 test('a line break within a cell does not shift its column', async () => {

@@ -3,7 +3,7 @@ import { sum } from 'simple-statistics';
 import type { Table } from '../fileContent';
 import { mapColumn, type ColumnMapping } from './columnMapping';
 import { ColumnProfile } from './columnProfile';
-import { convertCell } from './conversion';
+import { convertToNumber, convertToText } from './conversion';
 import { transformParquet } from './duckdb';
 import { parseMonthName } from './monthNames';
 import { isYear, parseCell } from './parseCell';
@@ -106,11 +106,12 @@ function formatPeriodLabels(
   periods: ColumnMapping[],
 ): string {
   const literals = periods.map(({ column: { name } }) => {
-    const value = convertCell(conversion, name, parseCell(name));
-    return formatCast(
-      column.type,
-      typeof value === 'string' ? quotedString(value) : `'${value}'::DOUBLE`,
-    );
+    const value = parseCell(name);
+    const literal =
+      'notation' in conversion
+        ? `'${convertToNumber(conversion, value)}'::DOUBLE`
+        : quotedString(convertToText(conversion, name, value));
+    return formatCast(column.type, literal);
   });
   return `unnest([${literals.join(', ')}])`;
 }

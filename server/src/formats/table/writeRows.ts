@@ -1,14 +1,13 @@
 import {
   DOUBLE,
   LIST,
-  listValue,
   quotedIdentifier,
   VARCHAR,
   type DuckDBValue,
 } from '@duckdb/node-api';
 import type { ColumnType, Table, TableColumn } from '../fileContent';
+import { createColumnBuffer } from './columnBuffer';
 import type { ColumnMapping } from './columnMapping';
-import { convertCell } from './conversion';
 import { listColumns } from './createTable';
 import { exportParquet } from './duckdb';
 import type { ParsedRow } from './tableProfile';
@@ -21,16 +20,15 @@ export interface TableData {
   sums: number[];
 }
 
-type ColumnValues = (string | number)[];
-
-/** SQL that casts a result of `convertCell`. Setting NULLs and dates from JavaScript takes BigInt arithmetic for each cell. */
+/** SQL that casts a converted cell. Setting NULLs and dates from JavaScript takes BigInt arithmetic for each cell. */
 const SQL_CASTS: Record<ColumnType, (operand: string) => string> = {
   text: operand => `nullif(${operand}, '')`,
   number: operand => `nullif(${operand}, 'NaN')`,
   datetime: operand => `epoch_ms(${SQL_CASTS.number(operand)}::BIGINT)`,
   date: operand => `${SQL_CASTS.datetime(operand)}::DATE`,
 };
-const BATCH_ROWS = 1024;
+const BATCH_CELLS = 32_768;
+const MIN_BATCH_ROWS = 512;
 
 /** Converts `rows` according to `mappings`, and stores them as Parquet. */
 export async function writeRows(
@@ -38,17 +36,28 @@ export async function writeRows(
   rows: Iterable<ParsedRow>,
 ): Promise<TableData> {
   const columns = listColumns(mappings);
-  const batches = convertBatches(mappings, rows);
-  const sums = mappings.map(() => new CompensatedSum());
+  const buffers = mappings.map(({ conversion, sourceIndex }) =>
+    createColumnBuffer(conversion, sourceIndex),
+  );
+  const batchRowCount = Math.max(
+    MIN_BATCH_ROWS,
+    Math.floor(BATCH_CELLS / columns.length),
+  );
   let rowCount = 0;
 
-  // Each string that is passed to DuckDB costs a native call. Normalized cells have no line breaks.
-  function packColumn(values: ColumnValues, index: number): DuckDBValue {
-    if (columns[index]?.type === 'text') {
-      return values.join('\n');
+  function* iterateBatches(): Generator<DuckDBValue[]> {
+    for (const row of rows) {
+      for (const buffer of buffers) {
+        buffer.addRow(row);
+      }
+      rowCount += 1;
+      if (rowCount % batchRowCount === 0) {
+        yield buffers.map(buffer => buffer.takeBatch());
+      }
     }
-    sums[index]?.addAll(values);
-    return listValue(values);
+    if (rowCount % batchRowCount > 0) {
+      yield buffers.map(buffer => buffer.takeBatch());
+    }
   }
 
   const parquet = await exportParquet(
@@ -56,38 +65,10 @@ export async function writeRows(
       name: `batch_${index}`,
       type: type === 'text' ? VARCHAR : LIST(DOUBLE),
     })),
-    chunk => {
-      const batch = batches.next().value;
-      chunk.setRows(batch ? [batch.map(packColumn)] : []);
-      rowCount += batch?.[0]?.length ?? 0;
-    },
+    iterateBatches(),
     columns.map(formatUnpackedColumn).join(', '),
   );
-  return { parquet, rowCount, sums: sums.map(sum => sum.value) };
-}
-
-/** Yields the converted values of up to `BATCH_ROWS` rows, by column. */
-function* convertBatches(
-  mappings: ColumnMapping[],
-  rows: Iterable<ParsedRow>,
-): Generator<ColumnValues[], undefined> {
-  let batch = mappings.map((): ColumnValues => []);
-  let rowCount = 0;
-  for (const { cells, values } of rows) {
-    mappings.forEach(({ conversion, sourceIndex }, index) =>
-      batch[index]?.push(
-        convertCell(conversion, cells[sourceIndex], values[sourceIndex]),
-      ),
-    );
-    rowCount += 1;
-    if (rowCount % BATCH_ROWS === 0) {
-      yield batch;
-      batch = mappings.map(() => []);
-    }
-  }
-  if (rowCount % BATCH_ROWS > 0) {
-    yield batch;
-  }
+  return { parquet, rowCount, sums: buffers.map(buffer => buffer.sum) };
 }
 
 export function formatCast(type: ColumnType, operand: string): string {
@@ -101,20 +82,4 @@ function formatUnpackedColumn(
   const batch = `#${index + 1}`;
   const list = type === 'text' ? `string_split(${batch}, chr(10))` : batch;
   return `${formatCast(type, `unnest(${list})`)} AS ${quotedIdentifier(name)}`;
-}
-
-/** Kahan summation, whose rounding error doesn't grow with the row count. */
-class CompensatedSum {
-  value = 0;
-  private compensation = 0;
-
-  /** Ignores NaN. */
-  addAll(terms: ColumnValues): void {
-    for (const term of terms) {
-      const corrected = (Number(term) || 0) - this.compensation;
-      const nextValue = this.value + corrected;
-      this.compensation = nextValue - this.value - corrected;
-      this.value = nextValue;
-    }
-  }
 }
