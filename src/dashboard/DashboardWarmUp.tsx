@@ -1,6 +1,6 @@
 import type { ComponentContent, DashboardComponent } from '@binnacle/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Dashboard } from './Dashboard';
 
 const POINTS = [
@@ -62,5 +62,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     opacity: 0,
     pointerEvents: 'none',
+    // Keeps its buttons out of a browser's tab order.
+    ...Platform.select<object>({ web: { visibility: 'hidden' } }),
   },
 });

@@ -51,6 +51,13 @@ test.each([
   expect(formatWallDate(date)).toBe(text);
 });
 
+test.each(['2012-13', '2027-02-30', '0001-13-13', '2027-01-07T24:00'])(
+  '%s is out of range',
+  date => {
+    expect(wallTime(date)).toBeNaN();
+  },
+);
+
 test('reads a wall date on a clock with no time zone', () => {
   expect(wallTime('1970-01-02')).toBe(86_400_000);
 });

@@ -193,8 +193,11 @@ function listOf<Name extends string, Entry>(
 
 export const tabs = listOf(tabTable);
 export const pages = listOf(pageTable);
-export const preloadConversationScreen =
-  pageTable.Conversation.component.preload;
+
+export async function preloadConversationScreens(): Promise<void> {
+  await tabTable.Conversations.component.preload();
+  await pageTable.Conversation.component.preload();
+}
 
 export function tabOf(screenName: string | undefined): TabName {
   const screen = [...tabs, ...pages].find(({ name }) => name === screenName);

@@ -71,6 +71,18 @@ test('deleting a conversation removes its prefetched messages', async () => {
   expect(getThread()).toMatchObject({ messages: [], status: 'gone' });
 });
 
+test('a prefetched run that completes caches a whole page', async () => {
+  server.ask(conversation.id, 'Question');
+  await threads.prefetch(conversation);
+  server.replay(wholeRun);
+  await jest.advanceTimersByTimeAsync(0);
+
+  failMessageRequests();
+  ({ threads } = await startServices(platform));
+  await threads.refresh(conversation.id);
+  expect(getPositions()).toEqual([1, 2, 3, 4, 5, 6]);
+});
+
 test('cached messages join an adjacent prefetched turn', async () => {
   await restartWithCache(1);
   await threads.prefetch(conversation);

@@ -79,13 +79,14 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
   function showRun(run: Run): void {
     const id = run.conversationId;
     const message = threadOf(id).messages.find(m => m.id === run.messageId);
+    const refreshOpenedThread = refreshers.get(id);
     if (message) {
       add(id, [withRun(message, run)]);
-      if (isFinal(run.state)) {
-        saved.write(id, threadOf(id).messages);
-      }
-    } else if (refreshers.has(id)) {
-      void refreshers.get(id)?.();
+    }
+    if (refreshOpenedThread && !message) {
+      void refreshOpenedThread();
+    } else if (refreshOpenedThread && isFinal(run.state)) {
+      saved.write(id, threadOf(id).messages);
     } else if (isFinal(run.state)) {
       // An answer to another device is saved too, to be read offline.
       requestPage(id).then(

@@ -100,6 +100,25 @@ test('opening a conversation clears its unread mark', async ({
   await expect(getButton(page, 'Holiday, Just now')).toBeVisible();
 });
 
+test('a row that scrolls into view is prefetched', async ({
+  page,
+  account,
+}) => {
+  for (let index = 1; index <= 30; index += 1) {
+    await account.post('/conversations', { title: `Topic ${index}` });
+  }
+  await getConversationRow(page, 'Topic 30').waitFor();
+  await page.reload();
+  await getConversationRow(page, 'Topic 30').hover();
+  const requestUrls: string[] = [];
+  page.on('request', request => requestUrls.push(request.url()));
+
+  await page.mouse.wheel(0, 10_000);
+  await expect
+    .poll(() => requestUrls.join())
+    .toContain(`${holidayId}/messages`);
+});
+
 test('the running mark is static under reduced motion', async ({
   page,
   account,

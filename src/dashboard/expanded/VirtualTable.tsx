@@ -1,7 +1,8 @@
 import { memo, useEffect, useRef, type ReactElement, type Ref } from 'react';
-import { ScrollView, StyleSheet, View, VirtualizedList } from 'react-native';
+import { StyleSheet, VirtualizedList } from 'react-native';
 import { KEYBOARD_DISMISS_MODE } from '../../components/keyboard';
 import { useTheme } from '../../theme';
+import { HorizontalScroller } from '../table/HorizontalScroller';
 import type { SortedList } from '../table/lazySortedList';
 import { TableHeader } from '../table/TableHeader';
 import { getRowHeight, RowOrderContext, TableRow } from '../table/TableRow';
@@ -44,41 +45,35 @@ const TableLayout = memo(function ScrollingTable({
 }: TableLayoutProps): ReactElement {
   const length = getRowHeight(useTheme().fontScale);
   return (
-    <ScrollView
-      horizontal
-      contentContainerStyle={styles.fill}
-      keyboardShouldPersistTaps="handled"
+    <HorizontalScroller
+      role="table"
+      aria-label={title}
+      aria-rowcount={rowCount + 1}
+      style={styles.table}
     >
-      <View
-        role="table"
-        aria-label={title}
-        aria-rowcount={rowCount + 1}
-        style={styles.fill}
-      >
-        <TableHeader id={id} shape={shape} />
-        <VirtualizedList<number>
-          ref={listRef}
-          role="rowgroup"
-          tabIndex={0}
-          data={rowCount}
-          getItemCount={() => rowCount}
-          getItem={(_, position) => position}
-          keyExtractor={String}
-          renderItem={({ item }) => <TableRow shape={shape} position={item} />}
-          getItemLayout={
-            shape.uniform
-              ? (_, index) => ({ index, length, offset: index * length })
-              : undefined
-          }
-          initialNumToRender={20}
-          windowSize={2}
-          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-        />
-      </View>
-    </ScrollView>
+      <TableHeader id={id} shape={shape} />
+      <VirtualizedList<number>
+        ref={listRef}
+        role="rowgroup"
+        tabIndex={0}
+        data={rowCount}
+        getItemCount={() => rowCount}
+        getItem={(_, position) => position}
+        keyExtractor={String}
+        renderItem={({ item }) => <TableRow shape={shape} position={item} />}
+        getItemLayout={
+          shape.uniform
+            ? (_, index) => ({ index, length, offset: index * length })
+            : undefined
+        }
+        initialNumToRender={20}
+        windowSize={2}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      />
+    </HorizontalScroller>
   );
 });
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
+  table: { flex: 1 },
 });

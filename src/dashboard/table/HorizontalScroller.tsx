@@ -4,14 +4,17 @@ import { makeStyles } from '../../theme';
 import { CELL_PADDING } from './columnWidths';
 
 /** Fills its width and scrolls horizontally. A shadow on the right edge marks hidden content. */
-export function HorizontalScroller(props: ViewProps): ReactElement {
+export function HorizontalScroller({
+  style,
+  ...contentProps
+}: ViewProps): ReactElement {
   const styles = useStyles();
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollX, setScrollX] = useState(0);
   const hiddenWidth = contentWidth - viewportWidth - scrollX;
   return (
-    <View>
+    <View style={style}>
       <ScrollView
         horizontal
         tabIndex={0}
@@ -24,7 +27,7 @@ export function HorizontalScroller(props: ViewProps): ReactElement {
         onScroll={({ nativeEvent }) => setScrollX(nativeEvent.contentOffset.x)}
         contentContainerStyle={styles.fill}
       >
-        <View {...props} style={styles.fill} />
+        <View {...contentProps} style={styles.fill} />
       </ScrollView>
       {hiddenWidth > CELL_PADDING && <View style={styles.overflowShadow} />}
     </View>

@@ -93,7 +93,7 @@ export function ConversationList({
         ListFooterComponent={search && <SearchStatus search={search} />}
         onEndReached={search?.loadMore}
         onViewableItemsChanged={prefetchVisibleRows}
-        initialNumToRender={12}
+        initialNumToRender={10}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}

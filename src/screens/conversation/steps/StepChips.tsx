@@ -18,20 +18,23 @@ export function StepChips({
   prompt,
 }: Pick<Run, 'state' | 'steps' | 'prompt'>): ReactElement {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { extraWide } = useLayout();
   const [openId, setOpenId] = useState<string>();
   const open = steps.find(({ id }) => id === openId);
   const live = !isFinal(state);
   const getDisplay = (step: AgentStep): StepDisplay =>
     getStepDisplay(step, step.tool === prompt?.tool);
   const chips = (
-    <View aria-live="polite" style={[styles.chips, wide && styles.wrapped]}>
+    <View
+      aria-live="polite"
+      style={[styles.chips, extraWide && styles.wrapped]}
+    >
       {steps.map(step => (
         <StepChip
           key={step.id}
           display={getDisplay(step)}
           live={live}
-          compact={!wide && steps.length > 1}
+          compact={!extraWide && steps.length > 1}
           onPress={() => setOpenId(step.id)}
         />
       ))}
@@ -42,8 +45,8 @@ export function StepChips({
   );
   return (
     <>
-      {/* One row on a phone, so that a changing label never moves the dashboard. */}
-      {wide ? (
+      {/* One row in a narrow column, so that a changing label never moves the dashboard. */}
+      {extraWide ? (
         chips
       ) : (
         <ScrollView
