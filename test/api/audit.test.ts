@@ -1,16 +1,13 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { runWithoutAuditTriggers } from '../../dev/audit/tampering';
 import { appendAudit } from '../../server/src/audit/appendAudit';
 import { BATCH_SIZE } from '../../server/src/audit/verifyChain';
 import { inUserTransaction } from '../../server/src/db/userTransaction';
 import { signIn, type ApiClient } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
+import { startTestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 function appendToolUses(
   { userId }: ApiClient,

@@ -1,6 +1,6 @@
 import { appFrameSchema } from '@binnacle/protocol';
 import { sql } from 'drizzle-orm';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test } from 'vitest';
 import {
   describeMutation,
   generateMutations,
@@ -22,11 +22,11 @@ import {
 } from '../badInput/resources';
 import { VALID_FRAMES } from '../badInput/validInputs';
 import { openSocket, type SocketClient } from '../socketClient';
-import { startTestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const FRAME_TYPES = appFrameSchema.options.map(({ shape }) => shape.type.value);
 
-const server = await startTestServer();
+const server = await startSharedServer();
 const otherOwner = await createOwner(server, 'marmalade');
 const foreignIds: string[] = [];
 for (const createResource of Object.values(RESOURCE_FACTORIES)) {
@@ -34,8 +34,6 @@ for (const createResource of Object.values(RESOURCE_FACTORIES)) {
 }
 const initialForeignData = await loadForeignData();
 let clientCount = 0;
-
-afterAll(() => server.close());
 
 // Covers the jobs that accepted input has started.
 afterEach(async () => {

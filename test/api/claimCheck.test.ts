@@ -1,5 +1,5 @@
 import type { Run } from '@binnacle/protocol';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
 import {
   createSentenceIdFinder,
@@ -7,41 +7,36 @@ import {
   type SentenceIdFinder,
 } from '../evidenceStep';
 import { article, json, openLocalSite } from '../localSite';
-import { startTestServer, type TestServer } from '../testServer';
 import { getPayloads } from './runPayloads';
+import { startSharedServer } from './sharedServer';
 
 const QUESTION = 'How long is the Varde bridge?';
 const LENGTH_SENTENCE = 'The Varde bridge is 412 m long.';
 const FERRY_SENTENCE = 'The Holm ferry carries 90 cars.';
 
-let site: Awaited<ReturnType<typeof openLocalSite>>;
-let server: TestServer;
 let user: ApiClient;
 
-beforeAll(async () => {
-  site = await openLocalSite({
-    '/bridge': article(
-      'Bridge facts',
-      LENGTH_SENTENCE,
-      'It opened on 3 May 1998.',
-      'Tolls were dropped in 2004.',
-    ),
-    '/ferry': article('Ferry facts', FERRY_SENTENCE),
-    '/search': (response, { origin, searchParams }) => {
-      const path = searchParams.get('q')?.includes('ferry')
-        ? '/ferry'
-        : '/bridge';
-      json({ results: [{ url: origin + path }] })(response);
-    },
-  });
-  server = await startTestServer({
-    env: { SEARCH_URL: site.url, FETCH_ALLOW: site.host },
-  });
+const site = await openLocalSite({
+  '/bridge': article(
+    'Bridge facts',
+    LENGTH_SENTENCE,
+    'It opened on 3 May 1998.',
+    'Tolls were dropped in 2004.',
+  ),
+  '/ferry': article('Ferry facts', FERRY_SENTENCE),
+  '/search': (response, { origin, searchParams }) => {
+    const path = searchParams.get('q')?.includes('ferry')
+      ? '/ferry'
+      : '/bridge';
+    json({ results: [{ url: origin + path }] })(response);
+  },
 });
-afterAll(() => server.close().then(site.close));
+afterAll(site.close);
+const server = await startSharedServer({
+  env: { SEARCH_URL: site.url, FETCH_ALLOW: site.host },
+});
 
 beforeEach(async () => {
-  server.scriptModel();
   user = await signIn(server);
   await user.allow('research.web', 'weather.lookup');
 });

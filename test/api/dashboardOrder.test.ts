@@ -1,22 +1,20 @@
 import type { Run } from '@binnacle/protocol';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
 import { getPayloads } from './runPayloads';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
+const server = await startSharedServer();
 let user: ApiClient;
 let threeStepRun: Run;
 
 beforeAll(async () => {
-  server = await startTestServer();
   user = await signIn(server);
   await user.allow('data.forecast', 'research.web', 'weather.lookup');
   threeStepRun = await user.answer(
     'Forecast 10, 12, 14, 16, 18, 20. What is the weather in Leeds this week? What changed in heat pump grants?',
   );
 });
-afterAll(() => server.close());
 
 test('a weather dashboard starts with the answer in words', async () => {
   const run = await user.answer('Will it rain in Oslo tomorrow?');

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { contentSchema, type Run } from '@binnacle/protocol';
-import { afterAll, afterEach } from 'vitest';
 import { signIn } from '../apiClient';
 import { uploadProcessedFile } from '../attachmentClient';
-import { startTestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 export function readSample(fileName: string) {
   return {
@@ -22,9 +21,7 @@ export function getPayloads({ components }: Run, type: string): any[] {
 
 /** Starts a server for the current test file. */
 export async function startDataServer() {
-  const server = await startTestServer();
-  afterEach(() => server.scriptModel());
-  afterAll(() => server.close());
+  const server = await startSharedServer();
 
   /** Creates a user and a conversation whose first message carries `files`. */
   async function startConversation(files: Record<string, string> = {}) {

@@ -1,21 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { purgeDueAccounts } from '../../server/src/account/purge';
 import { verifyChain } from '../../server/src/audit/verifyChain';
 import { inUserTransaction } from '../../server/src/db/userTransaction';
 import { proposeHandler } from '../../server/src/formatHandlers/handlers';
 import { signIn, type ApiClient } from '../apiClient';
 import { openSocket } from '../socketClient';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 import { answerWithFile } from './workspaceDevice';
 
 const DAY_MS = 86_400_000;
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 function requestDeletion(user: ApiClient) {
   return user.post('/me/deletion', { confirm: 'DELETE' });

@@ -1,13 +1,9 @@
 import { SOCKET_UNAUTHORISED } from '@binnacle/protocol';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { signIn } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 async function signInTwoDevices() {
   const laptop = await signIn(server);

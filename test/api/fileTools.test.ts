@@ -1,33 +1,21 @@
 import type { Citation, Run } from '@binnacle/protocol';
 import sharp from 'sharp';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { MOORING_AGREEMENT } from '../../dev/samples/mooringAgreement';
 import { renderPdf } from '../../dev/sampleWeb/renderPdf';
 import { signIn, type ApiClient } from '../apiClient';
 import { uploadFile } from '../attachmentClient';
 import { archiveSampleFiles } from '../sampleFiles';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
+const server = await startSharedServer();
 let client: ApiClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
-  server.scriptModel();
   server.model.requests.length = 0;
   client = await signIn(server);
   await client.allow('files.read', 'summarise.document', 'research.web');
 });
-afterAll(() => server.close());
 
 function getCitations({ components }: Run) {
   return components.find(({ type }) => type === 'citations')

@@ -1,33 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import type { Run } from '@binnacle/protocol';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
 import { uploadProcessedFile, waitUntilProcessed } from '../attachmentClient';
 import { archiveSampleFiles, getSamplePath } from '../sampleFiles';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const THROWING_CODE = 'function read() { throw new Error("no header"); }';
 
-let server: TestServer;
+const server = await startSharedServer();
 let client: ApiClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
-  server.scriptModel();
   server.model.requests.length = 0;
   client = await signIn(server);
   await client.allow('files.read', 'files.extend');
 });
-afterAll(() => server.close());
 
 async function uploadTrack(uploader = client) {
   const gpx = await readFile(getSamplePath('harbour-walk.gpx'));

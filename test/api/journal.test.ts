@@ -1,25 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
 import { listVersionBodies, putEntry } from '../journalFixtures';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
+const server = await startSharedServer();
 let user: ApiClient;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await signIn(server);
 });
-afterAll(() => server.close());
 
 const EARLIER = '2020-01-01T10:00:00.000Z';
 const LATER = '2020-01-01T11:00:00.000Z';

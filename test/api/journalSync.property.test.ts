@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { JournalEntry } from '@binnacle/protocol';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
 import { createJournalDevice } from '../journalDevice';
 import { listVersionBodies } from '../journalFixtures';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 const BLANK = { date: '2027-01-05', title: '', body: '', mood: null, tags: [] };
 

@@ -1,35 +1,17 @@
-import type { ComponentType, Run } from '@binnacle/protocol';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { lighthouseRescue } from '../../dev/sampleWeb/topics/lighthouseRescue';
 import { signIn, type ApiClient } from '../apiClient';
 import { putEntry } from '../journalFixtures';
-import { startTestServer, type TestServer } from '../testServer';
+import { getPayloads } from './runPayloads';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
+const server = await startSharedServer();
 let user: ApiClient;
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.set('2027-01-07T23:30:00Z');
-});
+server.clock.set('2027-01-07T23:30:00Z');
 beforeEach(async () => {
-  server.scriptModel();
   user = await signIn(server);
   await user.allow('journal.read', 'journal.write', 'summarise.page');
 });
-afterAll(() => server.close());
-
-function getPayloads({ components }: Run, type: ComponentType): any[] {
-  return components
-    .filter(component => component.type === type)
-    .map(({ payload }) => payload);
-}
 
 const listEntries = async () => (await user.get('/journal')).items;
 

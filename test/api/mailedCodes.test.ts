@@ -1,22 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { beginFlow, type SignInFlow } from '../signInFlow';
-import { startTestServer, type TestServer } from '../testServer';
+import { startTestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const MINUTE = 60_000;
 const sent = new Map<string, string>();
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({
-    env: { ALLOWED_EMAILS: '@example.org, Guest@example.net' },
-    // It never finishes, so a reply that waited for the mail would never come.
-    codeDelivery: {
-      send: (email, code) => new Promise(() => sent.set(email, code)),
-    },
-  });
+const server = await startSharedServer({
+  env: { ALLOWED_EMAILS: '@example.org, Guest@example.net' },
+  // It never finishes, so a reply that waited for the mail would never come.
+  codeDelivery: {
+    send: (email, code) => new Promise(() => sent.set(email, code)),
+  },
 });
-afterAll(() => server.close());
 
 async function atCodePage(email = `${randomUUID()}@example.org`) {
   const flow = await beginFlow(server.url);

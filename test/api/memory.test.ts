@@ -1,29 +1,17 @@
 import type { Memory, Run } from '@binnacle/protocol';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
+const server = await startSharedServer();
 let user: ApiClient;
 let conversationId: string;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
-  server.scriptModel();
   user = await signIn(server);
   await user.allow('weather.lookup');
   await setMemoryEnabled(true);
   conversationId = (await user.post('/conversations', {})).id;
 });
-afterAll(() => server.close());
 
 const setMemoryEnabled = (memoryEnabled: boolean) =>
   user.patch('/me', { memoryEnabled });

@@ -1,17 +1,13 @@
 import { contentSchema } from '@binnacle/protocol';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { signIn } from '../apiClient';
 import type { Quirks } from '../modelQuirks';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const PINO_ERROR_LEVEL = 50;
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 async function signInWithAllTools() {
   const user = await signIn(server);

@@ -1,24 +1,20 @@
 import { sum } from 'simple-statistics';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { signIn } from '../apiClient';
 import { article, json, openLocalSite, type Route } from '../localSite';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const MAX_PROMPT_TOKENS = 3900;
 const CHARACTERS_PER_TOKEN = 4;
 
 const routes: Record<string, Route> = {};
-let site: Awaited<ReturnType<typeof openLocalSite>>;
-let server: TestServer;
 
-beforeAll(async () => {
-  site = await openLocalSite(routes);
-  routes['/search'] = json({ results: [{ url: `${site.url}/page` }] });
-  server = await startTestServer({
-    env: { SEARCH_URL: site.url, FETCH_ALLOW: site.host },
-  });
+const site = await openLocalSite(routes);
+routes['/search'] = json({ results: [{ url: `${site.url}/page` }] });
+afterAll(site.close);
+const server = await startSharedServer({
+  env: { SEARCH_URL: site.url, FETCH_ALLOW: site.host },
 });
-afterAll(() => server.close().then(site.close));
 
 test.each([
   [

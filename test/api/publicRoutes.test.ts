@@ -1,13 +1,9 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../testServer';
+import { expect, test } from 'vitest';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({
-    env: { PUBLIC_URL: 'https://binnacle.example.org' },
-  });
+const server = await startSharedServer({
+  env: { PUBLIC_URL: 'https://binnacle.example.org' },
 });
-afterAll(() => server.close());
 
 async function getOpenApiDocument() {
   return (await fetch(`${server.url}/openapi.json`)).json();

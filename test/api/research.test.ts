@@ -1,5 +1,5 @@
 import type { Citation, Run } from '@binnacle/protocol';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
 import {
   article,
@@ -11,28 +11,24 @@ import {
   type Route,
 } from '../localSite';
 import type { ModelScript } from '../scriptedModel';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const QUESTION = 'How long is the Varde bridge?';
 const LENGTH = 'The Varde bridge is 412 m long.';
 const OPENING = 'The Varde bridge opened to traffic in 1998.';
 
 const routes: Record<string, Route> = {};
-let web: Awaited<ReturnType<typeof openLocalSite>>;
-let server: TestServer;
 let user: ApiClient;
 
-beforeAll(async () => {
-  web = await openLocalSite(routes);
-  server = await startTestServer({
-    env: {
-      SEARCH_URL: web.url,
-      SEARCH_API_KEY: 'search-key',
-      FETCH_ALLOW: web.host,
-    },
-  });
+const web = await openLocalSite(routes);
+afterAll(web.close);
+const server = await startSharedServer({
+  env: {
+    SEARCH_URL: web.url,
+    SEARCH_API_KEY: 'search-key',
+    FETCH_ALLOW: web.host,
+  },
 });
-afterAll(() => server.close().then(web.close));
 
 beforeEach(async () => {
   routes['/length'] = article('Bridge facts', LENGTH);

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { runs } from '../../server/src/runs/tables';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 import {
   createTaskFixture,
   FIRST_SLOT,
@@ -9,11 +9,7 @@ import {
   SECOND_SLOT,
 } from './taskFixture';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 describe('a due task', () => {
   test('posts one assistant message with the result', async () => {

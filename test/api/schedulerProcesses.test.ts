@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { startTestServer, type TestServer } from '../testServer';
+import { expect, onTestFinished, test } from 'vitest';
+import { startSharedServer } from './sharedServer';
 import {
   createTaskFixture,
   FIRST_SLOT,
@@ -9,11 +9,7 @@ import {
   START_TIME,
 } from './taskFixture';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 async function startSecondProcess() {
   const child = fork(

@@ -1,19 +1,16 @@
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createAuthCleanupTasks } from '../../server/src/auth/cleanup';
 import { endSessions } from '../../server/src/auth/sessions';
 import { inUserTransaction } from '../../server/src/db/userTransaction';
 import { signIn } from '../apiClient';
 import { beginFlow, postJson } from '../signInFlow';
-import { startTestServer, type TestServer } from '../testServer';
+import { startTestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 /** New tokens, or the code of the refusal. */
 async function refresh({ refreshToken }: { refreshToken: string }) {

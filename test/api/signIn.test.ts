@@ -1,23 +1,17 @@
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createSmtpDelivery } from '../../server/src/auth/smtpDelivery';
 import { signIn } from '../apiClient';
 import { beginFlow, postJson, type SignInFlow } from '../signInFlow';
 import { startSmtpInbox } from '../smtpInbox';
-import {
-  startTestServer,
-  type TestServer,
-  type TestServerOptions,
-} from '../testServer';
+import { startTestServer, type TestServerOptions } from '../testServer';
+import { startSharedServer } from './sharedServer';
 
 const from = 'Binnacle <binnacle@example.org>';
 const smtp = await startSmtpInbox();
 const codeDelivery = createSmtpDelivery({ url: smtp.url, from });
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ codeDelivery });
-});
-afterAll(() => Promise.all([server.close(), smtp.close()]));
+afterAll(smtp.close);
+const server = await startSharedServer({ codeDelivery });
 
 async function anotherProcess(options: TestServerOptions) {
   const other = await startTestServer({

@@ -1,19 +1,13 @@
 import type { Run } from '@binnacle/protocol';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { signIn, type ApiClient } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
 import { getPayloads } from './runPayloads';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
+const server = await startSharedServer();
 let user: ApiClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-
 beforeEach(async () => {
-  server.scriptModel();
   user = await signIn(server);
   await user.allow('research.web', 'summarise.page', 'weather.lookup');
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_TASKS_PER_USER } from '@binnacle/protocol';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { signIn } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
+import { startSharedServer } from './sharedServer';
 import {
   createTaskFixture,
   DAILY_TASK,
@@ -11,11 +11,7 @@ import {
   SECOND_SLOT,
 } from './taskFixture';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = await startSharedServer();
 
 describe('POST /tasks', () => {
   test('computes nextRunAt in the task’s time zone', async () => {

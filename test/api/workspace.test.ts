@@ -2,21 +2,14 @@ import {
   CONFIRMATION_LIFETIME_MS,
   DEVICE_TIMEOUT_MS,
 } from '@binnacle/protocol';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { getDeviceIntent } from '../../server/src/agents/device/deviceIntent';
 import { loadTask } from '../../server/src/runs/briefing';
 import { findRun } from '../../server/src/runs/changeRun';
 import { createDeviceRequestCleanup } from '../../server/src/workspace/deviceRequests';
 import { signIn, type ApiClient } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
 import { getPayloads } from './runPayloads';
+import { startSharedServer } from './sharedServer';
 import {
   answerWithFile,
   FOLDER,
@@ -27,12 +20,8 @@ import {
 const DELETE_QUESTION = 'Delete notes.txt from my workspace';
 const NO_FOLDER = { folderUri: null, folderPath: null };
 
-let server: TestServer;
+const server = await startSharedServer();
 let user: ApiClient;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   user = await signInWithWorkspace(server);
 });

@@ -1,24 +1,22 @@
 import { strToU8, zipSync } from 'fflate';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { linesOf } from '../../dev/sampleWeb/page';
 import { lighthouseRescue } from '../../dev/sampleWeb/topics/lighthouseRescue';
 import type { ApiClient } from '../apiClient';
-import { startTestServer, type TestServer } from '../testServer';
 import { getPayloads } from './runPayloads';
+import { startSharedServer } from './sharedServer';
 import {
   answerWithFile,
   signInWithWorkspace,
   startDeviceAction,
 } from './workspaceDevice';
 
-let server: TestServer;
+const server = await startSharedServer();
 let user: ApiClient;
 beforeAll(async () => {
-  server = await startTestServer();
   user = await signInWithWorkspace(server);
   await user.allow('data.analyse', 'research.web');
 });
-afterAll(() => server.close());
 
 describe('reading', () => {
   test('shows a short file verbatim', async () => {
