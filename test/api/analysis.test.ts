@@ -69,6 +69,21 @@ test('a breakdown is a bar chart in the file’s currency', async () => {
   ]);
 });
 
+test('a breakdown opens with a sentence', async () => {
+  const { components } = await askAbout(SALES, 'Total revenue by region');
+  expect(components[0].payload.body).toBe(
+    'North is highest, at £330, and South is lowest, at £120.',
+  );
+});
+
+test('a total of mixed currencies is given per currency', async () => {
+  const trip = {
+    'trip.csv': 'Item,Cost,Currency\nTea,5,EUR\nBus,600,JPY\nMap,4,EUR',
+  };
+  const { components } = await askAbout(trip, 'What is the total cost?');
+  expect(components[0].payload.body).toBe('9 EUR, 600 JPY.');
+});
+
 test.each([
   ['What is the average revenue in the North region?', 110],
   ['What was the highest revenue?', 200],

@@ -35,6 +35,8 @@ export interface QueryResult extends QueryProvenance {
   rows: Cell[][];
   /** Exceeds `rows.length` if the result was truncated. */
   totalRowCount: number;
+  /** Whether the query ran once for each currency or other unit, so its rows are not comparable. */
+  isPerUnit: boolean;
   /** Whether the query has a LIMIT clause. */
   hasLimit: boolean;
 }

@@ -1,6 +1,7 @@
 import type { DuckDBConnection } from '@duckdb/node-api';
 import { withCachedDatabase } from './cachedDatabase';
 import { inferResultUnits } from './columnUnits';
+import { combinesAmounts, partitionByUnit } from './mixedUnits';
 import type { QueryFailure, QueryResult, QueryScope } from './query';
 import { convertColumn } from './resultColumns';
 import { listNodes } from './syntaxTree';
@@ -9,10 +10,26 @@ import { countRows, withValidQuery, type ValidQuery } from './validateQuery';
 const MAX_RESULT_ROWS = 1000;
 const MAX_RESULT_CELLS = 10_000;
 
+/** Returns the SQL of `query`, changed so that no result combines amounts of different units. */
+async function separateUnits(
+  connection: DuckDBConnection,
+  query: ValidQuery,
+): Promise<string> {
+  let sql = query.subquery;
+  for (const table of query.mixedTables) {
+    if (await combinesAmounts(connection, query.select, table)) {
+      sql = partitionByUnit(query.select, sql, table);
+    }
+  }
+  return sql;
+}
+
 async function readResult(
   connection: DuckDBConnection,
-  { select, subquery, sourceColumns, provenance }: ValidQuery,
+  query: ValidQuery,
 ): Promise<QueryResult> {
+  const { select, sourceColumns, provenance } = query;
+  const subquery = await separateUnits(connection, query);
   const reader = await connection.runAndReadAll(
     `FROM (${subquery}) LIMIT ${MAX_RESULT_ROWS + 1}`,
   );
@@ -50,6 +67,7 @@ async function readResult(
     rows: rows.map((_, rowIndex) =>
       columns.map(({ cells }) => cells[rowIndex] ?? null),
     ),
+    isPerUnit: subquery !== query.subquery,
     hasLimit: listNodes(select).some(({ type }) => type === 'LIMIT_MODIFIER'),
     totalRowCount:
       reader.currentRowCount > MAX_RESULT_ROWS

@@ -3,6 +3,7 @@ import { sum } from 'simple-statistics';
 import type { Observation } from '../forecast/timeSeries';
 import { withCachedDatabase } from './cachedDatabase';
 import { inferResultUnits } from './columnUnits';
+import { isConversion } from './mixedUnits';
 import type { QueryFailure, QueryProvenance, QueryScope } from './query';
 import { withValidQuery, type ValidQuery } from './validateQuery';
 
@@ -25,9 +26,17 @@ const MAX_OBSERVATIONS = 100_000;
 
 async function readSeries(
   connection: DuckDBConnection,
-  { select, subquery, sourceColumns, provenance }: ValidQuery,
+  { select, subquery, sourceColumns, mixedTables, provenance }: ValidQuery,
   sequentialTables: string[],
 ): Promise<SeriesResult> {
+  const mixedTable = mixedTables.find(
+    table => !select.select_list?.some(item => isConversion(item, table)),
+  );
+  if (mixedTable) {
+    throw new Error(
+      `The series mixes units (${mixedTable.unitRows.join(', ')}). Filter by one value of ${mixedTable.unitNames.join(', ')}.`,
+    );
+  }
   const schema = await connection.run(`FROM (${subquery}) LIMIT 0`);
   const names = schema.columnNames();
   const periodColumns = schema

@@ -9,6 +9,7 @@ export interface SyntaxNode {
   function_name?: string;
   arguments?: { expression: SyntaxNode }[];
   column_names?: string[];
+  schema_name?: string;
   table_name?: string;
   select_list?: SyntaxNode[];
   from_table?: SyntaxNode;
@@ -62,6 +63,30 @@ export function formatSelect(
 ): Promise<string> {
   const json = JSON.stringify({ error: false, statements: [{ node }] });
   return callTextFunction(connection, 'json_deserialize_sql($1::JSON)', json);
+}
+
+/**
+ * Returns a query for the rows of `tableName` that pass the WHERE clause of its scan, unless
+ * `select` joins the table or scans it twice. That query fails if the clause refers to a select alias.
+ */
+export async function formatFilteredScan(
+  connection: DuckDBConnection,
+  select: SyntaxNode,
+  tableName: string,
+): Promise<string | undefined> {
+  const nodes = listNodes(select);
+  const [table, ...otherReferences] = nodes.filter(
+    node => node.table_name?.toLowerCase() === tableName,
+  );
+  const scan = table && nodes.find(node => node.from_table === table);
+  if (!scan || otherReferences.length > 0) {
+    return undefined;
+  }
+  return formatSelect(connection, {
+    ...(await parseSelect(connection, 'SELECT *')),
+    from_table: table,
+    where_clause: scan.where_clause,
+  });
 }
 
 export function getChildEntries(

@@ -1,8 +1,10 @@
 import type { DuckDBConnection } from '@duckdb/node-api';
 import type { TableColumn } from '../formats/fileContent';
 import { checkLiterals } from './checkLiterals';
+import { applySingleUnit, findUnitTable, type UnitTable } from './mixedUnits';
 import type { QueryFailure, QueryProvenance, QueryScope } from './query';
 import {
+  formatFilteredScan,
   formatSelect,
   listNodes,
   parseSelect,
@@ -14,6 +16,8 @@ export interface ValidQuery {
   /** The statement without comments or a semicolon, for use as a subquery. */
   subquery: string;
   sourceColumns: TableColumn[];
+  /** The tables from which the query reads amounts of several units. */
+  mixedTables: UnitTable[];
   provenance: QueryProvenance;
 }
 
@@ -43,7 +47,8 @@ function checkSources(select: SyntaxNode, scope: QueryScope): string[] {
     referencedNames.some(
       name => ![...tableNames, ...cteNames].includes(name),
     ) ||
-    nodes.some(({ type = '' }) => FORBIDDEN_SOURCES.includes(type))
+    nodes.some(({ type = '' }) => FORBIDDEN_SOURCES.includes(type)) ||
+    nodes.some(node => node.table_name && node.schema_name)
   ) {
     throw new Error(
       `The query must select only from these tables: ${tableNames.join(', ')}.`,
@@ -70,21 +75,10 @@ export async function countRows(
 async function countMatchedRows(
   connection: DuckDBConnection,
   select: SyntaxNode,
-  tableName?: string,
+  tableName = '',
 ): Promise<number | undefined> {
-  const scan = listNodes(select).find(
-    node => node.from_table?.table_name?.toLowerCase() === tableName,
-  );
-  if (!scan) {
-    return undefined;
-  }
-  const filteredScan = await formatSelect(connection, {
-    ...(await parseSelect(connection, 'SELECT 1')),
-    from_table: scan.from_table,
-    where_clause: scan.where_clause,
-  });
-  // A WHERE clause that refers to a select alias cannot be evaluated on its own.
-  return countRows(connection, filteredScan).catch(() => undefined);
+  const scan = await formatFilteredScan(connection, select, tableName);
+  return scan ? countRows(connection, scan).catch(() => undefined) : undefined;
 }
 
 /** Validates `sql` and passes it to `execute`. Validation and database errors are returned, for repair. */
@@ -106,12 +100,21 @@ export async function withValidQuery<Result>(
           ? await countMatchedRows(connection, select, scannedNames[0])
           : undefined,
     };
-    const sourceColumns = scope.tables
-      .filter(({ name }) => scannedNames.includes(name))
-      .flatMap(({ columns }) => columns);
+    const sourceColumns: TableColumn[] = [];
+    const mixedTables: UnitTable[] = [];
+    for (const table of scope.tables.filter(({ name }) =>
+      scannedNames.includes(name),
+    )) {
+      const unitTable = await findUnitTable(connection, select, table);
+      sourceColumns.push(...applySingleUnit(table.columns, unitTable));
+      if (unitTable && unitTable.unitRows.length > 1) {
+        mixedTables.push(unitTable);
+      }
+    }
     return await execute({
       select,
       sourceColumns,
+      mixedTables,
       subquery: await formatSelect(connection, select),
       provenance,
     });

@@ -1,13 +1,19 @@
-import { readCsv } from './csv/readCsv';
 import type { Parser } from './parser';
-import { readJson } from './text/readJson';
-import { readText } from './text/readText';
 
-/** Parsers with large dependencies are imported on first use. */
+/** Parsers are imported on first use, because each has large dependencies. */
 const PARSERS: { formats: string[]; load(): Promise<Parser> }[] = [
-  { formats: ['csv', 'tsv'], load: async () => readCsv },
-  { formats: ['json', 'jsonl'], load: async () => readJson },
-  { formats: ['txt', 'md'], load: async () => readText },
+  {
+    formats: ['csv', 'tsv'],
+    load: async () => (await import('./csv/readCsv')).readCsv,
+  },
+  {
+    formats: ['json', 'jsonl'],
+    load: async () => (await import('./text/readJson')).readJson,
+  },
+  {
+    formats: ['txt', 'md'],
+    load: async () => (await import('./text/readText')).readText,
+  },
   {
     formats: ['html'],
     load: async () => (await import('./text/readHtmlFile')).readHtmlFile,

@@ -6,6 +6,7 @@ import {
   type Placeholder,
 } from '@binnacle/protocol';
 import { v5 as uuidFromName } from 'uuid';
+import { removeRepeatedCharts } from '../agents/data/repeatedCharts';
 import type { Slot, View } from '../agents/tool';
 import { MAX_STEPS } from '../planning/plan';
 import { getPlannedSteps } from './records';
@@ -102,7 +103,7 @@ export function buildComponents(run: RunRecord): DashboardComponent[] {
     const payload = [...citations.values()];
     components.push({ ...getSourcesPlaceholder(run), messageId, payload });
   }
-  return components.sort((a, b) => a.order - b.order);
+  return removeRepeatedCharts(components).sort((a, b) => a.order - b.order);
 }
 
 export function placeholdersOf(run: RunRecord): Placeholder[] {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { isQueryFailure } from '../../analysis/query';
 import { distinctBy, inTurns } from '../../evidence/lists';
-import type { StepResult, Tile, Tool } from '../tool';
+import type { Slot, StepResult, Tile, Tool } from '../tool';
 import {
   ANALYSIS_FORM,
   createQueryRunner,
@@ -33,6 +33,13 @@ const argumentsSchema = z.object({
   question: z.string().trim().min(1).max(500),
 });
 
+const HEADLINE_SLOT = {
+  key: 'headline',
+  type: 'card',
+  section: 'answer',
+  isHeadline: true,
+} satisfies Slot;
+
 function buildStepResult(
   outcomes: QueryOutcome[],
   context: RenderContext,
@@ -56,8 +63,10 @@ function buildStepResult(
     section: 'detail',
     payload: { title: getLabel('aboutData'), body: notes },
   };
+  const headline = rendered.find(result => result.headline)?.headline;
   return {
     tiles: [
+      ...(headline ? [{ ...HEADLINE_SLOT, payload: headline }] : []),
       ...failureTiles,
       ...rendered.flatMap(({ tiles }) => tiles),
       ...(notes ? [notesTile] : []),
@@ -95,7 +104,12 @@ async function buildOverview(
   const { tiles, findings, ...result } = buildStepResult(outcomes, context);
   return {
     ...result,
-    tiles: buildOverviewTiles(table, summary, tiles, context.formatter),
+    tiles: buildOverviewTiles(
+      table,
+      summary,
+      tiles.filter(({ isHeadline }) => !isHeadline),
+      context.formatter,
+    ),
     findings: [
       {
         text: `${getDisplayName(table)}: ${summary}`,
@@ -119,7 +133,10 @@ export function createDataAnalyse(
     usage:
       "Computes figures, charts or an overview from attached tables or an earlier step's table. question: what to compute.",
     arguments: argumentsSchema,
-    slots: () => [{ key: 'result-0-chart', type: 'chart', section: 'data' }],
+    slots: () => [
+      HEADLINE_SLOT,
+      { key: 'result-0-chart', type: 'chart', section: 'data' },
+    ],
     intent: (_args, task) => getDatasetIntent(task),
 
     async run({ question }, step) {

@@ -18,6 +18,11 @@ export const loadLabels = definePhrases({
     'Only the {count} columns closest to your question were considered. Name a column to use it.',
   highest: 'Highest: {label} ({value})',
   lowest: 'Lowest: {label} ({value})',
+  highestSentence: '{label} is highest, at {value}.',
+  lowestSentence: '{label} is lowest, at {value}.',
+  rangeSentence:
+    '{highestLabel} is highest, at {highestValue}, and {lowestLabel} is lowest, at {lowestValue}.',
+  equalSentence: 'All are equal, at {highestValue}.',
   emptyLabel: '(empty)',
   noMatch: 'No rows match',
   noMatchText: 'Nothing in {source} matches “{title}”.',

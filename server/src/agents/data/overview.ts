@@ -89,10 +89,9 @@ export function buildOverviewQueries(
   const from = `FROM ${quoteIdentifier(table.name)}`;
   // Sections, such as income and expenses, have no meaningful common total.
   const section = table.columns.find(({ role }) => role === 'section');
-  // A column without `sum` mixes units, such as two currencies.
-  const measures = listMeasures(table.columns).filter(
-    ({ sum }) => sum !== undefined,
-  );
+  const allMeasures = listMeasures(table.columns);
+  // A column without `sum` mixes units, such as two currencies, so it has no chart.
+  const measures = allMeasures.filter(({ sum }) => sum !== undefined);
   const aggregate = buildAggregate(measures[0], measures.length, formatter);
 
   function buildGroupQuery(
@@ -129,8 +128,8 @@ export function buildOverviewQueries(
     );
   }
 
-  const totals = [undefined, ...measures.slice(0, section ? 0 : MAX_TOTALS)]
-    .map(column => buildAggregate(column, measures.length, formatter))
+  const totals = [undefined, ...allMeasures.slice(0, section ? 0 : MAX_TOTALS)]
+    .map(column => buildAggregate(column, allMeasures.length, formatter))
     .map(({ title, selection }) => ({
       title,
       sql: `SELECT ${selection} ${from}`,

@@ -1,4 +1,8 @@
-import type { TablePayload } from '@binnacle/protocol';
+import {
+  escapeMarkdown,
+  type CardPayload,
+  type TablePayload,
+} from '@binnacle/protocol';
 import {
   formatColumnHeader,
   splitHeaderUnit,
@@ -13,7 +17,11 @@ import {
   type SourceDescription,
 } from './provenance';
 import { buildResultChart, splitColumns } from './resultChart';
-import { describeExtremes, describeRows } from './resultFindings';
+import {
+  describeExtremes,
+  describeResult,
+  describeRows,
+} from './resultFindings';
 
 export interface TitledResult extends QueryResult {
   title: string;
@@ -24,6 +32,8 @@ export interface RenderedResult {
   tiles: Tile[];
   /** Plain sentences, the most important first. */
   findings: string[];
+  /** States a grouped result in one sentence. */
+  headline?: CardPayload;
   /** Absent for a truncated result, so that no later step computes over part of it. */
   table?: DataTable;
 }
@@ -149,12 +159,24 @@ export function renderResult(
     citations: citations.map(({ id }) => id),
   };
   const metricTiles = buildMetricTiles(key, result, annotations, formatter);
+  const tiles =
+    metricTiles.length > 0
+      ? metricTiles
+      : buildDataTiles(key, result, annotations, formatter);
+  const isGrouped =
+    result.isPerUnit || tiles.some(({ type }) => type === 'chart');
+  const sentence = isGrouped && describeResult(result, formatter);
   return {
     source,
-    tiles:
-      metricTiles.length > 0
-        ? metricTiles
-        : buildDataTiles(key, result, annotations, formatter),
+    tiles,
+    headline: sentence
+      ? {
+          title,
+          body: escapeMarkdown(sentence),
+          tone: 'lead',
+          citations: annotations.citations,
+        }
+      : undefined,
     findings: [
       describeExtremes(result, formatter).join('. '),
       ...describeRows(result, formatter),

@@ -61,7 +61,7 @@ export function buildResultChart(
     (a, b) => Number(a.type === 'text') - Number(b.type === 'text'),
   );
   const [measure] = measures;
-  if (!axisColumn || !measure || otherLabels.length > 0) {
+  if (!axisColumn || !measure || otherLabels.length > 0 || result.isPerUnit) {
     return undefined;
   }
   const isTimeAxis = axisColumn.type !== 'text';

@@ -6,30 +6,33 @@ import { splitColumns } from './resultChart';
 const MAX_DESCRIBED_ROWS = 4;
 const MAX_DESCRIBED_COLUMNS = 8;
 
-/** Names the rows with the highest and lowest first measure. A truncated result has no known extremes. */
-export function describeExtremes(
+type Extreme = { label: string; value: string };
+
+/** Finds the rows with the highest and lowest first measure. A truncated result, or one in several units, has none. */
+function findExtremes(
   result: QueryResult,
-  { getLabel, formatCell }: Formatter,
-): string[] {
+  { formatCell }: Formatter,
+): { highest?: Extreme; lowest?: Extreme } {
   const {
     labels,
     measures: [measure],
   } = splitColumns(result);
   if (
     !measure ||
+    result.isPerUnit ||
     labels.length === 0 ||
     result.rows.length < result.totalRowCount
   ) {
-    return [];
+    return {};
   }
   const [highest, ...otherRows] = result.rows
     .filter(row => row[measure.index] !== null)
     .sort((a, b) => Number(b[measure.index]) - Number(a[measure.index]));
   const lowest = otherRows.at(-1);
   if (!highest || !lowest) {
-    return [];
+    return {};
   }
-  const describeRow = (row: Cell[]): Record<string, string> => ({
+  const describeRow = (row: Cell[]): Extreme => ({
     label: labels
       .slice(0, 2)
       .map(column => formatCell(row[column.index], column))
@@ -37,11 +40,57 @@ export function describeExtremes(
     value: formatCell(row[measure.index], measure),
   });
   // The last row of a "top 5" is not the lowest in the table.
-  return Object.entries({ highest, lowest })
-    .filter(([, row]) => !result.hasLimit || row === result.rows[0])
-    .map(([key, row]) =>
-      getLabel(key as 'highest' | 'lowest', describeRow(row)),
+  const isExtreme = (row: Cell[]): boolean =>
+    !result.hasLimit || row === result.rows[0];
+  return {
+    highest: isExtreme(highest) ? describeRow(highest) : undefined,
+    lowest: isExtreme(lowest) ? describeRow(lowest) : undefined,
+  };
+}
+
+export function describeExtremes(
+  result: QueryResult,
+  formatter: Formatter,
+): string[] {
+  const { highest, lowest } = findExtremes(result, formatter);
+  return [
+    ...(highest ? [formatter.getLabel('highest', highest)] : []),
+    ...(lowest ? [formatter.getLabel('lowest', lowest)] : []),
+  ];
+}
+
+/** Summarizes a grouped result in one sentence: its extremes, or its few totals in different units. */
+export function describeResult(
+  result: QueryResult,
+  formatter: Formatter,
+): string | undefined {
+  const { isPerUnit, rows, columns } = result;
+  if (isPerUnit && columns.length === 2 && rows.length <= MAX_DESCRIBED_ROWS) {
+    const { labels, measures } = splitColumns(result);
+    const amounts = rows.map(row =>
+      [...measures, ...labels]
+        .map(column => formatter.formatCell(row[column.index], column))
+        .join(' '),
     );
+    return `${formatter.formatList(amounts)}.`;
+  }
+  const { highest, lowest } = findExtremes(result, formatter);
+  if (highest && lowest) {
+    return formatter.getLabel(
+      highest.value === lowest.value ? 'equalSentence' : 'rangeSentence',
+      {
+        highestLabel: highest.label,
+        highestValue: highest.value,
+        lowestLabel: lowest.label,
+        lowestValue: lowest.value,
+      },
+    );
+  }
+  const extreme = highest ?? lowest;
+  return (
+    extreme &&
+    formatter.getLabel(highest ? 'highestSentence' : 'lowestSentence', extreme)
+  );
 }
 
 export function describeRows(

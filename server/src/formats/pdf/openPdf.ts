@@ -1,11 +1,8 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
-import {
-  getDocument,
-  VerbosityLevel,
-  type PDFDocumentProxy,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { Problem } from '../../problem';
+import { getDocument, VerbosityLevel } from './pdfjs';
 
 const PDFJS_DIRECTORY = dirname(
   createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type {
   PDFDocumentProxy,
   PDFPageProxy,
@@ -14,6 +15,9 @@ interface PdfInfo {
   CreationDate?: string;
 }
 
+/** Pages are decompressed on other threads while one is parsed. */
+const CONCURRENT_PAGES = 4;
+
 /** One part for each page. A scanned page's text is empty. */
 export function readPdf({
   bytes,
@@ -29,10 +33,15 @@ export async function readTextLayer(
   pdf: PDFDocumentProxy,
   maxPages: number,
 ): Promise<Reading> {
-  const pages: string[][][] = [];
-  for (let page = 1; page <= Math.min(pdf.numPages, maxPages); page++) {
-    pages.push(await readParagraphs(await pdf.getPage(page)));
-  }
+  const pageNumbers = Array.from(
+    { length: Math.min(pdf.numPages, maxPages) },
+    (_, index) => index + 1,
+  );
+  const pages: string[][][] = await Readable.from(pageNumbers)
+    .map(async pageNumber => readParagraphs(await pdf.getPage(pageNumber)), {
+      concurrency: CONCURRENT_PAGES,
+    })
+    .toArray();
   const spelling = spellingOf(pages.flat(2));
   const parts = pages.map((paragraphs, index) => ({
     page: index + 1,

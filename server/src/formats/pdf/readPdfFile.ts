@@ -1,13 +1,13 @@
-import {
-  OPS,
-  type PDFDocumentProxy,
-  type PDFPageProxy,
+import type {
+  PDFDocumentProxy,
+  PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { Sharp } from 'sharp';
 import type { ParsedContent } from '../fileContent';
 import type { Size } from '../image/bitmap';
 import type { ParserInput } from '../parser';
 import { withPdf } from './openPdf';
+import { OPS } from './pdfjs';
 import { readTextLayer } from './readPdf';
 
 /** The part of pdf.js's Node canvas factory that is used here, which its types omit. */

@@ -9,6 +9,7 @@ const DATE_1904_OFFSET_DAYS = 1462;
 /** Quoted text, escaped or padding characters, and colour, locale or condition sections. */
 const FORMAT_LITERAL = /"[^"]*"|[\\_*].|\[(?![hms]+\])[^\]]*\]/gi;
 const CURRENCY_SECTION = /\[\$([^\]-]*)[^\]]*\]/g;
+const ELAPSED_HOURS = /\[h+\]/i;
 const ZERO_PADDED = /^00[0 -]*$/;
 
 /** Returns a function that converts a cell's stored value according to its number format. */
@@ -39,6 +40,9 @@ function createNumberConverter(
   uses1904Dates: boolean,
 ): NumberConverter {
   const pattern = format.replace(FORMAT_LITERAL, '');
+  if (ELAPSED_HOURS.test(pattern)) {
+    return days => ({ value: roundToPrecision(days * 24), unit: 'h' });
+  }
   if (SSF.is_date(format)) {
     const isTimeOnly = /[hs]/i.test(pattern) && !/[dy]/i.test(pattern);
     const offsetDays = uses1904Dates ? DATE_1904_OFFSET_DAYS : 0;

@@ -35,6 +35,7 @@ test.each([
   [{ v: 1.239, z: '0.00' }, 1.239],
   [{ v: 45306.5, z: 'yyyy-mm-dd hh:mm' }, '2024-01-15 12:00:00'],
   [{ v: 0.75, z: 'h:mm' }, '18:00:00'],
+  [{ v: 1.5625, z: '[h]:mm' }, 37.5],
   [{ v: 6, f: '2*3' }, 6],
 ])('converts the cell %j to %j', async (cell, expected) => {
   expect((await parseSheet([['Rope', { t: 'n', ...cell }]])).rows).toEqual([

@@ -3,6 +3,7 @@ import type { Header } from './header';
 import { parseMonthName } from './monthNames';
 import { parseCell, type CellParser } from './parseCell';
 import { convertSerialDate, createTimestamp } from './parseDate';
+import { selectDurationParser } from './parseDuration';
 import { resolveValue, type TypedValue } from './typedValue';
 
 const DATE_LABEL =
@@ -27,7 +28,10 @@ export function selectCellParsers(grid: Grid, header: Header): CellParser[] {
     ) {
       return parseDateCell;
     }
-    return isMonthlySeries(cells) ? parseMonthCell : parseCell;
+    if (isMonthlySeries(cells)) {
+      return parseMonthCell;
+    }
+    return selectDurationParser(label, cells) ?? parseCell;
   });
 }
 

@@ -34,6 +34,7 @@ const ASSUMPTION_NOTES: Record<Assumption, string> = {
   two_digit_year: `two-digit years were read as ${1900 + TWO_DIGIT_YEAR_PIVOT} to ${1999 + TWO_DIGIT_YEAR_PIVOT}`,
   utc_offset: 'times were read as written, without their time zones',
   serial_date: 'numbers were read as spreadsheet dates',
+  duration: 'durations were read as decimals, so 7:30 is 7.5',
   credit:
     'amounts marked CR were read as credits, with the opposite sign to debits',
   debit: 'amounts marked DR were read as negative',

@@ -14,6 +14,7 @@ import {
 } from './typedValue';
 
 const ALPHANUMERIC_CODE = /^[A-Za-z/_-]*?\d[A-Za-z\d/_-]*$/;
+const MAX_FIRST_VALUES = 20;
 
 /** Statistics on the numbers, or the dates, of one column. */
 class ValueProfile {
@@ -27,6 +28,8 @@ class ValueProfile {
   readonly units = new Set<string>();
   readonly assumptionCounts = new Map<Assumption, number>();
   nonZeroCount = 0;
+  /** The first values, in the primary notation. */
+  readonly firstValues: number[] = [];
   private hasNegativeValue = false;
 
   /** True if charges are positive and unmarked, and credits are marked. */
@@ -49,6 +52,9 @@ class ValueProfile {
       this.ambiguous.add(rowIndex, cell);
     }
     const resolved = resolveValue(value, 'primary');
+    if (this.cells.count <= MAX_FIRST_VALUES) {
+      this.firstValues.push(resolved);
+    }
     this.sums.primary += resolved;
     this.sums.alternate += resolveValue(value, 'alternate');
     this.hasNegativeValue ||= resolved < 0;

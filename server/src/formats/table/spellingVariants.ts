@@ -26,9 +26,10 @@ export class SpellingVariants {
     return this.counters.size <= MAX_DISTINCT_VALUES;
   }
 
-  /** Incomplete for a column with more than `MAX_DISTINCT_VALUES` values. */
+  /** Returns one spelling of each value. Incomplete for a column with more than `MAX_DISTINCT_VALUES` values. */
   listValues(): string[] {
-    return [...this.counters.keys()];
+    const replacements = this.getReplacements();
+    return [...this.counters.keys()].filter(text => !replacements.has(text));
   }
 
   /** Maps each variant to the most frequent spelling. */

@@ -77,7 +77,11 @@ export class TableScanner {
 
   finishScan(): RowLayout {
     for (const row of this.pendingRows) {
-      this.applyRole(row, this.classifier.classifyRow(row, this.pendingRows));
+      this.applyRole(
+        row,
+        this.classifier.classifyRow(row, this.pendingRows),
+        true,
+      );
     }
     if (this.leadingTotal) {
       this.applyRole(
@@ -138,12 +142,12 @@ export class TableScanner {
     }
   }
 
-  private applyRole(row: ParsedRow, role: RowRole): void {
+  private applyRole(row: ParsedRow, role: RowRole, isFooter = false): void {
     const { totals } = this.classifier;
     if (role === 'data') {
       if (findTotalLabel(row) === 'total') {
         this.unverifiedTotals.addRow(row);
-      } else if (totals.resemblesTotal(row)) {
+      } else if (totals.resemblesTotal(row, isFooter)) {
         this.possibleTotals.addRow(row);
       }
       this.addDataRow(row);

@@ -1,3 +1,4 @@
+import { formatCell } from './grid';
 import { parseMonthName } from './monthNames';
 import { isLabel } from './parseCell';
 import type { ParsedRow, TableProfile } from './tableProfile';
@@ -7,8 +8,12 @@ import { TotalVerifier } from './totalVerifier';
 /** Confirmed additions that identify a total with any label. Inner rows are many, so they need more. */
 const MIN_FOOTER_ADDITIONS = 4;
 const MIN_INNER_ADDITIONS = 12;
+/** 120 + 85 = 205 has odds of 41, and 900 + 300 = 1200 has odds of 4. */
+const MIN_FOOTER_ODDS = 30;
 /** In any arithmetic progression that starts at its step, the third row is the sum of the first two. */
 const MIN_INNER_GROUP_ROWS = 3;
+const WEEKDAY =
+  /^(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?$/i;
 
 /** Finds rows that are computed from the data rows already in `profile`. */
 export class TotalDetector {
@@ -42,7 +47,8 @@ export class TotalDetector {
       (!hasDate(row) &&
         (this.hasLabelForPeriod(row) ||
           this.isUnlabelled(row) ||
-          this.resemblesTotal(row)))
+          this.resemblesTotal(row, true) ||
+          this.isImprobableSum(row)))
     );
   }
 
@@ -57,8 +63,8 @@ export class TotalDetector {
     );
   }
 
-  resemblesTotal(row: ParsedRow): boolean {
-    return this.verifier.countConfirmedAdditions(row) > 1;
+  resemblesTotal(row: ParsedRow, isFooter: boolean): boolean {
+    return this.verifier.countConfirmedAdditions(row) >= (isFooter ? 1 : 2);
   }
 
   matchesGrandTotal(row: ParsedRow): boolean {
@@ -133,10 +139,31 @@ export class TotalDetector {
   private isConfirmedSum(row: ParsedRow, isFooter: boolean): boolean {
     const additionCount = this.verifier.countConfirmedAdditions(row);
     return isFooter
-      ? additionCount >= MIN_FOOTER_ADDITIONS
+      ? additionCount >= MIN_FOOTER_ADDITIONS || this.isImprobableSum(row)
       : additionCount >= MIN_INNER_ADDITIONS &&
           this.verifier.groupRowCount >= MIN_INNER_GROUP_ROWS &&
           row.values.filter(Boolean).length > 1;
+  }
+
+  private isImprobableSum(row: ParsedRow): boolean {
+    return (
+      this.verifier.estimateTotalOdds(row) >= MIN_FOOTER_ODDS &&
+      this.hasNewLabel(row)
+    );
+  }
+
+  /** False if the first label of `row` continues its column, as "March" or "Berth 3" does. */
+  private hasNewLabel({ cells }: ParsedRow): boolean {
+    const index = cells.findIndex(isLabel);
+    const label = formatCell(cells[index]);
+    const earlierLabels =
+      this.profile.columns[index]?.spellings.listValues() ?? [];
+    return (
+      label !== '' &&
+      !parseMonthName(label) &&
+      !WEEKDAY.test(label) &&
+      !earlierLabels.map(removeDigits).includes(removeDigits(label))
+    );
   }
 
   /** True for a label such as "Q1" or "YTD" in a first column of dates or month names. */
@@ -165,6 +192,10 @@ export class TotalDetector {
       ) && this.profile.lacksRequiredCell(row)
     );
   }
+}
+
+function removeDigits(text: string): string {
+  return text.replace(/\d/g, '');
 }
 
 function hasDate({ values }: ParsedRow): boolean {

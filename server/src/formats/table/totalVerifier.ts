@@ -1,3 +1,4 @@
+import { product } from 'simple-statistics';
 import type { ParsedRow, TableProfile } from './tableProfile';
 import { resolveValue, type Notation } from './typedValue';
 
@@ -88,13 +89,33 @@ export class TotalVerifier {
     );
   }
 
+  /**
+   * Estimates the odds against `row` being the sum of all data rows by coincidence.
+   * They are low for 200 + 100, and grow with finer and more terms. Zero unless every number is an exact sum.
+   */
+  estimateTotalOdds(row: ParsedRow): number {
+    if (!isExactSum(row, this.createSumSince([]))) {
+      return 0;
+    }
+    // Proportional columns have equal step counts, and are one piece of evidence.
+    const oddsByStepCount = new Map<number, number>();
+    this.profile.columns.forEach(({ number }, index) => {
+      const value = Math.abs(getNumber(row, index, 'primary'));
+      if (value > 0 && number.nonZeroCount > 1) {
+        const stepCount = value / findCommonStep(number.firstValues);
+        oddsByStepCount.set(
+          stepCount,
+          stepCount * (number.nonZeroCount - 1) ** 2,
+        );
+      }
+    });
+    return oddsByStepCount.size > 0
+      ? product([...oddsByStepCount.values()])
+      : 0;
+  }
+
   private countAdditionsSince(startSums: ColumnSum[], row: ParsedRow): number {
-    const getSum = this.createSumSince(startSums);
-    const isExactSum = row.values.every(
-      (value, index) =>
-        !value || matchesCell(row, index, getSum, FLOATING_POINT_TOLERANCE),
-    );
-    if (!isExactSum) {
+    if (!isExactSum(row, this.createSumSince(startSums))) {
       return 0;
     }
     const additionsByValue = new Map<number, number>();
@@ -116,6 +137,25 @@ export class TotalVerifier {
       (this.profile.columns[index]?.number.sums[notation] ?? NaN) -
       (startSums[index]?.[notation] ?? 0);
   }
+}
+
+function isExactSum(row: ParsedRow, getSum: Aggregate): boolean {
+  return row.values.every(
+    (value, index) =>
+      !value || matchesCell(row, index, getSum, FLOATING_POINT_TOLERANCE),
+  );
+}
+
+/** Returns the greatest common divisor of `values`, to three decimals. */
+function findCommonStep(values: number[]): number {
+  let step = 0;
+  for (const value of values) {
+    let remainder = Math.round(Math.abs(value) * 1000);
+    while (remainder > 0) {
+      [step, remainder] = [remainder, step % remainder];
+    }
+  }
+  return Math.max(step, 1) / 1000;
 }
 
 /** Returns NaN if there is no such row, or the cell is not a number. */

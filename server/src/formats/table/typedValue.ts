@@ -10,6 +10,7 @@ export type Assumption =
   | 'two_digit_year'
   | 'utc_offset'
   | 'serial_date'
+  | 'duration'
   | 'credit'
   | 'debit'
   | 'triangle_sign';
