@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
@@ -25,9 +26,10 @@ export async function startSmtpInbox() {
   });
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
 
   return {
-    url: `smtp://binnacle:${encodeURIComponent(PASSWORD)}@127.0.0.1:${listener.address().port}`,
+    url: `smtp://binnacle:${encodeURIComponent(PASSWORD)}@127.0.0.1:${port}`,
     /** Dequeues the oldest mail, waiting if there is none. */
     async takeMail() {
       while (mails.length === 0) {
