@@ -1,7 +1,7 @@
-import { text as readText } from 'node:stream/consumers';
 import { createParser } from 'eventsource-parser';
 import * as z from 'zod';
-import { createHttpClient } from '../http/httpClient';
+import { createHttpClient, isConnectionReset } from '../http/httpClient';
+import { readText } from '../http/responseBody';
 import { causeOf, ModelFailure } from './failures';
 
 export interface ChatServer {
@@ -17,7 +17,7 @@ export interface ChatDelta {
 }
 
 const MAX_EVENT_LENGTH = 1_000_000;
-const BROKEN_CONNECTION = /^(ECONNRESET|EPIPE)$/;
+const MAX_ERROR_BYTES = 64 * 1024;
 
 const sendRequest = createHttpClient();
 
@@ -36,7 +36,7 @@ const eventSchema = z.object({
     .nullish(),
 });
 
-function deltaOf(data: string): ChatDelta {
+function parseDelta(data: string): ChatDelta {
   const { error, choices } = eventSchema.parse(JSON.parse(data));
   if (error) {
     throw new ModelFailure(causeOf(500, data));
@@ -53,7 +53,7 @@ async function openEventStream(
   { url, apiKey }: ChatServer,
   body: object,
   signal: AbortSignal,
-): Promise<AsyncIterable<string>> {
+): Promise<AsyncIterable<Buffer>> {
   const endpoint = new URL(`${url.replace(/\/$/, '')}/chat/completions`);
   const response = await sendRequest(endpoint, {
     method: 'POST',
@@ -63,18 +63,21 @@ async function openEventStream(
     },
     body: JSON.stringify(body),
     signal,
-  }).catch(({ code = '' }: NodeJS.ErrnoException) => {
-    const isBroken = BROKEN_CONNECTION.test(code);
-    throw new ModelFailure(isBroken ? 'interrupted' : 'unreachable');
+  }).catch(error => {
+    throw new ModelFailure(
+      isConnectionReset(error) ? 'interrupted' : 'unreachable',
+    );
   });
-  const { statusCode, headers } = response;
+  const { status, headers } = response;
   if (
-    statusCode === 200 &&
+    status === 200 &&
     headers['content-type']?.includes('text/event-stream')
   ) {
-    return response.setEncoding('utf8');
+    return response.body;
   }
-  throw new ModelFailure(causeOf(statusCode, await readText(response)));
+  throw new ModelFailure(
+    causeOf(status, await readText(response.body, MAX_ERROR_BYTES)),
+  );
 }
 
 /** One streamed chat completion. Leaving the loop early closes the connection. */
@@ -84,17 +87,18 @@ export async function* streamChat(
   signal: AbortSignal,
 ): AsyncGenerator<ChatDelta> {
   const events: string[] = [];
+  const decoder = new TextDecoder();
   const parser = createParser({
     onEvent: ({ data }) => events.push(data),
     maxBufferSize: MAX_EVENT_LENGTH,
   });
   try {
     for await (const chunk of await openEventStream(server, body, signal)) {
-      parser.feed(chunk);
+      parser.feed(decoder.decode(chunk, { stream: true }));
       for (const data of events.splice(0)) {
         signal.throwIfAborted();
         if (data !== '' && data !== '[DONE]') {
-          yield deltaOf(data);
+          yield parseDelta(data);
         }
       }
     }

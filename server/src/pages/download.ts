@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { createHttpClient } from '../http/httpClient';
+import { readBytes } from '../http/responseBody';
 import { Problem } from '../problem';
 import { pageProblem, statusProblem } from './problems';
 import { requestPage, type PageResponse } from './request';
@@ -54,9 +55,9 @@ async function readResponse(response: PageResponse): Promise<Download> {
   if (response.status >= 300) {
     throw statusProblem(response.status);
   }
-  const type = response.contentType ?? 'text/html';
-  const format = formatOf(type);
-  const body = await response.readBody(MAX_BYTES[format]);
+  const type = response.headers['content-type'] ?? 'text/html';
+  const format = getFormat(type);
+  const body = await readBytes(response.body, MAX_BYTES[format]);
   if (format === 'pdf' && !body.bytes.subarray(0, 1024).includes('%PDF-')) {
     throw pageProblem('page_format');
   }
@@ -69,7 +70,7 @@ async function readResponse(response: PageResponse): Promise<Download> {
   return { url, format, charset, ...body };
 }
 
-function formatOf(type: string): Format {
+function getFormat(type: string): Format {
   if (/^(text\/html|application\/xhtml)/i.test(type)) {
     return 'html';
   }

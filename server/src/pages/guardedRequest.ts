@@ -19,8 +19,6 @@ export interface RequestScope {
 const HEADERS = {
   'user-agent': `Mozilla/5.0 (compatible; ${ROBOT_NAME}/1.0)`,
   accept: 'text/html,application/xhtml+xml,application/pdf;q=0.9,*/*;q=0.5',
-  'accept-encoding': 'gzip, br',
-  'accept-language': '*',
 };
 
 async function resolvePermittedAddresses(

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import robotsParser from 'robots-parser';
+import { readText } from '../http/responseBody';
 import { ROBOT_NAME, type RequestScope } from './guardedRequest';
 import { pageProblem, statusProblem } from './problems';
 import { requestPage } from './request';
@@ -25,8 +26,8 @@ export function createRobotsCheck(): (
     if (response.status >= 500) {
       throw statusProblem(response.status);
     }
-    const { bytes } = await response.readBody(MAX_BYTES);
-    const text = response.status < 300 ? bytes.toString() : '';
+    const body = await readText(response.body, MAX_BYTES);
+    const text = response.status < 300 ? body : '';
     const rules = robotsParser(url.href, text);
     rulesByOrigin.set(origin, rules, { size: text.length + 1 });
     return rules;

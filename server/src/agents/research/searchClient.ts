@@ -1,5 +1,5 @@
-import { text as readText } from 'node:stream/consumers';
 import { createHttpClient } from '../../http/httpClient';
+import { readText } from '../../http/responseBody';
 import { Problem } from '../../problem';
 import { createPacing } from './pacing';
 import { searchProblem, searchRefused } from './searchProblems';
@@ -29,7 +29,7 @@ export interface SearchClient {
 
 const TIMEOUT_MS = 15_000;
 
-/** Speaks to a SearXNG server. */
+/** Creates a client for the SearXNG server at `url`. */
 export function createSearchClient({
   url,
   apiKey,
@@ -37,7 +37,7 @@ export function createSearchClient({
   url?: string;
   apiKey?: string;
 }): SearchClient {
-  const paced = createPacing();
+  const runRateLimited = createPacing();
   const sendRequest = createHttpClient();
 
   async function fetchReply(
@@ -50,11 +50,11 @@ export function createSearchClient({
         headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
         signal: AbortSignal.any([signal, timeout]),
       });
-      if (response.statusCode !== 200) {
-        response.destroy();
-        throw searchRefused(response.statusCode);
+      if (response.status !== 200) {
+        response.body.destroy();
+        throw searchRefused(response.status);
       }
-      return await readText(response);
+      return await readText(response.body);
     } catch (error) {
       signal.throwIfAborted();
       throw error instanceof Problem
@@ -70,7 +70,9 @@ export function createSearchClient({
       }
       const searchUrl = buildSearchUrl(url, search);
       return parseReply(
-        await paced(userId, signal, () => fetchReply(searchUrl, signal)),
+        await runRateLimited(userId, signal, () =>
+          fetchReply(searchUrl, signal),
+        ),
       );
     },
   };

@@ -1,6 +1,6 @@
-import { json as readJson } from 'node:stream/consumers';
 import * as z from 'zod';
 import { createHttpClient } from '../../http/httpClient';
+import { readText } from '../../http/responseBody';
 import { Problem } from '../../problem';
 import { FORECAST_VARIABLES, forecastSchema, type Forecast } from './forecast';
 import type { Units } from './units';
@@ -66,7 +66,7 @@ const FORECASTER: Endpoint<Forecast> = {
 const TIMEOUT_MS = 15_000;
 
 /** Without a status, there was no reply. */
-function failure(
+function createWeatherProblem(
   { label, setting }: Endpoint<unknown>,
   status?: number,
 ): Problem {
@@ -131,13 +131,17 @@ export function createWeatherClient(servers: WeatherServers): WeatherClient {
     const response = await sendRequest(url, {
       signal: AbortSignal.any([signal, timeout]),
     }).catch(() => undefined);
-    const body = response && (await readJson(response).catch(() => undefined));
+    const body: unknown =
+      response &&
+      (await readText(response.body)
+        .then(JSON.parse)
+        .catch(() => undefined));
     signal.throwIfAborted();
     const reply = endpoint.schema.safeParse(body);
-    if (response?.statusCode !== 200 || !reply.success) {
-      throw failure(
+    if (response?.status !== 200 || !reply.success) {
+      throw createWeatherProblem(
         endpoint,
-        timeout.aborted ? undefined : response?.statusCode,
+        timeout.aborted ? undefined : response?.status,
       );
     }
     return reply.data;
