@@ -1,35 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createUploadCleanup } from '../../server/src/attachments/uploadCleanup';
 import { signIn, type ApiClient } from '../apiClient';
 import { uploadProcessedFile } from '../attachmentClient';
-import { startTestServer, type TestServer } from '../testServer';
 import {
   countChunks,
   NOTES,
   postMessage,
   uploadNotes,
 } from './attachmentHelpers';
+import { startSharedServer } from './sharedServer';
 
 const HOUR_MS = 3_600_000;
 
-let server: TestServer;
+const server = await startSharedServer();
 let client: ApiClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   client = await signIn(server);
 });
-afterAll(() => server.close());
 
 describe('attachmentIds', () => {
   test('are returned on the message', async () => {

@@ -1,13 +1,4 @@
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-  vi,
-} from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { MIN_EARLY_PARSE_BYTES } from '../../server/src/attachments/earlyParses';
 import { Problem } from '../../server/src/problem';
 import { signIn, type ApiClient } from '../apiClient';
@@ -16,24 +7,20 @@ import {
   uploadProcessedFile,
   waitUntilProcessed,
 } from '../attachmentClient';
-import { startTestServer, type TestServer } from '../testServer';
 import { NOTES, uploadNotes } from './attachmentHelpers';
+import { startSharedServer } from './sharedServer';
 
 const QUESTION = 'How much is the deposit?';
 
-let server: TestServer;
+const server = await startSharedServer();
 let client: ApiClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   client = await signIn(server);
 });
 afterEach(() => {
   vi.restoreAllMocks();
 });
-afterAll(() => server.close());
 
 /** Blocks the next isolated task until the returned function is called or the job is aborted. */
 function blockParsing() {

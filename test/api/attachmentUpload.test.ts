@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ATTACHMENT_BYTES } from '@binnacle/protocol';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { readBlob } from '../../server/src/attachments/blobs';
 import { attachments } from '../../server/src/attachments/tables';
 import { signIn, type ApiClient } from '../apiClient';
@@ -16,19 +9,15 @@ import {
   uploadFile,
   uploadProcessedFile,
 } from '../attachmentClient';
-import { startTestServer, type TestServer } from '../testServer';
 import { countChunks, NOTES, postMessage } from './attachmentHelpers';
+import { startSharedServer } from './sharedServer';
 
-let server: TestServer;
+const server = await startSharedServer();
 let client: ApiClient;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   client = await signIn(server);
 });
-afterAll(() => server.close());
 
 describe('upload', () => {
   test('returns the attachment in state processing', async () => {

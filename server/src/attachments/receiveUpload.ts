@@ -17,6 +17,8 @@ export interface Upload {
 }
 
 const MAX_NAME_LENGTH = 255;
+/** With the default size, the socket pauses for each write. */
+const WRITE_BUFFER_BYTES = 2 ** 20;
 const nameFieldSchema = z.object({ value: z.string() });
 
 /** Returns one storable line. Truncation drops the start, which preserves the extension. */
@@ -59,7 +61,7 @@ export async function receiveUpload(
   // React Native percent-encodes a part's filename, so the app sends the name as a field.
   const nameField = nameFieldSchema.safeParse(part.fields.fileName).data;
   const fileName = normalizeFileName(nameField?.value ?? part.filename ?? '');
-  const output = createWriteStream(path);
+  const output = createWriteStream(path, { highWaterMark: WRITE_BUFFER_BYTES });
   await pipeline(readPart(part.file), output);
   if (part.file.truncated) {
     throw new Problem('too_large', describeOversizeFile(fileName), 413);

@@ -34,8 +34,9 @@ const INSTANCE_OPTIONS = {
   temp_directory: '',
   threads: '2',
 };
-/** Smaller than the default, because each row group is buffered while it is written. */
-const PARQUET_ROW_GROUP_SIZE = 16_384;
+/** Each row group is buffered while it is written. */
+const ROW_GROUP_CELLS = 131_072;
+const MIN_ROW_GROUP_ROWS = 2048;
 const QUERY_TIMEOUT_MS = 10_000;
 
 /**
@@ -94,23 +95,28 @@ export async function exportParquet(
         },
       }),
     );
-    return copyToParquet(connection, `SELECT ${selectList} FROM source_rows()`);
+    return copyToParquet(
+      connection,
+      `SELECT ${selectList} FROM source_rows()`,
+      columns.length,
+    );
   });
   prefetcher.throwIfFailed();
   return parquet;
 }
 
-/** Returns the result of `selectList` over the rows of `parquet`. */
+/** Returns the result of `selectItems` over the rows of `parquet`. */
 export function transformParquet(
   parquet: Uint8Array,
-  selectList: string,
+  selectItems: string[],
 ): Promise<Uint8Array> {
   return withTemporaryPath(async path => {
     await writeFile(path, parquet);
     return withDatabase(connection =>
       copyToParquet(
         connection,
-        `SELECT ${selectList} FROM read_parquet(${quotedString(path)})`,
+        `SELECT ${selectItems.join(', ')} FROM read_parquet(${quotedString(path)})`,
+        selectItems.length,
       ),
     );
   });
@@ -119,10 +125,15 @@ export function transformParquet(
 function copyToParquet(
   connection: DuckDBConnection,
   query: string,
+  columnCount: number,
 ): Promise<Uint8Array> {
+  const rowGroupSize = Math.max(
+    MIN_ROW_GROUP_ROWS,
+    Math.floor(ROW_GROUP_CELLS / columnCount),
+  );
   return withTemporaryPath(async path => {
     await connection.run(
-      `COPY (${query}) TO ${quotedString(path)} (FORMAT parquet, COMPRESSION zstd, COMPRESSION_LEVEL 1, ROW_GROUP_SIZE ${PARQUET_ROW_GROUP_SIZE})`,
+      `COPY (${query}) TO ${quotedString(path)} (FORMAT parquet, COMPRESSION zstd, COMPRESSION_LEVEL 1, ROW_GROUP_SIZE ${rowGroupSize})`,
     );
     return readFile(path);
   });

@@ -49,12 +49,10 @@ export async function unpivotTable(
       ...labels.map(label => formatPeriodLabels(label, numericPeriods)),
       `unnest([${numericPeriods.map(formatReference).join(', ')}])`,
     ];
-    const selectList = listColumns(outputs)
-      .map(
-        (column, index) =>
-          `${expressions[index]} AS ${quotedIdentifier(column.name)}`,
-      )
-      .join(', ');
+    const selectItems = listColumns(outputs).map(
+      (column, index) =>
+        `${expressions[index]} AS ${quotedIdentifier(column.name)}`,
+    );
     const valueSum = sum(
       numericPeriods.map(period => data.sums[mappings.indexOf(period)] ?? 0),
     );
@@ -62,7 +60,7 @@ export async function unpivotTable(
       `${name} by ${columnName.toLowerCase()}`,
       outputs,
       {
-        parquet: await transformParquet(data.parquet, selectList),
+        parquet: await transformParquet(data.parquet, selectItems),
         rowCount: data.rowCount * numericPeriods.length,
         sums: outputs.map(({ isSummable }) => (isSummable ? valueSum : NaN)),
       },

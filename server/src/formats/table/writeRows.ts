@@ -5,7 +5,7 @@ import {
   VARCHAR,
   type DuckDBValue,
 } from '@duckdb/node-api';
-import type { ColumnType, Table, TableColumn } from '../fileContent';
+import type { ColumnType, TableColumn } from '../fileContent';
 import { createColumnBuffer } from './columnBuffer';
 import type { ColumnMapping } from './columnMapping';
 import { listColumns } from './createTable';

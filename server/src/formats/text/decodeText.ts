@@ -38,8 +38,12 @@ export function decodeText(bytes: Uint8Array): string {
   );
 }
 
-/** Only non-ASCII bytes distinguish the encodings, and the first may be far into the file. */
+/** Only non-ASCII bytes, and the NULs of UTF-16, distinguish the encodings. The first may be far into the file. */
 function getSample(bytes: Uint8Array): Uint8Array {
-  const index = isAscii(bytes) ? 0 : bytes.findIndex(byte => byte > 0x7f);
-  return bytes.subarray(index - (index % SAMPLE_ALIGNMENT));
+  const index = isAscii(bytes)
+    ? bytes.indexOf(0)
+    : bytes.findIndex(byte => byte > 0x7f);
+  return bytes.subarray(
+    index < 0 ? bytes.length : index - (index % SAMPLE_ALIGNMENT),
+  );
 }
