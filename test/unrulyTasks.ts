@@ -9,6 +9,8 @@ function hoard(make) {
   return kept.length;
 }
 
+let moduleMemory;
+
 const tasks = {
   pid: () => process.pid,
   environment: () => ({ ...process.env }),
@@ -24,8 +26,13 @@ const tasks = {
   exit: () => process.exit(1),
 };
 
-serveTasks(
-  Object.fromEntries(
+serveTasks({
+  ...Object.fromEntries(
     Object.entries(tasks).map(([name, task]) => [name, async () => task]),
   ),
-);
+  // Loading it takes over half of the quick lane's memory limit.
+  async largeModule() {
+    moduleMemory ??= Buffer.alloc(384 * 2 ** 20, 1);
+    return tasks.pid;
+  },
+});

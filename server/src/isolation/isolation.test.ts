@@ -79,6 +79,16 @@ test.each([
   await expect.poll(() => isAlive(pid)).toBe(false);
 });
 
+test('a task runs even if loading it makes its child oversized', async () => {
+  const pid = await isolation.run('pid', null, quick);
+  expect(await isolation.run('largeModule', null, quick)).toBe(pid);
+});
+
+test('an oversized child is replaced after its task', async () => {
+  const pid = await isolation.run('largeModule', null, quick);
+  expect(await isolation.run('pid', null, quick)).not.toBe(pid);
+});
+
 test('quick work passes long work, and aborting ends running and waiting tasks', async () => {
   const stop = new AbortController();
   const long = { deadlineMs: 50_000, signal: stop.signal };

@@ -33,7 +33,7 @@ export interface Isolation<Tasks extends TaskRegistry = typeof isolatedTasks> {
     input: Parameters<Loaded<Tasks[Name]>>[0],
     options: RunOptions,
   ): Promise<Awaited<ReturnType<Loaded<Tasks[Name]>>>>;
-  /** Starts children for `taskCount` tasks whose input is still on its way. */
+  /** Starts children for `taskCount` tasks whose input is not available yet. */
   warm(name: keyof Tasks & string, lane: Lane, taskCount?: number): void;
   close(): Promise<void>;
 }
@@ -63,7 +63,7 @@ export function createIsolation<
     warm(name, lane, taskCount = 1) {
       if (!pools[lane].inUse) {
         const length = Math.min(taskCount, LANES[lane].processes);
-        // The run that follows meets the same failure, and reports it.
+        // A load error is ignored here: the next `run` reports it.
         warmups[lane] = Promise.allSettled(
           Array.from({ length }, () =>
             pools[lane].use(child => child.loadTask(name)),

@@ -28,7 +28,7 @@ async function handleRequest(
   }
 }
 
-/** The child's whole life. Its one argument is its memory cap in bytes. */
+/** The child's main function. Its command-line argument is its memory limit in bytes. */
 export function serveTasks(tasks: TaskRegistry): void {
   startWatchdog(Number(process.argv[2]));
   process.on('disconnect', () => process.exit());

@@ -16,7 +16,7 @@ export interface Program {
 }
 
 const MIB = 2 ** 20;
-/** Starting and loading have their own allowance, so a cold child isn't blamed on its input. */
+/** Covers startup and module loading, which a task's `timeoutMs` excludes. */
 const LOAD_TIMEOUT_MS = 60_000;
 /** By default, V8 lets garbage grow to several times the live heap. */
 const HEAP_GROWTH_FLAGS = [
@@ -71,7 +71,9 @@ export class TaskProcess {
 
   async loadTask(name: string, signal?: AbortSignal): Promise<void> {
     if (!this.loadedTaskNames.has(name)) {
-      await this.sendRequest({ type: 'load', name }, LOAD_TIMEOUT_MS, signal);
+      unwrapOutcome(
+        await this.sendRequest({ type: 'load', name }, LOAD_TIMEOUT_MS, signal),
+      );
       this.loadedTaskNames.add(name);
     }
   }
@@ -83,7 +85,13 @@ export class TaskProcess {
     signal?: AbortSignal,
   ): Promise<unknown> {
     await this.loadTask(name, signal);
-    return this.sendRequest({ type: 'run', name, input }, timeoutMs, signal);
+    const reply = await this.sendRequest(
+      { type: 'run', name, input },
+      timeoutMs,
+      signal,
+    );
+    this.killIfOversized(reply.residentBytes);
+    return unwrapOutcome(reply);
   }
 
   /** Kills the child if `timeoutMs` passes or `signal` aborts before its reply. */
@@ -91,9 +99,9 @@ export class TaskProcess {
     request: TaskRequest,
     timeoutMs: number,
     signal?: AbortSignal,
-  ): Promise<unknown> {
+  ): Promise<ChildMessage> {
     signal?.throwIfAborted();
-    const reply = await new Promise<ChildMessage>((resolve, reject) => {
+    return new Promise((resolve, reject) => {
       const stopListening = (): void => {
         clearTimeout(timer);
         signal?.removeEventListener('abort', onAbort);
@@ -117,8 +125,6 @@ export class TaskProcess {
       signal?.addEventListener('abort', onAbort);
       this.child.on('message', onMessage).on('close', onClose).send(request);
     });
-    this.killIfOversized(reply.residentBytes);
-    return unwrapOutcome(reply);
   }
 
   /** The next task must not be refused for memory that this one left behind. */
