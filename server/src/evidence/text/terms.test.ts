@@ -27,3 +27,8 @@ test('a keyword finder returns the same occurrences as stemming every word', () 
     { numRuns: 500 },
   );
 });
+
+test('a keyword finder matches a symbol that decomposes to capitals', () => {
+  const findKeywords = createKeywordFinder(keywordsOf('Xbox™', 'en'));
+  expect(findKeywords('The new Xbox™ console', 'en')).toHaveLength(1);
+});

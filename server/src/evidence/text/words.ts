@@ -14,12 +14,12 @@ const NON_ASCII = /\P{ASCII}/u;
 
 /** Removes the differences of case, accent, width and apostrophe. */
 export function fold(text: string): string {
-  const lowerCase = text.toLowerCase();
-  if (!NON_ASCII.test(lowerCase)) {
-    return lowerCase;
+  if (!NON_ASCII.test(text)) {
+    return text.toLowerCase();
   }
-  return lowerCase
+  return text
     .normalize('NFKD')
+    .toLowerCase()
     .replace(/[\u0300-\u036f\u00ad\u200b]/g, '')
     .normalize('NFC')
     .replace(/[’‘]/g, "'")
