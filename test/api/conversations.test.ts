@@ -20,6 +20,14 @@ test('a conversation is marked running, then unread until it is read', async () 
   });
 });
 
+test('an empty change leaves a conversation as it was', async () => {
+  const user = await newUser();
+  const expected = await user.post('/conversations', { title: 'Trip' });
+  expect(await user.patch(`/conversations/${expected.id}`, {})).toEqual(
+    expected,
+  );
+});
+
 test('search reads titles, questions and answers, and takes its words literally', async () => {
   const user = await newUser(...PROBE_TOOLS);
   await user.post('/conversations', { title: 'Ærø by bicycle' });

@@ -4,7 +4,7 @@ import type {
   ConversationChange,
   NewConversation,
 } from '@binnacle/protocol';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { markConversationAttachmentsChanged } from '../attachments/messageAttachments';
 import { appendAudit } from '../audit/appendAudit';
 import type { Database } from '../db/database';
@@ -31,17 +31,12 @@ export const conversationFields = {
   ),
 };
 
-const selectConversations = prepareQuery(
-  (db, { userId, ids }: Placeholders<{ userId: string; ids: string[] }>) =>
+const selectConversation = prepareQuery(
+  (db, { userId, id }: Placeholders<{ userId: string; id: string }>) =>
     db
       .select(conversationFields)
       .from(conversations)
-      .where(
-        and(
-          eq(conversations.userId, userId),
-          sql`${conversations.id} = any(${ids})`,
-        ),
-      ),
+      .where(isConversation(userId, id)),
 );
 
 const insertConversation = prepareQuery(
@@ -49,12 +44,18 @@ const insertConversation = prepareQuery(
     db.insert(conversations).values(conversation).onConflictDoNothing(),
 );
 
+/** Not prepared: a generic plan for `ids` scans all of the user's conversations. */
 export function loadConversations(
   db: Database,
   userId: string,
   ids: string[],
 ): Promise<Conversation[]> {
-  return selectConversations(db, { userId, ids });
+  return db
+    .select(conversationFields)
+    .from(conversations)
+    .where(
+      and(eq(conversations.userId, userId), inArray(conversations.id, ids)),
+    );
 }
 
 export async function loadConversation(
@@ -62,7 +63,7 @@ export async function loadConversation(
   userId: string,
   id: string,
 ): Promise<Conversation> {
-  const [conversation] = await loadConversations(db, userId, [id]);
+  const [conversation] = await selectConversation(db, { userId, id });
   if (!conversation) {
     throw notFound('conversation');
   }

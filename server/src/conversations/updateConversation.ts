@@ -33,8 +33,8 @@ const updateRecord = prepareQuery(
         title:
           suggestedTitle &&
           sql`case when ${named} then ${title} else ${suggestedTitle} end`,
-        messageCount:
-          addedMessageCount && sql`${messageCount} + ${addedMessageCount}`,
+        // Always set, because an UPDATE needs at least one column.
+        messageCount: sql`${messageCount} + ${addedMessageCount ?? 0}`,
         ...columns,
       })
       .where(isConversation(userId, id))
