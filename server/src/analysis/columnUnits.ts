@@ -1,5 +1,5 @@
 import { UNITS } from '../evidence/text/units';
-import { fold } from '../evidence/text/words';
+import { foldText } from '../evidence/text/words';
 import type { TableColumn } from '../formats/fileContent';
 import { isCurrency as isCellCurrency } from '../formats/table/numberAffixes';
 import {
@@ -25,7 +25,7 @@ export function splitHeaderUnit(header: string): {
   const [, label, suffix = ''] =
     BRACKETED_SUFFIX.exec(header) ?? WORD_SUFFIX.exec(header) ?? [];
   // "(m)" can mean metres or millions.
-  const unit = suffix === 'm' ? undefined : UNITS.get(fold(suffix))?.[0];
+  const unit = suffix === 'm' ? undefined : UNITS.get(foldText(suffix))?.[0];
   return { label: (unit && label ? label : header).replaceAll('_', ' '), unit };
 }
 

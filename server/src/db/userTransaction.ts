@@ -2,7 +2,7 @@ import type { ServerFrame } from '@binnacle/protocol';
 import { eq } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Clock } from '../clock';
-import { publish } from '../events/bus';
+import { publishFrames } from '../events/bus';
 import type { Database } from './database';
 import { prepareQuery, type Placeholders } from './preparedQuery';
 
@@ -38,7 +38,7 @@ export function inUserTransaction<Result>(
     const scope: UserTransaction = { tx, userId, now: clock.now(), frames: [] };
     const result = await work(scope);
     if (scope.frames.length > 0) {
-      await publish(tx, userId, scope.frames);
+      await publishFrames(tx, userId, scope.frames);
     }
     return result;
   });

@@ -29,7 +29,7 @@ const sendNotifications = prepareQuery(
 );
 
 /** PostgreSQL delivers the parts on commit, together and in order. */
-export async function publish(
+export async function publishFrames(
   tx: Database,
   userId: string,
   frames: ServerFrame[],

@@ -32,7 +32,11 @@ function addressOf(url: string, quotes: string[], page?: number): string {
   return `${url.split('#')[0]}#${place}:~:${quotes.map(textDirective).join('&')}`;
 }
 
-function cite(source: Identity, quotes: string[], page?: number): Citation {
+function createCitation(
+  source: Identity,
+  quotes: string[],
+  page?: number,
+): Citation {
   const key = JSON.stringify([sourceKey(source), page, quotes]);
   const id = hash('sha256', key).slice(0, 10);
   return {
@@ -51,7 +55,7 @@ function cite(source: Identity, quotes: string[], page?: number): Citation {
 
 /** Lists a source that no claim rests on. */
 export function citeSource(source: Identity): Citation {
-  return cite(source, []);
+  return createCitation(source, []);
 }
 
 /** One citation for each source and page that the sentences come from. */
@@ -61,7 +65,7 @@ export function citeSentences(sentences: Sentence[]): Citation[] {
       const quotes = sentences
         .filter(other => other.source === source && other.page === page)
         .map(({ text }) => text);
-      return cite(source, [...new Set(quotes)], page);
+      return createCitation(source, [...new Set(quotes)], page);
     }),
   );
 }

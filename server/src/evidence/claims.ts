@@ -5,7 +5,7 @@ import { pointedAt, withoutIds } from './excerpt';
 import type { Labels } from './labels';
 import type { ClaimReply } from './replies';
 import type { Quote, Sentence } from './sentences';
-import { keywordsOf, shareFound } from './text/terms';
+import { extractKeywords, shareFound } from './text/terms';
 
 /** What one reply of the model is checked against. */
 export interface Grounds {
@@ -40,9 +40,9 @@ export function settleClaim<Cited extends Quote>(
   if (!checkClaim(text, sentences, language)) {
     return [{ text, sentences }];
   }
-  const keywords = keywordsOf(text, language);
+  const keywords = extractKeywords(text, language);
   const closeness = (quote: Quote): number =>
-    shareFound(keywords, new Set(keywordsOf(quote.text, quote.language)));
+    shareFound(keywords, new Set(extractKeywords(quote.text, quote.language)));
   return sentences
     .sort((a, b) => closeness(b) - closeness(a))
     .slice(0, 1)
@@ -72,16 +72,16 @@ export function settleLabel(
   return checkLabel(text, sentences, grounds) ? undefined : text;
 }
 
-/** Leaves out each claim that adds nothing to one before it, or to those in `said`. */
-export function withoutRepeats<Cited extends Quote>(
+/** Leaves out each claim that adds nothing to one before it, or to those in `earlierClaims`. */
+export function removeRepeatedClaims<Cited extends Quote>(
   claims: Claim<Cited>[],
   language: string,
-  said: Claim<Cited>[] = [],
+  earlierClaims: Claim<Cited>[] = [],
 ): Claim<Cited>[] {
   const keywordsByClaim = new Map(
-    [...said, ...claims].map(claim => [
+    [...earlierClaims, ...claims].map(claim => [
       claim,
-      keywordsOf(claim.text, language),
+      extractKeywords(claim.text, language),
     ]),
   );
   const isRepeat = (claim: Claim<Cited>, earlier: Claim<Cited>): boolean =>
@@ -90,13 +90,13 @@ export function withoutRepeats<Cited extends Quote>(
       new Set(keywordsByClaim.get(earlier)),
     ) >= REPEAT_SHARE &&
     !checkClaim(claim.text, [{ text: earlier.text, language }], language);
-  const kept = [...said];
+  const kept = [...earlierClaims];
   for (const claim of claims) {
     if (!kept.some(earlier => isRepeat(claim, earlier))) {
       kept.push(claim);
     }
   }
-  return kept.slice(said.length);
+  return kept.slice(earlierClaims.length);
 }
 
 export function findingOf({ text, sentences }: Claim): Finding {

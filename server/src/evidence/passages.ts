@@ -2,7 +2,7 @@ import { computeBm25Scores, type Bm25Document } from './bm25';
 import { distinctBy } from './lists';
 import { extractSentences, type Sentence } from './sentences';
 import type { Source } from './source';
-import { createKeywordFinder, keywordsOf } from './text/terms';
+import { createKeywordFinder, extractKeywords } from './text/terms';
 
 /** A few neighbouring sentences of one source: what is ranked, and shown to the model. */
 export interface Passage {
@@ -46,10 +46,10 @@ export function buildPassages(sources: Source[], language: string): Passage[] {
   for (const sentence of sources.flatMap(source =>
     getSentences(source, language),
   )) {
-    const open = passages.at(-1);
-    if (open && canAppend(open, sentence)) {
-      open.sentences.push(sentence);
-      open.text += ` ${sentence.text}`;
+    const lastPassage = passages.at(-1);
+    if (lastPassage && canAppend(lastPassage, sentence)) {
+      lastPassage.sentences.push(sentence);
+      lastPassage.text += ` ${sentence.text}`;
     } else {
       const { source, text } = sentence;
       passages.push({
@@ -69,7 +69,7 @@ function scorePassages(
   query: string,
   language: string,
 ): number[] {
-  const findKeywords = createKeywordFinder(keywordsOf(query, language));
+  const findKeywords = createKeywordFinder(extractKeywords(query, language));
   // Many passages share their headings.
   const documentsByText = new Map<string, Bm25Document>();
   function getDocument(text: string, textLanguage: string): Bm25Document {
@@ -106,13 +106,13 @@ export function rankPassages(
 ): Passage[] {
   const distinct = distinctBy(passages, ({ text }) => text);
   const scores = scorePassages(distinct, query, language);
-  const taken = new Map<Source, number>();
+  const countsBySource = new Map<Source, number>();
   return distinct
     .map((passage, index) => ({ passage, score: scores[index] ?? 0 }))
     .sort((a, b) => b.score - a.score)
     .map(({ passage, score }) => {
-      const rank = taken.get(passage.source) ?? 0;
-      taken.set(passage.source, rank + 1);
+      const rank = countsBySource.get(passage.source) ?? 0;
+      countsBySource.set(passage.source, rank + 1);
       const weight = passage.source.snippetOnly ? SNIPPET_DISCOUNT : 1;
       return {
         passage,

@@ -3,7 +3,7 @@ import type { Finding, Output, Task, View } from '../agents/tool';
 import type { Model } from '../model/model';
 import { countTokens } from '../model/tokens';
 import { Problem } from '../problem';
-import { quoted, settleClaim, withoutRepeats } from './claims';
+import { quoted, settleClaim, removeRepeatedClaims } from './claims';
 import { numbered } from './excerpt';
 import { labelsIn } from './labels';
 import { inTurns } from './lists';
@@ -92,7 +92,7 @@ export async function writeLead({
   const leftOut = groups
     .filter(group => !group.some(finding => cited.includes(finding)))
     .flatMap(group => group.slice(0, 1).map(quoted));
-  const findings = withoutRepeats([...written, ...leftOut], language)
+  const findings = removeRepeatedClaims([...written, ...leftOut], language)
     .slice(0, MAX_CLAIMS)
     .map(claim => ({
       text: claim.text,

@@ -1,5 +1,5 @@
 import { readQuantities, type Amount } from '../evidence/text/numbers';
-import { fold } from '../evidence/text/words';
+import { foldText } from '../evidence/text/words';
 import { parseDatedLabel, parseMonthIndex } from './periodLabels';
 
 /** A year has both a `label` and an `amount`. */
@@ -25,7 +25,7 @@ const UNIT_SUFFIX = /^ ?(\p{L}+|\p{Sc}|%|°[cf]?)( \p{L}+)?/u;
 
 /** Extracts the period labels and amounts of `message`, in order. */
 export function tokenizeMessage(message: string, language: string): Token[] {
-  const text = fold(message).replace(HORIZON, '');
+  const text = foldText(message).replace(HORIZON, '');
   const tokens: Token[] = [];
   const lexemes = new RegExp(LEXEME, 'gu');
   let previousEnd = 0;

@@ -1,5 +1,5 @@
 import { loadUser } from '../account/users';
-import { fold } from '../evidence/text/words';
+import { foldText } from '../evidence/text/words';
 import type { RunChange } from '../runs/changeRun';
 import {
   createMemory,
@@ -29,7 +29,9 @@ async function storeFact(
   const { memory } = run;
   const stored = (await loadReadableMemories(tx, userId)) ?? [];
 
-  const duplicate = stored.find(other => fold(other.text) === fold(text));
+  const duplicate = stored.find(
+    other => foldText(other.text) === foldText(text),
+  );
   if (duplicate) {
     memory.stated.push(duplicate.revision);
     return { text };

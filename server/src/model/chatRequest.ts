@@ -21,8 +21,8 @@ function systemText({ instructions, schema }: ModelRequest<unknown>): string {
   return `${instructions}\n\nReply with one line of JSON only, shaped like this:\n${shape}`;
 }
 
-/** How much of the window a request takes, its reply included. */
-export function requestTokens(request: ModelRequest<unknown>): number {
+/** Counts the context tokens that `request` needs, including its `maxTokens`. */
+export function countRequestTokens(request: ModelRequest<unknown>): number {
   return (
     TEMPLATE_TOKENS +
     systemTokenCache.memo(systemText(request)) +

@@ -38,7 +38,7 @@ export interface Completer {
   reasons(): boolean;
 }
 
-function objectIn(reader: ReplyReader, finish?: string): unknown {
+function extractObject(reader: ReplyReader, finish?: string): unknown {
   // An object that has closed is complete, however the padding after it ended.
   const object =
     reader.streamed() ?? (finish === 'stop' ? reader.embedded() : undefined);
@@ -65,43 +65,46 @@ export function createCompleter(options: CompletionOptions): Completer {
   let effort: ReasoningEffort = 'none';
   let reasons = false;
 
-  async function listen(
+  async function streamReply(
     request: ModelRequest<unknown>,
     signal: AbortSignal,
-    startBy: number,
+    firstTokenDeadline: number,
   ): Promise<unknown> {
-    const deadline = new AbortController();
-    const giveUp = (cause: Cause): void =>
-      deadline.abort(new ModelFailure(cause));
+    const controller = new AbortController();
+    const abortStream = (cause: Cause): void =>
+      controller.abort(new ModelFailure(cause));
     const reader = createReplyReader(request.onValue);
     const deltas = streamChat(
       options,
       chatRequest(request, options.name, effort),
-      AbortSignal.any([signal, deadline.signal]),
+      AbortSignal.any([signal, controller.signal]),
     );
     let timer = setTimeout(
-      giveUp,
-      Math.max(startBy - performance.now(), Math.min(startMs, stallMs)),
+      abortStream,
+      Math.max(
+        firstTokenDeadline - performance.now(),
+        Math.min(startMs, stallMs),
+      ),
       'silent',
     );
-    let allowance = request.maxTokens * MAX_CHARACTERS_PER_TOKEN;
+    let remainingLength = request.maxTokens * MAX_CHARACTERS_PER_TOKEN;
     let finish: string | undefined;
     try {
       for await (const delta of deltas) {
-        const written = delta.content.length + delta.reasoning.length;
-        if (written > 0) {
+        const deltaLength = delta.content.length + delta.reasoning.length;
+        if (deltaLength > 0) {
           clearTimeout(timer);
-          timer = setTimeout(giveUp, stallMs, 'stalled');
+          timer = setTimeout(abortStream, stallMs, 'stalled');
         }
         reasons ||= delta.reasoning !== '' || delta.content === '<think>';
         finish ??= delta.finish;
         reader.write(delta.content);
-        allowance -= written;
-        if (allowance < 0) {
-          return objectIn(reader, 'length');
+        remainingLength -= deltaLength;
+        if (remainingLength < 0) {
+          return extractObject(reader, 'length');
         }
       }
-      return objectIn(reader, finish);
+      return extractObject(reader, finish);
     } finally {
       clearTimeout(timer);
     }
@@ -111,8 +114,8 @@ export function createCompleter(options: CompletionOptions): Completer {
     request: ModelRequest<unknown>,
     signal: AbortSignal,
   ): Promise<unknown> {
-    const startBy = performance.now() + startMs;
-    return pRetry(() => listen(request, signal, startBy), {
+    const firstTokenDeadline = performance.now() + startMs;
+    return pRetry(() => streamReply(request, signal, firstTokenDeadline), {
       shouldRetry: ({ error }) => failedFor(error, 'busy'),
       retries: Infinity,
       factor: 1,

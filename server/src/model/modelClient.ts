@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { requestTokens } from './chatRequest';
+import { countRequestTokens } from './chatRequest';
 import { createCompleter, type CompletionOptions } from './completion';
 import { failedFor, ModelFailure, type Cause } from './failures';
 import { createFairQueue } from './fairQueue';
@@ -30,7 +30,7 @@ export function createModelClient(options: ModelOptions): ModelClient {
   const inTurn = createFairQueue(options.concurrency);
 
   function spare(request: ModelRequest<unknown>): number {
-    return options.context - requestTokens(request);
+    return options.context - countRequestTokens(request);
   }
 
   function withOverrun<Reply>(

@@ -7,7 +7,7 @@ import { prepareQuery, type Placeholders } from '../db/preparedQuery';
 import { storable } from '../db/storable';
 import type { UserTransaction } from '../db/userTransaction';
 import { editRun, moveRun, type RunChange } from './changeRun';
-import { NOTICE_KEY } from './endStep';
+import { NOTICE_KEY, setStepError } from './endStep';
 import { outputsOf } from './inputs';
 import { isActive, runs } from './tables';
 
@@ -24,10 +24,7 @@ async function endRun(
   moveRun(run, trigger);
   run.prompt = null;
   for (const step of run.steps.filter(({ status }) => status === 'pending')) {
-    step.status = 'error';
-    step.error = run.error ?? 'Stopped';
-    step.summary = undefined;
-    step.endedAt = now.toISOString();
+    setStepError(change, step, 'error', run.error ?? 'Stopped');
   }
 
   const lines = outputsOf(run).flatMap(({ findings }) =>

@@ -51,6 +51,18 @@ export async function suspendStep(
   step.summary = undefined;
 }
 
+export function setStepError(
+  { now }: RunChange,
+  step: StepRecord,
+  status: 'denied' | 'error',
+  error: string,
+): void {
+  step.status = status;
+  step.endedAt = now.toISOString();
+  step.summary = undefined;
+  step.error = error;
+}
+
 export async function finishStep(
   change: RunChange,
   step: StepRecord,
@@ -70,7 +82,7 @@ export async function finishStep(
 
 /** Ends a step without a result. What it showed stays, beside a notice that says why. */
 export function abandonStep(
-  { now }: RunChange,
+  change: RunChange,
   step: StepRecord,
   status: 'denied' | 'error',
   reason: string,
@@ -84,10 +96,7 @@ export function abandonStep(
     text: reason,
     action,
   });
-  step.status = status;
-  step.endedAt = now.toISOString();
-  step.summary = undefined;
-  step.error = reason;
+  setStepError(change, step, status, reason);
   step.view = { ...step.view, tiles: [...step.view.tiles, notice] };
 }
 

@@ -10,7 +10,7 @@ function isSame(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 
-function* dashboardEvents(before: Run, after: Run): Events {
+function* generateDashboardEvents(before: Run, after: Run): Events {
   for (const component of after.components) {
     const earlier = before.components.find(({ id }) => id === component.id);
     if (!isSame(earlier, component)) {
@@ -27,7 +27,10 @@ function* dashboardEvents(before: Run, after: Run): Events {
   }
 }
 
-function* stateEvents(before: Run, { state, prompt, error }: Run): Events {
+function* generateStateEvents(
+  before: Run,
+  { state, prompt, error }: Run,
+): Events {
   if (before.prompt?.id !== prompt?.id) {
     if (before.prompt) {
       yield { type: 'prompt_closed', promptId: before.prompt.id };
@@ -47,7 +50,7 @@ function* stateEvents(before: Run, { state, prompt, error }: Run): Events {
   }
 }
 
-function* allEvents(before: Run, after: Run): Events {
+function* generateEvents(before: Run, after: Run): Events {
   if (before.state === 'queued' && after.state === 'running') {
     yield { type: 'started' };
   }
@@ -55,7 +58,7 @@ function* allEvents(before: Run, after: Run): Events {
   for (const step of after.steps.slice(before.steps.length)) {
     yield { type: 'step_started', step };
   }
-  yield* dashboardEvents(before, after);
+  yield* generateDashboardEvents(before, after);
   for (const [index, step] of after.steps.entries()) {
     const earlier = before.steps[index];
     if (step.status !== (earlier?.status ?? 'pending')) {
@@ -64,7 +67,7 @@ function* allEvents(before: Run, after: Run): Events {
       yield { type: 'step_progress', step };
     }
   }
-  yield* stateEvents(before, after);
+  yield* generateStateEvents(before, after);
 }
 
 /**
@@ -72,7 +75,7 @@ function* allEvents(before: Run, after: Run): Events {
  * means that no change can go unannounced, or be announced without being saved.
  */
 export function eventsBetween(before: Run, after: Run): RunEvent[] {
-  return Array.from(allEvents(before, after), (event, index) => ({
+  return Array.from(generateEvents(before, after), (event, index) => ({
     ...event,
     runId: before.id,
     seq: before.seq + index + 1,

@@ -3,7 +3,7 @@ import { DEVICE_TIMEOUT_MS, type DeviceResult } from '@binnacle/protocol';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
-import { publish } from '../events/bus';
+import { publishFrames } from '../events/bus';
 import { notFound, Problem } from '../problem';
 import { deviceRequests, type DeviceRequest } from './tables';
 
@@ -48,7 +48,7 @@ export function createDeviceClient(db: Database, clock: Clock): DeviceClient {
       throw notFound('request');
     }
     const { userId, promptId } = request;
-    await publish(db, userId, [{ type: 'device_request', promptId }]);
+    await publishFrames(db, userId, [{ type: 'device_request', promptId }]);
   }
 
   return {

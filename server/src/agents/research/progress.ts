@@ -4,7 +4,7 @@ import type { Found } from './findResults';
 import type { SearchScope } from './searchClient';
 import { listSources, type Visit } from './visits';
 
-export function readingProgress(
+export function buildReadingProgress(
   queries: string[],
   { scope, failures, silentEngines }: Found,
   visits: Visit[],

@@ -21,20 +21,25 @@ export async function readResults(
   onProgress: (visits: Visit[]) => void,
 ): Promise<Visit[]> {
   const visits: Visit[] = results.map(result => ({ result }));
-  const waiting = new AbortController();
-  const parsing = new AbortController();
-  const timers = [setTimeout(() => waiting.abort(), LONGEST_WAIT_MS)];
+  const downloadController = new AbortController();
+  const parseController = new AbortController();
+  const timers = [
+    setTimeout(() => downloadController.abort(), LONGEST_WAIT_MS),
+  ];
   // A late parse is left to end by itself: aborting would cost the next read its parser.
-  const tooLate = once(parsing.signal, 'abort').then(() => {
+  const parseTimeout = once(parseController.signal, 'abort').then(() => {
     throw pageProblem('page_slow');
   });
 
-  async function read(visit: Visit): Promise<void> {
-    const options = { downloadSignal: waiting.signal, maxPages: MAX_PDF_PAGES };
+  async function readPage(visit: Visit): Promise<void> {
+    const options = {
+      downloadSignal: downloadController.signal,
+      maxPages: MAX_PDF_PAGES,
+    };
     try {
       visit.page = await Promise.race([
         pages.read(visit.result.url, signal, options),
-        tooLate,
+        parseTimeout,
       ]);
     } catch (error) {
       signal.throwIfAborted();
@@ -44,15 +49,15 @@ export async function readResults(
     }
     if (mostAreIn(visits)) {
       timers.push(
-        setTimeout(() => waiting.abort(), LAST_CALL_MS),
-        setTimeout(() => parsing.abort(), LAST_PARSE_MS),
+        setTimeout(() => downloadController.abort(), LAST_CALL_MS),
+        setTimeout(() => parseController.abort(), LAST_PARSE_MS),
       );
     }
   }
 
   const reads = new Set(
     visits.map(visit => {
-      const reading: Promise<unknown> = read(visit).then(() =>
+      const reading: Promise<unknown> = readPage(visit).then(() =>
         reads.delete(reading),
       );
       return reading;

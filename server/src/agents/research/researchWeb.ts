@@ -7,7 +7,7 @@ import type { Tool } from '../tool';
 import { MAX_SOURCES } from './chooseResults';
 import { findResults } from './findResults';
 import { noSources, withOlderNote } from './notes';
-import { describeQueries, readingProgress } from './progress';
+import { describeQueries, buildReadingProgress } from './progress';
 import { plainQueries } from './queries';
 import { readResults } from './readResults';
 import { TIME_RANGES, type SearchClient } from './searchClient';
@@ -52,12 +52,12 @@ export function createResearchWeb(
         step.signal,
         soFar => {
           step.show(bestPassage({ topic, sources: listSources(soFar) }, step));
-          step.report(readingProgress(queries, found, soFar));
+          step.report(buildReadingProgress(queries, found, soFar));
         },
       );
 
       const sources = listSources(visits);
-      const progress = readingProgress(queries, found, visits);
+      const progress = buildReadingProgress(queries, found, visits);
       if (sources.length === 0) {
         return { ...(await noSources(topic, visits, step)), ...progress };
       }

@@ -79,7 +79,7 @@ export function createSearchClient({
 }
 
 function buildSearchUrl(base: string, search: Search): URL {
-  const url = new URL(`${base.replace(/\/$/, '')}/search`);
+  const url = new URL(`${base}/search`);
   url.search = new URLSearchParams({
     q: search.query,
     format: 'json',

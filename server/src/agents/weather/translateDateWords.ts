@@ -1,4 +1,4 @@
-import { fold, phrasePattern } from '../../evidence/text/words';
+import { foldText, phrasePattern } from '../../evidence/text/words';
 
 /** Intl has no word for the weekend. */
 const WEEKEND_WORDS: Record<string, string> = {
@@ -27,7 +27,7 @@ function listDateWords(language: string): string[] {
     ...Array.from({ length: 12 }, (_, month) =>
       monthFormat.format(new Date(2000, month)),
     ),
-  ].map(fold);
+  ].map(foldText);
 }
 
 /** A longer word than an article or preposition may change the meaning, as "nächstes" does. */
@@ -44,7 +44,7 @@ export function translateDateWords(text: string, language: string): string {
   const localWords = listDateWords(language);
   const englishWords = listDateWords('en');
   const pattern = phrasePattern(localWords.join());
-  const foldedText = fold(text);
+  const foldedText = foldText(text);
   return SIGNIFICANT_WORD.test(foldedText.replace(pattern, ''))
     ? text
     : foldedText.replace(

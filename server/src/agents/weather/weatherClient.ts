@@ -114,7 +114,7 @@ export function createWeatherClient(servers: WeatherServers): WeatherClient {
     parameters: Record<string, string>,
     signal: AbortSignal,
   ): Promise<Reply> {
-    const base = servers[endpoint.server]?.replace(/\/$/, '');
+    const base = servers[endpoint.server];
     if (!base) {
       throw new Problem(
         'weather_not_set_up',

@@ -1,7 +1,7 @@
 import {
   findingOf,
   settleLabel,
-  withoutRepeats,
+  removeRepeatedClaims,
   type Claim,
   type Grounds,
 } from '../claims';
@@ -23,7 +23,7 @@ function reconcileCards(cards: DraftCard[], language: string): DraftCard[] {
         !sentences.every(sentence => cited.includes(sentence)) &&
         !sentences.some(a => cited.some(b => haveConflictingFigures(a, b))),
     );
-    const claims = withoutRepeats(fresh, language, said);
+    const claims = removeRepeatedClaims(fresh, language, said);
     said.push(...claims);
     return { ...card, claims };
   });

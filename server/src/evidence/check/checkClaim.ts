@@ -2,7 +2,7 @@ import type { Quote } from '../sentences';
 import { readFigures } from '../text/figures';
 import { guessLanguage } from '../text/language';
 import { stemWord } from '../text/terms';
-import { fold, extractWords } from '../text/words';
+import { foldText, extractWords } from '../text/words';
 import { verifyNameOrder, verifyNumberAttribution } from './attribution';
 import { verifyCertainty } from './certainty';
 import { verifyComparison } from './comparison';
@@ -30,7 +30,7 @@ const HOST = /(?<![\w.@-])[\w.@-]+\.[a-z]{2,}\b(?:\/[^\s,.]*)?/g;
 
 /** Links come only from code. A bare host may be a name, if the source has it. */
 function verifyAddresses({ text }: Statement, evidence: Evidence): boolean {
-  const hostsIn = (all: string): string[] => fold(all).match(HOST) ?? [];
+  const hostsIn = (all: string): string[] => foldText(all).match(HOST) ?? [];
   return (
     !LINK.test(text) &&
     hostsIn(text).every(host =>
@@ -112,7 +112,7 @@ export function checkLabel(
     lowerCaseStems.has(stemWord(word));
   // Undoes title case.
   const normalisedText = text.replace(/\p{L}+/gu, word =>
-    isCommonWord(fold(word)) ? word.toLowerCase() : word,
+    isCommonWord(foldText(word)) ? word.toLowerCase() : word,
   );
   return findFault(
     statementOf(normalisedText, quotes, language),

@@ -1,5 +1,5 @@
 import type { Quote } from '../sentences';
-import { keywordsOf } from '../text/terms';
+import { extractKeywords } from '../text/terms';
 import { figuresOf, type Evidence, type Statement } from './evidence';
 
 const LENGTH_UNITS = ['mm', 'cm', 'm', 'km', 'inches', 'ft', 'miles'];
@@ -54,10 +54,10 @@ function selectSubjectQuotes(
   otherSubject: string,
 ): Quote[] {
   const countMatches = (phrase: string, keywords: string[]): number =>
-    keywordsOf(phrase, 'en').filter(keyword => keywords.includes(keyword))
+    extractKeywords(phrase, 'en').filter(keyword => keywords.includes(keyword))
       .length;
   const scoreText = (text: string): number => {
-    const keywords = keywordsOf(text, 'en');
+    const keywords = extractKeywords(text, 'en');
     return (
       countMatches(subject, keywords) - countMatches(otherSubject, keywords)
     );

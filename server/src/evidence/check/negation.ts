@@ -1,5 +1,5 @@
 import { shareFound, termsOf } from '../text/terms';
-import { fold, phrasePattern } from '../text/words';
+import { foldText, phrasePattern } from '../text/words';
 import {
   isTranslated,
   selectParaphrasedQuotes,
@@ -53,7 +53,7 @@ interface Clause {
 export function parseClauses({ text, language }: Statement): Clause[] {
   const negator = NEGATORS.get(language);
   let previousTerms: string[] = [];
-  return fold(text)
+  return foldText(text)
     .replace(/\b(?:ca|wo)n't\b|n't\b/g, ' not')
     .replace(/\bno\.? ?(?=\d)/g, '')
     .replace(IDIOMS, '')

@@ -3,7 +3,7 @@ import { isStopWord } from '../text/language';
 import type { Amount, Quantity } from '../text/numbers';
 import { stemWord } from '../text/terms';
 import { UNITS } from '../text/units';
-import { anyOf, fold, LETTER, phrasePattern } from '../text/words';
+import { anyOf, foldText, LETTER, phrasePattern } from '../text/words';
 import { supportsDate } from './dates';
 import type { Evidence, Statement } from './evidence';
 
@@ -26,7 +26,7 @@ const STANDALONE_UNIT = new RegExp(
 );
 
 function impliesUnit({ text, headings }: Evidence, unit: string): boolean {
-  const foldedText = fold(`${headings}\n${text}`).replace(
+  const foldedText = foldText(`${headings}\n${text}`).replace(
     /\baged?\b/g,
     'years,',
   );
@@ -133,10 +133,11 @@ export function verifyNumbers(
   claimedFigures: Figures,
   evidence: Evidence,
 ): boolean {
-  const claimText = fold(claim.text).replace(/\bhalf a [mb]illion/g, '');
+  const claimText = foldText(claim.text).replace(/\bhalf a [mb]illion/g, '');
   return (
     PROPORTION_PATTERNS.every(
-      pattern => !pattern.test(claimText) || pattern.test(fold(evidence.text)),
+      pattern =>
+        !pattern.test(claimText) || pattern.test(foldText(evidence.text)),
     ) &&
     claimedFigures.quantities.every(quantity =>
       verifyQuantity(quantity, claim, evidence),

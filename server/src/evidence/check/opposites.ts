@@ -1,4 +1,4 @@
-import { fold, phrasePattern, extractWords } from '../text/words';
+import { foldText, phrasePattern, extractWords } from '../text/words';
 import type { Evidence, Statement } from './evidence';
 
 const OPPOSITES = [
@@ -62,8 +62,8 @@ function hasPrefixNegation(words: string[], otherWords: string[]): boolean {
 
 /** Fails if `claim` uses one word of an antonym pair and `evidence` only the other. */
 export function verifyDirection(claim: Statement, evidence: Evidence): boolean {
-  const claimText = fold(claim.text).replace(DENIED_WORD, '');
-  const quotedText = fold(evidence.text).replace(DENIED_WORD, '');
+  const claimText = foldText(claim.text).replace(DENIED_WORD, '');
+  const quotedText = foldText(evidence.text).replace(DENIED_WORD, '');
   const claimWords = extractWords(claimText);
   const quotedWords = extractWords(quotedText);
   if (

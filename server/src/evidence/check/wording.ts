@@ -1,7 +1,7 @@
 import { withDigits } from '../text/numberWords';
 import { shareFound, stemWord, termsOf } from '../text/terms';
 import { UNITS } from '../text/units';
-import { fold, extractWords } from '../text/words';
+import { foldText, extractWords } from '../text/words';
 import { isTranslated, type Evidence, type Statement } from './evidence';
 import { parseClauses } from './negation';
 import { isPlainWord } from './plainWords';
@@ -25,7 +25,7 @@ export function verifyWording(
   }
   const sourceText = [evidence.text, evidence.context, allowedText].join('\n');
   const sourceTerms = new Set(termsOf(sourceText, language));
-  const text = withDigits(fold(claim.text), language);
+  const text = withDigits(foldText(claim.text), language);
   const exemptTerms = extractWords(text)
     .filter(word => isPlainWord(word) || UNITS.has(word))
     .map(stemWord);

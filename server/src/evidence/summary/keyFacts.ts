@@ -1,4 +1,4 @@
-import { findingOf, withoutRepeats, type Claim } from '../claims';
+import { findingOf, removeRepeatedClaims, type Claim } from '../claims';
 import type { Labels } from '../labels';
 import { inTurns, shareOut } from '../lists';
 import { cardOf } from '../tiles/card';
@@ -34,7 +34,7 @@ function pointsOf(
   return windows.flatMap(({ notes, sentences }) => {
     const placeOf = (claim: Claim): number =>
       sentences.findIndex(sentence => claim.sentences.includes(sentence));
-    return withoutRepeats(notes?.claims ?? [], language, overview)
+    return removeRepeatedClaims(notes?.claims ?? [], language, overview)
       .slice(0, each)
       .sort((a, b) => placeOf(a) - placeOf(b));
   });

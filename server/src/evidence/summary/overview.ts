@@ -1,6 +1,6 @@
 import type { StepContext } from '../../agents/tool';
 import { Problem } from '../../problem';
-import { settleClaim, withoutRepeats, type Claim } from '../claims';
+import { settleClaim, removeRepeatedClaims, type Claim } from '../claims';
 import { excerptOf, fitPassages, roomFor } from '../excerpt';
 import type { Passage } from '../passages';
 import { problemOf } from '../problemOf';
@@ -50,6 +50,6 @@ export async function writeOverview(
     settleClaim(claim, { sentences, language }),
   );
   return claims.length > 0
-    ? withoutRepeats(claims, language)
+    ? removeRepeatedClaims(claims, language)
     : notes.flatMap(each => each.claims).slice(0, 1);
 }

@@ -85,7 +85,7 @@ function datesOf(groups: Record<string, string | undefined>): DateReadings[] {
 }
 
 /**
- * Reads text that has been through `fold` and `withDigits`. The dates come in
+ * Reads text that has been through `foldText` and `withDigits`. The dates come in
  * the text's order, and `rest` is the text with them blanked out.
  */
 export function readDates(text: string): {

@@ -1,7 +1,7 @@
 import { readDates, type DateReadings } from './dates';
 import { readQuantities, type Quantity } from './numbers';
 import { withDigits } from './numberWords';
-import { fold } from './words';
+import { foldText } from './words';
 
 /** All that a text states in numbers, whatever their spelling. */
 export interface Figures {
@@ -16,7 +16,7 @@ const TIME =
 
 export function readFigures(text: string, language: string): Figures {
   const plain = withDigits(
-    fold(text.replace(/(?<=\d)[¼½¾]/g, ' $&')),
+    foldText(text.replace(/(?<=\d)[¼½¾]/g, ' $&')),
     language,
   );
   const { dates, rest } = readDates(plain);

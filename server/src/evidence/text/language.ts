@@ -1,5 +1,5 @@
 import stopword from 'stopword';
-import { fold, wordList, extractWords } from './words';
+import { foldText, wordList, extractWords } from './words';
 
 const MORE_ENGLISH = wordList(`
   according across again against almost along already although always among
@@ -17,7 +17,7 @@ const LANGUAGES_BY_STOP_WORD = new Map<string, string[]>();
 
 function addStopWords(language: string, words: string[]): void {
   LANGUAGES.add(language);
-  for (const word of new Set(words.map(fold))) {
+  for (const word of new Set(words.map(foldText))) {
     const languages = LANGUAGES_BY_STOP_WORD.get(word) ?? [];
     LANGUAGES_BY_STOP_WORD.set(word, languages.concat(language));
   }

@@ -2,7 +2,7 @@ import { readDates } from './dates';
 import { isStopWord } from './language';
 import { withDigits } from './numberWords';
 import { UNITS } from './units';
-import { fold, LETTER, wordList, extractWords } from './words';
+import { foldText, LETTER, wordList, extractWords } from './words';
 
 /** A capitalised word that may be a proper name, or a part of one. */
 export interface Name {
@@ -66,7 +66,7 @@ export function extractNames(text: string, language: string): Name[] {
     .map(({ 0: token, index }) => {
       const endIndex = index + token.length;
       return {
-        word: fold(token).replace(/\./g, ''),
+        word: foldText(token).replace(/\./g, ''),
         hasInnerCapital: /.\p{Lu}/u.test(token),
         before: text.slice(Math.max(0, index - CONTEXT_LENGTH), index),
         after: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
@@ -83,7 +83,7 @@ export function opensSentence({ before }: Name): boolean {
 export function extractCapitalisedPhrases(text: string): CapitalisedPhrase[] {
   return (text.match(CAPITALISED_PHRASE) ?? []).map(phrase => ({
     text: phrase,
-    acronym: fold(phrase.replace(/\P{Lu}/gu, '')),
+    acronym: foldText(phrase.replace(/\P{Lu}/gu, '')),
   }));
 }
 

@@ -145,7 +145,7 @@ function formsRange(
   );
 }
 
-/** `text` must be normalised by `fold` and `withDigits`. */
+/** `text` must be normalised by `foldText` and `withDigits`. */
 export function readQuantities(text: string, language: string): Quantity[] {
   const matches = [...text.matchAll(QUANTITY)];
   shareAcrossRanges(text, matches);

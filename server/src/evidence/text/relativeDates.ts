@@ -1,6 +1,6 @@
 import { DAY_MS } from '@binnacle/protocol';
 import type { DateReadings, PartialDate } from './dates';
-import { fold, phrasePattern } from './words';
+import { foldText, phrasePattern } from './words';
 
 const WEEKDAYS = [
   'sunday, sonntag',
@@ -57,7 +57,7 @@ export function relativeDates(
   text: string,
   publishedAt: string,
 ): DateReadings[] {
-  const folded = fold(text);
+  const folded = foldText(text);
   const from = new Date(publishedAt.slice(0, 10));
   const weekdays = WEEKDAYS.flatMap((pattern, weekday) => {
     const ahead = (weekday - from.getUTCDay() + 7) % 7;

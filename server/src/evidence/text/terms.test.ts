@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createKeywordFinder, keywordsOf } from './terms';
+import { createKeywordFinder, extractKeywords } from './terms';
 
 const WORDS =
   'skies eyed possibility relational hoping The l’été CAFÉ Straße 東京都 Plan B 2027'.split(
@@ -19,9 +19,11 @@ const textArbitrary = fc
 test('a keyword finder returns the same occurrences as stemming every word', () => {
   fc.assert(
     fc.property(textArbitrary, textArbitrary, (query, text) => {
-      const keywords = keywordsOf(query, 'en');
+      const keywords = extractKeywords(query, 'en');
       expect(createKeywordFinder(keywords)(text, 'en')).toEqual(
-        keywordsOf(text, 'en').filter(keyword => keywords.includes(keyword)),
+        extractKeywords(text, 'en').filter(keyword =>
+          keywords.includes(keyword),
+        ),
       );
     }),
     { numRuns: 500 },
@@ -29,6 +31,6 @@ test('a keyword finder returns the same occurrences as stemming every word', () 
 });
 
 test('a keyword finder matches a symbol that decomposes to capitals', () => {
-  const findKeywords = createKeywordFinder(keywordsOf('Xbox™', 'en'));
+  const findKeywords = createKeywordFinder(extractKeywords('Xbox™', 'en'));
   expect(findKeywords('The new Xbox™ console', 'en')).toHaveLength(1);
 });

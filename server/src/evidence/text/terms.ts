@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import { isStopWord } from './language';
-import { anyOf, extractWords, fold } from './words';
+import { anyOf, extractWords, foldText } from './words';
 
 /** Cutting a word short stands in for a stemmer where the language has none. */
 const STEM_LENGTH = 6;
@@ -25,13 +25,13 @@ export function termsOf(text: string, language: string): string[] {
 }
 
 /** Returns the digits and lone capitals that tell "Plan B" from "Plan 9". */
-function extractMarks(text: string): string[] {
+function extractIdentifiers(text: string): string[] {
   return text.match(/\d+|\p{Lu}(?<=\p{L} .)(?![\p{L}'’])/gu) ?? [];
 }
 
-/** Its terms, then its marks. */
-export function keywordsOf(text: string, language: string): string[] {
-  return [...termsOf(text, language), ...extractMarks(text)];
+/** Returns the terms of `text`, then its identifiers. */
+export function extractKeywords(text: string, language: string): string[] {
+  return [...termsOf(text, language), ...extractIdentifiers(text)];
 }
 
 /** Returns a function that lists each occurrence of `keywords` in a text, without stemming its other words. */
@@ -48,10 +48,10 @@ export function createKeywordFinder(
     'g',
   );
   return (text, language) => {
-    const candidates = fold(text).match(candidatePattern) ?? [];
+    const candidates = foldText(text).match(candidatePattern) ?? [];
     return [
       ...termsOf(candidates.join(' '), language),
-      ...extractMarks(text),
+      ...extractIdentifiers(text),
     ].filter(keyword => keywordSet.has(keyword));
   };
 }
@@ -72,9 +72,9 @@ export function createOverlapScorer(
   text: string,
   language: string,
 ): (phrase: string) => number {
-  const textKeywords = new Set(keywordsOf(text, language));
+  const textKeywords = new Set(extractKeywords(text, language));
   return phrase => {
-    const keywords = keywordsOf(phrase, language);
+    const keywords = extractKeywords(phrase, language);
     return keywords.length > 0 ? shareFound(keywords, textKeywords) : 0;
   };
 }

@@ -1,4 +1,4 @@
-import { fold } from './words';
+import { foldText } from './words';
 
 /** Each unit's symbol, and its other spellings. */
 const CURRENCIES = {
@@ -71,7 +71,7 @@ const MEASURES = {
 function bySpelling(units: Record<string, string>): Map<string, string[]> {
   const symbols = new Map<string, string[]>();
   for (const [symbol, others] of Object.entries(units)) {
-    for (const spelling of fold(`${symbol}, ${others}`).split(', ')) {
+    for (const spelling of foldText(`${symbol}, ${others}`).split(', ')) {
       symbols.set(spelling, [...(symbols.get(spelling) ?? []), symbol]);
     }
   }

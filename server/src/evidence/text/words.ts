@@ -13,7 +13,7 @@ const UNSPACED_LETTER = new RegExp(`[${UNSPACED}]`, 'u');
 const NON_ASCII = /\P{ASCII}/u;
 
 /** Removes the differences of case, accent, width and apostrophe. */
-export function fold(text: string): string {
+export function foldText(text: string): string {
   if (!NON_ASCII.test(text)) {
     return text.toLowerCase();
   }
@@ -35,7 +35,7 @@ function pairsOf(run: string): string[] {
 
 /** Folded words, without digits. An unspaced script gives overlapping pairs of letters. */
 export function extractWords(text: string): string[] {
-  const folded = fold(text);
+  const folded = foldText(text);
   const words = (folded.match(WORD) ?? []).map(word =>
     word.includes("'") ? word.replace(/'s$|^[ld]'/, '') : word,
   );
@@ -47,7 +47,7 @@ export function extractWords(text: string): string[] {
 
 /** Folds a list of words that are separated by white space. */
 export function wordList(words: string): string[] {
-  return fold(words).trim().split(/\s+/);
+  return foldText(words).trim().split(/\s+/);
 }
 
 /** A regular expression for any of the words, the longest being tried first. */
@@ -60,7 +60,7 @@ export function anyOf(words: Iterable<string>): string {
 
 /** Finds any of the comma-separated phrases, as whole words, in folded text. */
 export function phrasePattern(phrases: string, flags: string = ''): RegExp {
-  const list = fold(phrases)
+  const list = foldText(phrases)
     .trim()
     .split(/\s*,\s*/);
   return new RegExp(`(?<!${LETTER})${anyOf(list)}(?!${LETTER})`, `u${flags}`);

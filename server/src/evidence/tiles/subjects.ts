@@ -1,6 +1,6 @@
 import { checkClaim } from '../check/checkClaim';
 import type { Sentence } from '../sentences';
-import { keywordsOf, shareFound } from '../text/terms';
+import { extractKeywords, shareFound } from '../text/terms';
 
 const CELL_SEPARATOR = ' | ';
 const CLAUSE_BREAK =
@@ -9,8 +9,8 @@ const CLAUSE_BREAK =
 function mentions(text: string, name: string, language: string): boolean {
   return (
     shareFound(
-      keywordsOf(name, language),
-      new Set(keywordsOf(text, language)),
+      extractKeywords(name, language),
+      new Set(extractKeywords(text, language)),
     ) === 1
   );
 }
