@@ -1,3 +1,4 @@
+import { createFairQueue, type FairQueue } from '../fairQueue';
 import { workerFailed } from './problems';
 import { TaskProcess, type Program } from './taskProcess';
 
@@ -7,34 +8,40 @@ export interface PoolLimits {
 }
 
 const IDLE_MS = 60_000;
+/** All tasks share one key, so they start in arrival order. */
+const QUEUE_KEY = 'tasks';
 
-/** Starts children as they are needed, lends them out in turn, and ends idle ones. */
+/** Starts children on demand, runs one task at a time on each, and kills idle ones. */
 export class Pool {
   private readonly children = new Set<TaskProcess>();
   private readonly idle: { child: TaskProcess; timer: NodeJS.Timeout }[] = [];
-  private readonly waiting = new Set<() => void>();
-  private lent = 0;
+  private readonly queue: FairQueue;
+  private taskCount = 0;
   private closed = false;
 
   constructor(
     private readonly program: Program,
     private readonly limits: PoolLimits,
-  ) {}
+  ) {
+    this.queue = createFairQueue(limits.processes);
+  }
 
   get inUse(): boolean {
-    return this.lent > 0;
+    return this.taskCount > 0;
   }
 
   async use<Result>(
     work: (child: TaskProcess) => Promise<Result>,
-    signal?: AbortSignal,
+    signal: AbortSignal = new AbortController().signal,
   ): Promise<Result> {
-    await this.takeTurn(signal);
+    this.taskCount += 1;
     try {
-      const child = this.borrow();
-      return await work(child).finally(() => this.rest(child));
+      return await this.queue(QUEUE_KEY, signal, async () => {
+        const child = this.acquireChild();
+        return work(child).finally(() => this.releaseChild(child));
+      });
     } finally {
-      this.passTurn();
+      this.taskCount -= 1;
     }
   }
 
@@ -44,45 +51,15 @@ export class Pool {
     await Promise.all([...this.children].map(child => child.ended));
   }
 
-  private async takeTurn(signal?: AbortSignal): Promise<void> {
-    signal?.throwIfAborted();
-    if (this.lent < this.limits.processes) {
-      this.lent += 1;
-      return;
-    }
-    await new Promise<void>((resolve, reject) => {
-      const leave = (): void => {
-        this.waiting.delete(enter);
-        reject(signal?.reason);
-      };
-      const enter = (): void => {
-        signal?.removeEventListener('abort', leave);
-        resolve();
-      };
-      signal?.addEventListener('abort', leave);
-      this.waiting.add(enter);
-    });
-  }
-
-  private passTurn(): void {
-    const [enter] = this.waiting;
-    if (enter) {
-      this.waiting.delete(enter);
-      enter();
-    } else {
-      this.lent -= 1;
-    }
-  }
-
   /** Takes the most recently used, which lets the spare ones reach their idle limit. */
-  private borrow(): TaskProcess {
+  private acquireChild(): TaskProcess {
     if (this.closed) {
       throw workerFailed();
     }
-    const resting = this.idle.pop();
-    if (resting) {
-      clearTimeout(resting.timer);
-      return resting.child.usable ? resting.child : this.borrow();
+    const idleEntry = this.idle.pop();
+    if (idleEntry) {
+      clearTimeout(idleEntry.timer);
+      return idleEntry.child.usable ? idleEntry.child : this.acquireChild();
     }
     const child = new TaskProcess(this.program, this.limits.memoryMiB);
     this.children.add(child);
@@ -90,7 +67,7 @@ export class Pool {
     return child;
   }
 
-  private rest(child: TaskProcess): void {
+  private releaseChild(child: TaskProcess): void {
     if (child.usable) {
       const timer = setTimeout(() => child.kill(), IDLE_MS).unref();
       this.idle.push({ child, timer });

@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { createFairQueue } from '../fairQueue';
 import { countRequestTokens } from './chatRequest';
 import { createCompleter, type CompletionOptions } from './completion';
 import { failedFor, ModelFailure, type Cause } from './failures';
-import { createFairQueue } from './fairQueue';
 import type { ModelClient, ModelRequest } from './model';
 import { clipToTokens } from './tokens';
 

@@ -11,6 +11,7 @@ import { failRun } from './endRun';
 import {
   findMissingSteps,
   isPrefixOfPlan,
+  isSameCall,
   type NumberedStep,
 } from './reconcilePlan';
 import { getPlannedSteps } from './records';
@@ -26,10 +27,7 @@ export function addStep(
   const isKnown = run.steps.some(
     step =>
       step.number === number ||
-      isDeepStrictEqual(
-        [step.tool, step.args, step.uses],
-        [planned.tool, planned.args, planned.uses],
-      ),
+      (isSameCall(step, planned) && isDeepStrictEqual(step.uses, planned.uses)),
   );
   if (!isKnown) {
     run.steps.push({

@@ -8,7 +8,7 @@ function isSameTool(a: PlannedStep, b: PlannedStep): boolean {
   return a.tool === b.tool;
 }
 
-function isSameCall(a: PlannedStep, b: PlannedStep): boolean {
+export function isSameCall(a: PlannedStep, b: PlannedStep): boolean {
   return isSameTool(a, b) && JSON.stringify(a.args) === JSON.stringify(b.args);
 }
 

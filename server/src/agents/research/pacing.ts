@@ -1,4 +1,4 @@
-import { createFairQueue, type FairQueue } from '../../model/fairQueue';
+import { createFairQueue, type FairQueue } from '../../fairQueue';
 
 const SEARCHES_AT_ONCE = 4;
 const GAP_MS = 250;

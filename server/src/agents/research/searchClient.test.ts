@@ -24,7 +24,7 @@ const search = (url?: string, { signal } = new AbortController()) =>
 
 test('sends the search under the base address, with its key', async () => {
   const site = await startLocalSite({ '/searx/search': json({ results: [] }) });
-  await search(`${site.url}/searx/`);
+  await search(`${site.url}/searx`);
   const { url, headers } = site.requests[0]!;
   expect(Object.fromEntries(url.searchParams)).toEqual({
     q: 'tides & ports',
