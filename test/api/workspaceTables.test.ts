@@ -35,6 +35,11 @@ test('a table that fits in a workspace file is saved as CSV with every row', asy
   expect(action.content.trimEnd().split('\r\n')).toHaveLength(15_001);
 });
 
+test('a table whose text is truncated is not reported as partly read', async () => {
+  const cards = getPayloads(await readCosts(250_000), 'card');
+  expect(cards.map(({ title }) => title)).toEqual(['Tables']);
+});
+
 test('a table with one column per period is forecast from its unpivoted form', async () => {
   const run = await answerWithFile(
     user,

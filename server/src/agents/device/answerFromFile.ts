@@ -90,11 +90,16 @@ export async function answerFromFile(
   } else if (documents.length > 0) {
     pieces.unshift(...(await renderText(documents, step)));
   }
+  // Tables are always complete, and their text is read only to search for a topic.
+  const textSources = topic ? sources : documents;
+  const textTruncations = truncations.filter(({ fileName }) =>
+    textSources.some(({ title }) => title === fileName),
+  );
   return joinPieces(
     [
       ...pieces,
       ...createOmissionsNotice('notRead', omissions, getLabel),
-      ...createOmissionsNotice('partlyRead', truncations, getLabel),
+      ...createOmissionsNotice('partlyRead', textTruncations, getLabel),
     ],
     sources,
   );
