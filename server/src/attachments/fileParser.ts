@@ -22,7 +22,7 @@ export function createFileParser(
 ): FileParser {
   return async (userId, file, signal) => {
     const result = await isolation.run('readFile', file, {
-      deadlineMs: PARSE_TIMEOUT_MS,
+      timeoutMs: PARSE_TIMEOUT_MS,
       signal,
     });
     const handler =

@@ -69,7 +69,7 @@ export async function verifyChain(
   const results: AsyncIterable<AuditVerification> = batches.map(
     (batch: AuditBatch) =>
       isolation.run('verifyAuditBatch', batch, {
-        deadlineMs: BATCH_TIMEOUT_MS,
+        timeoutMs: BATCH_TIMEOUT_MS,
         lane: 'quick',
       }),
     { concurrency: CONCURRENT_BATCHES },

@@ -30,7 +30,7 @@ export async function buildHandler(
   { model, signal, report }: StepContext,
 ): Promise<{ code: string; preview: HandlerPreview }> {
   const sample = await isolation.run('sampleFile', bytes, {
-    deadlineMs: SAMPLE_TIMEOUT_MS,
+    timeoutMs: SAMPLE_TIMEOUT_MS,
     signal,
   });
   let failure: CodeRequest['failure'];

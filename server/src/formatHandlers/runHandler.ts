@@ -17,6 +17,6 @@ export function runHandler(
   return isolation.run(
     'executeHandler',
     { ...input, timeoutMs },
-    { deadlineMs: timeoutMs + KILL_DELAY_MS, signal },
+    { timeoutMs: timeoutMs + KILL_DELAY_MS, signal },
   );
 }

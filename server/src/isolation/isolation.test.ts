@@ -5,7 +5,7 @@ import { Problem } from '../problem';
 import { createIsolation } from './isolation';
 
 const entry = new URL('../../../test/unrulyTasks.ts', import.meta.url);
-const quick = { lane: 'quick', deadlineMs: 30_000 };
+const quick = { lane: 'quick', timeoutMs: 30_000 };
 let isolation;
 
 function isAlive(pid) {
@@ -68,11 +68,11 @@ test.each([
   ['hoardBuffers', 50_000, 'too_large'],
   ['hoardArrays', 50_000, 'too_large'],
   ['exit', 50_000, 'worker_failed'],
-])('a child told to %s is replaced', async (name, deadlineMs, code) => {
+])('a child told to %s is replaced', async (name, timeoutMs, code) => {
   const pid = await isolation.run('pid', null, quick);
 
   await expect(
-    isolation.run(name, null, { ...quick, deadlineMs }),
+    isolation.run(name, null, { ...quick, timeoutMs }),
   ).rejects.toMatchObject({ code });
 
   expect(await isolation.run('pid', null, quick)).not.toBe(pid);
@@ -91,12 +91,12 @@ test('an oversized child is replaced after its task', async () => {
 
 test('quick work passes long work, and aborting ends running and waiting tasks', async () => {
   const stop = new AbortController();
-  const long = { deadlineMs: 50_000, signal: stop.signal };
+  const long = { timeoutMs: 50_000, signal: stop.signal };
   const pid = await isolation.run('pid', null, long);
   const stuck = Promise.allSettled(
     [1, 2, 3].map(() => isolation.run('hang', null, long)),
   );
-  const behind = isolation.run('reverse', [1, 2], { deadlineMs: 50_000 });
+  const behind = isolation.run('reverse', [1, 2], { timeoutMs: 50_000 });
 
   expect(await isolation.run('reverse', [3, 4], quick)).toEqual([4, 3]);
   stop.abort('stopped');

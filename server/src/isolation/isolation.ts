@@ -13,7 +13,7 @@ const LANES: Record<Lane, PoolLimits> = {
 
 interface RunOptions {
   /** Counted from when a child has loaded the task, not while it waits its turn. */
-  deadlineMs: number;
+  timeoutMs: number;
   /** Aborting kills the child. */
   signal?: AbortSignal;
   /** `long` by default. */
@@ -50,12 +50,12 @@ export function createIsolation<
     async run(
       name,
       input,
-      { deadlineMs, signal, lane = 'long' },
+      { timeoutMs, signal, lane = 'long' },
     ): Promise<never> {
       // A second child would be ready later than the one that is starting, and double the memory.
       await warmups[lane];
       return pools[lane].use(
-        child => child.runTask(name, input, deadlineMs, signal),
+        child => child.runTask(name, input, timeoutMs, signal),
         signal,
       ) as Promise<never>;
     },

@@ -1,9 +1,9 @@
 import { Problem } from '../problem';
 
-export function tooSlow(deadlineMs: number): Problem {
+export function tooSlow(timeoutMs: number): Problem {
   return new Problem(
     'too_slow',
-    `It took longer than the ${deadlineMs / 1000}-second limit to process, so it was stopped.`,
+    `It took longer than the ${timeoutMs / 1000}-second limit to process, so it was stopped.`,
     422,
   );
 }

@@ -25,9 +25,9 @@ export interface PageReader {
 
 const MAX_PDF_PAGES = 500;
 const PARSERS = {
-  html: { task: 'readHtml', lane: 'quick', deadlineMs: 10_000 },
-  text: { task: 'readWebText', lane: 'quick', deadlineMs: 10_000 },
-  pdf: { task: 'readPdf', lane: 'long', deadlineMs: 30_000 },
+  html: { task: 'readHtml', lane: 'quick', timeoutMs: 10_000 },
+  text: { task: 'readWebText', lane: 'quick', timeoutMs: 10_000 },
+  pdf: { task: 'readPdf', lane: 'long', timeoutMs: 30_000 },
 } as const;
 
 export function createPageReader({

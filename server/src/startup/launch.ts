@@ -2,7 +2,7 @@ import { Problem } from '../problem';
 import type { Server } from '../server';
 import { explainPort } from './ports';
 
-const CLOSE_DEADLINE_MS = 8000;
+const CLOSE_TIMEOUT_MS = 8000;
 
 async function listen({ api, context }: Server): Promise<void> {
   const { HOST: host, PORT: port } = context.settings;
@@ -20,7 +20,7 @@ function closeOnSignal({ api, context }: Server): void {
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
   void signalled.then(async () => {
-    setTimeout(() => process.exit(1), CLOSE_DEADLINE_MS);
+    setTimeout(() => process.exit(1), CLOSE_TIMEOUT_MS);
     await api.close();
     await context.isolation.close();
     process.exit();

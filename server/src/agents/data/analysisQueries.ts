@@ -46,7 +46,7 @@ export function createQueryRunner(
     const outcomes = await isolation.run(
       'runQueries',
       { ...context.dataset, queries: queries.map(({ sql }) => sql) },
-      { deadlineMs: TASK_TIMEOUT_MS, signal },
+      { timeoutMs: TASK_TIMEOUT_MS, signal },
     );
     return outcomes.map((outcome, index) => {
       if (isQueryFailure(outcome)) {

@@ -97,7 +97,7 @@ export function createDataForecast(
           seasonLength: getSeasonLength(series.spacing),
           horizon: horizon.periodCount,
         },
-        { deadlineMs: TASK_TIMEOUT_MS, signal },
+        { timeoutMs: TASK_TIMEOUT_MS, signal },
       );
       return buildForecastResult({
         history,

@@ -115,7 +115,7 @@ async function loadInputTable(
     return listStoredTables(services, file, { citations });
   }
   const tables = await isolation.run('convertTable', input, {
-    deadlineMs: TASK_TIMEOUT_MS,
+    timeoutMs: TASK_TIMEOUT_MS,
     signal,
   });
   return tables.map(({ parquet, ...summary }) => ({
@@ -198,7 +198,7 @@ export async function loadDataset(
       ? await services.isolation.run(
           'profileTables',
           { tables, question },
-          { deadlineMs: TASK_TIMEOUT_MS, signal },
+          { timeoutMs: TASK_TIMEOUT_MS, signal },
         )
       : [];
   return {

@@ -107,7 +107,7 @@ export async function queryTableHistory(
     services.isolation.run(
       'runSeriesQuery',
       { ...dataset, sql, sequentialTables },
-      { deadlineMs: TASK_TIMEOUT_MS, signal },
+      { timeoutMs: TASK_TIMEOUT_MS, signal },
     );
 
   let reply = await model.ask(request);

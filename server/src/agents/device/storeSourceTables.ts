@@ -41,7 +41,7 @@ export async function storeSourceTables(
       isolation.run(
         'readFirstRows',
         { table, minRowCount, maxTextLength },
-        { deadlineMs: TASK_TIMEOUT_MS, signal },
+        { timeoutMs: TASK_TIMEOUT_MS, signal },
       ),
       storeTables({
         userId: task.userId,

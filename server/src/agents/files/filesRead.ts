@@ -27,7 +27,7 @@ async function searchSources(
       ? await isolation.run(
           'selectRelevantText',
           { sources, language, query: `${topic} ${task.question}` },
-          { deadlineMs: RANKING_TIMEOUT_MS, signal },
+          { timeoutMs: RANKING_TIMEOUT_MS, signal },
         )
       : sources;
   const answer = await writeAnswer({ topic, sources: relevantSources }, step);
