@@ -2,8 +2,8 @@ import type { DeviceData, DeviceResult } from '@binnacle/protocol';
 import { signIn, type ApiClient } from '../apiClient';
 
 export const FOLDER = {
-  folderUri: 'file:///home/ada/Reports',
-  folderPath: '/home/ada/Reports',
+  folderUri: 'file:///Documents/Reports',
+  folderPath: '/Documents/Reports',
 };
 
 export async function signInWithWorkspace(server: { url: string }) {

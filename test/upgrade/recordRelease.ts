@@ -2,10 +2,13 @@
 import { execFileSync } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import manifest from '../../package.json';
+import { sha256 } from '../../server/src/auth/signing';
 import { signIn, type ApiClient } from '../apiClient';
-import { startTestServer } from '../testServer';
+import { startTestServer, type TestServer } from '../testServer';
 import { recordDeviceStorage } from './recordDeviceStorage';
 import { seedUserData } from './seedUserData';
+
+const PLACEHOLDER_TOKEN = 'placeholder-refresh-token';
 
 const outputDirectory = new URL(
   `releases/${manifest.version}/`,
@@ -22,6 +25,20 @@ function formatJson(values: object) {
     ([key, value]) => `${JSON.stringify(key)}: ${JSON.stringify(value)}`,
   );
   return `{\n${lines.join(',\n')}\n}`;
+}
+
+/** Replaces the issued refresh token, so that the fixtures contain no generated credential. */
+async function signInWithPlaceholderToken(server: TestServer) {
+  const { email, tokens } = await signIn(server, 'owner@example.org');
+  const hash = sha256(PLACEHOLDER_TOKEN);
+  await server.database.query('update refresh_tokens set hash = $1', [hash]);
+  await server.database.query('update sessions set current_token_hash = $1', [
+    hash,
+  ]);
+  return signIn(server, email, {
+    ...tokens(),
+    refreshToken: PLACEHOLDER_TOKEN,
+  });
 }
 
 async function recordReplies(user: ApiClient) {
@@ -70,7 +87,7 @@ function dumpRows(databaseUrl: string) {
 await mkdir(outputDirectory, { recursive: true });
 const server = await startTestServer();
 try {
-  const user = await signIn(server, 'owner@example.org');
+  const user = await signInWithPlaceholderToken(server);
   await seedUserData(user);
   const device = await recordDeviceStorage(server.url, user);
   const session = {
