@@ -5,7 +5,7 @@ import {
   formatNumber,
   formatRecency,
   formatWallDate,
-  wallTime,
+  parseWallTime,
 } from '.';
 
 test.each([
@@ -54,12 +54,12 @@ test.each([
 test.each(['2012-13', '2027-02-30', '0001-13-13', '2027-01-07T24:00'])(
   '%s is out of range',
   date => {
-    expect(wallTime(date)).toBeNaN();
+    expect(parseWallTime(date)).toBeNaN();
   },
 );
 
 test('reads a wall date on a clock with no time zone', () => {
-  expect(wallTime('1970-01-02')).toBe(86_400_000);
+  expect(parseWallTime('1970-01-02')).toBe(86_400_000);
 });
 
 test.each([

@@ -16,7 +16,7 @@ const FIELDS_BY_LENGTH: Record<number, Intl.DateTimeFormatOptions> = {
 };
 
 /** A wall date as milliseconds on a clock with no time zone; NaN if it isn't one. */
-export function wallTime(date: string): number {
+export function parseWallTime(date: string): number {
   if (!WALL_DATE.test(date)) {
     return NaN;
   }
@@ -40,7 +40,7 @@ export function formatWallTime(
 
 /** "2027", "Jan 2027" or "7 Jan 2027": as precise as it was given. Other text is kept. */
 export function formatWallDate(date: string): string {
-  const time = wallTime(date);
+  const time = parseWallTime(date);
   const fields = FIELDS_BY_LENGTH[date.length];
   return fields && !Number.isNaN(time) ? formatWallTime(time, fields) : date;
 }

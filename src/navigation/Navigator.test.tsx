@@ -37,6 +37,20 @@ test('a recreated activity reopens the conversation with its draft', async () =>
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('And in winter?');
 });
 
+test('a recreated activity reopens the focused tab, not the one in params.screen', async () => {
+  const App = createApp(platform);
+  await mountApp(App);
+  await resizeWindow(840, 700);
+  await press(/^Heat pumps/);
+  await press('Memory');
+  await resizeWindow(390, 844);
+  await press('Settings');
+  screen.unmount();
+
+  await mountApp(App);
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeSelected();
+});
+
 test('a phone in landscape keeps the tab bar', async () => {
   await renderApp(platform);
   await resizeWindow(844, 390);

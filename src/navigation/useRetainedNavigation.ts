@@ -1,6 +1,7 @@
-import type {
-  NavigationContainerProps,
-  NavigationState,
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationContainerProps,
+  type NavigationState,
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,6 +13,16 @@ const retainedStates = new WeakMap<
   SessionStore,
   { deviceId?: string; state?: NavigationState }
 >();
+
+/** On mount, `params.screen` overrides a route's nested state, so it must name the focused tab. */
+function updateTabParams(state: NavigationState): NavigationState {
+  const routes = state.routes.map(route =>
+    route.name === 'Tabs' && route.params
+      ? { ...route, params: { screen: getFocusedRouteNameFromRoute(route) } }
+      : route,
+  );
+  return { ...state, routes };
+}
 
 /**
  * Android recreates the activity when the pixel density or font size changes,
@@ -31,6 +42,10 @@ export function useRetainedNavigation(): Pick<
   const retained = retainedStates.get(session);
   return {
     initialState: retained?.deviceId === deviceId ? retained?.state : undefined,
-    onStateChange: state => retainedStates.set(session, { deviceId, state }),
+    onStateChange: state =>
+      retainedStates.set(session, {
+        deviceId,
+        state: state && updateTabParams(state),
+      }),
   };
 }

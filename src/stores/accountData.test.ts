@@ -15,7 +15,7 @@ async function start() {
   server.ask(id, 'Secret question');
   server.replay(wholeRun);
   const app = await startServices(platform);
-  await app.threads.refresh(id);
+  await app.threads.refreshThread(id);
   app.drafts.change(id, { text: 'Secret draft' });
   await pass(0);
   const { storage } = platform;
@@ -71,7 +71,7 @@ test('opens offline from the cache, then asks only for what is new', async () =>
   app.quit();
   server.network.state = 'down';
   const reopened = await startServices(platform);
-  await reopened.threads.refresh(id);
+  await reopened.threads.refreshThread(id);
   expect(titles(reopened)).toEqual(['Secret plans']);
   expect(
     reopened.threads.store.getState()[id].messages[1].components,
@@ -120,7 +120,7 @@ test('keeps the messages of only the recent conversations', async () => {
   for (let count = 0; count < 45; count++) {
     const { id } = server.putConversation();
     server.ask(id, `Question ${count}`);
-    await app.threads.refresh(id);
+    await app.threads.refreshThread(id);
   }
   await pass(0);
   const keys = await platform.storage.getAllKeys();
@@ -133,7 +133,7 @@ test('many messages missed leave no gap in a conversation', async () => {
   const { server, app, id } = await start();
   const missed = Array.from({ length: 12 }, (_, count) => `Question ${count}`);
   missed.forEach(text => server.ask(id, text));
-  await app.threads.refresh(id);
+  await app.threads.refreshThread(id);
   expect(questions(app, id)).toEqual(missed.slice(-5));
   await app.threads.loadOlder(id);
   await app.threads.loadOlder(id);

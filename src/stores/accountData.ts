@@ -83,7 +83,7 @@ export function createAccountData({
   const threads = createThreads(http, cache);
   const drafts = createDrafts(cache);
   const sync = createSync(http, cache, collections, ({ conversations }) => {
-    conversations.deleted.forEach(threads.forget);
+    conversations.deleted.forEach(threads.removeThread);
     conversations.deleted.forEach(drafts.discard);
   });
   const attachments = createAttachments({

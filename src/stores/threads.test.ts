@@ -30,7 +30,7 @@ function failMessageRequests() {
 
 /** Caches the conversation, then restarts the app after `newTurnCount` more turns. */
 async function restartWithCache(newTurnCount) {
-  await threads.refresh(conversation.id);
+  await threads.refreshThread(conversation.id);
   await jest.advanceTimersByTimeAsync(0);
   server.sockets.drop();
   addTurns(newTurnCount);
@@ -46,26 +46,55 @@ beforeEach(async () => {
 });
 
 test('a prefetch loads only the last turn', async () => {
-  await threads.prefetch(conversation);
+  await threads.prefetchThreads([conversation]);
   expect(getPositions()).toEqual([3, 4]);
 });
 
 test('an unchanged conversation is prefetched once', async () => {
-  await threads.prefetch(conversation);
-  await threads.prefetch(conversation);
+  await threads.prefetchThreads([conversation]);
+  await threads.prefetchThreads([conversation]);
   expect(server.requests(MESSAGES_ROUTE)).toHaveLength(1);
 });
 
+test('a changed conversation is prefetched again', async () => {
+  await threads.prefetchThreads([conversation]);
+  server.sockets.drop();
+  addTurns(2);
+  await threads.prefetchThreads([
+    { ...conversation, updatedAt: '2099-01-01T00:00:00.000Z' },
+  ]);
+  expect(getPositions()).toEqual([7, 8]);
+});
+
+test('a failed prefetch is retried', async () => {
+  const listMessages = server.routes[MESSAGES_ROUTE];
+  failMessageRequests();
+  await threads.prefetchThreads([conversation]);
+  server.routes[MESSAGES_ROUTE] = listMessages;
+  await threads.prefetchThreads([conversation]);
+  expect(getPositions()).toEqual([3, 4]);
+});
+
+test('scrolling a tall list by one row sends one request', async () => {
+  const conversations = Array.from({ length: 31 }, () =>
+    server.putConversation({ title: 'Other' }),
+  );
+  await threads.prefetchThreads(conversations.slice(0, 30));
+  const requestCount = server.requests(MESSAGES_ROUTE).length;
+  await threads.prefetchThreads(conversations.slice(1));
+  expect(server.requests(MESSAGES_ROUTE)).toHaveLength(requestCount + 1);
+});
+
 test('prefetches never evict an opened thread', async () => {
-  await threads.refresh(conversation.id);
+  await threads.refreshThread(conversation.id);
   for (let index = 0; index < 30; index += 1) {
-    await threads.prefetch(server.putConversation({ title: 'Other' }));
+    await threads.prefetchThreads([server.putConversation({ title: 'Other' })]);
   }
   expect(getPositions()).toEqual([1, 2, 3, 4]);
 });
 
 test('deleting a conversation removes its prefetched messages', async () => {
-  await threads.prefetch(conversation);
+  await threads.prefetchThreads([conversation]);
   server.put('conversations', conversation.id);
   await jest.advanceTimersByTimeAsync(0);
   expect(getThread()).toMatchObject({ messages: [], status: 'gone' });
@@ -73,28 +102,28 @@ test('deleting a conversation removes its prefetched messages', async () => {
 
 test('a prefetched run that completes caches a whole page', async () => {
   server.ask(conversation.id, 'Question');
-  await threads.prefetch(conversation);
+  await threads.prefetchThreads([conversation]);
   server.replay(wholeRun);
   await jest.advanceTimersByTimeAsync(0);
 
   failMessageRequests();
   ({ threads } = await startServices(platform));
-  await threads.refresh(conversation.id);
+  await threads.refreshThread(conversation.id);
   expect(getPositions()).toEqual([1, 2, 3, 4, 5, 6]);
 });
 
 test('cached messages join an adjacent prefetched turn', async () => {
   await restartWithCache(1);
-  await threads.prefetch(conversation);
+  await threads.prefetchThreads([conversation]);
   failMessageRequests();
-  await threads.refresh(conversation.id);
+  await threads.refreshThread(conversation.id);
   expect(getPositions()).toEqual([1, 2, 3, 4, 5, 6]);
 });
 
 test('cached messages are omitted if a gap follows them', async () => {
   await restartWithCache(2);
-  await threads.prefetch(conversation);
+  await threads.prefetchThreads([conversation]);
   failMessageRequests();
-  await threads.refresh(conversation.id);
+  await threads.refreshThread(conversation.id);
   expect(getPositions()).toEqual([7, 8]);
 });

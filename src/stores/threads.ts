@@ -13,6 +13,7 @@ import { coalesce } from '../api/coalesce';
 import type { HttpClient } from '../api/http';
 import { messageOf, RefusalError } from '../api/httpErrors';
 import type { Cache } from './cache';
+import { createPrefetchQueue } from './prefetchQueue';
 import { createRuns, type Runs } from './runs';
 import {
   areAdjacent,
@@ -28,6 +29,7 @@ import { createThreadCache } from './threadCache';
 const PAGE_SIZE = 10;
 /** The last question and its answer, which fill the screen on opening. */
 const PREFETCH_SIZE = 2;
+/** Must exceed the prefetch queue's length, or visible rows would evict one another. */
 const THREADS_IN_MEMORY = 20;
 const messagesSchema = pageSchema(messageSchema);
 
@@ -35,23 +37,26 @@ export interface Threads {
   store: StoreApi<Record<string, Thread>>;
   runs: Runs;
   /** Shows the cached messages, then fetches the newest. */
-  refresh(conversationId: string): Promise<void>;
-  /** Loads the last turn of an unopened conversation. It stays `stale` until `refresh`, which also reports any error. */
-  prefetch(conversation: Conversation): Promise<void>;
+  refreshThread(conversationId: string): Promise<void>;
+  /** Loads the last turn of each unopened conversation. It stays `stale` until `refreshThread`, which also reports any error. */
+  prefetchThreads(conversations: Conversation[]): Promise<void>;
   loadOlder(conversationId: string): Promise<void>;
   add(conversationId: string, messages: Message[]): void;
-  forget(conversationId: string): void;
+  removeThread(conversationId: string): void;
 }
 
 /** The messages of opened conversations, with their runs kept live. */
 export function createThreads(http: HttpClient, cache: Cache): Threads {
   const store = createStore<Record<string, Thread>>(() => ({}));
-  const saved = createThreadCache(cache);
-  const runs = createRuns(id => http.get(`/runs/${id}`, runSchema), showRun);
+  const threadCache = createThreadCache(cache);
+  const runs = createRuns(
+    id => http.get(`/runs/${id}`, runSchema),
+    handleRunChange,
+  );
   /** In order of last use. */
   const refreshers = new Map<string, () => Promise<void>>();
-  /** The `updatedAt` of each prefetched thread. Separate, so that a prefetch never evicts an opened one. */
-  const prefetchedVersions = new Map<string, string>();
+  /** The `updatedAt` of each prefetched thread, or undefined after a failed request. Separate, so that a prefetch never evicts an opened one. */
+  const prefetchedVersions = new Map<string, string | undefined>();
   const loadingOlder = new Set<string>();
 
   function threadOf(id: string): Thread {
@@ -76,7 +81,7 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     update(id, { messages: mergeMessages(threadOf(id).messages, latest) });
   }
 
-  function showRun(run: Run): void {
+  function handleRunChange(run: Run): void {
     const id = run.conversationId;
     const message = threadOf(id).messages.find(m => m.id === run.messageId);
     const refreshOpenedThread = refreshers.get(id);
@@ -86,19 +91,19 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     if (refreshOpenedThread && !message) {
       void refreshOpenedThread();
     } else if (refreshOpenedThread && isFinal(run.state)) {
-      saved.write(id, threadOf(id).messages);
+      threadCache.write(id, threadOf(id).messages);
     } else if (isFinal(run.state)) {
       // An answer to another device is saved too, to be read offline.
       requestPage(id).then(
-        ({ items }) => saved.write(id, items),
+        ({ items }) => threadCache.write(id, items),
         () => {},
       );
     }
   }
 
-  function forget(id: string): void {
+  function removeThread(id: string): void {
     runs.forget(id);
-    saved.write(id, []);
+    threadCache.write(id, []);
     if (refreshers.has(id) || prefetchedVersions.has(id)) {
       update(id, { messages: [], status: 'gone' });
     }
@@ -121,29 +126,29 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
       return await requestPage(id, { cursor });
     } catch (error) {
       if (error instanceof RefusalError && error.status === 404) {
-        forget(id);
+        removeThread(id);
       } else {
         update(id, { error: messageOf(error) });
       }
     }
   }
 
-  function addIfAdjacent(id: string, messages: Message[]): void {
+  function addAdjacentMessages(id: string, messages: Message[]): void {
     if (areAdjacent(threadOf(id).messages, messages)) {
       add(id, messages);
     }
   }
 
-  async function loadNewest(id: string): Promise<void> {
+  async function loadNewestPage(id: string): Promise<void> {
     const request = fetchPage(id);
     if (threadOf(id).status === 'stale') {
-      addIfAdjacent(id, await saved.read(id));
+      addAdjacentMessages(id, await threadCache.read(id));
     }
     const page = await request;
     if (page) {
       const items = page.items.map(withLatestRun);
       update(id, withNewestPage(threadOf(id), { ...page, items }));
-      saved.write(id, threadOf(id).messages);
+      threadCache.write(id, threadOf(id).messages);
     }
   }
 
@@ -161,24 +166,35 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     }
   }
 
-  function refresh(id: string): Promise<void> {
-    const refresher = refreshers.get(id) ?? coalesce(() => loadNewest(id));
+  function refreshThread(id: string): Promise<void> {
+    const refresher = refreshers.get(id) ?? coalesce(() => loadNewestPage(id));
     prefetchedVersions.delete(id);
     setMostRecent(refreshers, id, refresher);
     return refresher();
   }
 
-  async function prefetch({ id, updatedAt }: Conversation): Promise<void> {
-    if (refreshers.has(id) || prefetchedVersions.get(id) === updatedAt) {
+  async function prefetchThread({
+    id,
+    updatedAt,
+  }: Conversation): Promise<void> {
+    if (refreshers.has(id)) {
       return;
     }
+    const isPrefetched = prefetchedVersions.get(id) === updatedAt;
     setMostRecent(prefetchedVersions, id, updatedAt);
+    if (isPrefetched) {
+      return;
+    }
     const page = await requestPage(id, { limit: PREFETCH_SIZE }).catch(
       () => undefined,
     );
-    // The thread may have been evicted during the request.
-    if (page && (prefetchedVersions.has(id) || refreshers.has(id))) {
-      addIfAdjacent(id, page.items);
+    // The thread may have been opened or evicted during the request.
+    if (refreshers.has(id)) {
+      addAdjacentMessages(id, page?.items ?? []);
+    } else if (page && prefetchedVersions.has(id)) {
+      update(id, { messages: page.items.map(withLatestRun) });
+    } else if (prefetchedVersions.has(id)) {
+      prefetchedVersions.set(id, undefined);
     }
   }
 
@@ -196,5 +212,13 @@ export function createThreads(http: HttpClient, cache: Cache): Threads {
     }
   }
 
-  return { store, runs, refresh, prefetch, loadOlder, add, forget };
+  return {
+    store,
+    runs,
+    refreshThread,
+    prefetchThreads: createPrefetchQueue(prefetchThread),
+    loadOlder,
+    add,
+    removeThread,
+  };
 }

@@ -66,7 +66,7 @@ describe.each(RELEASES)('device storage of release $version', ({ version }) => {
 
   test('shows a cached dashboard offline', async () => {
     const { threads } = await startOffline();
-    await threads.refresh(conversationId);
+    await threads.refreshThread(conversationId);
     expect(threads.store.getState()[conversationId].messages).toMatchObject(
       replies[`/conversations/${conversationId}/messages`].items,
     );

@@ -3,7 +3,7 @@ import {
   type ChartPayload,
   type ChartPoint,
 } from '@binnacle/protocol';
-import { formatNumber, formatWallDate, wallTime } from '../../format';
+import { formatNumber, formatWallDate, parseWallTime } from '../../format';
 import { couldBeYear } from '../quantities';
 
 type X = ChartPoint['x'];
@@ -42,7 +42,9 @@ function axisOf({ axis, series }: ChartPayload): Axis {
   if (xs.every(isNumber)) {
     return xs.every(x => couldBeYear(Number(x))) ? 'year' : 'number';
   }
-  return xs.some(x => Number.isNaN(wallTime(String(x)))) ? 'category' : 'time';
+  return xs.some(x => Number.isNaN(parseWallTime(String(x))))
+    ? 'category'
+    : 'time';
 }
 
 function stopsOf(chart: ChartPayload, axis: Axis): Stop[] {
@@ -52,7 +54,7 @@ function stopsOf(chart: ChartPayload, axis: Axis): Stop[] {
     if (axis === 'category') {
       return stops.length;
     }
-    return axis === 'time' ? wallTime(String(x)) : Number(x);
+    return axis === 'time' ? parseWallTime(String(x)) : Number(x);
   };
   chart.series.forEach(({ points }, index) => {
     // An x that a series repeats gets a stop each time.

@@ -28,10 +28,10 @@ export function FullTable({ id, table, foot }: FullTableProps): ReactElement {
   const { shape, rows } = useTable(id, table);
   const [filterText, setFilterText] = useState('');
   const query = useDeferredValue(filterText);
-  const filter = useMemo(() => createRowFilter(shape.columns), [shape]);
+  const filterRows = useMemo(() => createRowFilter(shape.columns), [shape]);
   const matchingRows = useMemo(
-    () => filter(rows, query),
-    [filter, rows, query],
+    () => filterRows(rows, query),
+    [filterRows, rows, query],
   );
   const total = formatCount(rows.length, 'row');
 

@@ -43,7 +43,7 @@ const TableLayout = memo(function ScrollingTable({
   rowCount,
   listRef,
 }: TableLayoutProps): ReactElement {
-  const length = getRowHeight(useTheme().fontScale);
+  const rowHeight = getRowHeight(useTheme().fontScale);
   return (
     <HorizontalScroller
       role="table"
@@ -63,7 +63,11 @@ const TableLayout = memo(function ScrollingTable({
         renderItem={({ item }) => <TableRow shape={shape} position={item} />}
         getItemLayout={
           shape.uniform
-            ? (_, index) => ({ index, length, offset: index * length })
+            ? (_, index) => ({
+                index,
+                length: rowHeight,
+                offset: index * rowHeight,
+              })
             : undefined
         }
         initialNumToRender={20}

@@ -5,7 +5,7 @@ import {
   formatNumber,
   formatWallDate,
   needsExponent,
-  wallTime,
+  parseWallTime,
 } from '../../format';
 import { couldBeYear, namesYear } from '../quantities';
 
@@ -33,7 +33,9 @@ function inferType(name: string, cells: Cell[]): CellType {
   if (numbers.length > filled.length / 2) {
     return namesYear(name) && numbers.every(couldBeYear) ? 'year' : 'number';
   }
-  const areDates = filled.every(cell => !Number.isNaN(wallTime(String(cell))));
+  const areDates = filled.every(
+    cell => !Number.isNaN(parseWallTime(String(cell))),
+  );
   return areDates && filled.length > 0 ? 'date' : 'text';
 }
 

@@ -1,5 +1,5 @@
 import type { Cell, CellType } from '@binnacle/protocol';
-import { wallTime } from '../../format';
+import { parseWallTime } from '../../format';
 import { compareCodeUnits } from '../../text/compareCodeUnits';
 import type { Column } from './columns';
 import { createLazySortedList, type SortedList } from './lazySortedList';
@@ -35,7 +35,7 @@ function getSortKey(rawCell: Cell, type: CellType): SortKey {
   if (type === 'text' && typeof cell === 'string') {
     return cell;
   }
-  const value = type === 'date' ? wallTime(String(cell)) : Number(cell);
+  const value = type === 'date' ? parseWallTime(String(cell)) : Number(cell);
   return Number.isNaN(value) ? String(cell) : value;
 }
 

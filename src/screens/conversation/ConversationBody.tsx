@@ -55,7 +55,7 @@ export function ConversationBody({
       message={thread.error}
       action={{
         label: 'Retry',
-        onPress: () => threads.refresh(conversationId),
+        onPress: () => threads.refreshThread(conversationId),
       }}
     />
   );

@@ -12,7 +12,7 @@ export function useThread(id?: string, updatedAt?: string): Thread {
   const online = useOnline();
   useEffect(() => {
     if (id && focused) {
-      void threads.refresh(id);
+      void threads.refreshThread(id);
     }
   }, [threads, id, focused, online, updatedAt]);
   return useStore(threads.store, held => (id && held[id]) || UNOPENED);

@@ -11,7 +11,7 @@ type ViewabilityListener = (event: {
   viewableItems: ViewToken<Conversation>[];
 }) => void;
 
-/** Returns an `onViewableItemsChanged` that prefetches each visible conversation. */
+/** Returns an `onViewableItemsChanged` that prefetches the visible conversations. */
 export function useVisibleRowPrefetch(
   conversations: Conversation[],
 ): ViewabilityListener {
@@ -26,13 +26,14 @@ export function useVisibleRowPrefetch(
 
   // At launch, FlatList reports its visible rows only once the app is idle.
   useEffect(() => {
-    conversations.slice(0, LEADING_ROW_COUNT).forEach(threads.prefetch);
+    void threads.prefetchThreads(conversations.slice(0, LEADING_ROW_COUNT));
   }, [threads, conversations]);
 
   return useCallback(({ viewableItems }) => {
     clearTimeout(timerRef.current);
     timerRef.current = setTimeout(() => {
-      viewableItems.forEach(({ item }) => threadsRef.current.prefetch(item));
+      const visibleConversations = viewableItems.map(({ item }) => item);
+      void threadsRef.current.prefetchThreads(visibleConversations);
     }, DEBOUNCE_MS);
   }, []);
 }

@@ -2,7 +2,7 @@ import { getEntryHeading, type JournalEntry } from '@binnacle/protocol';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../components';
-import { formatWallDate, formatWallTime, wallTime } from '../../format';
+import { formatWallDate, formatWallTime, parseWallTime } from '../../format';
 import { makeStyles } from '../../theme';
 import { SAVE_STATUS_DISPLAY, type SaveStatus } from './entryStatus';
 import { MOOD_LABELS, MoodFace } from './MoodFace';
@@ -32,7 +32,7 @@ export const EntryRow = memo(function EntryRowView({
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
   const { id, date, title, mood, tags, versionCount } = entry;
-  const time = wallTime(date);
+  const time = parseWallTime(date);
   const heading = getEntryHeading(entry) || 'Untitled entry';
   const preview = getPreview(entry);
   const isUnsynced = status === 'local' || status === 'failed';

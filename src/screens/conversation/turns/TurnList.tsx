@@ -113,7 +113,7 @@ export function TurnList({
             message={thread.error}
             action={{
               label: 'Retry',
-              onPress: () => threads.refresh(conversationId),
+              onPress: () => threads.refreshThread(conversationId),
             }}
           />
         )}
