@@ -3,7 +3,6 @@ import { createFileParser } from '../attachments/fileParser';
 import type { Services } from '../context';
 import { createPageReader } from '../pages/pageReader';
 import { createDeviceClient } from '../workspace/deviceClient';
-import { createTableStore } from '../workspace/tableStore';
 import { createDataAnalyse } from './data/dataAnalyse';
 import { createDataForecast } from './data/dataForecast';
 import { createDeviceFiles } from './device/deviceFiles';
@@ -41,7 +40,6 @@ export function createTools({
     createFilesExtend(attachments, isolation),
     createDeviceFiles(createDeviceClient(db, clock), {
       parseFile: createFileParser(db, isolation),
-      storeTables: createTableStore(db, clock),
       isolation,
     }),
   ];

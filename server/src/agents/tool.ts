@@ -89,6 +89,8 @@ export interface Progress {
 export interface StepResult extends View, Output, Progress {
   /** A side effect. It commits with the step's end, and so happens exactly once. */
   commit?: (scope: UserTransaction) => Promise<void>;
+  /** Set if `commit` only stores data that the output refers to, so the findings confirm no side effect. */
+  isReadOnly?: boolean;
 }
 
 /** Suspends a step until the user answers `confirm`. After a yes, the tool runs again. */

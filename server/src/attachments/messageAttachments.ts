@@ -7,7 +7,8 @@ import { markChanged } from '../sync/markChanged';
 import { isUnsent, updateAttachments } from './attachments';
 import { attachments } from './tables';
 
-async function listConversationAttachmentIds(
+/** Excludes the workspace tables that are stored with an answer. */
+async function listSentUploadIds(
   { tx }: UserTransaction,
   conversationId: string,
 ): Promise<string[]> {
@@ -15,7 +16,12 @@ async function listConversationAttachmentIds(
     .select({ id: attachments.id })
     .from(attachments)
     .innerJoin(messages, eq(messages.id, attachments.messageId))
-    .where(eq(messages.conversationId, conversationId));
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        eq(messages.role, 'user'),
+      ),
+    );
   return rows.map(({ id }) => id);
 }
 
@@ -32,7 +38,7 @@ export async function linkAttachments(
     and(inArray(attachments.id, attachmentIds), isUnsent),
     { messageId },
   );
-  const linkedIds = await listConversationAttachmentIds(scope, conversationId);
+  const linkedIds = await listSentUploadIds(scope, conversationId);
   if (attachmentIds.some(id => !linkedIds.includes(id))) {
     throw new Problem(
       'attachment_not_found',
@@ -47,7 +53,7 @@ export async function markConversationAttachmentsChanged(
   scope: UserTransaction,
   conversationId: string,
 ): Promise<void> {
-  for (const id of await listConversationAttachmentIds(scope, conversationId)) {
+  for (const id of await listSentUploadIds(scope, conversationId)) {
     await markChanged(scope, 'attachments', id);
   }
 }

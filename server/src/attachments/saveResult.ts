@@ -18,7 +18,10 @@ export type ProcessingResult = FileResult | FailedFile;
 type ResultFields = Pick<AttachmentRecord, 'state' | 'mimeType'> &
   Partial<AttachmentRecord>;
 
-type DerivedFileFields = Pick<AttachmentRecord, 'fileName' | 'sizeBytes'> &
+type DerivedFileFields = Pick<
+  AttachmentRecord,
+  'id' | 'fileName' | 'sizeBytes'
+> &
   ({ archiveId: string } | { messageId: string });
 
 function toResultFields(result: ProcessingResult): ResultFields {
@@ -61,25 +64,22 @@ async function saveContent(
   }
 }
 
-/** Stores `result` as a new attachment that is not an upload, and so is not synced. Returns its id. */
+/** Stores `result` as a new attachment that is not an upload, and so is not synced. */
 export async function insertAttachment(
   scope: UserTransaction,
   fields: DerivedFileFields,
   result: ProcessingResult,
-): Promise<string> {
-  const id = randomUUID();
+): Promise<void> {
   await scope.tx.insert(attachments).values({
     ...toResultFields(result),
     ...fields,
-    id,
     userId: scope.userId,
     fileName: normalizeFileName(fields.fileName),
     createdAt: scope.now,
   });
   if (result.status === 'ready') {
-    await saveContent(scope, id, result);
+    await saveContent(scope, fields.id, result);
   }
-  return id;
 }
 
 async function saveMember(
@@ -88,8 +88,8 @@ async function saveMember(
   member: ArchiveMember,
 ): Promise<void> {
   const { path: fileName, sizeBytes } = member;
-  const fields = { archiveId, fileName, sizeBytes };
-  const id = await insertAttachment(scope, fields, member);
+  const id = randomUUID();
+  await insertAttachment(scope, { id, archiveId, fileName, sizeBytes }, member);
   if (member.status === 'unsupported') {
     await saveBlob(scope, id, 'original', member.bytes);
   }

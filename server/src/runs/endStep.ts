@@ -69,10 +69,11 @@ export async function finishStep(
   result: StepResult,
   origins: PrivateOrigin[],
 ): Promise<void> {
-  const { tiles, citations, summary, details, commit, ...output } = result;
+  const { tiles, citations, summary, details, commit, isReadOnly, ...output } =
+    result;
   await commitSideEffect(change, commit);
   step.status = 'done';
-  step.hasSideEffect = commit !== undefined;
+  step.hasSideEffect = commit !== undefined && !isReadOnly;
   step.endedAt = change.now.toISOString();
   step.summary = summary ?? step.summary;
   step.details = details ?? step.details;

@@ -6,6 +6,8 @@ import { summarise } from '../../evidence/summarise';
 import { cardOf } from '../../evidence/tiles/card';
 import { ANSWER_SLOT, joinPieces, type Piece } from '../../evidence/view';
 import { writeAnswer } from '../../evidence/writeAnswer';
+import type { Isolation } from '../../isolation/isolation';
+import { saveTableFiles } from '../../workspace/saveTableFiles';
 import {
   createOmissionsNotice,
   createUnreadableProblem,
@@ -13,12 +15,13 @@ import {
 import { loadFileLabels } from '../files/labels';
 import { countCharacters } from '../files/loadSources';
 import type { StepContext, StepResult } from '../tool';
+import { buildTableOutputs } from './buildTableOutputs';
 import { collectContents } from './collectContents';
 import { renderTables } from './renderTables';
-import { storeSourceTables, type TableServices } from './storeSourceTables';
 
-export interface FileServices extends TableServices {
+export interface FileServices {
   parseFile: FileParser;
+  isolation: Isolation;
 }
 
 interface FileRequest {
@@ -64,12 +67,12 @@ async function renderText(
 
 /** Parses a workspace file into cited findings and stored tables. */
 export async function answerFromFile(
-  services: FileServices,
+  { parseFile, isolation }: FileServices,
   { runId, path, bytes, topic }: FileRequest,
   step: StepContext,
 ): Promise<StepResult> {
   const file = { fileName: posix.basename(path), bytes };
-  const parsed = await services.parseFile(step.task.userId, file, step.signal);
+  const parsed = await parseFile(step.task.userId, file, step.signal);
   const getLabel = await loadFileLabels(step.language, step.model);
   const { sources, tables, omissions, truncations } = collectContents(
     path,
@@ -80,8 +83,8 @@ export async function answerFromFile(
     throw createUnreadableProblem(omissions, getLabel);
   }
 
-  const storedTables = await storeSourceTables(services, runId, tables, step);
-  const pieces = await renderTables(storedTables, step);
+  const tableOutputs = await buildTableOutputs(isolation, tables, step.signal);
+  const pieces = await renderTables(tableOutputs, step);
   const documents = sources.filter(source =>
     tables.every(table => table.source !== source),
   );
@@ -95,7 +98,7 @@ export async function answerFromFile(
   const textTruncations = truncations.filter(({ fileName }) =>
     textSources.some(({ title }) => title === fileName),
   );
-  return joinPieces(
+  const result = joinPieces(
     [
       ...pieces,
       ...createOmissionsNotice('notRead', omissions, getLabel),
@@ -103,4 +106,10 @@ export async function answerFromFile(
     ],
     sources,
   );
+  const tableFiles = tableOutputs.map(tableOutput => tableOutput.file);
+  return {
+    ...result,
+    commit: scope => saveTableFiles(scope, runId, tableFiles),
+    isReadOnly: true,
+  };
 }

@@ -5,20 +5,20 @@ import { describeTableSize } from '../files/fileCards';
 import { loadFileLabels } from '../files/labels';
 import type { StepContext, Tile } from '../tool';
 import { loadDeviceLabels } from './labels';
-import type { StoredTable } from './storeSourceTables';
+import type { TableOutput } from './buildTableOutputs';
 
 export const MAX_PREVIEW_ROWS = 50;
 export const MAX_PREVIEW_TABLES = 6;
 
-/** Previews `storedTables`, and outputs them for later steps. */
+/** Previews `tableOutputs`, and passes them to later steps. */
 export async function renderTables(
-  storedTables: StoredTable[],
+  tableOutputs: TableOutput[],
   { task, language, model }: StepContext,
 ): Promise<Piece[]> {
   const getLabel = await loadDeviceLabels(language, model);
   const getFileLabel = await loadFileLabels(language, model);
 
-  function renderPreview({ output }: StoredTable, index: number): Tile {
+  function renderPreview({ output }: TableOutput, index: number): Tile {
     const { name, columns, rows, citations, storage } = output;
     const payload = {
       title: name,
@@ -36,7 +36,7 @@ export async function renderTables(
     return { key: `table-${index}`, type: 'table', section: 'detail', payload };
   }
 
-  const findings = storedTables.map(({ summary, output }) => ({
+  const findings = tableOutputs.map(({ summary, output }) => ({
     text: describeTableSize(summary, task.locale, getFileLabel),
     citations: output.citations,
   }));
@@ -49,8 +49,8 @@ export async function renderTables(
   return [
     ...overview,
     {
-      tiles: storedTables.slice(0, MAX_PREVIEW_TABLES).map(renderPreview),
-      tables: storedTables.map(({ output }) => output),
+      tiles: tableOutputs.slice(0, MAX_PREVIEW_TABLES).map(renderPreview),
+      tables: tableOutputs.map(({ output }) => output),
     },
   ];
 }
