@@ -1,4 +1,5 @@
 import {
+  pageSchema,
   scheduledTaskSchema,
   taskPlanSchema,
   type NewTask,
@@ -19,6 +20,8 @@ export interface Tasks {
   createTask(task: NewTask): Promise<void>;
   updateTask(id: string, change: TaskChange): Promise<void>;
   deleteTask(id: string): Promise<void>;
+  /** Bypasses `store`, which may be stale. Undefined if the task was deleted. */
+  fetchTask(id: string): Promise<ScheduledTask | undefined>;
   fetchPlan(id: string): Promise<TaskPlan>;
 }
 
@@ -40,6 +43,10 @@ export function createTasks(
     async deleteTask(id) {
       await http.delete(`/tasks/${id}`);
       await sync.pull();
+    },
+    async fetchTask(id) {
+      const page = await http.get('/tasks', pageSchema(scheduledTaskSchema));
+      return page.items.find(task => task.id === id);
     },
     fetchPlan: id =>
       http.get(`/tasks/${id}/plan`, taskPlanSchema, {

@@ -221,13 +221,24 @@ test.describe('with a saved task', () => {
     }) => {
       await getPromptField(page).fill(EDITED_PROMPT);
       await getButton(page, 'Save task').click();
-      await expect(page.getByText(/Another device/)).toContainText(
-        OTHER_PROMPT,
-      );
+      await expect(page.getByRole('alert')).toContainText(OTHER_PROMPT);
       await getButton(page, 'Save task').click();
       await expect
         .poll(() => account.get('/tasks'))
         .toMatchObject({ items: [{ prompt: EDITED_PROMPT }] });
+    });
+
+    test('a second save is refused if the prompt changed again', async ({
+      page,
+      account,
+    }) => {
+      await getPromptField(page).fill(EDITED_PROMPT);
+      await getButton(page, 'Save task').click();
+      await expect(page.getByRole('alert')).toContainText(OTHER_PROMPT);
+      const [task] = (await account.get('/tasks')).items;
+      await account.patch(`/tasks/${task.id}`, { prompt: 'Rain in York?' });
+      await getButton(page, 'Save task').click();
+      await expect(page.getByRole('alert')).toContainText('Rain in York?');
     });
   });
 

@@ -60,7 +60,7 @@ function assertNoPromptConflict(
   ) {
     throw new Problem(
       TASK_CONFLICT_CODE,
-      `Another device changed this task to “${stored.prompt}”. Save again to replace that.`,
+      'Another device changed what this task does.',
       409,
     );
   }

@@ -84,7 +84,13 @@ export function TaskForm({
         />
       </Group>
       {form.saveError !== undefined && (
-        <Banner tone="danger" title="Not saved" message={form.saveError} />
+        <Banner tone="danger" title="Not saved" message={form.saveError}>
+          {form.conflictingPrompt !== undefined && (
+            <Text variant="small" selectable>
+              {`Save again to replace the other device’s version:\n“${form.conflictingPrompt}”`}
+            </Text>
+          )}
+        </Banner>
       )}
       <Button
         label="Save task"

@@ -21,6 +21,8 @@ interface TaskFormState {
   dirty: boolean;
   saving: boolean;
   saveError?: string;
+  /** The prompt that another device saved meanwhile. The next save replaces it. */
+  conflictingPrompt?: string;
   /** Set once the task has been saved. */
   savedTaskId?: string;
   updateValues(change: Partial<TaskFormValues>): void;
@@ -37,20 +39,20 @@ export function useTaskForm(
   const [values, setValues] = useState(initialValues);
   const [submitted, setSubmitted] = useState(false);
   const [savedTaskId, setSavedTaskId] = useState<string>();
-  const [hasShownConflict, setHasShownConflict] = useState(false);
+  const [conflictingPrompt, setConflictingPrompt] = useState<string>();
   const request = useAttempt();
   // Re-renders every minute, so that nextRunAt stays current.
   useNow();
   const { errors, nextRunAt } = validateForm(values, new Date());
 
   async function saveChanges(id: string): Promise<void> {
-    const change = buildTaskChange(initialValues, values);
-    const basePrompt = hasShownConflict ? undefined : change.basePrompt;
+    const prompt = conflictingPrompt ?? initialValues.prompt;
+    const change = buildTaskChange({ ...initialValues, prompt }, values);
     try {
-      await tasks.updateTask(id, { ...change, basePrompt });
+      await tasks.updateTask(id, change);
     } catch (error) {
       if (error instanceof RefusalError && error.code === TASK_CONFLICT_CODE) {
-        setHasShownConflict(true);
+        setConflictingPrompt((await tasks.fetchTask(id))?.prompt);
       }
       throw error;
     }
@@ -75,6 +77,7 @@ export function useTaskForm(
     dirty: !savedTaskId && !shallow(values, initialValues),
     saving: request.busy,
     saveError: request.error,
+    conflictingPrompt,
     savedTaskId,
     updateValues: change => setValues(current => ({ ...current, ...change })),
     submitForm() {
