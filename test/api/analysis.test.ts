@@ -76,12 +76,18 @@ test('a breakdown opens with a sentence', async () => {
   );
 });
 
+test('the opening sentence omits a tied extreme', async () => {
+  const files = { 'tied.csv': 'Region,Revenue\nNorth,5\nEast,2\nSouth,5' };
+  const { components } = await askAbout(files, 'Total revenue by region');
+  expect(components[0].payload.body).toBe('East is lowest, at 2.');
+});
+
 test('a total of mixed currencies is given per currency', async () => {
   const trip = {
     'trip.csv': 'Item,Cost,Currency\nTea,5,EUR\nBus,600,JPY\nMap,4,EUR',
   };
   const { components } = await askAbout(trip, 'What is the total cost?');
-  expect(components[0].payload.body).toBe('9 EUR, 600 JPY.');
+  expect(components[0].payload.body).toBe('EUR: 9; JPY: 600.');
 });
 
 test.each([

@@ -125,3 +125,12 @@ test('forecast values typed by the model are rejected, and the query is repaired
     getForecastPoints(await askAbout(SALES, 'Forecast sales'))[0],
   ).toMatchObject({ x: '2026-06', y: 60 });
 });
+
+test('a forecast of mixed currencies asks for one of them', async () => {
+  const files = {
+    'trip.csv':
+      'Month,Cost,Currency\n2026-01,5,EUR\n2026-02,600,JPY\n2026-03,4,EUR',
+  };
+  const run = await askAbout(files, 'Forecast cost for the next 3 months');
+  expect(getPayloads(run, 'card')[0].body).toMatch(/EUR, JPY.*Say which one/);
+});

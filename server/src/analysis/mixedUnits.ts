@@ -4,6 +4,10 @@ import {
   type DuckDBConnection,
 } from '@duckdb/node-api';
 import type { TableColumn } from '../formats/fileContent';
+import {
+  EXCHANGE_RATE_HEADER,
+  isAmountHeader,
+} from '../formats/table/currencyColumn';
 import type { QueryTable } from './query';
 import { formatFilteredScan, listNodes, type SyntaxNode } from './syntaxTree';
 
@@ -17,7 +21,6 @@ export interface UnitTable {
 }
 
 const MAX_PARTITIONS = 200;
-const EXCHANGE_RATE_NAME = /exchange|fx|kurs|^rate$/;
 
 /** In a table with a unit column, only the columns of mixed units lack a sum. */
 function isMixedAmount({ type, sum }: TableColumn): boolean {
@@ -66,35 +69,68 @@ export async function findUnitTable(
   return { tableName, amountNames, unitNames, unitRows };
 }
 
-/** Sets the unit of the mixed amounts in `columns`, if the query reads only one. */
+/** If `select` reads only one unit and does not convert it, sets it on those of `columns` that are certain to be amounts. */
 export function applySingleUnit(
+  select: SyntaxNode,
   columns: TableColumn[],
   unitTable: UnitTable | undefined,
 ): TableColumn[] {
   const [unit, ...otherUnits] = new Set(unitTable?.unitRows.flat());
-  return unit && otherUnits.length === 0
-    ? columns.map(column =>
-        isMixedAmount(column) ? { ...column, unit } : column,
-      )
-    : columns;
+  if (
+    !unitTable ||
+    !unit ||
+    otherUnits.length > 0 ||
+    isConversion(select, unitTable)
+  ) {
+    return columns;
+  }
+  const hasUnit = ({ name }: TableColumn): boolean =>
+    isAmountHeader(name) || unitTable.unitNames.includes(`${name} unit`);
+  return columns.map(column =>
+    isMixedAmount(column) && hasUnit(column) ? { ...column, unit } : column,
+  );
 }
 
-/** True for a product or quotient of an amount with an exchange rate, or with a factor chosen by unit. */
+/** True if `expression` multiplies or divides an amount by an exchange rate, or by a constant chosen by unit. */
 export function isConversion(
-  call: SyntaxNode,
+  expression: SyntaxNode,
   { amountNames, unitNames }: UnitTable,
 ): boolean {
-  const hasExchangeRate = listColumnReferences(call).some(
-    name =>
-      EXCHANGE_RATE_NAME.test(name) &&
-      !amountNames.some(amountName => amountName.toLowerCase() === name),
+  // "Rate" is a price in `Hours * Rate`, and an exchange rate in `Amount * Rate`.
+  const isRateName = (name: string): boolean =>
+    EXCHANGE_RATE_HEADER.test(name) || name.toLowerCase() === 'rate';
+  const hasExchangeRate = (product: SyntaxNode): boolean =>
+    listColumnReferences(product).some(isRateName) &&
+    refersToColumn(
+      product,
+      amountNames.filter(name => !isRateName(name)),
+    );
+  const hasUnitFactor = (product: SyntaxNode): boolean =>
+    refersToColumn(expression, unitNames) &&
+    listNodes(product).some(node => node.class === 'CONSTANT');
+  return listNodes(expression)
+    .filter(node => node.function_name === '*' || node.function_name === '/')
+    .some(product => hasExchangeRate(product) || hasUnitFactor(product));
+}
+
+/** Returns the ORDER BY expressions of `select`, with positions, aliases and ALL resolved. */
+function listSortKeys(select: SyntaxNode): SyntaxNode[] {
+  const items = select.select_list ?? [];
+  const orders = (select.modifiers ?? []).flatMap(
+    modifier => modifier.orders ?? [],
   );
-  return (
-    listNodes(call).some(
-      node => node.function_name === '*' || node.function_name === '/',
-    ) &&
-    (hasExchangeRate || refersToColumn(call, unitNames))
-  );
+  return orders.flatMap<SyntaxNode>(({ expression }) => {
+    if (expression.class === 'STAR') {
+      return items;
+    }
+    if (expression.class === 'CONSTANT') {
+      return items[Number(expression.literal?.text) - 1] ?? [];
+    }
+    const aliasedNodes = listNodes(select).filter(
+      ({ alias }) => alias && refersToColumn(expression, [alias]),
+    );
+    return [expression, ...aliasedNodes];
+  });
 }
 
 /** True if `select` may aggregate or rank amounts without converting them. */
@@ -108,14 +144,15 @@ export async function combinesAmounts(
      WHERE function_type = 'aggregate' AND function_name NOT LIKE 'count%'`,
   );
   const aggregateNames = new Set<unknown>(reader.getRows().flat());
-  return listNodes(select).some(node => {
-    const combinesRows =
-      aggregateNames.has(node.function_name) ||
-      node.class === 'WINDOW' ||
-      (node.type === 'ORDER_MODIFIER' &&
-        refersToColumn(node, unitTable.amountNames));
-    return combinesRows && !isConversion(node, unitTable);
-  });
+  const aggregates = listNodes(select).filter(
+    node => aggregateNames.has(node.function_name) || node.class === 'WINDOW',
+  );
+  const amountSortKeys = listNodes(select)
+    .flatMap(listSortKeys)
+    .filter(key => refersToColumn(key, unitTable.amountNames));
+  return [...aggregates, ...amountSortKeys].some(
+    node => !isConversion(node, unitTable),
+  );
 }
 
 /** Returns SQL that runs `subquery` on the rows of each unit separately, and labels its rows with their unit. */

@@ -45,6 +45,8 @@ export interface QueryResult extends QueryProvenance {
 export interface QueryFailure {
   sql: string;
   error: string;
+  /** Set if a series was refused because its values have these different units. */
+  mixedUnits?: string[];
 }
 
 export function isQueryFailure(outcome: object): outcome is QueryFailure {

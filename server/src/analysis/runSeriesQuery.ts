@@ -28,14 +28,19 @@ async function readSeries(
   connection: DuckDBConnection,
   { select, subquery, sourceColumns, mixedTables, provenance }: ValidQuery,
   sequentialTables: string[],
-): Promise<SeriesResult> {
+): Promise<SeriesResult | QueryFailure> {
   const mixedTable = mixedTables.find(
     table => !select.select_list?.some(item => isConversion(item, table)),
   );
   if (mixedTable) {
-    throw new Error(
-      `The series mixes units (${mixedTable.unitRows.join(', ')}). Filter by one value of ${mixedTable.unitNames.join(', ')}.`,
+    const mixedUnits = [...new Set(mixedTable.unitRows.flat())].filter(
+      unit => unit !== null,
     );
+    return {
+      sql: provenance.sql,
+      error: `The series mixes units (${mixedUnits.join(', ')}). Filter by one value of ${mixedTable.unitNames.join(', ')}.`,
+      mixedUnits,
+    };
   }
   const schema = await connection.run(`FROM (${subquery}) LIMIT 0`);
   const names = schema.columnNames();

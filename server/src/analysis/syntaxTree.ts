@@ -14,6 +14,7 @@ export interface SyntaxNode {
   select_list?: SyntaxNode[];
   from_table?: SyntaxNode;
   where_clause?: SyntaxNode | null;
+  modifiers?: { orders?: { expression: SyntaxNode }[] }[];
   cte_map?: { map: { key: string }[] };
   [field: string]: unknown;
 }

@@ -106,7 +106,7 @@ export async function withValidQuery<Result>(
       scannedNames.includes(name),
     )) {
       const unitTable = await findUnitTable(connection, select, table);
-      sourceColumns.push(...applySingleUnit(table.columns, unitTable));
+      sourceColumns.push(...applySingleUnit(select, table.columns, unitTable));
       if (unitTable && unitTable.unitRows.length > 1) {
         mixedTables.push(unitTable);
       }

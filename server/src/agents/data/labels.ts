@@ -27,6 +27,8 @@ export const loadLabels = definePhrases({
   noMatch: 'No rows match',
   noMatchText: 'Nothing in {source} matches “{title}”.',
   queryFailed: 'This could not be computed',
+  mixedUnitsText:
+    'These amounts are in different currencies or units ({units}). Say which one to forecast.',
   queryFailedText:
     'The model wrote no working query for part of your question. Try naming the columns that you mean.',
   unanswerable: 'No answer from this data',

@@ -34,13 +34,15 @@ export function createNoTableResult(
 
 export function createFailureTile(
   key: string,
-  { sql, error }: QueryFailure,
-  { getLabel }: Formatter,
+  { sql, error, mixedUnits }: QueryFailure,
+  { getLabel, formatList }: Formatter,
 ): Tile {
   return createNoticeTile({
     key,
     title: getLabel('queryFailed'),
-    text: getLabel('queryFailedText'),
+    text: mixedUnits
+      ? getLabel('mixedUnitsText', { units: formatList(mixedUnits) })
+      : getLabel('queryFailedText'),
     method: [
       { label: getLabel('query'), value: sql },
       { label: getLabel('note'), value: error },

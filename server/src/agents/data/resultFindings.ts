@@ -8,7 +8,7 @@ const MAX_DESCRIBED_COLUMNS = 8;
 
 type Extreme = { label: string; value: string };
 
-/** Finds the rows with the highest and lowest first measure. A truncated result, or one in several units, has none. */
+/** Finds the rows with the highest and lowest first measure, unless tied. A truncated result, or one in several units, has none. */
 function findExtremes(
   result: QueryResult,
   { formatCell }: Formatter,
@@ -39,9 +39,13 @@ function findExtremes(
       .join(', '),
     value: formatCell(row[measure.index], measure),
   });
+  const isTied = (row: Cell[]): boolean =>
+    result.rows.some(
+      other => other !== row && other[measure.index] === row[measure.index],
+    );
   // The last row of a "top 5" is not the lowest in the table.
   const isExtreme = (row: Cell[]): boolean =>
-    !result.hasLimit || row === result.rows[0];
+    (!result.hasLimit || row === result.rows[0]) && !isTied(row);
   return {
     highest: isExtreme(highest) ? describeRow(highest) : undefined,
     lowest: isExtreme(lowest) ? describeRow(lowest) : undefined,
@@ -64,15 +68,21 @@ export function describeResult(
   result: QueryResult,
   formatter: Formatter,
 ): string | undefined {
-  const { isPerUnit, rows, columns } = result;
-  if (isPerUnit && columns.length === 2 && rows.length <= MAX_DESCRIBED_ROWS) {
-    const { labels, measures } = splitColumns(result);
-    const amounts = rows.map(row =>
-      [...measures, ...labels]
+  const { isPerUnit, rows } = result;
+  const { labels, measures } = splitColumns(result);
+  if (
+    isPerUnit &&
+    labels.length === 1 &&
+    measures.length === 1 &&
+    rows.length <= MAX_DESCRIBED_ROWS
+  ) {
+    // "EUR: 3" rather than "3 EUR", because the measure may be a count.
+    const entries = rows.map(row =>
+      [...labels, ...measures]
         .map(column => formatter.formatCell(row[column.index], column))
-        .join(' '),
+        .join(': '),
     );
-    return `${formatter.formatList(amounts)}.`;
+    return `${entries.join('; ')}.`;
   }
   const { highest, lowest } = findExtremes(result, formatter);
   if (highest && lowest) {

@@ -1,6 +1,7 @@
 import type { ColumnMapping } from './columnMapping';
 import type { ColumnProfile } from './columnProfile';
 import { isCurrency } from './numberAffixes';
+import { separateWords } from './separateWords';
 
 interface CurrencyColumn {
   mapping: ColumnMapping;
@@ -10,7 +11,15 @@ interface CurrencyColumn {
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 const CURRENCY_HEADER = /currency|\bccy\b|währung|devise|moneda|moeda|waluta/i;
 const AMOUNT_HEADER =
-  /amount|price|cost|fee|tax|total|value|gross|\bnet\b|balance|debit|credit|paid|pay|salary|revenue|sales|spen[dt]|income|expense|profit|budget|betrag|preis|umsatz|saldo|montant|prix|importe|precio/i;
+  /amount|price|cost|fee|tax|total$|value|gross|\bnet\b|balance|debit|credit|paid|pay|salary|revenue|sales|spen[dt]|income|expense|profit|budget|betrag|preis|umsatz|saldo|montant|prix|importe|precio/i;
+const NON_AMOUNT_HEADER =
+  /\b(?:quantity|qty|count|number of|units|items|orders|shares|nights|days|hours|guests|clicks|impressions|views|visits|population|weight|percent|menge|anzahl|cantidad)\b|\b(?:id|no|nr|number|code)\.?$|^(?:year|quarter|month|week|day|age|rating)$|[%#]/i;
+export const EXCHANGE_RATE_HEADER =
+  /(?:exchange|fx|conversion)[ _]?rate|kurs$|^(?:exchange|fx)$/i;
+
+export function isAmountHeader(name: string): boolean {
+  return AMOUNT_HEADER.test(name);
+}
 
 /** Marks each column of several currencies as a unit column, and removes the sums of its amounts. */
 export function applyCurrencyColumns(
@@ -23,23 +32,29 @@ export function applyCurrencyColumns(
       currencies: profiles[mapping.sourceIndex]?.spellings.listValues() ?? [],
     }))
     .filter(isCurrencyColumn);
+  const candidates = mappings.filter(isPossibleAmount);
+  const nearestColumns = candidates.map(candidate =>
+    findNearestColumn(candidate, currencyColumns),
+  );
   const result = [...mappings];
-  for (const amount of listAmounts(mappings, currencyColumns)) {
-    const nearest = findNearestColumn(amount, currencyColumns);
-    if (nearest && nearest.currencies.length > 1) {
-      const { mapping, currencies } = nearest;
-      result[mappings.indexOf(mapping)] = {
-        ...mapping,
-        column: { ...mapping.column, role: 'unit' },
-      };
-      result[mappings.indexOf(amount)] = {
-        ...amount,
-        isSummable: false,
-        notes: [
-          ...amount.notes,
-          `“${amount.column.name}” mixes currencies (${currencies.join(', ')}), so it has no single total. Each row’s currency is in “${mapping.column.name}”.`,
-        ],
-      };
+  for (const currencyColumn of currencyColumns) {
+    const { mapping, currencies } = currencyColumn;
+    const amounts = candidates.filter(
+      (_, index) => nearestColumns[index] === currencyColumn,
+    );
+    if (currencies.length === 1 || amounts.length === 0) {
+      continue;
+    }
+    result[mappings.indexOf(mapping)] = {
+      ...mapping,
+      column: { ...mapping.column, role: 'unit' },
+      notes: [
+        ...mapping.notes,
+        `“${mapping.column.name}” has several currencies (${currencies.join(', ')}), so amounts have no single total.`,
+      ],
+    };
+    for (const amount of amounts) {
+      result[mappings.indexOf(amount)] = { ...amount, isSummable: false };
     }
   }
   return result;
@@ -57,21 +72,14 @@ function isCurrencyColumn({
   );
 }
 
-/** The number columns that are named as money or adjoin a currency column. If none is so named, all of them. */
-function listAmounts(
-  mappings: ColumnMapping[],
-  currencyColumns: CurrencyColumn[],
-): ColumnMapping[] {
-  const hasAmountHeader = ({ column }: ColumnMapping): boolean =>
-    column.type === 'number' && AMOUNT_HEADER.test(column.name);
-  const candidates = mappings.filter(isNumberWithoutUnit);
-  return mappings.some(hasAmountHeader)
-    ? candidates.filter(
-        candidate =>
-          hasAmountHeader(candidate) ||
-          currencyColumns.some(column => getDistance(candidate, column) === 1),
-      )
-    : candidates;
+/** An unknown header counts as an amount: a count per currency is still correct, unlike a sum across currencies. */
+function isPossibleAmount(mapping: ColumnMapping): boolean {
+  const words = separateWords(mapping.column.name);
+  return (
+    isNumberWithoutUnit(mapping) &&
+    !EXCHANGE_RATE_HEADER.test(words) &&
+    (isAmountHeader(words) || !NON_AMOUNT_HEADER.test(words))
+  );
 }
 
 /** Of two equally near columns, returns the one with more currencies. */

@@ -14,6 +14,8 @@ test.each([
   ['Duration', '1:02:00 45:30', 107.5, 'min'],
   ['Lap (mm:ss)', '3:45 4:15', 8, 'min'],
   ['Length', '3:45 4:15', 8, undefined],
+  ['Duration (hh:mm)', '7:30 8:15', 15.75, 'h'],
+  ['Hours from home', '7:30 8:15', 15.75, 'h'],
   ['Viikko', '37:30 8:00', 45.5, undefined],
 ])(
   '%s of %s add up to %d %s',
@@ -23,10 +25,33 @@ test.each([
   },
 );
 
-test.each(['Time', 'Hour', 'Break start', 'Opening hours'])(
-  'times of day under %s stay text',
-  async label => {
-    expect((await parseColumn(label, '9:00 17:30')).type).toBe('text');
+test.each([
+  'Time',
+  'Hour',
+  'Break start',
+  'Opening hours',
+  'Time (hh:mm)',
+  'Logged in',
+])('times of day under %s stay text', async label => {
+  expect((await parseColumn(label, '9:00 17:30')).type).toBe('text');
+});
+
+test.each([
+  ['Score', '28:25 31:30'],
+  ['arrival_time', '23:50:00 25:10:00'],
+])('%s of %s stays text, although it exceeds 24', async (label, cells) => {
+  expect((await parseColumn(label, cells)).type).toBe('text');
+});
+
+test.each([
+  ['Duration', '45:00', '1:02:00', 200 * 45 + 62],
+  ['Duration', '1:00:00', '45:00', 200.75],
+  ['Hours', '8', '7:30', 1607.5],
+])(
+  '%s of 200 times %s and then %s add up to %d',
+  async (label, repeatedCell, lastCell, expectedSum) => {
+    const cells = `${repeatedCell} `.repeat(200) + lastCell;
+    expect((await parseColumn(label, cells)).sum).toBe(expectedSum);
   },
 );
 

@@ -46,6 +46,10 @@ test.each([
     'Item,Due,Cost|Rent,1st,9|Food,5th,4|Savings,,2',
   ],
   ['a sum of two rows', 'Item,Cost|Rent,200|Food,100|Car,300'],
+  [
+    'a purchase with a shop that equals the sum',
+    'Item,Shop,Cost|Tea,Lidl,2.49|Cake,Aldi,3.50|Wine,Lidl,5.99',
+  ],
   ['a month that equals the sum', 'Month,Cost|Jan,120|Feb,85|Mar,205'],
   [
     'a numbered item that equals the sum',

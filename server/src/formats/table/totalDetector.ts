@@ -78,8 +78,7 @@ export class TotalDetector {
     const isIrregular =
       isUndated &&
       (profile.lacksRequiredCell(row) || profile.hasMismatchedText(row));
-    const hasOneLabel =
-      isUndated && row.filledCount - row.values.filter(Boolean).length === 1;
+    const hasOneLabel = isUndated && countLabels(row) === 1;
     switch (findTotalLabel(row)) {
       case 'total':
         return (
@@ -145,9 +144,11 @@ export class TotalDetector {
           row.values.filter(Boolean).length > 1;
   }
 
+  /** A row with several labels, such as a name and a team, is a record. */
   private isImprobableSum(row: ParsedRow): boolean {
     return (
       this.verifier.estimateTotalOdds(row) >= MIN_FOOTER_ODDS &&
+      countLabels(row) === 1 &&
       this.hasNewLabel(row)
     );
   }
@@ -192,6 +193,10 @@ export class TotalDetector {
       ) && this.profile.lacksRequiredCell(row)
     );
   }
+}
+
+function countLabels({ filledCount, values }: ParsedRow): number {
+  return filledCount - values.filter(Boolean).length;
 }
 
 function removeDigits(text: string): string {

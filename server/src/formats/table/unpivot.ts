@@ -32,7 +32,10 @@ export async function unpivotTable(
 ): Promise<Table | undefined> {
   for (const { columnName, matchesLabel } of PERIOD_TYPES) {
     const periods = mappings.filter(({ column }) => matchesLabel(column.name));
-    const numericPeriods = periods.filter(period => period.isSummable);
+    const numericPeriods = periods.filter(
+      period =>
+        period.column.type === 'number' && !hasUnitsInCells(period, mappings),
+    );
     if (numericPeriods.length < MIN_PERIOD_COLUMNS) {
       continue;
     }
@@ -40,7 +43,7 @@ export async function unpivotTable(
     const labels = mapPeriodColumn(columnName, numericPeriods);
     const outputs = [
       ...[...keys, ...labels].map(key => ({ ...key, isSummable: false })),
-      describeValueColumn(periods),
+      describeValueColumn(periods, numericPeriods),
     ];
     const formatReference = (mapping: ColumnMapping): string =>
       `#${mappings.indexOf(mapping) + 1}`;
@@ -68,6 +71,17 @@ export async function unpivotTable(
     return { ...table, unpivotedFrom: name };
   }
   return undefined;
+}
+
+/** True if the cells of `period` have different units, which are stored in a column of their own. */
+function hasUnitsInCells(
+  period: ColumnMapping,
+  mappings: ColumnMapping[],
+): boolean {
+  return mappings.some(
+    ({ conversion, sourceIndex }) =>
+      conversion.kind === 'unit' && sourceIndex === period.sourceIndex,
+  );
 }
 
 /** Number columns after the first period are row totals or the like, and would be multiplied by repetition. */
@@ -114,10 +128,13 @@ function formatPeriodLabels(
   return `unnest([${literals.join(', ')}])`;
 }
 
-function describeValueColumn(periods: ColumnMapping[]): OutputColumn {
+function describeValueColumn(
+  periods: ColumnMapping[],
+  numericPeriods: ColumnMapping[],
+): OutputColumn {
   const units = new Set(periods.flatMap(({ column }) => column.unit ?? []));
   const skippedNames = periods
-    .filter(period => !period.isSummable)
+    .filter(period => !numericPeriods.includes(period))
     .map(({ column }) => `“${column.name}”`);
   return {
     column: {
@@ -125,7 +142,8 @@ function describeValueColumn(periods: ColumnMapping[]): OutputColumn {
       type: 'number',
       ...(units.size === 1 && { unit: [...units][0] }),
     },
-    isSummable: units.size <= 1,
+    isSummable:
+      units.size <= 1 && numericPeriods.every(period => period.isSummable),
     notes: [
       ...periods.flatMap(period => period.notes),
       ...(skippedNames.length > 0
