@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { purgeDueAccounts } from '../../server/src/account/purge';
 import { verifyChain } from '../../server/src/audit/verifyChain';
 import { inUserTransaction } from '../../server/src/db/userTransaction';
 import { proposeHandler } from '../../server/src/formatHandlers/handlers';
-import { signIn, type ApiClient } from '../apiClient';
+import { RUN_TIMEOUT_MS, signIn, type ApiClient } from '../apiClient';
 import { openSocket } from '../socketClient';
 import { startSharedServer } from './sharedServer';
 import { answerWithFile } from './workspaceDevice';
@@ -162,9 +162,19 @@ describe('the purge', () => {
     return client;
   }
 
+  /** A job's row is deleted shortly after its run has ended. */
+  function waitForEmptyJobQueue() {
+    const sql = 'select id from graphile_worker._private_jobs';
+    return vi.waitFor(
+      async () => expect(await server.database.query(sql)).toEqual([]),
+      RUN_TIMEOUT_MS,
+    );
+  }
+
   beforeAll(async () => {
     user = await createUserWithData(MARKER);
     otherUser = await createUserWithData(OTHER_MARKER);
+    await waitForEmptyJobQueue();
     rowsBefore = await dumpDatabase();
     await requestDeletion(user);
     await advanceDaysAndPurge(7);

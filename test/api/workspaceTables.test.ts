@@ -1,4 +1,5 @@
 import type { Run } from '@binnacle/protocol';
+import { strToU8, zipSync } from 'fflate';
 import { beforeEach, describe, expect, test } from 'vitest';
 import type { ApiClient } from '../apiClient';
 import { getPayloads } from './runPayloads';
@@ -16,12 +17,16 @@ beforeEach(async () => {
   await user.allow('data.analyse', 'data.forecast', 'journal.write');
 });
 
-function readCosts(rowCount: number) {
+function createCostsCsv(rowCount: number) {
   const rows = Array.from({ length: rowCount }, (_, index) => `N${index},2`);
+  return ['Item,Cost', ...rows].join('\n');
+}
+
+function readCosts(rowCount: number) {
   return answerWithFile(
     user,
     'Read costs.csv in my workspace',
-    ['Item,Cost', ...rows].join('\n'),
+    createCostsCsv(rowCount),
   );
 }
 
@@ -68,6 +73,25 @@ test('a table that fits in a workspace file is saved as CSV with every row', asy
     conversationId,
   );
   expect(action.content.trimEnd().split('\r\n')).toHaveLength(15_001);
+});
+
+test('a small table that follows a large one is saved as Markdown with every row', async () => {
+  // 29,000 rows are just under the length limit of a workspace file.
+  const archive = zipSync({
+    'large.csv': strToU8(createCostsCsv(29_000)),
+    'small.csv': strToU8(createCostsCsv(200)),
+  });
+  const run = await answerWithFile(
+    user,
+    'Read all.zip in my workspace',
+    archive,
+  );
+  const { action } = await startDeviceAction(
+    user,
+    'Save it as copy.md',
+    run.conversationId,
+  );
+  expect(action.content).toContain('## small\n');
 });
 
 test('a table whose text is truncated is not reported as partly read', async () => {
@@ -134,6 +158,19 @@ describe('a table too long for a workspace file', () => {
   test('is withheld from a follow-up once Workspace files is denied', async () => {
     await user.decide('device.files', 'denied');
     const { steps } = await askFollowUp('Total it');
+    expect(steps).toMatchObject([{ tool: 'data.analyse', status: 'denied' }]);
+  });
+
+  test('is still queried in a second follow-up', async () => {
+    await askFollowUp('Total it');
+    const { steps } = await askFollowUp('Total it by Item');
+    expect(steps).toMatchObject([{ summary: '50,000 rows' }]);
+  });
+
+  test('is withheld from a second follow-up once Workspace files is denied', async () => {
+    await askFollowUp('Total it');
+    await user.decide('device.files', 'denied');
+    const { steps } = await askFollowUp('Total it by Item');
     expect(steps).toMatchObject([{ tool: 'data.analyse', status: 'denied' }]);
   });
 

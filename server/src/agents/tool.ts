@@ -73,11 +73,18 @@ export interface DataTable {
   storage?: { attachmentId: string; rowCount: number };
 }
 
+export interface TableReference {
+  attachmentId: string;
+  citations: Citation[];
+}
+
 /** What a step hands to later steps, the lead card and the next turn. */
 export interface Output {
   /** The most important first. */
   findings: Finding[];
   tables?: DataTable[];
+  /** The stored tables of the step's inputs, which stay queryable in later follow-ups. Set by the executor. */
+  inheritedTables?: TableReference[];
 }
 
 /** What a step's chip says, and opens to. */

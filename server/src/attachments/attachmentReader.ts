@@ -5,7 +5,7 @@ import { loadAttachment } from './attachments';
 import { readBlob, type BlobName } from './blobs';
 import type { AttachmentRecord } from './tables';
 
-/** Opens the content of attachments. A tool that uses it declares `reads: ['files']`. */
+/** Opens the content of attachments. A tool that opens an upload declares `reads: ['files']`. */
 export interface AttachmentReader {
   loadRecord(userId: string, id: string): Promise<AttachmentRecord>;
   /** The extracted text of a ready attachment, for the evidence module. */

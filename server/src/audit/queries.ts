@@ -17,10 +17,10 @@ export async function selectAuditRows(
   userId: string,
   { agent, tool, outcome, from, to, order, cursor, maxSeq, limit }: AuditQuery,
 ): Promise<AuditRow[]> {
-  const [sortBy, isPast] = order === 'asc' ? [asc, gt] : [desc, lt];
+  const [sortBy, isBeyondCursor] = order === 'asc' ? [asc, gt] : [desc, lt];
   const conditions = and(
     eq(auditEntries.userId, userId),
-    cursor === undefined ? undefined : isPast(auditEntries.seq, cursor),
+    cursor === undefined ? undefined : isBeyondCursor(auditEntries.seq, cursor),
     maxSeq === undefined ? undefined : lte(auditEntries.seq, maxSeq),
     agent ? eq(auditEntries.agent, agent) : undefined,
     tool ? eq(auditEntries.tool, tool) : undefined,

@@ -1,3 +1,4 @@
+import { listTableReferences } from '../agents/dataTable';
 import { deriveArguments } from '../planning/deriveArguments';
 import type { GateDecision } from './admitSteps';
 import type { RunChange } from './changeRun';
@@ -12,7 +13,7 @@ import { originsOf, type StepRecord } from './records';
 import type { Work } from './work';
 
 /** Each transaction reads the run afresh, so an edit looks its step up again. */
-function current({ run }: RunChange, { id }: StepRecord): StepRecord {
+function getCurrentStep({ run }: RunChange, { id }: StepRecord): StepRecord {
   return run.steps.find(step => step.id === id) as StepRecord;
 }
 
@@ -29,11 +30,11 @@ export function deriveStep({ step, tool, inputs }: GateDecision): Work {
         model,
       });
       return change => {
-        current(change, step).derivedArgs = derived;
+        getCurrentStep(change, step).derivedArgs = derived;
       };
     },
     fail: (change, cause) =>
-      abandonStep(change, current(change, step), 'error', cause),
+      abandonStep(change, getCurrentStep(change, step), 'error', cause),
   };
 }
 
@@ -43,12 +44,13 @@ export function performStep(
   language: string,
 ): Work {
   const origins = [...new Set([...originsOf(inputs), ...(intent.reads ?? [])])];
+  const inheritedTables = listTableReferences(inputs);
   return {
     id: step.id,
     async perform({ task, model, signal, save }) {
-      const update = (fields: Partial<StepRecord>): void =>
+      const updateStep = (fields: Partial<StepRecord>): void =>
         save(change => {
-          const record = current(change, step);
+          const record = getCurrentStep(change, step);
           if (record.status === 'pending') {
             Object.assign(record, fields);
           }
@@ -61,22 +63,30 @@ export function performStep(
         confirmedAction: step.requestedAction,
         model,
         signal,
-        show: view => update({ view }),
+        show: view => updateStep({ view }),
         report: ({ summary, details }) =>
-          update({ ...(summary && { summary }), ...(details && { details }) }),
+          updateStep({
+            ...(summary && { summary }),
+            ...(details && { details }),
+          }),
       });
       if ('refusal' in result) {
         return change =>
-          denyStep(change, current(change, step), result.refusal);
+          denyStep(change, getCurrentStep(change, step), result.refusal);
       }
       return change =>
         'confirm' in result
-          ? suspendStep(change, current(change, step), result)
-          : finishStep(change, current(change, step), result, origins);
+          ? suspendStep(change, getCurrentStep(change, step), result)
+          : finishStep(
+              change,
+              getCurrentStep(change, step),
+              { ...result, inheritedTables },
+              origins,
+            );
     },
     async fail(change, reason) {
       await auditStep(change, step, 'error', { reason });
-      abandonStep(change, current(change, step), 'error', reason);
+      abandonStep(change, getCurrentStep(change, step), 'error', reason);
     },
   };
 }

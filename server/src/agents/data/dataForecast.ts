@@ -52,7 +52,10 @@ export function createDataForecast(
         loadForecastLabels(language, model),
       ]);
       const hasTables =
-        hasAttachedTables(task) || inputs.some(({ tables }) => tables?.length);
+        hasAttachedTables(task) ||
+        inputs.some(
+          input => input.tables?.length || input.inheritedTables?.length,
+        );
       // A follow-up refers to numbers that were typed in an earlier turn.
       const messages = [task, ...(typed ? task.earlier.toReversed() : [])].map(
         ({ question }) => question,

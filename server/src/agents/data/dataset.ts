@@ -8,7 +8,14 @@ import { distinctBy } from '../../evidence/lists';
 import { createOverlapScorer } from '../../evidence/text/terms';
 import type { TableSummary } from '../../formats/fileContent';
 import type { Isolation } from '../../isolation/isolation';
-import type { DataTable, Intent, StepContext, Task } from '../tool';
+import { listTableReferences } from '../dataTable';
+import type {
+  DataTable,
+  Intent,
+  StepContext,
+  TableReference,
+  Task,
+} from '../tool';
 
 export interface DataServices {
   attachments: AttachmentReader;
@@ -100,40 +107,43 @@ function listAttachedTables(
     );
 }
 
-async function loadInputTable(
+async function loadReferencedTable(
   services: DataServices,
-  input: DataTable,
-  { task, signal }: StepContext,
+  { attachmentId, citations }: TableReference,
+  userId: string,
 ): Promise<TableCandidate[]> {
-  const { attachments, isolation } = services;
-  const { storage, citations = [] } = input;
-  if (storage) {
-    const file = await attachments.loadRecord(
-      task.userId,
-      storage.attachmentId,
-    );
-    return listStoredTables(services, file, { citations });
-  }
+  const file = await services.attachments.loadRecord(userId, attachmentId);
+  return listStoredTables(services, file, { citations });
+}
+
+async function convertInlineTable(
+  { isolation }: DataServices,
+  input: DataTable,
+  signal: AbortSignal,
+): Promise<TableCandidate[]> {
   const tables = await isolation.run('convertTable', input, {
     timeoutMs: TASK_TIMEOUT_MS,
     signal,
   });
   return tables.map(({ parquet, ...summary }) => ({
     summary,
-    citations,
+    citations: input.citations ?? [],
     loadParquet: async () => parquet,
   }));
 }
 
 async function listInputTables(
   services: DataServices,
-  step: StepContext,
+  { inputs, task, signal }: StepContext,
 ): Promise<TableCandidate[]> {
-  const candidates = step.inputs
+  const inlineTables = inputs
     .flatMap(({ tables = [] }) => tables)
-    .filter(({ rows }) => rows.length > 0)
-    .map(input => loadInputTable(services, input, step));
-  return (await Promise.all(candidates)).flat();
+    .filter(({ rows, storage }) => !storage && rows.length > 0)
+    .map(input => convertInlineTable(services, input, signal));
+  const referencedTables = listTableReferences(inputs).map(reference =>
+    loadReferencedTable(services, reference, task.userId),
+  );
+  return (await Promise.all([...inlineTables, ...referencedTables])).flat();
 }
 
 /** Tables named in the question come first. Ties keep their order, so the newest wins. */

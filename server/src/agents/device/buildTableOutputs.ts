@@ -39,19 +39,17 @@ export async function buildTableOutputs(
       { table, minRowCount, maxTextLength },
       { timeoutMs: TASK_TIMEOUT_MS, signal },
     );
-    // An incomplete table can't be saved as CSV, which leaves Markdown.
-    const rows =
-      firstRows.length < rowCount
-        ? firstRows.slice(0, MAX_MARKDOWN_ROWS)
-        : firstRows;
-    maxTextLength -= measureTextLength(rows);
+    const markdownRows = firstRows.slice(0, MAX_MARKDOWN_ROWS);
+    maxTextLength -= measureTextLength(markdownRows);
+    // A CSV file holds only the first table, and only if it is complete.
+    const canSaveAsCsv = index === 0 && firstRows.length === rowCount;
     const attachmentId = randomUUID();
     tableOutputs.push({
       summary: table,
       output: {
         name,
         columns: columns.map(formatColumnHeader),
-        rows,
+        rows: canSaveAsCsv ? firstRows : markdownRows,
         citations: [citeSource(source)],
         storage: { attachmentId, rowCount },
       },
