@@ -205,6 +205,12 @@ test.describe('with a saved task', () => {
       await account.patch(`/tasks/${task.id}`, { prompt: OTHER_PROMPT });
     });
 
+    async function saveConflictingPrompt(page: Page) {
+      await getPromptField(page).fill(EDITED_PROMPT);
+      await getButton(page, 'Save task').click();
+      await expect(page.getByRole('alert')).toContainText(OTHER_PROMPT);
+    }
+
     test('saving another field keeps both edits', async ({ page, account }) => {
       await page.getByLabel('Time', { exact: true }).fill('09:30');
       await getButton(page, 'Save task').click();
@@ -219,9 +225,7 @@ test.describe('with a saved task', () => {
       page,
       account,
     }) => {
-      await getPromptField(page).fill(EDITED_PROMPT);
-      await getButton(page, 'Save task').click();
-      await expect(page.getByRole('alert')).toContainText(OTHER_PROMPT);
+      await saveConflictingPrompt(page);
       await getButton(page, 'Save task').click();
       await expect
         .poll(() => account.get('/tasks'))
@@ -232,9 +236,7 @@ test.describe('with a saved task', () => {
       page,
       account,
     }) => {
-      await getPromptField(page).fill(EDITED_PROMPT);
-      await getButton(page, 'Save task').click();
-      await expect(page.getByRole('alert')).toContainText(OTHER_PROMPT);
+      await saveConflictingPrompt(page);
       const [task] = (await account.get('/tasks')).items;
       await account.patch(`/tasks/${task.id}`, { prompt: 'Rain in York?' });
       await getButton(page, 'Save task').click();
