@@ -51,6 +51,20 @@ test('a recreated activity reopens the focused tab, not the one in params.screen
   expect(screen.getByRole('button', { name: 'Settings' })).toBeSelected();
 });
 
+test('a recreated activity reopens a journal entry that is not uploaded yet', async () => {
+  const App = createApp(platform);
+  await mountApp(App);
+  await press('Journal');
+  await press('New entry');
+  await settle(() =>
+    fireEvent.changeText(screen.getByLabelText('Entry'), 'Rain all day'),
+  );
+  screen.unmount();
+
+  await mountApp(App);
+  expect(screen.getByLabelText('Entry')).toHaveDisplayValue('Rain all day');
+});
+
 test('a phone in landscape keeps the tab bar', async () => {
   await renderApp(platform);
   await resizeWindow(844, 390);

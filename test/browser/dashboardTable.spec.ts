@@ -66,6 +66,25 @@ test('10,000 rows scroll under a fixed header, a few at a time', async ({
   expect(await view.getByRole('row').count()).toBeLessThan(200);
 });
 
+test('wrapped rows scroll to the end while the browser is never idle', async ({
+  page,
+  open,
+}) => {
+  await page.addInitScript(() => {
+    window.requestIdleCallback = () => 1;
+  });
+  await page.setViewportSize({ width: 390, height: 700 });
+  await open('Tables');
+  await page.getByRole('button', { name: 'Show all 40 rows' }).click();
+  const view = page.getByRole('dialog');
+  const lastCell = view.getByRole('cell', { name: 'Visit 40' });
+  await view.getByRole('rowgroup').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100);
+    expect(await lastCell.count()).toBe(1);
+  }).toPass({ intervals: [20], timeout: 15_000 });
+});
+
 test('the filtered rows export as CSV that holds no formula', async ({
   page,
   open,

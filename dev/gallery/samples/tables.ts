@@ -37,6 +37,14 @@ export const tables = [
     rowCitations: [['guide'], []],
   }),
   tile('table', {
+    title: 'Rows of uneven height',
+    columns: ['Visit', 'Notes'],
+    rows: Array.from({ length: 40 }, (_, index) => [
+      `Visit ${index + 1}`,
+      'Checked the boiler and bled the radiators. '.repeat(index % 3),
+    ]),
+  }),
+  tile('table', {
     title: 'Extremes and short rows',
     columns: ['Case', 'Value'],
     rows: [['Huge', 1e12], ['Tiny', 1e-6], ['Vast', 6.022e23], ['Missing']],

@@ -24,7 +24,7 @@ export function useVisibleRowPrefetch(
     return () => clearTimeout(timerRef.current);
   }, [threads]);
 
-  // At launch, FlatList reports its visible rows only once the app is idle.
+  // At launch, FlatList reports its visible rows only after its first layout and batch.
   useEffect(() => {
     void threads.prefetchThreads(conversations.slice(0, LEADING_ROW_COUNT));
   }, [threads, conversations]);
