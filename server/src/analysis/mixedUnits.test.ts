@@ -27,6 +27,7 @@ async function runQuery(sql: string, csv = EXPENSES) {
 test.each([
   ['SELECT sum(Amount) FROM data', 100, 6000],
   ['SELECT sum(Fee) FROM data', 3, 50],
+  ["SELECT sum(COLUMNS('Fee')) FROM data", 3, 50],
   ['SELECT avg(Amount * Nights) FROM data', 95, 24_000],
   [
     'WITH spent AS (SELECT Amount AS cost FROM data) SELECT sum(cost) FROM spent',
@@ -56,6 +57,7 @@ test.each([
 test.each([
   ['Actual', 11, 700],
   ['Hours * Rate', 100, 9000],
+  ['Actual * Rate', 550, 2_100_000],
 ])(
   'sum(%s) has one row per currency, without a money header',
   async (expression, expectedEur, expectedJpy) => {
@@ -119,6 +121,7 @@ test('currency signs in the cells are totalled separately', async () => {
 
 test.each([
   ['SELECT sum(Nights) FROM data', 7],
+  ['SELECT sum(Nights) FROM data ORDER BY ALL', 7],
   ['SELECT count(Amount) FROM data', 3],
   ['SELECT Amount FROM data ORDER BY Date LIMIT 1', 10],
   ['SELECT sum(Amount * "Exchange rate") FROM data', 106],

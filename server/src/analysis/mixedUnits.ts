@@ -34,9 +34,20 @@ function listColumnReferences(node: SyntaxNode): string[] {
   );
 }
 
+/** True for a call such as `sum(COLUMNS(...))`, which may expand to any column. */
+function isCallOnColumnPattern(node: SyntaxNode): boolean {
+  return (
+    node.function_name !== undefined &&
+    listNodes(node).some(({ columns }) => columns === true)
+  );
+}
+
 function refersToColumn(node: SyntaxNode, columnNames: string[]): boolean {
   const references = listColumnReferences(node);
-  return columnNames.some(name => references.includes(name.toLowerCase()));
+  return (
+    listNodes(node).some(isCallOnColumnPattern) ||
+    columnNames.some(name => references.includes(name.toLowerCase()))
+  );
 }
 
 /** Returns undefined unless `select` refers to mixed amounts of `table`. */
@@ -96,9 +107,7 @@ export function isConversion(
   expression: SyntaxNode,
   { amountNames, unitNames }: UnitTable,
 ): boolean {
-  // "Rate" is a price in `Hours * Rate`, and an exchange rate in `Amount * Rate`.
-  const isRateName = (name: string): boolean =>
-    EXCHANGE_RATE_HEADER.test(name) || name.toLowerCase() === 'rate';
+  const isRateName = (name: string): boolean => EXCHANGE_RATE_HEADER.test(name);
   const hasExchangeRate = (product: SyntaxNode): boolean =>
     listColumnReferences(product).some(isRateName) &&
     refersToColumn(
