@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { checkWorkspacePath } from './workspacePath';
 
-const FOLDER = '/home/ada/Reports';
+const FOLDER = '/data/Reports';
 
 test.each([
   ['notes.txt', 'notes.txt'],

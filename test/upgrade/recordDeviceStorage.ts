@@ -37,7 +37,7 @@ export async function recordDeviceStorage(serverUrl: string, user: ApiClient) {
   await sync.pull();
 
   const { items } = await user.get('/conversations?q=sales');
-  await createThreads(http, cache).refresh(items[0].id);
+  await createThreads(http, cache).refreshThread(items[0].id);
   createDrafts(cache).change(items[0].id, { text: 'An unsent question' });
 
   const journal = createJournal({
