@@ -1,75 +1,81 @@
-interface Line {
+import { setMaxListeners } from 'node:events';
+
+/** The tasks of one key. */
+interface TaskGroup {
   waiting: Set<() => void>;
-  running: number;
-  lastTurn: number;
+  runningCount: number;
+  /** The queue's `startCount` when this group last started a task. */
+  lastStartIndex: number;
 }
 
+/** `key` identifies the caller, such as a user. Tasks with the same key start in arrival order. */
 export type FairQueue = <Result>(
-  userId: string,
+  key: string,
   signal: AbortSignal,
   work: () => Promise<Result>,
 ) => Promise<Result>;
 
-/** A free place goes to the user who has gone longest without one. */
-export function createFairQueue(places: number): FairQueue {
-  const lines = new Map<string, Line>();
-  let free = places;
-  let turn = 0;
+/** Runs up to `concurrency` tasks at once. A free slot goes to the key that has waited longest for one. */
+export function createFairQueue(concurrency: number): FairQueue {
+  const groups = new Map<string, TaskGroup>();
+  let freeSlotCount = concurrency;
+  let startCount = 0;
 
-  function admitNext(): void {
-    const [line] = [...lines.values()]
+  function startNextTask(): void {
+    const [group] = [...groups.values()]
       .filter(({ waiting }) => waiting.size > 0)
-      .sort((a, b) => a.lastTurn - b.lastTurn);
-    const [start] = line?.waiting ?? [];
-    if (free > 0 && line && start) {
-      free -= 1;
-      turn += 1;
-      line.running += 1;
-      line.lastTurn = turn;
-      line.waiting.delete(start);
-      start();
+      .sort((a, b) => a.lastStartIndex - b.lastStartIndex);
+    const [startTask] = group?.waiting ?? [];
+    if (freeSlotCount > 0 && group && startTask) {
+      freeSlotCount -= 1;
+      startCount += 1;
+      group.runningCount += 1;
+      group.lastStartIndex = startCount;
+      group.waiting.delete(startTask);
+      startTask();
     }
   }
 
-  function waitForTurn(line: Line, signal: AbortSignal): Promise<void> {
+  function acquireSlot(group: TaskGroup, signal: AbortSignal): Promise<void> {
     return new Promise((resolve, reject) => {
-      function start(): void {
-        signal.removeEventListener('abort', leave);
+      function startTask(): void {
+        signal.removeEventListener('abort', cancelTask);
         resolve();
       }
-      function leave(): void {
-        line.waiting.delete(start);
+      function cancelTask(): void {
+        group.waiting.delete(startTask);
         reject(signal.reason);
       }
-      signal.addEventListener('abort', leave, { once: true });
-      line.waiting.add(start);
-      admitNext();
+      // Node otherwise warns when many tasks wait on one `signal`.
+      setMaxListeners(0, signal);
+      signal.addEventListener('abort', cancelTask, { once: true });
+      group.waiting.add(startTask);
+      startNextTask();
     });
   }
 
-  return async (userId, signal, work) => {
+  return async (key, signal, work) => {
     signal.throwIfAborted();
-    const line = lines.get(userId) ?? {
+    const group = groups.get(key) ?? {
       waiting: new Set(),
-      running: 0,
-      // Behind all who were waiting, but ahead of whoever went last.
-      lastTurn: turn - 0.5,
+      runningCount: 0,
+      // After every waiting group, but before the one that started last.
+      lastStartIndex: startCount - 0.5,
     };
-    lines.set(userId, line);
+    groups.set(key, group);
     try {
-      // A signal of its own, or Node warns when a run has many calls waiting.
-      await waitForTurn(line, AbortSignal.any([signal]));
+      await acquireSlot(group, signal);
       return await work().finally(() => {
-        free += 1;
-        line.running -= 1;
-        admitNext();
+        freeSlotCount += 1;
+        group.runningCount -= 1;
+        startNextTask();
       });
     } finally {
       if (
-        line.running + line.waiting.size === 0 &&
-        lines.get(userId) === line
+        group.runningCount + group.waiting.size === 0 &&
+        groups.get(key) === group
       ) {
-        lines.delete(userId);
+        groups.delete(key);
       }
     }
   };

@@ -54,7 +54,7 @@ export function createDeviceClient(db: Database, clock: Clock): DeviceClient {
   return {
     // The device answers a repeated frame with its stored result, so resending recovers any lost frame.
     async requestExecution(stepId, signal) {
-      const timeoutMs = clock.now().getTime() + DEVICE_TIMEOUT_MS;
+      const deadlineMs = clock.now().getTime() + DEVICE_TIMEOUT_MS;
       let nextSendMs = 0;
       for (;;) {
         const completed = await findCompletedRequest(stepId);
@@ -62,7 +62,7 @@ export function createDeviceClient(db: Database, clock: Clock): DeviceClient {
           return completed;
         }
         const nowMs = clock.now().getTime();
-        if (nowMs >= timeoutMs) {
+        if (nowMs >= deadlineMs) {
           throw new Problem(
             'device_timeout',
             'Your device didn’t report back. Check the folder before you try again, as the action may have been carried out.',
