@@ -32,10 +32,17 @@ export function countRequestTokens(request: ModelRequest<unknown>): number {
   );
 }
 
-/** Counts the characters of the messages and the JSON schema of `request`. */
+function buildResponseFormat({ name, schema }: ModelRequest<unknown>): object {
+  return {
+    type: 'json_schema',
+    json_schema: { name, schema: replyFormat(schema).schema },
+  };
+}
+
+/** Counts the characters of the messages and the `response_format` of `request`. */
 export function countPromptCharacters(request: ModelRequest<unknown>): number {
-  const schemaJson = JSON.stringify(replyFormat(request.schema).schema);
-  return systemText(request).length + request.input.length + schemaJson.length;
+  const formatJson = JSON.stringify(buildResponseFormat(request));
+  return systemText(request).length + request.input.length + formatJson.length;
 }
 
 /** Plain text wherever possible, because Ollama makes a message of each part. */
@@ -63,13 +70,7 @@ export function chatRequest(
       { role: 'system', content: systemText(request) },
       { role: 'user', content: userContent(request) },
     ],
-    response_format: {
-      type: 'json_schema',
-      json_schema: {
-        name: request.name,
-        schema: replyFormat(request.schema).schema,
-      },
-    },
+    response_format: buildResponseFormat(request),
     stream: true,
     max_tokens: request.maxTokens,
     temperature: 0.2,
