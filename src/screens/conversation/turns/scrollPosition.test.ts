@@ -51,3 +51,19 @@ test('falls back to the offset in the turn when the visible tile unmounts', () =
   Object.assign(visibleTile, { isConnected: false, offsetTop: 0 });
   expect(position.getOffset()).toBe(600);
 });
+
+test('ignores a repeated scroll event that arrives after a relayout', () => {
+  const { position, visibleTile } = createScrolledTurn();
+  visibleTile.offsetTop += 80;
+  position.handleScroll(600);
+  expect(position.getOffset()).toBe(680);
+});
+
+test('ignores the scroll event of a correction that arrives after a second relayout', () => {
+  const { position, visibleTile } = createScrolledTurn();
+  visibleTile.offsetTop += 80;
+  position.handleLayout();
+  visibleTile.offsetTop += 20;
+  position.handleScroll(680);
+  expect(position.getOffset()).toBe(700);
+});

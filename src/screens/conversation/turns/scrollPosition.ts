@@ -25,6 +25,8 @@ export function createScrollPosition(): ScrollPosition {
   const turnViews = new Map<string, View>();
   let scrollView: ScrollView | null = null;
   let anchor: ScrollAnchor = [];
+  /** The scroll offset at which `anchor` was selected, unless a lock has moved the view since. */
+  let anchoredOffset: number | undefined;
   let turnWidth: number | undefined;
   // While locked, scroll events come from a resize or an animation, and keep the anchor.
   let lock = { expiresAt: 0, animated: false };
@@ -61,6 +63,14 @@ export function createScrollPosition(): ScrollPosition {
       .at(-1);
   }
 
+  function selectAnchor(scrollOffset: number): void {
+    const turn = findTurnAt(scrollOffset);
+    if (turn) {
+      anchor = findAnchor(turn, scrollOffset - turn.offsetTop);
+      anchoredOffset = scrollOffset;
+    }
+  }
+
   return {
     setScrollView(view) {
       scrollView = view;
@@ -78,6 +88,7 @@ export function createScrollPosition(): ScrollPosition {
     scrollToTurn(turnId, animated) {
       const turn = turnViews.get(turnId);
       anchor = turn ? findAnchor(turn, 0) : [];
+      anchoredOffset = undefined;
       lock = {
         expiresAt: animated ? Date.now() + ANCHOR_LOCK_MS : 0,
         animated,
@@ -89,9 +100,11 @@ export function createScrollPosition(): ScrollPosition {
       lockIfResized();
       // `offsetTop` is an integer, so a fractional offset could select the previous turn.
       const roundedOffset = Math.round(scrollOffset);
-      const turn = findTurnAt(roundedOffset);
-      if (turn && !isLocked()) {
-        anchor = findAnchor(turn, roundedOffset - turn.offsetTop);
+      if (isLocked()) {
+        anchoredOffset = undefined;
+      } else if (roundedOffset !== anchoredOffset) {
+        // An event with an unchanged offset can arrive between a relayout and `handleLayout`.
+        selectAnchor(roundedOffset);
       }
     },
     handleLayout() {
@@ -100,6 +113,7 @@ export function createScrollPosition(): ScrollPosition {
         scrollToAnchor(lock.animated);
       } else if (hasMovedWithinTurn()) {
         scrollToAnchor();
+        selectAnchor(getAnchorOffset(anchor));
       }
     },
     unlockAnchor() {
